@@ -6,6 +6,7 @@ export const pendingQuestions = sqliteTable('pending_questions', {
   memberId: text('member_id').notNull(),
   text: text('text').notNull(),
   status: text('status', { enum: ['pending', 'failed'] }).notNull(),
+  errorCode: text('error_code'),
   createdAt: integer('created_at').notNull(),
 });
 
@@ -14,4 +15,7 @@ export const markerExplanations = sqliteTable('marker_explanations', {
   reportId: text('report_id').notNull(),
   memberId: text('member_id').notNull(),
   status: text('status', { enum: ['pending', 'ready', 'failed'] }).notNull(),
+  /** The serialized request. An edit of the marker, report or member changes it, which invalidates the row. */
+  requestKey: text('request_key').notNull(),
+  parts: text('parts', { mode: 'json' }).$type<Record<'meaning' | 'causes' | 'lifestyle' | 'seeDoctor', string>>(),
 });
