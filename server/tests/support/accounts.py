@@ -1,0 +1,34 @@
+"""Creates signed-in accounts directly in the database, for tests that are not about signing in."""
+
+from dataclasses import dataclass
+from datetime import UTC, datetime
+from uuid import uuid4
+
+from labkin.auth.models import DeviceSession
+from labkin.auth.sessions import SESSION_LIFETIME, issue_tokens
+
+
+@dataclass(frozen=True)
+class SignedInAccount:
+    id: str
+    email: str
+    access_token: str
+    refresh_token: str
+
+    @property
+    def headers(self):
+        return {"Authorization": f"Bearer {self.access_token}"}
+
+
+def insert_account(database, settings, email=None, now=None):
+    now = now or datetime.now(UTC)
+    account_id = uuid4()
+    email = email or f"{uuid4().hex}@example.com"
+    device_session = DeviceSession(account_id=account_id, expires_at=now + SESSION_LIFETIME)
+    database.execute("INSERT INTO account (id, email) VALUES (%s, %s)", [account_id, email])
+    database.execute(
+        "INSERT INTO device_session (id, account_id, generation, expires_at) VALUES (%s, %s, 0, %s)",
+        [device_session.id, account_id, device_session.expires_at],
+    )
+    tokens = issue_tokens(device_session, settings.jwt_secret, now)
+    return SignedInAccount(str(account_id), email, tokens.access_token, tokens.refresh_token)
