@@ -1,0 +1,8 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+
+import { FloatingTabBar } from '@/components/navigation/FloatingTabBar';
+
+export default function TabsLayout(): ReactElement {
+  return <Tabs tabBar={(props) => <FloatingTabBar {...props} />} screenOptions={{ headerShown: false }} />;
+}

@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+
+import { Badge } from './Badge';
+import { type DisplayGrade, getGradeTone, gradeIcons, gradeLabels } from './grades';
+
+type GradeBadgeProps = { grade: DisplayGrade; detail?: string | number | null };
+
+/** Shows a grade as a word and an icon as well as a colour. */
+export function GradeBadge({ grade, detail }: GradeBadgeProps): ReactElement {
+  const label = detail ? `${gradeLabels[grade]} · ${detail}` : gradeLabels[grade];
+  return <Badge label={label} tone={getGradeTone(grade)} icon={gradeIcons[grade]} />;
+}

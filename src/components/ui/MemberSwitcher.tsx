@@ -1,0 +1,83 @@
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { ScrollView } from 'react-native';
+
+import type { Member } from '@/domain/records';
+import { MIN_TARGET_SIZE, radius, spacing } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useTheme';
+
+import { Avatar } from './Avatar';
+import { Row } from './Row';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+// Leaves part of the previous chip visible, which shows that the row scrolls.
+const SCROLL_MARGIN = 96;
+
+type MemberSwitcherProps = {
+  members: readonly Pick<Member, 'id' | 'name' | 'color'>[];
+  selectedId: string | null | undefined;
+  onSelect: (memberId: string) => unknown;
+};
+
+/** A horizontal row of members that keeps the selected one in view. */
+export function MemberSwitcher({ members, selectedId, onSelect }: MemberSwitcherProps): ReactElement {
+  const styles = useStyles();
+  const scrollRef = useRef<ScrollView>(null);
+  const [offsetsById, setOffsetsById] = useState<Record<string, number>>({});
+  const selectedOffset = offsetsById[selectedId ?? ''];
+
+  useEffect(() => {
+    if (selectedOffset !== undefined) scrollRef.current?.scrollTo({ x: Math.max(0, selectedOffset - SCROLL_MARGIN) });
+  }, [selectedOffset]);
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scrollView}
+    >
+      <Row role="radiogroup" aria-label="Family member" style={styles.row}>
+        {members.map((member) => {
+          const isSelected = member.id === selectedId;
+          const textColor = isSelected ? 'onInverse' : 'text';
+          return (
+            <Touchable
+              key={member.id}
+              role="radio"
+              label={member.name}
+              aria-checked={isSelected}
+              onPress={() => onSelect(member.id)}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setOffsetsById((offsets) => ({ ...offsets, [member.id]: layout.x }))
+              }
+              style={styles.target}
+            >
+              <Row gap={6} style={[styles.chip, isSelected && styles.selected]}>
+                <Avatar member={member} size={27} textColor={textColor} />
+                <Text variant="subheadStrong" color={textColor} numberOfLines={1}>
+                  {member.name}
+                </Text>
+              </Row>
+            </Touchable>
+          );
+        })}
+      </Row>
+    </ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
+  row: { paddingHorizontal: spacing.lg },
+  target: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
+  chip: {
+    maxWidth: 200,
+    padding: 6,
+    paddingRight: spacing.md,
+    borderRadius: radius.pill,
+    backgroundColor: colors.track,
+  },
+  selected: { backgroundColor: colors.inverse },
+}));

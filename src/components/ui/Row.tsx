@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { View, type ViewProps, type ViewStyle } from 'react-native';
+
+import { spacing } from '@/theme/metrics';
+
+type RowProps = ViewProps & {
+  gap?: number;
+  align?: ViewStyle['alignItems'];
+  justify?: ViewStyle['justifyContent'];
+  isWrapping?: boolean;
+};
+
+export function Row({
+  gap = spacing.sm,
+  align = 'center',
+  justify,
+  isWrapping,
+  style,
+  ...props
+}: RowProps): ReactElement {
+  const flexWrap = isWrapping ? 'wrap' : 'nowrap';
+  return (
+    <View
+      {...props}
+      style={[{ flexDirection: 'row', gap, alignItems: align, justifyContent: justify, flexWrap }, style]}
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { FlatList, type FlatListProps, StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/theme/metrics';
+
+import { Column } from './Column';
+import { type ScreenInsets, ScreenScrollView } from './ScreenScrollView';
+
+export type ScreenListOptions<Item> = Omit<FlatListProps<Item>, 'ListHeaderComponent' | 'renderScrollComponent'> & {
+  header?: ReactNode;
+  itemGap?: number;
+  ref?: Ref<FlatList<Item>>;
+};
+
+/** The virtualised form of ScreenScrollView. */
+export function ScreenList<Item>({
+  header,
+  itemGap = 0,
+  bottomInset,
+  footerHeight,
+  contentContainerStyle,
+  ...props
+}: ScreenInsets & ScreenListOptions<Item>): ReactElement {
+  return (
+    <FlatList
+      ItemSeparatorComponent={itemGap > 0 ? () => <View style={{ height: itemGap }} /> : undefined}
+      {...props}
+      ListHeaderComponent={
+        header ? (
+          <Column gap={spacing.md} style={styles.header}>
+            {header}
+          </Column>
+        ) : null
+      }
+      contentContainerStyle={[styles.content, contentContainerStyle]}
+      renderScrollComponent={(scrollProps) => (
+        <ScreenScrollView {...scrollProps} bottomInset={bottomInset} footerHeight={footerHeight} />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // FlatList does not count a flex gap in its item offsets.
+  content: { gap: 0 },
+  header: { paddingBottom: spacing.md },
+});

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { MIN_TARGET_SIZE, radius, spacing } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useTheme';
+
+import type { ChoiceProps } from './choice';
+import { Field } from './Field';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const TRACK_PADDING = 3;
+
+type SegmentedControlProps<Value> = ChoiceProps<Value> & { isLabelVisible?: boolean };
+
+export function SegmentedControl<Value extends string | number>({
+  options,
+  value,
+  onChange,
+  isLabelVisible,
+  ...field
+}: SegmentedControlProps<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <Field {...field} isLabelHidden={!isLabelVisible}>
+      <View role="radiogroup" aria-label={field.label} style={styles.track}>
+        {options.map((option) => {
+          const isSelected = option.value === value;
+          return (
+            <Touchable
+              key={option.value}
+              role="radio"
+              label={option.label}
+              aria-checked={isSelected}
+              onPress={() => onChange(option.value)}
+              style={styles.target}
+            >
+              <View style={[styles.segment, isSelected && styles.selected]}>
+                <Text
+                  variant="subheadStrong"
+                  color={isSelected ? 'text' : 'secondary'}
+                  align="center"
+                  maxFontSizeMultiplier={1.5}
+                >
+                  {option.label}
+                </Text>
+              </View>
+            </Touchable>
+          );
+        })}
+      </View>
+    </Field>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  track: { flexDirection: 'row', borderRadius: radius.field + TRACK_PADDING, backgroundColor: colors.track },
+  target: { flex: 1, minHeight: MIN_TARGET_SIZE, padding: TRACK_PADDING },
+  segment: { flexGrow: 1, justifyContent: 'center', padding: spacing.xs, borderRadius: radius.field },
+  selected: { backgroundColor: colors.raised, boxShadow: colors.cardShadow },
+}));

@@ -1,0 +1,116 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { type ReactElement, type ReactNode, useCallback, useEffect, useRef } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radius, spacing } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useTheme';
+
+import { confirmDiscard } from './confirmation';
+import { useOverlay } from './overlayStack';
+import { SheetContent } from './SheetContent';
+
+type SheetProps = {
+  title: string;
+  subtitle?: string;
+  onClose: () => void;
+  /** Disables the closing gestures and asks before closing. */
+  isDirty?: boolean;
+  children: ReactNode;
+};
+
+/** A bottom sheet that is open while it is mounted. Its children render in a portal under UiProviders. */
+export function Sheet({ onClose, isDirty = false, ...content }: SheetProps): ReactElement {
+  const styles = useStyles();
+  const topInset = useSafeAreaInsets().top + spacing.lg;
+  const { height } = useWindowDimensions();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isMountedRef = useRef(false);
+
+  async function requestClose(): Promise<void> {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  }
+
+  // The modal also reports the dismissal that follows unmounting, when `onClose` could close a newer sheet.
+  function handleDismiss(): void {
+    if (isMountedRef.current) onClose();
+  }
+
+  const overlayId = useOverlay(requestClose);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    modalRef.current?.present();
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
+
+  const renderBackdrop = useCallback(
+    (props: BottomSheetBackdropProps) => (
+      <View aria-hidden style={[props.style, styles.backdropFrame]}>
+        <BottomSheetBackdrop
+          {...props}
+          appearsOnIndex={0}
+          disappearsOnIndex={-1}
+          pressBehavior={isDirty ? 'none' : 'close'}
+        />
+      </View>
+    ),
+    [isDirty, styles],
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      // By default the sheet is a single "adjustable" element, which hides its controls from VoiceOver.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      stackBehavior="push"
+      topInset={topInset}
+      maxDynamicContentSize={height - topInset}
+      enablePanDownToClose={!isDirty}
+      onDismiss={handleDismiss}
+      backdropComponent={renderBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <SheetContent {...content} overlayId={overlayId} onRequestClose={requestClose} />
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function SheetHandle(): ReactElement {
+  return <View style={useStyles().handle} />;
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  backdropFrame: { pointerEvents: 'box-none' },
+  background: {
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.surface,
+    pointerEvents: 'none',
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 38,
+    height: 5,
+    marginVertical: spacing.sm,
+    borderRadius: radius.pill,
+    backgroundColor: colors.fieldBorder,
+  },
+}));

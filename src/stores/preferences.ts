@@ -1,0 +1,53 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+import type { AccentName } from '@/theme/colors';
+
+/** Settings of this phone. They are neither synced nor exported. */
+export type Preferences = {
+  appearanceMode: 'light' | 'dark' | 'system';
+  accent: AccentName;
+  weightUnit: 'kg' | 'lb';
+  volumeUnit: 'ml' | 'floz';
+  heightUnit: 'cm' | 'ftin';
+  hasAcceptedDisclaimer: boolean;
+  hasUploadConsent: boolean;
+  modelConsent: 'undecided' | 'granted' | 'declined';
+  isAnalyticsEnabled: boolean;
+  isAppLockEnabled: boolean;
+  lastExportedAt: number | null;
+};
+
+const defaultPreferences: Preferences = {
+  appearanceMode: 'system',
+  accent: 'green',
+  weightUnit: 'kg',
+  volumeUnit: 'ml',
+  heightUnit: 'cm',
+  hasAcceptedDisclaimer: false,
+  hasUploadConsent: false,
+  modelConsent: 'undecided',
+  isAnalyticsEnabled: false,
+  isAppLockEnabled: false,
+  lastExportedAt: null,
+};
+
+/** Whether reading the stored preferences has finished. After a failed read the defaults apply. */
+export const usePreferencesHydration = create<boolean>(() => false);
+
+export const usePreferences = create<Preferences>()(
+  persist(() => defaultPreferences, {
+    name: 'preferences',
+    storage: createJSONStorage(() => AsyncStorage),
+    onRehydrateStorage: () => () => usePreferencesHydration.setState(true),
+  }),
+);
+
+export function updatePreferences(changes: Partial<Preferences>): void {
+  usePreferences.setState(changes);
+}
+
+export function resetPreferences(): void {
+  usePreferences.setState(defaultPreferences, true);
+}
