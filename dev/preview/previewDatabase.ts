@@ -1,0 +1,28 @@
+import { toLocalDate } from '@/domain/dates';
+import { openExpoDatabase } from '@/platform/sqlite';
+import type { Database } from '@/storage/database';
+import { listMembers } from '@/storage/repositories/members';
+import { updatePreferences } from '@/stores/preferences';
+
+import { createSampleFamily } from '../samples/sampleFamily';
+import { seedMembers, type MemberSeed } from '../samples/seed';
+
+/** A test passes its data in local storage; a developer opens the preview at `/?sample`. */
+function takeSeed(): MemberSeed[] | null {
+  const json = localStorage.getItem('preview.seed');
+  localStorage.removeItem('preview.seed');
+  if (json) return JSON.parse(json) as MemberSeed[];
+  return new URLSearchParams(location.search).has('sample') ? createSampleFamily(toLocalDate(new Date())) : null;
+}
+
+const seed = takeSeed();
+
+export async function openPreviewDatabase(): Promise<Database> {
+  if (localStorage.getItem('preview.databaseFailure')) throw new Error('preview.databaseFailure is set');
+  const database = await openExpoDatabase();
+  if (seed && (await database.read(listMembers)).length === 0) {
+    await database.write((transaction) => seedMembers(transaction, seed));
+    updatePreferences({ hasAcceptedDisclaimer: true });
+  }
+  return database;
+}

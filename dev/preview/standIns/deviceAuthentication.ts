@@ -1,0 +1,3 @@
+import type { DeviceAuthentication } from '@/platform/deviceAuthentication';
+
+export const previewDeviceAuthentication: DeviceAuthentication = {};

@@ -1,0 +1,3 @@
+import type { PagePicker } from '@/platform/pagePicker';
+
+export const previewPagePicker: PagePicker = {};

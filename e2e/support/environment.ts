@@ -1,0 +1,16 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+export const API_PORT = Number(process.env.E2E_API_PORT ?? 8100);
+export const API_URL = `http://127.0.0.1:${API_PORT}`;
+export const PREVIEW_PORT = Number(process.env.E2E_PREVIEW_PORT ?? 8182);
+
+const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export function findChromium() {
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const candidates = CHROMIUM_COMMANDS.flatMap((name) => directories.map((directory) => path.join(directory, name)));
+  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
+  if (!executablePath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+  return executablePath;
+}

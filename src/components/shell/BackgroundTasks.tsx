@@ -1,0 +1,27 @@
+import { useEffect } from 'react';
+
+import { startAiWorker, type AiHandler } from '@/ai/queue';
+import { useConnectivityMonitor } from '@/hooks/useConnectivityMonitor';
+import { useRuntime } from '@/hooks/useRuntime';
+import type { Runtime } from '@/runtime';
+import { deleteUnreferencedPages } from '@/storage/pageCleanup';
+
+const AI_HANDLERS: AiHandler[] = [];
+
+function startPageCleanup({ database, services }: Runtime): () => void {
+  void deleteUnreferencedPages(database, services.pageFiles);
+  return database.subscribe((tableNames) => {
+    if (tableNames.has('report_pages')) void deleteUnreferencedPages(database, services.pageFiles);
+  });
+}
+
+/** Runs the work that continues whichever screen is open. */
+export function BackgroundTasks(): null {
+  const runtime = useRuntime();
+  useConnectivityMonitor();
+  useEffect(() => {
+    const stopFunctions = [startPageCleanup(runtime), ...AI_HANDLERS.map((handler) => startAiWorker(runtime, handler))];
+    return () => stopFunctions.forEach((stopTask) => stopTask());
+  }, [runtime]);
+  return null;
+}

@@ -1,0 +1,3 @@
+export interface DeviceAuthentication {}
+
+export const expoDeviceAuthentication: DeviceAuthentication = {};

@@ -1,0 +1,3 @@
+export interface Notifications {}
+
+export const expoNotifications: Notifications = {};

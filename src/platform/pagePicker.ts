@@ -1,0 +1,3 @@
+export interface PagePicker {}
+
+export const expoPagePicker: PagePicker = {};

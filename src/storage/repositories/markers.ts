@@ -1,0 +1,63 @@
+import { and, asc, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+
+import { assessMarker, type AssessedMarker } from '@/domain/lab/assessment';
+import type { Member } from '@/domain/records';
+
+import type { Session } from '../database';
+import { matchAny } from '../records/rows';
+import { markers, reports } from '../schema/records';
+
+const { updatedAt, isDirty, remoteVersion, syncErrorCode, recencyKey, ...contentColumns } = getTableColumns(markers);
+
+const datedMarkerColumns = {
+  ...contentColumns,
+  reportDate: reports.reportDate,
+  reportKind: reports.kind,
+  reportCreatedAt: reports.createdAt,
+  acknowledgedAt: reports.acknowledgedAt,
+};
+
+/** Returns the matching markers, newest report first and in printed order within a report. */
+async function selectMarkers(session: Session, member: Member, condition?: SQL, limit = -1): Promise<AssessedMarker[]> {
+  const rows = await session
+    .select(datedMarkerColumns)
+    .from(markers)
+    .innerJoin(reports, eq(reports.id, markers.reportId))
+    .where(condition)
+    .orderBy(desc(recencyKey), asc(markers.sortIndex))
+    .limit(limit);
+  return rows.map((row) => ({ ...row, assessment: assessMarker(row, member, row.reportDate) }));
+}
+
+export function listReportMarkers(session: Session, member: Member, reportIds: string[]): Promise<AssessedMarker[]> {
+  return selectMarkers(session, member, matchAny(markers.reportId, reportIds));
+}
+
+/** Returns the values of one code, newest first. */
+export function listMarkerHistory(
+  session: Session,
+  member: Member,
+  code: string,
+  limit?: number,
+): Promise<AssessedMarker[]> {
+  return selectMarkers(session, member, and(eq(markers.memberId, member.id), eq(markers.code, code)), limit);
+}
+
+/** Returns the newest `countPerCode` values of every code. The cost does not depend on the length of the history. */
+export function listLatestMarkers(session: Session, member: Member, countPerCode = 1): Promise<AssessedMarker[]> {
+  // The recursive query steps from one code to the next in the index; SELECT DISTINCT would read every row.
+  const latestRowIds = sql`
+    with recursive codes(code) as (
+      select min(code) from markers where member_id = ${member.id}
+      union all
+      select (select min(code) from markers where member_id = ${member.id} and code > codes.code)
+      from codes where code is not null
+    )
+    select latest.rowid from codes, markers as latest
+    where latest.rowid in (
+      select rowid from markers
+      where member_id = ${member.id} and code = codes.code and recency_key is not null
+      order by recency_key desc limit ${countPerCode}
+    )`;
+  return selectMarkers(session, member, sql`${markers}.rowid in (${latestRowIds})`);
+}

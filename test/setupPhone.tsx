@@ -1,0 +1,23 @@
+import './setupLogic';
+
+import { useConnectivity } from '@/stores/connectivity';
+import { resetPreferences } from '@/stores/preferences';
+import { selectMember } from '@/stores/selectedMember';
+
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
+jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...jest.requireActual('@gorhom/bottom-sheet/mock') }));
+jest.mock('expo-network', () => ({ useNetworkState: () => ({ isConnected: true }) }));
+
+// The router's test library registers Reanimated's own mock, which lacks useReducedMotion.
+jest.requireActual('expo-router/testing-library');
+jest.doMock('react-native-reanimated', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => true,
+}));
+
+beforeEach(() => {
+  resetPreferences();
+  selectMember(null);
+  useConnectivity.setState({ isOnline: true });
+});
