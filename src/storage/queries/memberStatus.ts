@@ -1,0 +1,87 @@
+import { and, eq } from 'drizzle-orm';
+
+import { computeBioAge, type BioAge } from '../repositories/domain/bioAge/bioAge';
+import type { DatedWeight } from '../repositories/domain/bioAge/contributions';
+import { shiftDate } from '../repositories/domain/dates';
+import { compareByAttention } from '../repositories/domain/family/ordering';
+import { resolveGoals, type Goals } from '../repositories/domain/habits/goals';
+import { computeVitality, SCORE_INPUT_DAY_COUNT, type Vitality } from '../repositories/domain/habits/vitality';
+import type { AssessedMarker } from '../repositories/domain/lab/assessment';
+import { computeAttention, type Attention } from '../repositories/domain/lab/attention';
+import type { LocalDate, Member, Report } from '../repositories/domain/records';
+
+import type { Session } from '../database';
+import { reports } from '../schema/records';
+import { getLatestWeight, listLogs } from '../repositories/dailyLogs';
+import { listLatestMarkers, listReportMarkers } from '../repositories/markers';
+import { getMember, listMembers, type FamilyMember } from '../repositories/members';
+import { listReports } from '../repositories/reports';
+
+/** Everything that is derived about a member for one date. */
+export interface MemberStatus {
+  member: FamilyMember;
+  goals: Goals;
+  vitality: Vitality | null;
+  isLoggedToday: boolean;
+  latestWeight: DatedWeight | null;
+  /** The latest value of every code. */
+  latestMarkers: AssessedMarker[];
+  latestReport: Report | null;
+  attention: Attention;
+  bioAge: BioAge;
+}
+
+/** Lab reports with the same date count as one. */
+async function listLabMarkersOnDate(session: Session, member: Member, date: LocalDate): Promise<AssessedMarker[]> {
+  const rows = await session
+    .select({ id: reports.id })
+    .from(reports)
+    .where(and(eq(reports.memberId, member.id), eq(reports.kind, 'lab'), eq(reports.reportDate, date)));
+  const reportIds = rows.map(({ id }) => id);
+  return listReportMarkers(session, member, reportIds);
+}
+
+/** Every query is an index lookup, so the cost does not depend on the length of the member's history. */
+export async function loadMemberStatus(
+  session: Session,
+  member: FamilyMember,
+  today: LocalDate,
+): Promise<MemberStatus> {
+  const logs = await listLogs(session, member.id, shiftDate(today, 1 - SCORE_INPUT_DAY_COUNT), today);
+  const latestWeight = await getLatestWeight(session, member.id, today);
+  const latestMarkers = await listLatestMarkers(session, member);
+  const [latestReport = null] = await listReports(session, member.id, 'lab', 1);
+  const [homeReading] = await listReports(session, member.id, 'home_reading', 1);
+  const latestReportMarkers = latestReport ? await listLabMarkersOnDate(session, member, latestReport.reportDate) : [];
+  const homeReadingMarkers = homeReading ? await listReportMarkers(session, member, [homeReading.id]) : [];
+
+  const goals = resolveGoals(member, today);
+  const vitality = computeVitality(logs, goals, today);
+  return {
+    member,
+    goals,
+    vitality,
+    isLoggedToday: logs.some(({ date }) => date === today),
+    latestWeight,
+    latestMarkers,
+    latestReport,
+    attention: computeAttention({ latestReportMarkers, homeReadingMarkers, latestMarkers }),
+    bioAge: computeBioAge({ member, latestMarkers, latestWeight, goals, vitality }, today),
+  };
+}
+
+export async function findMemberStatus(
+  session: Session,
+  memberId: string,
+  today: LocalDate,
+): Promise<MemberStatus | null> {
+  const member = await getMember(session, memberId);
+  return member && loadMemberStatus(session, member, today);
+}
+
+/** Returns the status of every member, those who need attention first. */
+export async function loadFamilyStatus(session: Session, today: LocalDate): Promise<MemberStatus[]> {
+  const statuses: MemberStatus[] = [];
+  for (const member of await listMembers(session)) statuses.push(await loadMemberStatus(session, member, today));
+  return statuses.sort((first, second) => compareByAttention(first.attention, second.attention));
+}
