@@ -1,0 +1,53 @@
+"""Decodes uploaded photos and encodes page images."""
+
+import io
+
+from PIL import Image, ImageOps
+
+from labkin.extraction.errors import FileError, PageErrorCode
+from labkin.extraction.limits import MAX_PIXEL_COUNT, check_limit
+
+IMAGE_FORMATS = ("JPEG", "PNG", "WEBP")
+# More pixels than this add nothing to the recognition of a page.
+MAX_PHOTO_SIDE = 4096
+PREVIEW_SIDE = 1800
+PREVIEW_JPEG_QUALITY = 75
+# Pillow's parsers report a malformed file with any of these.
+DECODING_ERRORS = (OSError, SyntaxError, ValueError)
+
+
+def open_image(content: bytes) -> Image.Image:
+    """Reads the header only, and raises `FileError` for an image that is too large to decode."""
+    try:
+        image = Image.open(io.BytesIO(content), formats=IMAGE_FORMATS)
+    except Image.DecompressionBombError as error:
+        message = f"pixel_count exceeds max_pixel_count={MAX_PIXEL_COUNT}"
+        raise FileError(PageErrorCode.PAGE_TOO_LARGE, message) from error
+    except DECODING_ERRORS as error:
+        raise FileError(PageErrorCode.CORRUPT_FILE, "image header is truncated or malformed") from error
+    check_limit("pixel_count", image.width * image.height, MAX_PIXEL_COUNT, PageErrorCode.PAGE_TOO_LARGE)
+    return image
+
+
+def decode_photo(content: bytes) -> Image.Image:
+    """Returns the RGB image as a viewer shows it: with its EXIF orientation applied, on a white ground."""
+    image = open_image(content)
+    try:
+        if image.mode == "I;16":
+            image = image.point(lambda level: level / 256).convert("L")
+        image.thumbnail((MAX_PHOTO_SIDE, MAX_PHOTO_SIDE), reducing_gap=1)
+        ImageOps.exif_transpose(image, in_place=True)
+        if image.has_transparency_data:
+            image = Image.alpha_composite(Image.new("RGBA", image.size, "white"), image.convert("RGBA"))
+        return image.convert("RGB")
+    except DECODING_ERRORS as error:
+        raise FileError(PageErrorCode.CORRUPT_FILE, "image data is truncated or malformed") from error
+
+
+def encode_preview(image: Image.Image) -> bytes:
+    if max(image.size) > PREVIEW_SIDE:
+        image = image.copy()
+        image.thumbnail((PREVIEW_SIDE, PREVIEW_SIDE), Image.Resampling.BILINEAR, reducing_gap=1)
+    buffer = io.BytesIO()
+    image.save(buffer, "JPEG", quality=PREVIEW_JPEG_QUALITY)
+    return buffer.getvalue()

@@ -1,0 +1,81 @@
+"""Turns the recognition network's frames into characters with positions and confidences."""
+
+import unicodedata
+from collections import defaultdict
+from functools import cache
+from itertools import groupby
+from typing import NamedTuple
+
+import numpy as np
+from numpy.typing import NDArray
+
+from labkin.extraction.ocr.engine import FRAME_WIDTH, classify_frames, get_alphabet
+from labkin.extraction.ocr.geometry import GrayImage
+
+BLANK = ""
+SPACE = " "
+DECIMAL_SEPARATORS = ".,"
+MIN_CLASS_PROBABILITY = 0.01
+LOOKALIKES = {"—": "-", "─": "-", "〈": "<", "〉": ">", "【": "[", "】": "]", "∶": ":", "∧": "^", "Λ": "^", "Ο": "O"}
+# The network under-reports faint decimal points, so a small probability for one already casts doubt on a number.
+OMITTED_SEPARATOR_WEIGHT = 4
+
+Frame = dict[str, float]
+"""The probability of each likely character in one frame."""
+
+
+class Character(NamedTuple):
+    text: str
+    center: float
+    """Pixels from the left edge of the strip."""
+    confidence: float
+    space_probability: float
+    """The probability of a space before this character."""
+
+
+def recognize_characters(strip: GrayImage) -> list[Character]:
+    return decode_frames(_merge_lookalikes(classify_frames(strip)))
+
+
+def decode_frames(frames: list[Frame]) -> list[Character]:
+    """Decode CTC frames greedily: consecutive frames with the same best class are one character."""
+    characters: list[Character] = []
+    gap: list[Frame] = []
+    frame_index = 0
+    for text, group in groupby(frames, key=lambda frame: max(frame, key=frame.__getitem__, default=BLANK)):
+        run = list(group)
+        if text in (BLANK, SPACE):
+            gap += run
+        else:
+            confidence = _find_max_probability(run, DECIMAL_SEPARATORS if text in DECIMAL_SEPARATORS else text)
+            if text.isdigit() and characters and characters[-1].text.isdigit():
+                separator_probability = _find_max_probability(gap, DECIMAL_SEPARATORS)
+                confidence = min(confidence, max(1 - OMITTED_SEPARATOR_WEIGHT * separator_probability, 0))
+            center = (frame_index + len(run) / 2) * FRAME_WIDTH
+            characters.append(Character(text, center, min(confidence, 1), _find_max_probability(gap, SPACE)))
+            gap = []
+        frame_index += len(run)
+    return characters
+
+
+def _find_max_probability(frames: list[Frame], texts: str) -> float:
+    return max((sum(frame.get(text, 0) for text in texts) for frame in frames), default=0)
+
+
+def _merge_lookalikes(probabilities: NDArray[np.float32]) -> list[Frame]:
+    """Add up the classes that print alike, such as the ASCII and the full-width parenthesis."""
+    alphabet = _get_folded_alphabet()
+    frames: list[Frame] = [defaultdict(float) for _ in probabilities]
+    for frame_index, class_index in np.argwhere(probabilities > MIN_CLASS_PROBABILITY):
+        frames[frame_index][alphabet[class_index]] += float(probabilities[frame_index, class_index])
+    return frames
+
+
+@cache
+def _get_folded_alphabet() -> list[str]:
+    return [BLANK, *map(_fold_character, get_alphabet()[1:])]
+
+
+def _fold_character(character: str) -> str:
+    is_full_width = unicodedata.east_asian_width(character) == "F"
+    return unicodedata.normalize("NFKC", character) if is_full_width else LOOKALIKES.get(character, character)

@@ -1,0 +1,90 @@
+"""The OCR pipeline: orient the photo, find the text, recognise it, and flatten its positions."""
+
+from dataclasses import dataclass
+
+import numpy as np
+
+from labkin.extraction.ocr.dewarping import flatten_points
+from labkin.extraction.ocr.geometry import (
+    FloatArray,
+    GrayImage,
+    build_rotation_matrix,
+    measure_heights,
+    transform_points,
+)
+from labkin.extraction.ocr.orientation import build_canvas
+from labkin.extraction.ocr.recognition import RecognizedWord, recognize_words
+from labkin.extraction.ocr.regions import find_missed_regions, find_regions
+from labkin.extraction.parsing.results import BoundingBox
+from labkin.extraction.words import PageWords, Word
+
+# Logos, signatures and specks are read with less confidence than this.
+MIN_REGION_CONFIDENCE = 0.25
+MIN_MISSED_REGION_CONFIDENCE = 0.7
+# A detected region is taller than its font size.
+FONT_SIZE_RATIO = 0.8
+
+
+@dataclass(frozen=True, slots=True)
+class RecognizedPage:
+    page_words: PageWords
+    photo_quads: FloatArray
+    """For each word, its corners in fractions of the upright photo."""
+    rotation: int
+    """The clockwise turn, a multiple of 90 degrees, that makes the photo upright."""
+
+    def locate_in_photo(self, box: BoundingBox) -> BoundingBox:
+        """Return the part of the upright photo that shows the words inside `box`, a rectangle on the flat page."""
+        page = self.page_words
+        is_inside = [
+            box.x <= (word.left + word.right) / 2 / page.width <= box.x + box.width
+            and box.y <= (word.top + word.bottom) / 2 / page.height <= box.y + box.height
+            for word in page.words
+        ]
+        corners = (self.photo_quads[is_inside] if any(is_inside) else self.photo_quads).reshape(-1, 2).clip(0, 1)
+        return BoundingBox(*corners.min(axis=0).tolist(), *np.ptp(corners, axis=0).tolist())
+
+
+def recognize_page(photo: GrayImage) -> RecognizedPage | None:
+    """Return None when the photo shows no legible text."""
+    canvas = build_canvas(photo)
+    if canvas is None:
+        return None
+    quads, words = _read_regions(canvas.image, list(find_regions(canvas.image)), MIN_REGION_CONFIDENCE)
+    if not words:
+        return None
+    missed_quads = find_missed_regions(canvas.image, np.array(quads))
+    words += _read_regions(canvas.image, missed_quads, MIN_MISSED_REGION_CONFIDENCE)[1]
+    photo_quads = transform_points(np.array([word.quad for word in words]), canvas.to_photo) / photo.shape[::-1]
+    return RecognizedPage(
+        page_words=_flatten_words(canvas.image, np.array(quads), words),
+        photo_quads=transform_points(photo_quads, build_rotation_matrix(-canvas.rotation, center=(0.5, 0.5))),
+        rotation=canvas.rotation,
+    )
+
+
+def _read_regions(
+    canvas: GrayImage, quads: list[FloatArray], min_confidence: float
+) -> tuple[list[FloatArray], list[RecognizedWord]]:
+    """Return the legible regions and their words."""
+    legible_quads, words = [], []
+    for quad in quads:
+        region_words = recognize_words(canvas, quad)
+        if any(word.confidence >= min_confidence or len(word.text) > 2 for word in region_words):
+            legible_quads.append(quad)
+            words += region_words
+    return legible_quads, words
+
+
+def _flatten_words(canvas: GrayImage, region_quads: FloatArray, words: list[RecognizedWord]) -> PageWords:
+    quads = np.array([word.quad for word in words])
+    side_midpoints = (quads[:, [0, 1]] + quads[:, [3, 2]]) / 2
+    flat_sides = flatten_points(canvas, region_quads, side_midpoints.reshape(-1, 2)).reshape(-1, 2, 2)
+    half_heights = FONT_SIZE_RATIO * measure_heights(quads) / 2
+    centers = flat_sides[:, :, 1].mean(axis=1)
+    boxes = np.column_stack([flat_sides[:, 0, 0], centers - half_heights, flat_sides[:, 1, 0], centers + half_heights])
+    flat_words = [
+        Word(word.text, left, top, right, bottom, word.confidence)
+        for word, (left, top, right, bottom) in zip(words, boxes.tolist(), strict=True)
+    ]
+    return PageWords(flat_words, width=canvas.shape[1], height=canvas.shape[0], is_ocr=True)

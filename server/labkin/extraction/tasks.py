@@ -1,0 +1,58 @@
+"""The functions that worker processes run. Their arguments and results cross the process boundary by pickle."""
+
+import re
+from dataclasses import dataclass
+
+import numpy as np
+from PIL import Image
+
+from labkin.extraction.errors import FileError, PageErrorCode
+from labkin.extraction.images import PREVIEW_SIDE, decode_photo, encode_preview, open_image
+from labkin.extraction.ocr.reader import RecognizedPage, recognize_page
+from labkin.extraction.pdf.document import open_document, render_page
+from labkin.extraction.pdf.reader import TextLayer, read_text_layer
+
+IMAGE_SIGNATURE = re.compile(rb"\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP", re.DOTALL)
+PDF_SIGNATURE = re.compile(rb".{0,1024}%PDF-", re.DOTALL)
+# About 240 dots per inch on an A4 page.
+SCAN_RENDER_SIDE = 2800
+
+
+@dataclass(frozen=True, slots=True)
+class Scan:
+    recognized_page: RecognizedPage | None
+    upright_jpeg: bytes
+
+
+def open_file(content: bytes) -> list[TextLayer | None]:
+    """Returns each page's text layer, or None for a page that needs OCR. The content decides the type, not the name."""
+    if not content:
+        raise FileError(PageErrorCode.EMPTY_FILE, "file_bytes=0")
+    if is_image(content):
+        open_image(content)
+        return [None]
+    if not PDF_SIGNATURE.match(content):
+        raise FileError(PageErrorCode.UNSUPPORTED_FILE_TYPE, "file signature is not JPEG, PNG, WebP or PDF")
+    with open_document(content) as document:
+        return [read_text_layer(page) for page in document]
+
+
+def is_image(content: bytes) -> bool:
+    return IMAGE_SIGNATURE.match(content) is not None
+
+
+def scan_page(content: bytes, page_index: int) -> Scan:
+    if is_image(content):
+        image = decode_photo(content)
+    else:
+        with open_document(content) as document:
+            image = render_page(document[page_index], SCAN_RENDER_SIDE)
+    recognized_page = recognize_page(np.asarray(image.convert("L")))
+    if recognized_page is not None and recognized_page.rotation != 0:
+        image = image.rotate(-recognized_page.rotation, expand=True)
+    return Scan(recognized_page, encode_preview(image))
+
+
+def render_preview(content: bytes, page_index: int, rotation: int) -> bytes:
+    with open_document(content) as document:
+        return encode_preview(render_page(document[page_index], PREVIEW_SIDE, rotation))
