@@ -1,0 +1,39 @@
+"""Rectangles in page units."""
+
+from collections.abc import Iterable
+from typing import NamedTuple
+
+
+class Box(NamedTuple):
+    left: float
+    top: float
+    right: float
+    bottom: float
+
+    @property
+    def height(self) -> float:
+        return self.bottom - self.top
+
+    @property
+    def center_x(self) -> float:
+        return (self.left + self.right) / 2
+
+    @property
+    def center_y(self) -> float:
+        return (self.top + self.bottom) / 2
+
+
+def merge_boxes(boxes: Iterable[Box]) -> Box:
+    lefts, tops, rights, bottoms = zip(*boxes, strict=True)
+    return Box(min(lefts), min(tops), max(rights), max(bottoms))
+
+
+def slice_box(box: Box, start_fraction: float, end_fraction: float) -> Box:
+    """Return the part of `box` between two fractions of its width."""
+    width = box.right - box.left
+    return Box(box.left + width * start_fraction, box.top, box.left + width * end_fraction, box.bottom)
+
+
+def measure_overlap(first: Box, second: Box) -> float:
+    """Return the horizontal overlap. A negative result is the width of the gap between the boxes."""
+    return min(first.right, second.right) - max(first.left, second.left)

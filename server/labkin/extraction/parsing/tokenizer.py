@@ -1,0 +1,64 @@
+"""Splits a line into typed tokens, wherever its spaces are: `7.2H` is two tokens, and `3.5 - 5.1` is one."""
+
+import re
+from bisect import bisect_right
+
+from labkin.extraction.parsing.cells import Cell
+from labkin.extraction.parsing.dates import DATE
+from labkin.extraction.parsing.geometry import merge_boxes, slice_box
+from labkin.extraction.parsing.numbers import UNSIGNED_NUMBER
+from labkin.extraction.parsing.ranges import BOUND, INTERVAL
+from labkin.extraction.parsing.text import IDEOGRAPHS, LETTER, build_alternation, fold_text
+from labkin.extraction.parsing.tokens import CELL_SEPARATOR, Kind, Line, Token
+from labkin.extraction.parsing.vocabulary.units import POWER_UNIT, UNIT
+from labkin.extraction.parsing.vocabulary.values import HIGH_FLAGS, LOW_FLAGS, NEUTRAL_FLAGS, TEXT_RESULT
+
+_GRADE = r"(?<![^\s(:])(?:[1-4]\+|\+{2,4}|\+/?-|±|\((?:\+{1,4}|-|±)\))(?![\w.])"
+_TITER = r"[<>]? ?1 ?: ?\d{1,4}(?![\d:.]| ?[ap]m)"
+_FLAG_WORD = build_alternation(f"{HIGH_FLAGS}, {LOW_FLAGS}, {NEUTRAL_FLAGS}")
+# Digits continue a word, as in "B-12" and "HbA1c", unless they are a decimal number or follow a long word.
+_WORD = rf"{LETTER}{{7,}}+|{LETTER}++(?:-?\d{{1,3}}(?![.,]?\d){LETTER}*+)*+|[{IDEOGRAPHS}](?:(?![阴阳陰陽]性)[{IDEOGRAPHS}])*+"
+
+_RULES = (
+    (Kind.DATE, DATE),
+    (Kind.TEXT_RESULT, f"{_GRADE}|{_TITER}"),
+    (Kind.TIME, r"\d{1,2}:\d\d(?::\d\d)?(?![\d.,])(?: ?[ap]m\b)?"),
+    (Kind.UNIT, POWER_UNIT),
+    (Kind.INTERVAL, INTERVAL),
+    (Kind.BOUND, BOUND),
+    (Kind.PRESSURE, r"\d{2,3} ?/ ?\d{2,3}(?![\d/.,]| ?(?:wbc|ml|h\b))"),
+    (Kind.NUMBER, rf"(?:(?<![^\s:=(])[-+])?{UNSIGNED_NUMBER}(?![.,/-]\d)"),
+    (Kind.CODE, r"\d++(?:(?:[.,/]| ?- ?)\d++)*+"),
+    (Kind.UNIT, UNIT),
+    (Kind.TEXT_RESULT, rf"{TEXT_RESULT}(?![^\W\d_])"),
+    (Kind.FLAG, rf"{_FLAG_WORD}(?!{LETTER}|[-./]{LETTER})|[↑↓▲▼⬆⬇⇧⇩*!]++"),
+    (Kind.WORD, _WORD),
+    (Kind.SYMBOL, r"-++|\S"),
+)
+"""In order of precedence. The patterns have no capturing groups."""
+
+_TOKEN = re.compile(r"(?=\S)(?:" + "|".join(f"({pattern})" for _, pattern in _RULES) + ")")
+
+
+def tokenize_line(cells: list[Cell]) -> Line:
+    fragments = [fragment for cell in cells for fragment in cell.fragments]
+    text = "".join(CELL_SEPARATOR + " ".join(fragment.text for fragment in cell.fragments) for cell in cells)
+    offsets = [1]
+    for fragment in fragments:
+        offsets.append(offsets[-1] + len(fragment.text) + 1)
+
+    tokens = []
+    for match in _TOKEN.finditer(fold_text(text)):
+        start, end = match.span()
+        indexes = range(bisect_right(offsets, start) - 1, bisect_right(offsets, end - 1))
+        boxes = []
+        for index in indexes:
+            length = len(fragments[index].text)
+            start_fraction, end_fraction = (start - offsets[index]) / length, (end - offsets[index]) / length
+            boxes.append(slice_box(fragments[index].box, max(start_fraction, 0), min(end_fraction, 1)))
+        kind, _ = _RULES[(match.lastindex or 0) - 1]
+        confidence = min(fragments[index].confidence for index in indexes)
+        printed, folded = (part.replace(CELL_SEPARATOR, " ") for part in (text[start:end], match[0]))
+        separator = text[start - 1] if text[start - 1].isspace() else ""
+        tokens.append(Token(kind, printed, folded, separator, merge_boxes(boxes), confidence))
+    return tokens

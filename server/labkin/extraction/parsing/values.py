@@ -1,0 +1,89 @@
+"""Selects the token of a line that is its result."""
+
+import re
+
+from labkin.extraction.parsing.tokens import (
+    RANGE_KINDS,
+    VALUE_KINDS,
+    Kind,
+    Line,
+    Token,
+    filter_kinds,
+)
+from labkin.extraction.parsing.vocabulary.columns import ColumnRole
+from labkin.extraction.parsing.vocabulary.labels import DURATION, RANGE_LABEL
+
+REFERENCE_ROLES = (ColumnRole.RANGE, ColumnRole.LOW, ColumnRole.HIGH)
+_PER_FIELD_UNIT = re.compile(r"[hl]\.?p\.?f?|field|campo|champ")
+
+
+def find_value(line: Line) -> Token | None:
+    candidates = [
+        token
+        for index, token in enumerate(line)
+        if token.kind in VALUE_KINDS and token.column is not ColumnRole.PREVIOUS and not _is_part_of_name(line, index)
+    ]
+    in_result_column = [token for token in candidates if token.column is ColumnRole.RESULT]
+    for token in in_result_column + candidates:
+        if _is_value(token, line, candidates):
+            return token
+    return None
+
+
+def _is_value(token: Token, line: Line, candidates: list[Token]) -> bool:
+    """Distinguish a value from a reference range or an expected text, which can look the same."""
+    if token.kind is Kind.INTERVAL and re.search("[.,]", token.text):
+        return False
+    if token.column is ColumnRole.RESULT:
+        return True
+    later_candidates = candidates[candidates.index(token) + 1 :]
+    has_later_range = bool(filter_kinds(later_candidates, *RANGE_KINDS))
+    if token.column in REFERENCE_ROLES:
+        return token.kind is Kind.NUMBER and has_later_range
+    if token.kind is Kind.INTERVAL:
+        is_per_field = any(_PER_FIELD_UNIT.search(unit.folded) for unit in filter_kinds(line, Kind.UNIT))
+        return (is_per_field or has_later_range) and not filter_kinds(later_candidates, Kind.NUMBER)
+    if token.kind is Kind.BOUND and not has_later_range:
+        follows_unit = any(unit.is_cell_start for unit in filter_kinds(line[1 : line.index(token)], Kind.UNIT))
+        return not follows_unit and not filter_kinds(later_candidates, Kind.NUMBER)
+    return True
+
+
+def _is_part_of_name(line: Line, index: int) -> bool:
+    """Recognise row numbers, and the numbers and words in "CA 125", "25-OH Vitamin D" and "Large platelets"."""
+    token = line[index]
+    following = line[index + 1 : index + 5]
+    if index == 0:
+        return token.column is not ColumnRole.RESULT and bool(filter_kinds(following[:3], Kind.WORD))
+    previous = line[index - 1]
+    if previous.text in "([{" and not previous.is_cell_start:
+        return True
+    is_delimited = (
+        token.is_cell_start
+        or previous.text in ":="
+        or (previous.is_cell_start and index > 1 and previous.kind is not Kind.WORD)
+    )
+    if is_delimited and (token.column is ColumnRole.RESULT or token.kind is Kind.TEXT_RESULT):
+        return False
+    if _is_followed_by_word(token, following):
+        return True
+    if is_delimited or not following or not re.fullmatch(r"[\d-]+", token.text):
+        return False
+    next_token = next((other for other in following if other.kind is not Kind.FLAG), following[0])
+    if next_token.kind is Kind.BOUND:
+        return next_token.column is ColumnRole.RESULT or len(filter_kinds(following, *RANGE_KINDS)) > 1
+    is_reference = next_token.column in REFERENCE_ROLES
+    return next_token.text in ":=" or (next_token.kind in (Kind.NUMBER, Kind.TEXT_RESULT) and not is_reference)
+
+
+def _is_followed_by_word(token: Token, following: list[Token]) -> bool:
+    """Return whether a word continues the cell of `token`, other than an unknown unit or the label of a range."""
+    for index, other in enumerate(following):
+        if other.is_cell_start or other.kind not in (Kind.WORD, Kind.SYMBOL):
+            return False
+        if other.kind is Kind.WORD:
+            is_unit = any(later.text.startswith("/") for later in following[index + 1 : index + 2])
+            is_label = RANGE_LABEL.fullmatch(other.folded) and other.separator + following[0].separator
+            is_decimal = token.kind is Kind.NUMBER and "." in token.text
+            return bool(DURATION.fullmatch(other.folded)) or not (is_unit or is_label or is_decimal)
+    return False

@@ -1,0 +1,41 @@
+"""The grammar of units: an optional power of ten, a numerator and up to three denominators."""
+
+from labkin.extraction.parsing.text import LETTER, build_alternation
+
+# OCR and some PDF fonts confuse "l", "I" and "1", so the grammar accepts each of them for the others.
+_AMOUNT = r"(?:[munpf]|mc|micro|milli)?(?:mo[li1]|gms?|gr|g|eq|val|kat|osmol|osm)|(?:[munk]|mc|micro ?)?(?:[il1]\.?u|u\.?i|ie|u)"
+_COUNT = build_alternation("""
+    cells, cell, thousand, thousands, thous, thou, th, tsd, k, million, millions, mill, mil, mio, milion*, milyon,
+    millon*, milhões, mila, miles, bin, ribu, juta, tys, mln, lakh, lakhs, lac, lacs, giga, gpt, tpt, tera, m, t, e,
+    copies, unit, units, au, eu, ru, gpl, mpl, cfu, ufc, ery, leu, rbc, wbc, cel, células, zellen, beats, breaths,
+    г, мг, мкг, нг, пг, моль, ммоль, мкмоль, нмоль, пмоль, ед, мед, мкед, ме, мме, мкме, е, тыс, млн, кл, мл, мм,
+    个, 万, 次
+""")
+_MEASURE = r"[mdunpf]?[li]|mm|kg|cm|f"
+_VOLUME = r"(?:[mdunp]|mc|micro ?)?[li1](?:it(?:er|re))?|c(?:u|ub)?\.? ?mm|mm ?\^?3|mmc|(?:д|м|мк)?л"
+_PER_QUANTITY = build_alternation("""
+    min, minute, s, sec, h, hr, hrs, hour, hora, std, saat, jam, hod, day, d, die, kg, hpf, lpf, hp, lp, h p f, field,
+    campo, champ, wbc, wbcs, leu, ч, час, мин, сут, моль, 分, 小时
+""")
+_SURFACE = r"(?:1[.,]\ ?73 ?)?(?:[mм] ?\^?2|sq\.? ?m)|1[.,]73(?: ?m)?"
+_DENOMINATOR = rf"(?:{_SURFACE}|(?:(?:24|100|[1il] ?st|1) ?)?(?:{_VOLUME}|{_PER_QUANTITY}|{_AMOUNT}))"
+_QUALIFIER = rf"(?: ?{build_alternation('creat, creatinine, crea, krea, cr, alb, hb, feu, ddu, h2o')})?"
+_NUMERATOR = rf"(?:{_AMOUNT}|{_COUNT}|{_MEASURE})\.?{_QUALIFIER}"
+_STANDALONE = build_alternation("""
+    fl, f1, fi, pg, pgm, ml, sec, secs, second, seconds, secondes, secondi, segundos, seg, sek, sn, min, mins, minutes,
+    ratio, index, coi, s/co, mm hg, kpa, bpm, kg, lb, lbs, cm, mm, cumm, cu mm, cmm, percent, cu microns, °c, °f,
+    фл, пг, сек, мм рт ст, 秒
+""")
+
+POWER_UNIT = (
+    r"(?:[x×*х] ?)?(?:10 ?(?:[\^*e~'\"°]{1,2} ?\d{1,2}|\(\d{1,2}\))|10-?(?:3|6|9|12)(?=/(?:[li1л]|[up][li1])\b)|10[\^*°'\"?%](?=/))"
+    rf"(?: ?(?:cells|cel)? ?/? ?{_DENOMINATOR}(?!{LETTER})|/)?"
+    rf"|[x×*х] ?10(?:00| ?[369]| ?12)? ?(?:cells)? ?/ ?{_DENOMINATOR}(?!{LETTER})"
+)
+"""A unit that starts with a power of ten, such as `x10E3/uL`. The tokenizer tries it before a number."""
+
+UNIT = (
+    rf"(?:(?:{_NUMERATOR} ?)?(?:(?:/|per ) ?{_DENOMINATOR}(?!{LETTER}))(?: ?/ ?{_DENOMINATOR}){{0,2}}{_QUALIFIER}"
+    rf"|mm (?:in|at|at the end of) 1(?: ?st)? ?(?:hr|hour)|(?:um|u|mm|m)\^?[23]|{_STANDALONE})(?!{LETTER})(?:\(%\))?"
+    r"|(?:(?:gms?|g|mg|vol)\.? ?)?[%‰]"
+)
