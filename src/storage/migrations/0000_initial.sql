@@ -13,7 +13,9 @@ CREATE TABLE `marker_explanations` (
 	`marker_id` text PRIMARY KEY NOT NULL,
 	`report_id` text NOT NULL,
 	`member_id` text NOT NULL,
-	`status` text NOT NULL
+	`status` text NOT NULL,
+	`request_key` text NOT NULL,
+	`parts` text
 );
 --> statement-breakpoint
 CREATE TABLE `pending_questions` (
@@ -21,6 +23,7 @@ CREATE TABLE `pending_questions` (
 	`member_id` text NOT NULL,
 	`text` text NOT NULL,
 	`status` text NOT NULL,
+	`error_code` text,
 	`created_at` integer NOT NULL
 );
 --> statement-breakpoint
@@ -155,8 +158,12 @@ CREATE TABLE `reminders` (
 CREATE TABLE `report_drafts` (
 	`report_id` text PRIMARY KEY NOT NULL,
 	`member_id` text NOT NULL,
-	`report_date` text NOT NULL,
+	`report_date` text,
 	`status` text NOT NULL,
+	`error_code` text,
+	`date_candidates` text DEFAULT '[]' NOT NULL,
+	`rows` text DEFAULT '[]' NOT NULL,
+	`picker_opened_at` integer,
 	`created_at` integer NOT NULL
 );
 --> statement-breakpoint
@@ -164,9 +171,14 @@ CREATE TABLE `report_pages` (
 	`file_name` text PRIMARY KEY NOT NULL,
 	`report_id` text NOT NULL,
 	`member_id` text NOT NULL,
-	`sort_index` integer NOT NULL
+	`sort_index` integer NOT NULL,
+	`is_image` integer DEFAULT true NOT NULL,
+	`upload_file_name` text,
+	`display_name` text,
+	`error_code` text
 );
 --> statement-breakpoint
+CREATE INDEX `report_pages_by_report` ON `report_pages` (`report_id`);--> statement-breakpoint
 CREATE TABLE `member_access` (
 	`member_id` text PRIMARY KEY NOT NULL,
 	`organizer_user_id` text,

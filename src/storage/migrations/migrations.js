@@ -9,4 +9,4 @@ import m0000 from './0000_initial.sql';
       m0000
     }
   }
-  // e08d8416e8d9
+  // 77afe7da6234
