@@ -185,6 +185,13 @@ CREATE TABLE `member_access` (
 	`linked_user_id` text
 );
 --> statement-breakpoint
+CREATE TABLE `restored_records` (
+	`id` text PRIMARY KEY NOT NULL,
+	`type` text NOT NULL,
+	`member_id` text NOT NULL,
+	`remote_deleted_at` integer
+);
+--> statement-breakpoint
 CREATE TABLE `sync_cursors` (
 	`member_id` text PRIMARY KEY NOT NULL,
 	`version` integer NOT NULL
@@ -195,5 +202,6 @@ CREATE TABLE `sync_state` (
 	`user_id` text,
 	`sync_epoch` text,
 	`clock_offset_ms` integer DEFAULT 0 NOT NULL,
-	`last_sync_at` integer
+	`last_sync_at` integer,
+	`is_reconciled` integer DEFAULT false NOT NULL
 );

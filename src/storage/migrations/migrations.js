@@ -9,4 +9,4 @@ import m0000 from './0000_initial.sql';
       m0000
     }
   }
-  // 77afe7da6234
+  // 50f3253e320e

@@ -8,6 +8,8 @@ export const syncState = sqliteTable('sync_state', {
   /** Server time minus device time. */
   clockOffsetMs: integer('clock_offset_ms').notNull().default(0),
   lastSyncAt: integer('last_sync_at'),
+  /** False after a first sign-in or a restore: nothing uploads until a full download has been compared with it. */
+  isReconciled: integer('is_reconciled', { mode: 'boolean' }).notNull().default(false),
 });
 
 export const syncCursors = sqliteTable('sync_cursors', {
@@ -20,4 +22,13 @@ export const memberAccess = sqliteTable('member_access', {
   memberId: text('member_id').primaryKey(),
   organizerUserId: text('organizer_user_id'),
   linkedUserId: text('linked_user_id'),
+});
+
+/** A member or report that a restore added and the server has not confirmed. A tombstone erases it only after asking. */
+export const restoredRecords = sqliteTable('restored_records', {
+  id: text('id').primaryKey(),
+  type: text('type', { enum: ['member', 'report'] }).notNull(),
+  memberId: text('member_id').notNull(),
+  /** The timestamp of the account's tombstone, while the user has not decided. */
+  remoteDeletedAt: integer('remote_deleted_at'),
 });
