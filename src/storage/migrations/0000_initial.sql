@@ -152,7 +152,10 @@ CREATE INDEX `tombstones_by_member` ON `tombstones` (`member_id`);--> statement-
 CREATE INDEX `tombstones_dirty` ON `tombstones` (`id`) WHERE is_dirty = 1;--> statement-breakpoint
 CREATE TABLE `reminders` (
 	`id` text PRIMARY KEY NOT NULL,
-	`member_id` text NOT NULL
+	`member_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`date` text,
+	`time` text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `report_drafts` (
