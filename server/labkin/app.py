@@ -7,20 +7,34 @@ from fastapi import FastAPI
 from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
 
+from labkin.account.router import router as account_router
 from labkin.ai.router import router as ai_router
+from labkin.analytics.router import router as analytics_router
 from labkin.auth.router import router as auth_router
 from labkin.body_limit import BodyLimitMiddleware
 from labkin.database import create_database_engine
 from labkin.errors import ErrorResponse, register_error_handler
+from labkin.extraction.router import router as extraction_router
 from labkin.health import router as health_router
+from labkin.linking.router import router as linking_router
+from labkin.nudges.router import router as nudges_router
 from labkin.redis_client import create_redis_client
 from labkin.settings import Settings
+from labkin.sync.live import router as live_router
+from labkin.sync.router import router as sync_router
 
 Dependency = Callable[..., object]
 
 ROUTERS = (
     health_router,
     auth_router,
+    account_router,
+    sync_router,
+    live_router,
+    linking_router,
+    nudges_router,
+    analytics_router,
+    extraction_router,
     ai_router,
 )
 

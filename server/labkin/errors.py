@@ -64,13 +64,23 @@ class ProtocolError(ApiError):
         self.code = status.name.lower()
 
 
+def describe_location(error: ErrorDetails) -> str:
+    """Returns the dotted path of the invalid field, with `*` in place of a key that the client chose."""
+    path = [str(part) for part in error["loc"]]
+    if error["type"] == "extra_forbidden":
+        path[-1] = "*"
+    elif path[-1:] == ["[key]"]:
+        path[-2:] = ["*"]
+    return ".".join(path) or "value"
+
+
 def describe_validation_errors(errors: Iterable[ErrorDetails]) -> str:
     """Names each invalid field and the violated constraint. Pydantic's own messages can quote the input."""
     descriptions = []
     for error in list(errors)[:MAX_REPORTED_FIELD_COUNT]:
         context = error.get("ctx", {})
         limits = [f"{name}={context[name]}" for name in ("min_length", "max_length", "ge", "le") if name in context]
-        descriptions.append(" ".join([f"{'.'.join(map(str, error['loc']))}:", error["type"], *limits]))
+        descriptions.append(" ".join([f"{describe_location(error)}:", error["type"], *limits]))
     return "; ".join(descriptions)
 
 

@@ -13,6 +13,7 @@ from redis.exceptions import ConnectionError as RedisConnectionError
 from labkin.settings import Settings
 
 SOCKET_TIMEOUT_SECONDS = 5
+HEALTH_CHECK_INTERVAL_SECONDS = 30
 
 
 def create_redis_client(settings: Settings) -> ArqRedis:
@@ -22,6 +23,7 @@ def create_redis_client(settings: Settings) -> ArqRedis:
         socket_connect_timeout=SOCKET_TIMEOUT_SECONDS,
         socket_timeout=SOCKET_TIMEOUT_SECONDS,
         socket_keepalive=True,
+        health_check_interval=HEALTH_CHECK_INTERVAL_SECONDS,
         # One retry replaces a pooled connection that a Redis restart has closed.
         retry=Retry(NoBackoff(), retries=1),
         retry_on_error=[RedisConnectionError],

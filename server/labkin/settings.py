@@ -47,7 +47,7 @@ class Settings(DatabaseSettings):
     code_attempts_per_ip_per_hour: PositiveInt = 100
     invite_attempts_per_account_per_hour: PositiveInt = 10
     invite_attempts_per_ip_per_hour: PositiveInt = 50
-    events_per_install_per_hour: PositiveInt = 300
+    invite_attempts_per_code_per_day: PositiveInt = 10
     events_per_hour: PositiveInt = 100_000
     extractions_per_hour: PositiveInt = 30
     ai_calls_per_hour: PositiveInt = 200

@@ -5,7 +5,7 @@ from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
 from fastapi.concurrency import run_in_threadpool
-from passlib.hash import argon2
+from passlib.context import CryptContext
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, delete, update
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -17,7 +17,7 @@ from labkin.auth.schemas import CODE_DIGIT_COUNT
 CODE_LIFETIME = timedelta(minutes=10)
 MAX_ATTEMPT_COUNT = 5
 # The Argon2id parameters that OWASP recommends: 19 MiB, 2 iterations, 1 lane.
-code_hasher = argon2.using(memory_cost=19 * 1024, rounds=2, parallelism=1)
+code_hasher = CryptContext(["argon2"], argon2__memory_cost=19 * 1024, argon2__rounds=2, argon2__parallelism=1)
 
 
 async def create_code_request(session: AsyncSession, email: str, now: datetime) -> UUID:

@@ -2,7 +2,6 @@
 
 from datetime import datetime
 from typing import Annotated
-from uuid import UUID
 
 from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
@@ -27,29 +26,26 @@ async def authenticate_token(access_token: str, engine: AsyncEngine, settings: S
     return claims
 
 
-async def get_optional_account_id(
+async def get_optional_claims(
     credentials: CredentialsDep, engine: EngineDep, settings: SettingsDep, now: NowDep
-) -> UUID | None:
+) -> TokenClaims | None:
     """Returns None without a bearer token. An invalid token is an error."""
-    if credentials is None:
-        return None
-    claims = await authenticate_token(credentials.credentials, engine, settings, now)
-    return claims.sub
+    return None if credentials is None else await authenticate_token(credentials.credentials, engine, settings, now)
 
 
-OptionalAccountIdDep = Annotated[UUID | None, Depends(get_optional_account_id)]
+OptionalClaimsDep = Annotated[TokenClaims | None, Depends(get_optional_claims)]
 
 
-async def get_account_id(account_id: OptionalAccountIdDep) -> UUID:
-    if account_id is None:
+async def get_claims(claims: OptionalClaimsDep) -> TokenClaims:
+    if claims is None:
         raise InvalidTokenError("Authorization header has no bearer token")
-    return account_id
+    return claims
 
 
-async def get_caller_key(account_id: OptionalAccountIdDep, client_ip: ClientIpDep) -> str:
+async def get_caller_key(claims: OptionalClaimsDep, client_ip: ClientIpDep) -> str:
     """Returns the rate limit subject: the account id when signed in, otherwise the IP address."""
-    return client_ip if account_id is None else str(account_id)
+    return client_ip if claims is None else str(claims.sub)
 
 
-AccountIdDep = Annotated[UUID, Depends(get_account_id)]
+ClaimsDep = Annotated[TokenClaims, Depends(get_claims)]
 CallerKeyDep = Annotated[str, Depends(get_caller_key)]
