@@ -1,0 +1,98 @@
+import { CATALOG, listNames } from '@/domain/catalog/catalog';
+import type { MarkerDefinition } from '@/domain/catalog/definition';
+import { detectSpecimen, removeUrineWords } from '@/domain/catalog/specimen';
+import { isOneEditApart, splitNameWords, stemWord } from '@/domain/catalog/tokens';
+import { IGNORED_CHINESE_PATTERN, IGNORED_WORDS, SYNONYMS } from '@/domain/catalog/vocabulary';
+
+export interface AliasMatch {
+  definition: MarkerDefinition;
+  /** True for "urine pH", which a bare "pH" matches only in urine; false for "specific gravity". */
+  requiresUrine: boolean;
+}
+
+// Shorter words are too often one letter away from another test (lactase, lactate; inulin, insulin).
+const MIN_CORRECTABLE_LENGTH = 7;
+const MIN_FRAGMENT_LENGTH = 3;
+const MAX_SPLITTABLE_LENGTH = 48;
+
+/** Splits `text` into stems, writing each group of characters that OCR confuses (i, l, 1; o, 0) as one letter. */
+function splitTerms(text: string): string[] {
+  const words = splitNameWords(removeUrineWords(text).replace(IGNORED_CHINESE_PATTERN, ''));
+  return words.map((word) => stemWord(word.replace(/[l1]/g, 'i').replace(/0/g, 'o').replace(/ieuc/, 'ieuk')));
+}
+
+const IGNORED_TERMS = new Set(IGNORED_WORDS.flatMap(splitTerms));
+const SYNONYM_TERMS = new Map(
+  Object.entries(SYNONYMS).flatMap(([replacement, words]) =>
+    words.flatMap(splitTerms).map((term) => [term, splitTerms(replacement)] as const),
+  ),
+);
+const ALIASES = CATALOG.flatMap((definition) =>
+  listNames(definition).map((name) => ({
+    definition,
+    requiresUrine: detectSpecimen(name) === 'urine',
+    terms: splitTerms(name),
+  })),
+);
+const KNOWN_TERMS = new Set([...ALIASES.flatMap((alias) => alias.terms), ...IGNORED_TERMS, ...SYNONYM_TERMS.keys()]);
+
+function normalizeTerms(terms: string[]): string[] {
+  const significantTerms = terms.filter((term) => !IGNORED_TERMS.has(term));
+  // The urine test "Blood" consists of ignored words alone.
+  if (significantTerms.length === 0) return terms.slice(0, 1);
+  return significantTerms.flatMap((term) => SYNONYM_TERMS.get(term) ?? term);
+}
+
+/** Returns a key that ignores spacing and one that ignores word order. Order matters in a ratio, so it has one key. */
+function buildKeys(terms: string[]): string[] {
+  if (terms.includes('ratio')) return [`${terms.filter((term) => term !== 'ratio').join('')}ratio`];
+  return [terms.join(''), [...new Set(terms)].sort().join(' ')];
+}
+
+function buildIndex(): Map<string, AliasMatch[]> {
+  const index = new Map<string, AliasMatch[]>();
+  for (const alias of ALIASES) {
+    for (const key of buildKeys(normalizeTerms(alias.terms))) index.set(key, [...(index.get(key) ?? []), alias]);
+  }
+  return index;
+}
+
+const ALIASES_BY_KEY = buildIndex();
+
+/** Splits words that OCR ran together, such as "totalbilirubin". Returns null unless every fragment is known. */
+function splitConcatenatedTerm(term: string): string[] | null {
+  if (KNOWN_TERMS.has(term)) return [term];
+  for (let length = term.length - 2; length >= MIN_FRAGMENT_LENGTH; length -= 1) {
+    const fragment = stemWord(term.slice(0, length));
+    const remainingFragments = KNOWN_TERMS.has(fragment) ? splitConcatenatedTerm(term.slice(length)) : null;
+    if (remainingFragments) return [fragment, ...remainingFragments];
+  }
+  return null;
+}
+
+function repairTerm(term: string): string[] {
+  // One Chinese character is a whole word, so a near miss there is another test.
+  if (term.length > MAX_SPLITTABLE_LENGTH || !/^\w+$/.test(term)) return [term];
+  const fragments = splitConcatenatedTerm(term);
+  if (fragments) return fragments;
+  if (term.length < MIN_CORRECTABLE_LENGTH) return [term];
+  return [[...KNOWN_TERMS].find((knownTerm) => isMisspelling(term, knownTerm)) ?? term];
+}
+
+/** An extra or different character at the start, or an extra one at the end, may be a qualifier: "hemoglobinf". */
+function isMisspelling(term: string, knownTerm: string): boolean {
+  return term[0] === knownTerm[0] && !term.startsWith(knownTerm) && isOneEditApart(term, knownTerm);
+}
+
+/** Returns the normalised terms of a printed name, with misspellings and missing spaces repaired. */
+export function parseTerms(text: string): string[] {
+  return normalizeTerms(splitTerms(text).flatMap(repairTerm));
+}
+
+export function hasSignificantTerm(text: string): boolean {
+  return splitTerms(text).some((term) => !IGNORED_TERMS.has(term));
+}
+
+export function findAliases(terms: string[]): AliasMatch[] {
+  return buildKeys(terms).flatMap((key) => ALIASES_BY_KEY.get(key) ?? []);
+}

@@ -1,0 +1,75 @@
+import type { MarkerDefinition, MarkerFacts } from '@/domain/catalog/definition';
+import { CBC_MARKERS } from '@/domain/catalog/markers/cbc';
+import { COAGULATION_MARKERS } from '@/domain/catalog/markers/coagulation';
+import { DIFFERENTIAL_MARKERS } from '@/domain/catalog/markers/differential';
+import { ELECTROLYTES_MARKERS } from '@/domain/catalog/markers/electrolytes';
+import { ENZYMES_MARKERS } from '@/domain/catalog/markers/enzymes';
+import { GLUCOSE_MARKERS } from '@/domain/catalog/markers/glucose';
+import { HORMONES_MARKERS } from '@/domain/catalog/markers/hormones';
+import { INFLAMMATION_MARKERS } from '@/domain/catalog/markers/inflammation';
+import { IRON_MARKERS } from '@/domain/catalog/markers/iron';
+import { KIDNEY_MARKERS } from '@/domain/catalog/markers/kidney';
+import { LIPIDS_MARKERS } from '@/domain/catalog/markers/lipids';
+import { LIVER_MARKERS } from '@/domain/catalog/markers/liver';
+import { THYROID_MARKERS } from '@/domain/catalog/markers/thyroid';
+import { TUMOUR_MARKERS } from '@/domain/catalog/markers/tumourMarkers';
+import { URINE_MARKERS } from '@/domain/catalog/markers/urine';
+import { VITALS_MARKERS } from '@/domain/catalog/markers/vitals';
+import { VITAMINS_MARKERS } from '@/domain/catalog/markers/vitamins';
+import { PANELS, type Panel } from '@/domain/catalog/panels';
+import type { Marker } from '@/domain/records';
+
+const FACTS_BY_PANEL: Record<Panel, MarkerFacts[]> = {
+  vitals: VITALS_MARKERS,
+  glucose: GLUCOSE_MARKERS,
+  lipids: LIPIDS_MARKERS,
+  kidney: KIDNEY_MARKERS,
+  liver: LIVER_MARKERS,
+  cbc: CBC_MARKERS,
+  differential: DIFFERENTIAL_MARKERS,
+  iron: IRON_MARKERS,
+  vitamins: VITAMINS_MARKERS,
+  thyroid: THYROID_MARKERS,
+  hormones: HORMONES_MARKERS,
+  electrolytes: ELECTROLYTES_MARKERS,
+  inflammation: INFLAMMATION_MARKERS,
+  coagulation: COAGULATION_MARKERS,
+  enzymes: ENZYMES_MARKERS,
+  tumour_markers: TUMOUR_MARKERS,
+  urine: URINE_MARKERS,
+  other: [],
+};
+
+/** Every marker, in display order. */
+export const CATALOG: MarkerDefinition[] = PANELS.flatMap((panel) =>
+  FACTS_BY_PANEL[panel].map((facts) => ({ ...facts, panel })),
+);
+
+const DEFINITIONS_BY_CODE = new Map(CATALOG.map((definition) => [definition.code, definition]));
+
+export function findDefinition(code: string): MarkerDefinition | undefined {
+  return DEFINITIONS_BY_CODE.get(code);
+}
+
+/** Returns the catalog's display name, or the printed name of an unknown marker. */
+export function getMarkerName(marker: Pick<Marker, 'code' | 'name'>): string {
+  return findDefinition(marker.code)?.name ?? marker.name;
+}
+
+export function getMarkerPanel(code: string): Panel {
+  return findDefinition(code)?.panel ?? (code.startsWith('custom:urine:') ? 'urine' : 'other');
+}
+
+export function listPanelCodes(panel: Panel): string[] {
+  return FACTS_BY_PANEL[panel].map((facts) => facts.code);
+}
+
+/** Returns the units in which the marker is reported, the canonical one first. The unit of a ratio is ''. */
+export function listUnits(code: string): string[] {
+  return Object.keys(findDefinition(code)?.units ?? {});
+}
+
+/** Returns the display name and the aliases in every language. */
+export function listNames(definition: MarkerDefinition): string[] {
+  return [definition.name, ...Object.values(definition.aliases).flat()];
+}

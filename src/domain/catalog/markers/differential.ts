@@ -1,0 +1,183 @@
+import type { MarkerFacts } from '@/domain/catalog/definition';
+import { SOURCES } from '@/domain/catalog/sources';
+
+// A percentage and a count are printed under the same names; the unit tells them apart.
+const NEUTROPHIL_ALIASES = {
+  en: ['neutrophils', 'neut', 'neu', 'segmented neutrophils', 'segs', 'polymorphs', 'polys', 'neutrophil granulocytes'],
+  de: ['Neutrophile', 'neutrophile Granulozyten', 'Segmentkernige'],
+  fr: ['polynucléaires neutrophiles'],
+  es: ['neutrófilos', 'segmentados', 'neutrófilos segmentados'],
+  it: ['neutrofili', 'granulociti neutrofili'],
+  zh: ['中性粒细胞', '中性细胞'],
+};
+const LYMPHOCYTE_ALIASES = {
+  en: ['lymphocytes', 'lymphs', 'lym'],
+  de: ['Lymphozyten'],
+  es: ['linfocitos'],
+  it: ['linfociti'],
+  zh: ['淋巴细胞'],
+};
+const MONOCYTE_ALIASES = {
+  en: ['monocytes', 'monos', 'mon'],
+  de: ['Monozyten'],
+  es: ['monocitos'],
+  it: ['monociti'],
+  zh: ['单核细胞'],
+};
+const EOSINOPHIL_ALIASES = {
+  en: ['eosinophils', 'eos', 'eo'],
+  de: ['Eosinophile', 'eosinophile Granulozyten'],
+  fr: ['polynucléaires éosinophiles'],
+  es: ['eosinófilos'],
+  it: ['eosinofili', 'granulociti eosinofili'],
+  zh: ['嗜酸性粒细胞', '嗜酸细胞'],
+};
+const BASOPHIL_ALIASES = {
+  en: ['basophils', 'basos', 'bas'],
+  de: ['Basophile', 'basophile Granulozyten'],
+  fr: ['polynucléaires basophiles'],
+  es: ['basófilos'],
+  it: ['basofili', 'granulociti basofili'],
+  zh: ['嗜碱性粒细胞', '嗜碱细胞'],
+};
+const GRANULOCYTE_ALIASES = {
+  en: ['granulocytes', 'gran', 'gra'],
+  de: ['Granulozyten'],
+  es: ['granulocitos'],
+  it: ['granulociti'],
+  zh: ['粒细胞'],
+};
+const IMMATURE_GRANULOCYTE_ALIASES = {
+  en: ['immature granulocytes', 'immature grans', 'IG'],
+  de: ['unreife Granulozyten'],
+  es: ['granulocitos inmaduros'],
+  it: ['granulociti immaturi'],
+  zh: ['未成熟粒细胞', '幼稚粒细胞'],
+};
+
+export const DIFFERENTIAL_MARKERS: MarkerFacts[] = [
+  {
+    code: 'neutrophils_pct',
+    name: 'Neutrophils %',
+    loinc: '770-8',
+    aliases: NEUTROPHIL_ALIASES,
+    units: { '%': 1 },
+    ranges: { '%': [40, 70] },
+    sources: [SOURCES.merckBloodCount],
+  },
+  {
+    code: 'lymphocytes_pct',
+    name: 'Lymphocytes %',
+    loinc: '736-9',
+    aliases: LYMPHOCYTE_ALIASES,
+    units: { '%': 1 },
+    ranges: { '%': [22, 44] },
+    sources: [SOURCES.merckBloodCount],
+  },
+  {
+    code: 'monocytes_pct',
+    name: 'Monocytes %',
+    loinc: '5905-5',
+    aliases: MONOCYTE_ALIASES,
+    units: { '%': 1 },
+    ranges: { '%': [4, 11] },
+    sources: [SOURCES.merckBloodCount],
+  },
+  {
+    code: 'eosinophils_pct',
+    name: 'Eosinophils %',
+    loinc: '713-8',
+    aliases: EOSINOPHIL_ALIASES,
+    units: { '%': 1 },
+    ranges: { '%': [0, 8] },
+    harmlessDirection: 'low',
+    sources: [SOURCES.merckBloodCount],
+  },
+  {
+    code: 'basophils_pct',
+    name: 'Basophils %',
+    loinc: '706-2',
+    aliases: BASOPHIL_ALIASES,
+    units: { '%': 1 },
+    ranges: { '%': [0, 3] },
+    harmlessDirection: 'low',
+    sources: [SOURCES.merckBloodCount],
+  },
+  {
+    code: 'granulocytes_pct',
+    name: 'Granulocytes %',
+    aliases: GRANULOCYTE_ALIASES,
+    units: { '%': 1 },
+    sources: [],
+  },
+  {
+    code: 'immature_granulocytes_pct',
+    name: 'Immature granulocytes %',
+    aliases: IMMATURE_GRANULOCYTE_ALIASES,
+    units: { '%': 1 },
+    sources: [],
+  },
+  {
+    code: 'neutrophils_abs',
+    name: 'Neutrophil count',
+    loinc: '751-8',
+    aliases: NEUTROPHIL_ALIASES,
+    units: { '10⁹/L': 1, '10³/µL': 1, '/µL': 0.001 },
+    ranges: { '10⁹/L': [1.8, 7.7] },
+    criticalLimits: [{ operator: '<=', threshold: { '10⁹/L': 0.5 } }],
+    consultationLimits: [{ operator: '<', threshold: { '10⁹/L': 1 } }],
+    sources: [SOURCES.merckBloodCount, SOURCES.mayoCritical, SOURCES.melbourneCritical],
+  },
+  {
+    code: 'lymphocytes_abs',
+    name: 'Lymphocyte count',
+    loinc: '731-0',
+    aliases: LYMPHOCYTE_ALIASES,
+    units: { '10⁹/L': 1, '10³/µL': 1, '/µL': 0.001 },
+    ranges: { '10⁹/L': [1, 4.8] },
+    sources: [SOURCES.merckBloodCount],
+  },
+  {
+    code: 'monocytes_abs',
+    name: 'Monocyte count',
+    loinc: '742-7',
+    aliases: MONOCYTE_ALIASES,
+    units: { '10⁹/L': 1, '10³/µL': 1, '/µL': 0.001 },
+    ranges: { '10⁹/L': [0.2, 1] },
+    sources: ['https://www.uhd.nhs.uk/services/pathology/haematology/test-repertoire-and-reference-ranges'],
+  },
+  {
+    code: 'eosinophils_abs',
+    name: 'Eosinophil count',
+    loinc: '711-2',
+    aliases: EOSINOPHIL_ALIASES,
+    units: { '10⁹/L': 1, '10³/µL': 1, '/µL': 0.001 },
+    ranges: { '10⁹/L': [null, 0.5] },
+    harmlessDirection: 'low',
+    sources: ['https://www.uhd.nhs.uk/services/pathology/haematology/test-repertoire-and-reference-ranges'],
+  },
+  {
+    code: 'basophils_abs',
+    name: 'Basophil count',
+    loinc: '704-7',
+    aliases: BASOPHIL_ALIASES,
+    units: { '10⁹/L': 1, '10³/µL': 1, '/µL': 0.001 },
+    ranges: { '10⁹/L': [0, 0.2] },
+    harmlessDirection: 'low',
+    sources: [SOURCES.liverpoolBloodCount],
+  },
+  {
+    code: 'granulocytes_abs',
+    name: 'Granulocyte count',
+    aliases: GRANULOCYTE_ALIASES,
+    units: { '10⁹/L': 1, '10³/µL': 1, '/µL': 0.001 },
+    sources: [],
+  },
+  {
+    code: 'immature_granulocytes_abs',
+    name: 'Immature granulocyte count',
+    aliases: IMMATURE_GRANULOCYTE_ALIASES,
+    units: { '10⁹/L': 1, '10³/µL': 1, '/µL': 0.001 },
+    sources: [],
+  },
+];

@@ -1,0 +1,83 @@
+import type { MarkerFacts } from '@/domain/catalog/definition';
+import { SOURCES } from '@/domain/catalog/sources';
+
+export const IRON_MARKERS: MarkerFacts[] = [
+  {
+    code: 'iron',
+    name: 'Iron',
+    loinc: '2498-4',
+    aliases: {
+      en: ['Fe', 'serum iron'],
+      de: ['Eisen'],
+      fr: ['fer'],
+      es: ['hierro'],
+      it: ['ferro', 'sideremia'],
+      zh: ['铁'],
+    },
+    units: { 'µmol/L': 1, 'µg/dL': 0.1791, 'mg/L': 17.91 },
+    ranges: { 'µmol/L': [8.95, 26.9], 'µg/dL': [50, 150] },
+    sources: [SOURCES.abim],
+  },
+  {
+    code: 'ferritin',
+    name: 'Ferritin',
+    loinc: '2276-4',
+    aliases: { en: ['FERR', 'iron stores'], fr: ['ferritine'], es: ['ferritina'], zh: ['铁蛋白'] },
+    units: { 'µg/L': 1, 'ng/mL': 1 },
+    ranges: { 'µg/L': { f: [24, 307], m: [24, 336] } },
+    consultationLimits: [{ operator: '<', threshold: { 'µg/L': 15 } }],
+    sources: [SOURCES.abim],
+  },
+  {
+    code: 'tibc',
+    name: 'Iron-binding capacity (TIBC)',
+    loinc: '2500-7',
+    aliases: {
+      en: ['TIBC', 'total iron-binding capacity'],
+      de: ['Eisenbindungskapazität'],
+      fr: ['capacité totale de fixation'],
+      es: ['capacidad total de fijación de hierro'],
+      it: ['capacità ferro-legante totale'],
+      zh: ['总铁结合力'],
+    },
+    units: { 'µmol/L': 1, 'µg/dL': 0.1791 },
+    ranges: { 'µmol/L': [44.7, 80.6], 'µg/dL': [250, 450] },
+    sources: [SOURCES.davisIron],
+  },
+  {
+    code: 'uibc',
+    name: 'Spare iron capacity (UIBC)',
+    aliases: {
+      en: ['UIBC', 'unsaturated iron-binding capacity'],
+      de: ['latente Eisenbindungskapazität'],
+      zh: ['不饱和铁结合力'],
+    },
+    units: { 'µmol/L': 1, 'µg/dL': 0.1791 },
+    sources: [],
+  },
+  {
+    code: 'transferrin',
+    name: 'Transferrin',
+    loinc: '3034-6',
+    aliases: { en: ['TRF'], fr: ['transferrine'], es: ['transferrina'], zh: ['转铁蛋白'] },
+    units: { 'g/L': 1, 'mg/dL': 0.01 },
+    ranges: { 'g/L': [2.15, 3.8] },
+    sources: [SOURCES.davisIron],
+  },
+  {
+    code: 'transferrin_saturation',
+    name: 'Transferrin saturation',
+    loinc: '2502-3',
+    aliases: {
+      en: ['TSAT', 'iron saturation', 'transferrin sat'],
+      de: ['Transferrinsättigung'],
+      fr: ['coefficient de saturation de la transferrine'],
+      es: ['saturación de transferrina'],
+      it: ['saturazione della transferrina'],
+      zh: ['转铁蛋白饱和度', '铁饱和度'],
+    },
+    units: { '%': 1 },
+    ranges: { '%': [20, 50] },
+    sources: [SOURCES.abim],
+  },
+];

@@ -1,0 +1,76 @@
+import type { MarkerFacts } from '@/domain/catalog/definition';
+import { SOURCES } from '@/domain/catalog/sources';
+
+export const VITAMINS_MARKERS: MarkerFacts[] = [
+  {
+    code: 'vitamin_d',
+    name: 'Vitamin D',
+    loinc: '62292-8',
+    aliases: {
+      en: [
+        '25-OH vitamin D',
+        '25-OH vitamin D3',
+        'vitamin D3',
+        '25(OH)D',
+        'calcidiol',
+        '25-hydroxy cholecalciferol',
+        '25-hydroxyvitamin D, total',
+      ],
+      fr: ['vitamine D'],
+      es: ['vitamina D'],
+      zh: ['维生素D', '25-羟维生素D', '25-羟基维生素D'],
+    },
+    units: { 'nmol/L': 1, 'ng/mL': 2.496 },
+    ranges: { 'nmol/L': [49.9, 125], 'ng/mL': [20, 50] },
+    consultationLimits: [{ operator: '<', threshold: { 'nmol/L': 30 } }],
+    sources: ['https://www.ncbi.nlm.nih.gov/books/NBK525404/table/app_1/', SOURCES.abim],
+  },
+  {
+    code: 'vitamin_b12',
+    name: 'Vitamin B12',
+    loinc: '2132-9',
+    aliases: {
+      en: ['B12', 'cobalamin', 'cyanocobalamin'],
+      fr: ['vitamine B12'],
+      es: ['vitamina B12', 'cobalamina'],
+      zh: ['维生素B12'],
+    },
+    units: { 'pmol/L': 1, 'pg/mL': 0.7378 },
+    ranges: { 'pmol/L': [147, 591], 'pg/mL': [200, 800] },
+    consultationLimits: [{ operator: '<', threshold: { 'pmol/L': 148 } }],
+    sources: [SOURCES.abim, 'https://pmc.ncbi.nlm.nih.gov/articles/PMC5347107/table/tbl6'],
+  },
+  {
+    code: 'active_b12',
+    name: 'Active B12',
+    aliases: { en: ['active vitamin B12', 'holotranscobalamin', 'holo-TC'], zh: ['活性维生素B12'] },
+    units: { 'pmol/L': 1 },
+    sources: [],
+  },
+  {
+    code: 'folate',
+    name: 'Folate',
+    loinc: '2284-8',
+    aliases: {
+      en: ['folic acid', 'vitamin B9', 'FOL', 'folate, serum'],
+      de: ['Folsäure'],
+      fr: ['acide folique'],
+      es: ['ácido fólico', 'folato'],
+      it: ['folati'],
+      zh: ['叶酸'],
+    },
+    units: { 'nmol/L': 1, 'ng/mL': 2.266 },
+    ranges: { 'nmol/L': [10, null] },
+    sources: ['https://pmc.ncbi.nlm.nih.gov/articles/PMC5347107/table/tbl6'],
+  },
+  {
+    code: 'homocysteine',
+    name: 'Homocysteine',
+    loinc: '13965-9',
+    aliases: { en: ['HCY'], de: ['Homocystein'], es: ['homocisteína'], it: ['omocisteina'], zh: ['同型半胱氨酸'] },
+    units: { 'µmol/L': 1 },
+    ranges: { 'µmol/L': [5, 15] },
+    harmlessDirection: 'low',
+    sources: [SOURCES.abim],
+  },
+];

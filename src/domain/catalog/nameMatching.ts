@@ -1,0 +1,71 @@
+import { findAliases, hasSignificantTerm, parseTerms, type AliasMatch } from '@/domain/catalog/aliasIndex';
+import { foldText } from '@/domain/catalog/tokens';
+import { QUALIFIER_PATTERN } from '@/domain/catalog/vocabulary';
+
+export interface NameMatch {
+  aliases: AliasMatch[];
+  /** True when only a bracketed part was recognised, as in "Toplam Lökosit (WBC)". */
+  isPartial: boolean;
+}
+
+const MAX_TERM_COUNT = 12;
+const BRACKET_PATTERN = /[([{][^()[\]{}]*(?:[)\]}]|$)/g;
+/** A leading row number or specimen initial ("12.", "S.", "B_"), or a trailing footnote number ("01"). */
+const AFFIX_PATTERN = /^\W*(\d{1,2}(?![.,\s-]*\d)[.)\s]*|(s|sr|b|fs|fp)[-_.\s]+|p_)|\s0\d$/g;
+
+function intersectMatches(matchLists: AliasMatch[][]): AliasMatch[] {
+  return matchLists
+    .flat()
+    .filter(({ definition }) =>
+      matchLists.every((matches) => matches.some((match) => match.definition === definition)),
+    );
+}
+
+/** Matches one alias, or several aliases of the same marker in a row ("HGB Hemoglobin"). */
+function matchTerms(terms: string[]): AliasMatch[] {
+  const matches = findAliases(terms);
+  if (matches.length > 0 || terms.length > MAX_TERM_COUNT) return matches;
+
+  for (let splitIndex = terms.length - 1; splitIndex > 0; splitIndex -= 1) {
+    const headMatches = findAliases(terms.slice(0, splitIndex));
+    if (headMatches.length === 0) continue;
+    const commonMatches = intersectMatches([headMatches, matchTerms(terms.slice(splitIndex))]);
+    if (commonMatches.length > 0) return commonMatches;
+  }
+  return [];
+}
+
+/** A slash separates either the parts of a ratio ("Cholesterol/HDL") or two names of one marker ("SGOT/AST"). */
+function matchPhrase(text: string): AliasMatch[] {
+  const ratioMatches = /[/:]/.test(text) ? findAliases(parseTerms(`${text} ratio`)) : [];
+  if (ratioMatches.length > 0) return ratioMatches;
+
+  const parts = text.includes('/') ? text.split('/').filter(hasSignificantTerm) : [text];
+  return intersectMatches(parts.map((part) => matchTerms(parseTerms(part))));
+}
+
+/** A bracket holds another name, which must agree; a qualifier, which must match too; or a note, which is skipped. */
+function matchBracketedName(text: string): NameMatch {
+  let mainText = text.replace(BRACKET_PATTERN, ' ');
+  const bracketMatches: AliasMatch[][] = [];
+  for (const bracket of (text.match(BRACKET_PATTERN) ?? []).filter(hasSignificantTerm)) {
+    const matches = matchPhrase(bracket);
+    if (matches.length > 0) bracketMatches.push(matches);
+    else if (QUALIFIER_PATTERN.test(bracket)) mainText += ` ${bracket}`;
+  }
+
+  const mainMatches = matchPhrase(mainText);
+  if (mainMatches.length > 0) return { aliases: intersectMatches([mainMatches, ...bracketMatches]), isPartial: false };
+  return { aliases: QUALIFIER_PATTERN.test(mainText) ? [] : intersectMatches(bracketMatches), isPartial: true };
+}
+
+/** Returns the markers that a printed name can denote. It never matches on a substring: "non-HDL" is not "HDL". */
+export function matchName(name: string): NameMatch {
+  const text = foldText(name).trim();
+  const variants = [text, text.replace(AFFIX_PATTERN, '')];
+  const attempts = [
+    ...variants.map((variant) => ({ aliases: matchPhrase(variant), isPartial: false })),
+    ...variants.map(matchBracketedName),
+  ].filter((attempt) => attempt.aliases.length > 0);
+  return attempts.find((attempt) => !attempt.isPartial) ?? attempts[0] ?? { aliases: [], isPartial: false };
+}

@@ -1,0 +1,58 @@
+const LETTER_REPLACEMENTS: Record<string, string> = {
+  ß: 'ss',
+  œ: 'oe',
+  ı: 'i',
+  α: ' alpha ',
+  β: ' beta ',
+  γ: ' gamma ',
+};
+
+/** Lowercases `text` and removes accents, full-width forms and superscript footnote marks. */
+export function foldText(text: string): string {
+  return text
+    .replace(/[⁰¹²³⁴-⁹]/g, '')
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[ßœıαβγ]/g, (letter) => LETTER_REPLACEMENTS[letter] ?? letter);
+}
+
+/** Splits `text` into folded words. A run of Chinese characters is one word. */
+export function splitWords(text: string): string[] {
+  return foldText(text)
+    .replace(/[\u4e00-\u9fff]+/g, ' $& ')
+    .split(/[^\p{L}\p{M}\p{N}]+/u)
+    .filter((word) => word !== '');
+}
+
+/** Like `splitWords`, but joins spelled-out abbreviations such as `M.C.V.` and `M C H`. */
+export function splitNameWords(text: string): string[] {
+  return splitWords(text)
+    .join(' ')
+    .replace(/\b[a-z](?: [a-z]\b)+/g, (letters) => letters.replace(/ /g, ''))
+    .split(' ')
+    .filter((word) => word !== '');
+}
+
+/** Reduces a folded word to the form that its British, American and plural spellings share. */
+export function stemWord(word: string): string {
+  return word
+    .replace(/[ao]e(?=[mst])/g, 'e')
+    .replace(/^leuc/, 'leuk')
+    .replace(/([a-z]{4})s$/, '$1');
+}
+
+/** Returns whether one insertion, deletion, substitution or swap of adjacent letters turns `first` into `second`. */
+export function isOneEditApart(first: string, second: string): boolean {
+  if (first === second || Math.abs(first.length - second.length) > 1) return false;
+  let index = 0;
+  while (first[index] === second[index]) index += 1;
+
+  const isSwap = first[index] === second[index + 1] && first[index + 1] === second[index];
+  return (
+    first.slice(index + 1) === second.slice(index + 1) ||
+    first.slice(index + 1) === second.slice(index) ||
+    first.slice(index) === second.slice(index + 1) ||
+    (isSwap && first.slice(index + 2) === second.slice(index + 2))
+  );
+}

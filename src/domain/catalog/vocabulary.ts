@@ -1,0 +1,56 @@
+/** Words that never tell one marker from another: specimens, fillers, kinds of quantity and methods. */
+export const IGNORED_WORDS = `
+  serum plasma blood whole venous edta fluoride serique sanguin sang suero serico serica sangre siero sierico sangue blut
+  total totale totales totali totaux gesamt level value test count number quantitative quant estimation assay
+  calculated calc cal estimated est measured automated auto berechnet calcule calculado calcolato estime estimado
+  absolute abs absolut absolu absoluto assoluti percent percentage relative recuento numeration conta wert
+  of in the to by de del des du la di della en im
+  method ifcc ngsp dcct hplc ise clia eclia cmia ckd epi mdrd 2009 2021 nih friedewald westergren wintrobe modified
+  jaffe enzymatic kinetic hexokinase photometry impedance
+`
+  .trim()
+  .split(/\s+/);
+
+/** The same, for Chinese, which has no spaces: serum, plasma, assay, percentage, count. */
+export const IGNORED_CHINESE_PATTERN =
+  /血清|血浆|全血|测定|检测|含量|百分[比数率]?|绝对值|计数|数目|总数|(?<=细胞|血小板)(数|比率|比例)/g;
+
+/** Each key replaces the words listed beside it. */
+export const SYNONYMS: Record<string, string[]> = {
+  antibody: ['antibodies', 'anti', 'ab', 'antikörper', 'ak', 'anticorps', 'anticuerpos', 'anticorpi'],
+  bilirubin: ['bili', 'bilirubine', 'bilirubina', 'bilirrubina'],
+  cell: ['corpuscular', 'corp'],
+  cholesterol: ['chol', 'cholesterin', 'colesterol', 'colesterolo'],
+  concentration: ['conc'],
+  creatinine: ['creat', 'crea', 'kreatinin', 'creatinina'],
+  distribution: ['dist', 'distrib'],
+  'fasting glucose': ['fbs', 'fbg', 'fpg'],
+  free: ['frei', 'freies', 'libre', 'libera', 'libero'],
+  glucose: ['sugar', 'glu', 'gluc', 'glukose', 'blutzucker', 'glycémie', 'glucosa', 'glucemia', 'glucosio', 'glicemia'],
+  hemoglobin: ['hb', 'hgb', 'hämoglobin', 'hémoglobine', 'hemoglobina', 'emoglobina'],
+  hour: ['h', 'hr', 'hrs'],
+  '2 hour': ['2h', '2hr', '2hrs'],
+  hydroxy: ['oh', 'hidroxi', 'idrossi'],
+  'post prandial': ['postprandial', 'pp'],
+  'post prandial glucose': ['ppbs', 'ppbg'],
+  ratio: ['quotient', 'rapport', 'cociente', 'relación', 'rapporto'],
+  rbc: ['rbcs'],
+  sensitivity: ['sensitive'],
+  vitamin: ['vit', 'vitamine', 'vitamina'],
+  wbc: ['wbcs'],
+};
+
+/** Words that turn a marker into a different test, so a name is never matched by leaving them out. */
+export const QUALIFIER_PATTERN = new RegExp(
+  [
+    /\b(ratio|index|clearance|excretion|fraction|saturation|binding|activ|anti|iso|sub|ig[agme]\b)/,
+    /\b(free|frei|lib[er]|non|un[a-z]+ed|(in)?dire[ckt]t|conjug|ioni|correct|adjust|bioavail|reverse|uptake)/,
+    /\b(fast|nuchtern|jeun|ayun|digiun|post|pre\b|pp|after|o?gtt|gct|load|evening|pm\b|peak|mean|average|glyc)/,
+    /\b(fo?etal|neonat|cord|nucleated|immature|atypical|reactive|band|large|small|oxid|particle|remnant|micro(?!sc))/,
+    /\b(bone|pancrea|placent|arterial|mb\b|a[12]|alpha|beta|gamma|cd ?\d|hs\b|sensitiv|retic|african|black)/,
+    /\d\s*(st|nd|rd)?\s*-?(h|hrs?|hours?|mins?|minutes?)\b|1[.,] ?25|^\W*[a-z]\W*$/,
+    /游离|比值|抗体|小时|空腹|餐后|直接|间接|同工酶/,
+  ]
+    .map((pattern) => pattern.source)
+    .join('|'),
+);

@@ -1,0 +1,107 @@
+import { findBuiltInRange } from '@/domain/catalog/builtInRange';
+import { findDefinition, listUnits } from '@/domain/catalog/catalog';
+import { getEffectiveUnit } from '@/domain/catalog/conversion';
+import { computeAgeYears } from '@/domain/dates';
+import { gradeMeasurement, type Direction, type Grade, type ReferenceRange } from '@/domain/lab/grade';
+import { isUnexpectedText } from '@/domain/lab/textResult';
+import { computeUrgency, type Urgency } from '@/domain/lab/urgency';
+import { roundToDecimals } from '@/domain/numbers';
+import type { LocalDate, Marker, Member, Report, Sex } from '@/domain/records';
+
+export type UngradedReason = 'text_result' | 'no_range' | 'child' | 'unrecognized_unit' | 'inconclusive_comparator';
+
+export interface Assessment {
+  /** Null when not graded. Such a result is listed with the normal ones but never counts as in range. */
+  grade: Grade | null;
+  direction: Direction | null;
+  /** The range that was used, in the marker's printed unit. */
+  range: ReferenceRange | null;
+  rangeSource: 'printed' | 'built_in' | null;
+  ungradedReason: UngradedReason | null;
+  urgency: Urgency;
+  isUsuallyHarmless: boolean;
+  /** The printed expected text, or else the catalog's. */
+  expectedText: string | null;
+  differsFromExpected: boolean;
+  /** Whether the member was under 18 on the report date. */
+  isChild: boolean;
+}
+
+export type DatedMarker = Marker & {
+  reportDate: LocalDate;
+  reportKind: Report['kind'];
+  reportCreatedAt: number;
+  acknowledgedAt: number | null;
+};
+
+export type AssessedMarker = DatedMarker & { assessment: Assessment };
+
+type MarkerResult = Pick<
+  Marker,
+  'code' | 'value' | 'comparator' | 'textValue' | 'unit' | 'refLow' | 'refHigh' | 'expectedText'
+>;
+type Demographics = Pick<Member, 'sex' | 'birthDate'>;
+type RangeSelection = Pick<Assessment, 'range' | 'rangeSource' | 'ungradedReason'>;
+
+const ADULT_AGE_YEARS = 18;
+
+function selectRange(marker: MarkerResult, sex: Sex, isChild: boolean): RangeSelection {
+  if (marker.refLow !== null || marker.refHigh !== null) {
+    return { range: { low: marker.refLow, high: marker.refHigh }, rangeSource: 'printed', ungradedReason: null };
+  }
+  const hasBuiltInRange = listUnits(marker.code).some((unit) => findBuiltInRange(marker.code, unit, sex) !== null);
+  if (!hasBuiltInRange) return { range: null, rangeSource: null, ungradedReason: 'no_range' };
+  if (isChild) return { range: null, rangeSource: null, ungradedReason: 'child' };
+
+  const range = findBuiltInRange(marker.code, getEffectiveUnit(marker), sex);
+  if (range === null) return { range, rangeSource: null, ungradedReason: 'unrecognized_unit' };
+  return { range, rangeSource: 'built_in', ungradedReason: null };
+}
+
+function assessTextResult(marker: MarkerResult, isChild: boolean): Assessment {
+  const expectedText = marker.expectedText || (findDefinition(marker.code)?.expectedText ?? null);
+  return {
+    grade: null,
+    direction: null,
+    range: null,
+    rangeSource: null,
+    ungradedReason: 'text_result',
+    urgency: 'none',
+    isUsuallyHarmless: false,
+    expectedText,
+    differsFromExpected: isUnexpectedText(marker.textValue ?? '', expectedText ?? ''),
+    isChild,
+  };
+}
+
+/** Derives the grade and urgency of one result from the member's sex and age on `reportDate`. */
+export function assessMarker(marker: MarkerResult, member: Demographics, reportDate: LocalDate): Assessment {
+  const { code, value, comparator, unit } = marker;
+  const ageYears = computeAgeYears(member.birthDate, reportDate);
+  const isChild = ageYears < ADULT_AGE_YEARS;
+  if (value === null) return assessTextResult(marker, isChild);
+
+  const definition = findDefinition(code);
+  const { range, rangeSource, ungradedReason } = selectRange(marker, member.sex, isChild);
+  const digitCount = rangeSource === 'built_in' ? definition?.rangeFractionDigitCount : undefined;
+  const gradedValue = digitCount === undefined ? value : roundToDecimals(value, digitCount);
+  const grading = range && gradeMeasurement({ value: gradedValue, comparator }, range);
+  const { grade, direction } = grading ?? { grade: null, direction: null };
+
+  return {
+    grade,
+    direction,
+    range,
+    rangeSource,
+    ungradedReason: range !== null && grade === null ? 'inconclusive_comparator' : ungradedReason,
+    urgency: computeUrgency({ code, value, comparator, unit, grade, direction, isChild, isInfant: ageYears < 1 }),
+    isUsuallyHarmless: direction === definition?.harmlessDirection,
+    expectedText: null,
+    differsFromExpected: false,
+    isChild,
+  };
+}
+
+export function assessMarkers(markers: DatedMarker[], member: Demographics): AssessedMarker[] {
+  return markers.map((marker) => ({ ...marker, assessment: assessMarker(marker, member, marker.reportDate) }));
+}

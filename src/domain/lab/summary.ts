@@ -1,0 +1,58 @@
+import type { AssessedMarker } from '@/domain/lab/assessment';
+import { GRADES, type Grade } from '@/domain/lab/grade';
+import { getHighestUrgency, type Urgency } from '@/domain/lab/urgency';
+
+export interface MarkerSummary {
+  totalCount: number;
+  /** `normal` is the in-range count; it excludes ungraded results. */
+  gradeCounts: Record<Grade, number>;
+  gradedCount: number;
+  /** Includes text results. */
+  ungradedCount: number;
+  differingTextCount: number;
+  urgency: Urgency;
+}
+
+const URGENCY_RANKS: Record<Urgency, number> = { none: 0, consultation_required: 1, critical: 2 };
+
+export function summarizeMarkers(markers: AssessedMarker[]): MarkerSummary {
+  const assessments = markers.map((marker) => marker.assessment);
+  const countGrade = (grade: Grade | null): number => assessments.filter((item) => item.grade === grade).length;
+  return {
+    totalCount: markers.length,
+    gradeCounts: {
+      normal: countGrade('normal'),
+      mild: countGrade('mild'),
+      moderate: countGrade('moderate'),
+      severe: countGrade('severe'),
+    },
+    gradedCount: markers.length - countGrade(null),
+    ungradedCount: countGrade(null),
+    differingTextCount: assessments.filter((item) => item.differsFromExpected).length,
+    urgency: getHighestUrgency(assessments.map((item) => item.urgency)),
+  };
+}
+
+function getListedGrade(marker: AssessedMarker): Grade {
+  return marker.assessment.grade ?? 'normal';
+}
+
+/** Orders by urgency, then grade, then unexpected text results, then position in the report. */
+export function sortBySeverity(markers: AssessedMarker[]): AssessedMarker[] {
+  return [...markers].sort(
+    (first, second) =>
+      URGENCY_RANKS[second.assessment.urgency] - URGENCY_RANKS[first.assessment.urgency] ||
+      GRADES.indexOf(getListedGrade(second)) - GRADES.indexOf(getListedGrade(first)) ||
+      Number(second.assessment.differsFromExpected) - Number(first.assessment.differsFromExpected) ||
+      first.sortIndex - second.sortIndex,
+  );
+}
+
+/** Returns the non-empty groups, severe first. Ungraded results are in the normal group. */
+export function groupByGrade(markers: AssessedMarker[]): { grade: Grade; markers: AssessedMarker[] }[] {
+  const sortedMarkers = sortBySeverity(markers);
+  return [...GRADES]
+    .reverse()
+    .map((grade) => ({ grade, markers: sortedMarkers.filter((marker) => getListedGrade(marker) === grade) }))
+    .filter((group) => group.markers.length > 0);
+}

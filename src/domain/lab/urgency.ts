@@ -1,0 +1,48 @@
+import { findDefinition } from '@/domain/catalog/catalog';
+import { convertForComparison, selectUnitEntry } from '@/domain/catalog/conversion';
+import type { Limit } from '@/domain/catalog/definition';
+import { compareMeasurement, type Direction, type Grade, type Measurement } from '@/domain/lab/grade';
+
+export type Urgency = 'none' | 'consultation_required' | 'critical';
+
+interface UrgencyInput extends Measurement {
+  code: string;
+  unit: string;
+  grade: Grade | null;
+  direction: Direction | null;
+  isChild: boolean;
+  isInfant: boolean;
+}
+
+/** The results of `compareMeasurement` that satisfy each operator. */
+const OPERATOR_SIGNS: Record<Limit['operator'], number[]> = { '<': [-1], '<=': [-1, 0], '>=': [0, 1] };
+
+export function getHighestUrgency(urgencies: Urgency[]): Urgency {
+  if (urgencies.includes('critical')) return 'critical';
+  return urgencies.includes('consultation_required') ? 'consultation_required' : 'none';
+}
+
+function isLimitReached(limit: Limit, { code, value, comparator, unit, isChild }: UrgencyInput): boolean {
+  if (limit.ageGroup === (isChild ? 'adult' : 'child')) return false;
+
+  const threshold = selectUnitEntry(code, limit.threshold, unit);
+  if (threshold === null) return false;
+  const convertedValue = convertForComparison(code, value, unit, threshold.unit);
+  if (convertedValue === null) return false;
+
+  const sign = compareMeasurement({ value: convertedValue, comparator }, threshold.entry);
+  return OPERATOR_SIGNS[limit.operator].includes(sign);
+}
+
+/** Returns how soon a numeric result needs a doctor. An in-range or ungraded value can have an urgency too. */
+export function computeUrgency(input: UrgencyInput): Urgency {
+  const definition = findDefinition(input.code);
+  if (definition?.criticalLimits?.some((limit) => isLimitReached(limit, input))) return 'critical';
+
+  const requiresConsultation =
+    input.grade === 'severe' ||
+    (input.isInfant && input.direction !== null) ||
+    (definition?.requiresConsultationAboveRange && input.direction === 'high') ||
+    definition?.consultationLimits?.some((limit) => isLimitReached(limit, input));
+  return requiresConsultation ? 'consultation_required' : 'none';
+}
