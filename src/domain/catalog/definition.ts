@@ -44,3 +44,26 @@ export interface MarkerFacts {
 export interface MarkerDefinition extends MarkerFacts {
   panel: Panel;
 }
+
+/** Texts never address the reader as the patient, because the result may be a relative's. */
+export interface DirectionText {
+  meaning: string;
+  causes: string;
+  /** Appended for adults only: alcohol, smoking, body weight, pregnancy. */
+  adultCauses?: string;
+  lifestyle: string;
+  adultLifestyle?: string;
+  /** Completes "Go sooner with …". */
+  warningSigns: string;
+  /** Completes "Get emergency help for …". */
+  emergencySigns?: string;
+}
+
+export interface MarkerText {
+  /** What the marker is, whatever the result. */
+  about: string;
+  inRange: { causes: string; lifestyle: string };
+  low: DirectionText;
+  /** Also used for a positive text result. */
+  high: DirectionText;
+}

@@ -19,6 +19,8 @@ export interface Assessment {
   rangeSource: 'printed' | 'built_in' | null;
   ungradedReason: UngradedReason | null;
   urgency: Urgency;
+  /** The side of the critical or consultation limit that the value reached, whatever its range. */
+  limitDirection: Direction | null;
   isUsuallyHarmless: boolean;
   /** The printed expected text, or else the catalog's. */
   expectedText: string | null;
@@ -67,6 +69,7 @@ function assessTextResult(marker: MarkerResult, isChild: boolean): Assessment {
     rangeSource: null,
     ungradedReason: 'text_result',
     urgency: 'none',
+    limitDirection: null,
     isUsuallyHarmless: false,
     expectedText,
     differsFromExpected: isUnexpectedText(marker.textValue ?? '', expectedText ?? ''),
@@ -94,7 +97,7 @@ export function assessMarker(marker: MarkerResult, member: Demographics, reportD
     range,
     rangeSource,
     ungradedReason: range !== null && grade === null ? 'inconclusive_comparator' : ungradedReason,
-    urgency: computeUrgency({ code, value, comparator, unit, grade, direction, isChild, isInfant: ageYears < 1 }),
+    ...computeUrgency({ code, value, comparator, unit, grade, direction, isChild, isInfant: ageYears < 1 }),
     isUsuallyHarmless: direction === definition?.harmlessDirection,
     expectedText: null,
     differsFromExpected: false,

@@ -34,15 +34,23 @@ function isLimitReached(limit: Limit, { code, value, comparator, unit, isChild }
   return OPERATOR_SIGNS[limit.operator].includes(sign);
 }
 
-/** Returns how soon a numeric result needs a doctor. An in-range or ungraded value can have an urgency too. */
-export function computeUrgency(input: UrgencyInput): Urgency {
+function getLimitDirection(limit: Limit): Direction {
+  return limit.operator === '>=' ? 'high' : 'low';
+}
+
+/** Returns how soon a numeric result needs a doctor. An in-range or ungraded value can reach a limit too. */
+export function computeUrgency(input: UrgencyInput): { urgency: Urgency; limitDirection: Direction | null } {
   const definition = findDefinition(input.code);
-  if (definition?.criticalLimits?.some((limit) => isLimitReached(limit, input))) return 'critical';
+  const criticalLimit = definition?.criticalLimits?.find((limit) => isLimitReached(limit, input));
+  if (criticalLimit) return { urgency: 'critical', limitDirection: getLimitDirection(criticalLimit) };
+
+  const consultationLimit = definition?.consultationLimits?.find((limit) => isLimitReached(limit, input));
+  if (consultationLimit)
+    return { urgency: 'consultation_required', limitDirection: getLimitDirection(consultationLimit) };
 
   const requiresConsultation =
     input.grade === 'severe' ||
     (input.isInfant && input.direction !== null) ||
-    (definition?.requiresConsultationAboveRange && input.direction === 'high') ||
-    definition?.consultationLimits?.some((limit) => isLimitReached(limit, input));
-  return requiresConsultation ? 'consultation_required' : 'none';
+    (definition?.requiresConsultationAboveRange && input.direction === 'high');
+  return { urgency: requiresConsultation ? 'consultation_required' : 'none', limitDirection: null };
 }

@@ -1,0 +1,82 @@
+import type { DirectionText, MarkerText } from '@/domain/catalog/definition';
+import { findMarkerText } from '@/domain/catalog/markerTexts';
+import type { AssessedMarker, Assessment } from '@/domain/lab/assessment';
+import { UNEXPECTED_RESULT_TEXT, UNGRADED_TEXT, UNKNOWN_MARKER_TEXT } from '@/domain/lab/generalTexts';
+import { classifyTextResult } from '@/domain/lab/textResult';
+
+export interface Explanation {
+  meaning: string;
+  causes: string;
+  lifestyle: string;
+  seeDoctor: string;
+}
+
+function joinSentences(...sentences: (string | false | undefined)[]): string {
+  return sentences.filter(Boolean).join(' ');
+}
+
+/** The timing comes from the assessment and never from the marker's text, so it always agrees with the banner. */
+function describeTiming({ urgency, grade, isUsuallyHarmless }: Assessment, warningSigns: string): string {
+  if (urgency === 'critical') {
+    return 'Check the number against the report. If it is right and no doctor has seen it, get medical advice now.';
+  }
+  if (urgency === 'consultation_required') {
+    return isUsuallyHarmless
+      ? 'This is far enough from the range to show a doctor promptly, even though it is usually harmless.'
+      : `See a doctor promptly: book a visit this week. Go sooner with ${warningSigns}.`;
+  }
+  if (grade === 'mild' || isUsuallyHarmless) return `Mention it at the next visit. Go sooner with ${warningSigns}.`;
+  if (grade === 'moderate') return `Book a visit in the next few weeks. Go sooner with ${warningSigns}.`;
+  return `Ask a doctor about it in the next few days. Go sooner with ${warningSigns}.`;
+}
+
+function explainFinding(about: string, text: DirectionText, assessment: Assessment): Explanation {
+  const isAdult = !assessment.isChild;
+  return {
+    meaning: joinSentences(
+      about,
+      assessment.grade === 'normal' &&
+        'This result is inside its range, but at a level that doctors want to know about.',
+      text.meaning,
+    ),
+    causes: joinSentences(text.causes, isAdult && text.adultCauses),
+    lifestyle: joinSentences(
+      assessment.urgency === 'critical' && 'At this level, medical advice comes first.',
+      text.lifestyle,
+      isAdult && text.adultLifestyle,
+    ),
+    seeDoctor: joinSentences(
+      describeTiming(assessment, text.warningSigns),
+      text.emergencySigns && `Get emergency help for ${text.emergencySigns}.`,
+    ),
+  };
+}
+
+function explainExpectedResult(text: MarkerText, verdict: string): Explanation {
+  return {
+    ...text.inRange,
+    meaning: joinSentences(text.about, verdict),
+    seeDoctor: 'This result alone needs no visit. Symptoms are still worth a doctor’s time, whatever a test shows.',
+  };
+}
+
+/** Returns the four-part explanation that is available offline, for any result. */
+export function getBuiltInExplanation(marker: Pick<AssessedMarker, 'code' | 'textValue' | 'assessment'>): Explanation {
+  const { assessment } = marker;
+  const catalogText = findMarkerText(marker.code);
+  const text = catalogText ?? UNKNOWN_MARKER_TEXT;
+
+  const direction = assessment.limitDirection ?? assessment.direction;
+  if (direction !== null) return explainFinding(text.about, text[direction], assessment);
+  if (assessment.grade === 'normal') return explainExpectedResult(text, 'This result is in range.');
+  if (assessment.differsFromExpected) {
+    return explainFinding(text.about, catalogText?.high ?? UNEXPECTED_RESULT_TEXT, assessment);
+  }
+  if ([marker.textValue, assessment.expectedText].every((result) => classifyTextResult(result ?? '') === 'negative')) {
+    return explainExpectedResult(text, 'None was found, as expected.');
+  }
+
+  const { numericMeaning, textMeaning, ...generalParts } = UNGRADED_TEXT;
+  const verdict = assessment.ungradedReason === 'text_result' ? textMeaning : numericMeaning;
+  return { ...generalParts, meaning: joinSentences(text.about, verdict) };
+}
