@@ -5,7 +5,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import type { AccentName } from '@/theme/colors';
 
 /** Settings of this phone. They are neither synced nor exported. */
-export type Preferences = {
+export interface Preferences {
   appearanceMode: 'light' | 'dark' | 'system';
   accent: AccentName;
   weightUnit: 'kg' | 'lb';
@@ -17,7 +17,7 @@ export type Preferences = {
   isAnalyticsEnabled: boolean;
   isAppLockEnabled: boolean;
   lastExportedAt: number | null;
-};
+}
 
 const defaultPreferences: Preferences = {
   appearanceMode: 'system',

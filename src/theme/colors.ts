@@ -5,7 +5,10 @@ export type Tone = 'neutral' | 'accent' | 'normal' | 'mild' | 'moderate' | 'seve
 export type TextColor = 'text' | 'secondary' | 'onAccent' | 'onInverse' | Tone;
 
 /** A text colour and the tinted background on which it reaches a contrast of 4.5:1. */
-type ToneColors = { text: string; tint: string };
+interface ToneColors {
+  text: string;
+  tint: string;
+}
 
 export const accentNames = ['green', 'blue', 'teal', 'purple', 'pink', 'orange'] as const;
 export type AccentName = (typeof accentNames)[number];

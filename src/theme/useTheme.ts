@@ -4,7 +4,11 @@ import { usePreferences } from '@/stores/preferences';
 
 import { type AccentName, type Colors, type ColorScheme, createColors } from './colors';
 
-type Theme = { colors: Colors; scheme: ColorScheme; isDark: boolean };
+interface Theme {
+  colors: Colors;
+  scheme: ColorScheme;
+  isDark: boolean;
+}
 
 // One object for each scheme and accent, so that style sheets can be cached by identity.
 const themeCache = new Map<string, Theme>();

@@ -1,3 +1,7 @@
 export function createFakeDeviceAuthentication() {
-  return {};
+  return {
+    hasCredential: jest.fn(async () => true),
+    authenticateUser: jest.fn(async () => true),
+    setSwitcherProtection: jest.fn(async () => {}),
+  };
 }

@@ -1,14 +1,14 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-type ChartFrameProps = {
+interface ChartFrameProps {
   /** What a screen reader says in place of the chart. */
   summary: string;
   height: number;
   isTappable: boolean;
   /** `tapX` is the horizontal position of the latest tap. */
   children: (width: number, tapX: number | null) => ReactNode;
-};
+}
 
 /** Measures the width that is available to a chart and tracks taps on it. */
 export function ChartFrame({ summary, height, isTappable, children }: ChartFrameProps): ReactElement {

@@ -6,14 +6,14 @@ import { Text } from '@/components/ui/Text';
 export const LABEL_WIDTH = 68;
 export const LABEL_HEIGHT = 16;
 
-type ChartLabelProps = {
+interface ChartLabelProps {
   text: string;
   /** The position of the label's centre, or of the edge that `align` names. */
   x: number;
   top: number;
   align?: 'left' | 'center' | 'right';
   isStrong?: boolean;
-};
+}
 
 const offsetsByAlignment = { left: 0, center: LABEL_WIDTH / 2, right: LABEL_WIDTH };
 

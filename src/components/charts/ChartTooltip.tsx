@@ -7,7 +7,12 @@ import { createThemedStyles } from '@/theme/useTheme';
 
 export const TOOLTIP_HEIGHT = 26;
 
-type ChartTooltipProps = { text: string; x: number; y: number; chartWidth: number };
+interface ChartTooltipProps {
+  text: string;
+  x: number;
+  y: number;
+  chartWidth: number;
+}
 
 /** A label at the top of a chart with a line down to the point at `x`, `y`. */
 export function ChartTooltip({ text, x, y, chartWidth }: ChartTooltipProps): ReactElement {

@@ -7,7 +7,10 @@ import { buildLinePath, clampValue } from './scale';
 // A logged zero keeps a stub, which distinguishes it from a gap.
 const MIN_BAR_HEIGHT = 2;
 
-type MarksProps = { layout: DailyLayout; color: string };
+interface MarksProps {
+  layout: DailyLayout;
+  color: string;
+}
 
 export function DailyBars({ layout: { runs, slotWidth, scaleY }, color }: MarksProps): ReactElement {
   const width = clampValue(slotWidth * 0.62, Math.min(slotWidth, 1.5), 26);

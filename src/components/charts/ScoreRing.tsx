@@ -10,7 +10,11 @@ import { useCountUp } from './useCountUp';
 
 const MAX_SCORE = 100;
 
-type ScoreRingProps = { score: number | null; size?: number; caption?: string };
+interface ScoreRingProps {
+  score: number | null;
+  size?: number;
+  caption?: string;
+}
 
 export function ScoreRing({ score, size = 56, caption }: ScoreRingProps): ReactElement {
   const { colors } = useTheme();

@@ -6,20 +6,27 @@ import { computeExtent, createScale, type Interval, type Point, type Scale } fro
 const MIN_LINE_SPAN_RATIO = 0.02;
 
 /** One slot of the time axis. A null `value` is a gap. */
-export type DailyPoint = { date: LocalDate; value: number | null };
+export interface DailyPoint {
+  date: LocalDate;
+  value: number | null;
+}
 
-export type DailySeries = { kind: 'bar' | 'line'; points: readonly DailyPoint[]; goal?: number | null };
+export interface DailySeries {
+  kind: 'bar' | 'line';
+  points: readonly DailyPoint[];
+  goal?: number | null;
+}
 
 type Slot = DailyPoint & { x: number };
 
-export type DailyLayout = {
+export interface DailyLayout {
   slots: Slot[];
   slotWidth: number;
   /** The plotted points, split at each gap. */
   runs: Point[][];
   domain: Interval;
   scaleY: Scale;
-};
+}
 
 function computeDomain({ kind, points, goal = null }: DailySeries): Interval {
   const [minimum, maximum] = computeExtent(

@@ -5,16 +5,23 @@ import type { LocalDate } from '@/domain/records';
 
 import { computeExtent, createScale, type Interval, type Point } from './scale';
 
-export type HistoryPoint = { date: LocalDate; value: number; grade: DisplayGrade };
+export interface HistoryPoint {
+  date: LocalDate;
+  value: number;
+  grade: DisplayGrade;
+}
 
-type PlotArea = {
+interface PlotArea {
   horizontal: Interval;
   vertical: Interval;
   /** How far the band of a one-sided range extends past `vertical` on its open side. */
   bandOverflow: number;
-};
+}
 
-export type HistoryLayout<Item> = { points: (Item & Point)[]; band: { y: number; height: number } | null };
+export interface HistoryLayout<Item> {
+  points: (Item & Point)[];
+  band: { y: number; height: number } | null;
+}
 
 /** Positions `points` on a linear time axis, and on a value axis that also spans the bounds of `range`. */
 export function computeHistoryLayout<Item extends HistoryPoint>(

@@ -11,7 +11,12 @@ import { clampValue, createScale, type Interval } from './scale';
 // The severe zone has no upper limit. The bar draws it up to this multiple of the range width.
 const MAX_DRAWN_RATIO = 0.55;
 
-type Zone = { side: 'low' | 'within' | 'high'; grade: Grade; weight: number; interval: Interval };
+interface Zone {
+  side: 'low' | 'within' | 'high';
+  grade: Grade;
+  weight: number;
+  interval: Interval;
+}
 
 export type RangeZone = Pick<Zone, 'side' | 'grade' | 'weight'> & {
   /** The position of the value within this zone from 0 to 1, or null if the value is in another zone. */

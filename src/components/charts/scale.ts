@@ -1,6 +1,9 @@
 export type Interval = readonly [start: number, end: number];
 export type Scale = (value: number) => number;
-export type Point = { x: number; y: number };
+export interface Point {
+  x: number;
+  y: number;
+}
 
 export function clampValue(value: number, minimum: number, maximum: number): number {
   return Math.min(maximum, Math.max(minimum, value));

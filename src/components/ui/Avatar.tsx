@@ -8,7 +8,11 @@ import { radius } from '@/theme/metrics';
 
 import { Text } from './Text';
 
-type AvatarProps = { member: Pick<Member, 'name' | 'color'>; size?: number; textColor?: TextColor };
+interface AvatarProps {
+  member: Pick<Member, 'name' | 'color'>;
+  size?: number;
+  textColor?: TextColor;
+}
 
 export function Avatar({ member, size = 48, textColor }: AvatarProps): ReactElement {
   const color = memberColors[member.color];

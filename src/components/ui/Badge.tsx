@@ -9,7 +9,11 @@ import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
 
-type BadgeProps = { label: string; tone?: Tone; icon?: IconName };
+interface BadgeProps {
+  label: string;
+  tone?: Tone;
+  icon?: IconName;
+}
 
 export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactElement {
   const { colors } = useTheme();

@@ -13,7 +13,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import type { PressHandler } from './usePressHandler';
 
-type BannerProps = {
+interface BannerProps {
   tone: Tone;
   title?: string;
   message?: string;
@@ -24,7 +24,7 @@ type BannerProps = {
   /** Makes the whole banner a button. Do not combine with `actions`. */
   onPress?: PressHandler;
   children?: ReactNode;
-};
+}
 
 const defaultIcons: Record<Tone, IconName> = {
   neutral: 'information-circle',

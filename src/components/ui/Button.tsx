@@ -12,7 +12,11 @@ import { type PressHandler, usePressHandler } from './usePressHandler';
 
 type ButtonVariant = 'primary' | 'secondary' | 'neutral' | 'destructive' | 'text';
 
-export type Action = { label: string; onPress: PressHandler; icon?: IconName };
+export interface Action {
+  label: string;
+  onPress: PressHandler;
+  icon?: IconName;
+}
 
 type ButtonProps = Action & {
   variant?: ButtonVariant;

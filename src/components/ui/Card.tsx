@@ -5,12 +5,12 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { radius, spacing } from '@/theme/metrics';
 import { createThemedStyles, useTheme } from '@/theme/useTheme';
 
-export type CardProps = {
+export interface CardProps {
   children: ReactNode;
   borderColor?: string;
   isPadded?: boolean;
   style?: StyleProp<ViewStyle>;
-};
+}
 
 export function Card({ children, borderColor, isPadded = true, style }: CardProps): ReactElement {
   const { colors } = useTheme();

@@ -9,7 +9,7 @@ import { PickerField } from './PickerField';
 
 type DateFieldProps = FieldProps & {
   value: LocalDate | null;
-  onChange: (date: LocalDate) => void;
+  onChange: (date: LocalDate) => unknown;
   minimumDate?: LocalDate;
   maximumDate?: LocalDate;
   /** The date on which the picker opens while `value` is empty. Defaults to today. */

@@ -10,14 +10,14 @@ import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 
-type EmptyStateProps = {
+interface EmptyStateProps {
   icon: IconName;
   title: string;
   message: string;
   tone?: Tone;
   action?: Action;
   secondaryAction?: Action;
-};
+}
 
 export function EmptyState({ icon, title, message, tone, action, secondaryAction }: EmptyStateProps): ReactElement {
   return (

@@ -3,7 +3,11 @@ import type { ReactElement } from 'react';
 import { EmptyState } from './EmptyState';
 import type { PressHandler } from './usePressHandler';
 
-type ErrorStateProps = { title?: string; message?: string; onRetry?: PressHandler };
+interface ErrorStateProps {
+  title?: string;
+  message?: string;
+  onRetry?: PressHandler;
+}
 
 export function ErrorState({
   title = 'This couldn’t be loaded',

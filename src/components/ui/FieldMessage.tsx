@@ -2,7 +2,10 @@ import type { ReactElement } from 'react';
 
 import { Text } from './Text';
 
-export type FieldMessageProps = { error?: string | null; hint?: string };
+export interface FieldMessageProps {
+  error?: string | null;
+  hint?: string;
+}
 
 /** The line under a field: its error if it has one, otherwise its hint. */
 export function FieldMessage({ error, hint }: FieldMessageProps): ReactElement | null {

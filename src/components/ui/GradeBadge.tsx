@@ -3,7 +3,10 @@ import type { ReactElement } from 'react';
 import { Badge } from './Badge';
 import { type DisplayGrade, getGradeTone, gradeIcons, gradeLabels } from './grades';
 
-type GradeBadgeProps = { grade: DisplayGrade; detail?: string | number | null };
+interface GradeBadgeProps {
+  grade: DisplayGrade;
+  detail?: string | number | null;
+}
 
 /** Shows a grade as a word and an icon as well as a colour. */
 export function GradeBadge({ grade, detail }: GradeBadgeProps): ReactElement {

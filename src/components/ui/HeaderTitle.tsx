@@ -3,7 +3,11 @@ import type { ReactElement } from 'react';
 import { Column } from './Column';
 import { Text } from './Text';
 
-type HeaderTitleProps = { title: string; subtitle?: string; maxLineCount: number };
+interface HeaderTitleProps {
+  title: string;
+  subtitle?: string;
+  maxLineCount: number;
+}
 
 export function HeaderTitle({ title, subtitle, maxLineCount }: HeaderTitleProps): ReactElement {
   return (

@@ -6,13 +6,13 @@ import { useTheme } from '@/theme/useTheme';
 
 export type IconName = ComponentProps<typeof Ionicons>['name'];
 
-type IconProps = {
+interface IconProps {
   name: IconName;
   size?: number;
   color?: TextColor;
   /** A colour value that overrides `color`, such as one of `dataColors`. */
   fill?: string;
-};
+}
 
 /** A decorative icon. The control or text beside it carries the accessible name. */
 export function Icon({ name, size = 20, color = 'text', fill }: IconProps): ReactElement {

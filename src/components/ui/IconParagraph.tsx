@@ -7,7 +7,11 @@ import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
 
-export type IconParagraphProps = { icon: IconName; title: string; text: string };
+export interface IconParagraphProps {
+  icon: IconName;
+  title: string;
+  text: string;
+}
 
 export function IconParagraph({ icon, title, text }: IconParagraphProps): ReactElement {
   return (

@@ -6,7 +6,11 @@ import { useTheme } from '@/theme/useTheme';
 
 import { Icon, type IconName } from './Icon';
 
-type IconTileProps = { icon: IconName; tone?: Tone; size?: number };
+interface IconTileProps {
+  icon: IconName;
+  tone?: Tone;
+  size?: number;
+}
 
 /** A decorative icon on a tinted, rounded square. */
 export function IconTile({ icon, tone = 'accent', size = 34 }: IconTileProps): ReactElement {

@@ -7,7 +7,11 @@ import { Column } from './Column';
 import { Row } from './Row';
 import { Text } from './Text';
 
-export type LargeTitleProps = { title: string; overline?: string; actions?: ReactNode };
+export interface LargeTitleProps {
+  title: string;
+  overline?: string;
+  actions?: ReactNode;
+}
 
 export function LargeTitle({ title, overline, actions }: LargeTitleProps): ReactElement {
   return (

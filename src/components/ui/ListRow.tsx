@@ -11,7 +11,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import type { PressHandler } from './usePressHandler';
 
-export type ListRowProps = {
+export interface ListRowProps {
   title: string;
   subtitle?: string;
   value?: string;
@@ -22,7 +22,7 @@ export type ListRowProps = {
   isDestructive?: boolean;
   hasChevron?: boolean;
   accessibilityLabel?: string;
-};
+}
 
 export function ListRow({
   title,

@@ -6,7 +6,11 @@ import { createThemedStyles } from '@/theme/useTheme';
 
 import { Divider } from './Divider';
 
-type ListSegmentProps = { isFirst: boolean; isLast: boolean; children: ReactNode };
+interface ListSegmentProps {
+  isFirst: boolean;
+  isLast: boolean;
+  children: ReactNode;
+}
 
 /** Draws one row's part of a card, so that the rows of a virtualised list look like a ListGroup. */
 export function ListSegment({ isFirst, isLast, children }: ListSegmentProps): ReactElement {

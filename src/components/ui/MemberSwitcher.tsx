@@ -13,11 +13,11 @@ import { Touchable } from './Touchable';
 // Leaves part of the previous chip visible, which shows that the row scrolls.
 const SCROLL_MARGIN = 96;
 
-type MemberSwitcherProps = {
+interface MemberSwitcherProps {
   members: readonly Pick<Member, 'id' | 'name' | 'color'>[];
   selectedId: string | null | undefined;
   onSelect: (memberId: string) => unknown;
-};
+}
 
 /** A horizontal row of members that keeps the selected one in view. */
 export function MemberSwitcher({ members, selectedId, onSelect }: MemberSwitcherProps): ReactElement {

@@ -7,6 +7,7 @@ import { Field, type FieldProps } from './Field';
 import { useFieldStyles } from './fieldStyles';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { showFailureToast } from './toast';
 import { Touchable } from './Touchable';
 
 type PickerFieldProps = FieldProps & {
@@ -16,8 +17,15 @@ type PickerFieldProps = FieldProps & {
   value: Date;
   minimumDate?: Date;
   maximumDate?: Date;
-  onChange: (value: Date) => void;
+  /** May return a promise, whose rejection is shown to the user. */
+  onChange: (value: Date) => unknown;
 };
+
+// The iOS spinner displays the nearest allowed date but does not report it as a change.
+function clampDate(date: Date, minimumDate?: Date, maximumDate?: Date): Date {
+  if (minimumDate && date < minimumDate) return minimumDate;
+  return maximumDate && date > maximumDate ? maximumDate : date;
+}
 
 /** A field that opens the platform's date or time picker. */
 export function PickerField({
@@ -41,7 +49,7 @@ export function PickerField({
 
   function confirmValue(pickedValue: Date): void {
     setIsOpen(false);
-    onChange(pickedValue);
+    Promise.resolve(onChange(pickedValue)).catch(showFailureToast);
   }
 
   return (
@@ -60,7 +68,7 @@ export function PickerField({
         <DatePicker
           mode={mode}
           label={field.label}
-          value={value}
+          value={clampDate(value, minimumDate, maximumDate)}
           minimumDate={minimumDate}
           maximumDate={maximumDate}
           onConfirm={confirmValue}
@@ -71,4 +79,4 @@ export function PickerField({
   );
 }
 
-const styles = StyleSheet.create({ text: { flex: 1 } });
+const styles = StyleSheet.create({ text: { flexGrow: 1 } });

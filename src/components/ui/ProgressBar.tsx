@@ -5,7 +5,11 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { radius } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 
-type ProgressBarProps = { fraction: number; color: string; label: string };
+interface ProgressBarProps {
+  fraction: number;
+  color: string;
+  label: string;
+}
 
 export function ProgressBar({ fraction, color, label }: ProgressBarProps): ReactElement {
   const styles = useStyles();

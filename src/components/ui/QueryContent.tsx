@@ -4,7 +4,10 @@ import type { ReactNode } from 'react';
 import { ErrorState } from './ErrorState';
 import { LoadingState } from './LoadingState';
 
-type QueryContentProps<Data> = { query: UseQueryResult<Data>; children: (data: Data) => ReactNode };
+interface QueryContentProps<Data> {
+  query: UseQueryResult<Data>;
+  children: (data: Data) => ReactNode;
+}
 
 /** Renders the loading, error or loaded state of `query`. A failed refetch keeps `children` and their input mounted. */
 export function QueryContent<Data>({ query, children }: QueryContentProps<Data>): ReactNode {

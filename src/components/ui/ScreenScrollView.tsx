@@ -4,12 +4,12 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { spacing } from '@/theme/metrics';
 
-export type ScreenInsets = {
+export interface ScreenInsets {
   /** The height of what overlaps the end of the content: the home indicator or the tab bar. */
   bottomInset: number;
   /** The height of the footer that rises with the keyboard. */
   footerHeight?: number;
-};
+}
 
 // Keeps the error line under a focused field visible.
 const FOCUSED_FIELD_MARGIN = 56;

@@ -16,14 +16,14 @@ import { confirmDiscard } from './confirmation';
 import { useOverlay } from './overlayStack';
 import { SheetContent } from './SheetContent';
 
-type SheetProps = {
+interface SheetProps {
   title: string;
   subtitle?: string;
   onClose: () => void;
   /** Disables the closing gestures and asks before closing. */
   isDirty?: boolean;
   children: ReactNode;
-};
+}
 
 /** A bottom sheet that is open while it is mounted. Its children render in a portal under UiProviders. */
 export function Sheet({ onClose, isDirty = false, ...content }: SheetProps): ReactElement {

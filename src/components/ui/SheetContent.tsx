@@ -10,13 +10,13 @@ import { IconButton } from './IconButton';
 import { useTopOverlayId } from './overlayStack';
 import { Row } from './Row';
 
-type SheetContentProps = {
+interface SheetContentProps {
   overlayId: string;
   title: string;
   subtitle?: string;
   onRequestClose: () => unknown;
   children: ReactNode;
-};
+}
 
 export function SheetContent({
   overlayId,

@@ -13,7 +13,7 @@ import { Row } from './Row';
 import type { ScreenInsets } from './ScreenScrollView';
 import { useGoBack } from './useGoBack';
 
-export type StackFrameOptions = {
+export interface StackFrameOptions {
   title: string;
   subtitle?: string;
   actions?: ReactNode;
@@ -23,7 +23,7 @@ export type StackFrameOptions = {
   fallbackHref?: Href;
   /** Replaces the back button's navigation. */
   onBack?: () => unknown;
-};
+}
 
 type StackFrameProps = StackFrameOptions & { children: (insets: ScreenInsets) => ReactNode };
 

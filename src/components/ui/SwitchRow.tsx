@@ -12,7 +12,7 @@ const THUMB_SIZE = 26;
 const THUMB_TRAVEL = 20;
 const TRACK_PADDING = 2;
 
-type SwitchRowProps = Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> & {
+type SwitchRowProps = Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'leading'> & {
   value: boolean;
   onChange: (value: boolean) => unknown;
 };

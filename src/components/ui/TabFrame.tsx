@@ -14,10 +14,10 @@ import { TranslucentFill } from './TranslucentFill';
 // The scroll offset at which most of the large title has left the screen.
 const COLLAPSE_OFFSET = 44;
 
-type TabFrameProps = {
+interface TabFrameProps {
   title: string;
   children: (scrollProps: ScreenInsets & Pick<ScrollViewProps, 'onScroll'>) => ReactNode;
-};
+}
 
 /** Wraps the scrolling body of a tab, and shows a compact title bar once its large title has scrolled away. */
 export function TabFrame({ title, children }: TabFrameProps): ReactElement {

@@ -11,7 +11,7 @@ const TIME_PATTERN = 'HH:mm';
 type TimeFieldProps = FieldProps & {
   /** A local time of day, formatted `HH:mm`. */
   value: string;
-  onChange: (time: string) => void;
+  onChange: (time: string) => unknown;
 };
 
 export function TimeField({ value, onChange, ...field }: TimeFieldProps): ReactElement {

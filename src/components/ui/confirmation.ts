@@ -1,12 +1,12 @@
 import { create } from 'zustand';
 
-type ConfirmationOptions = {
+interface ConfirmationOptions {
   title: string;
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
-};
+}
 
 export type ConfirmationRequest = ConfirmationOptions & { resolve: (isConfirmed: boolean) => void };
 

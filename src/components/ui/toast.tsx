@@ -6,6 +6,7 @@ import Toast from 'react-native-root-toast';
 import { radius, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 
+import { describeFailure } from './failureMessage';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
@@ -26,6 +27,11 @@ export function showToast(message: string): void {
 export function showErrorToast(message: string): void {
   replaceToast(message, 'alert-circle', ERROR_DURATION_MS);
   void notificationAsync(NotificationFeedbackType.Error);
+}
+
+/** Reports an action that failed with an error for which its screen has no message of its own. */
+export function showFailureToast(error: unknown): void {
+  showErrorToast(describeFailure(error));
 }
 
 function replaceToast(message: string, icon: IconName, duration: number): void {

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-import { showErrorToast } from './toast';
+import { showFailureToast } from './toast';
 
 /** May return a promise, during which the control is busy. */
 export type PressHandler = () => unknown;
@@ -17,12 +17,10 @@ export function usePressHandler(onPress: PressHandler | undefined): { handlePres
     if (!(result instanceof Promise)) return;
     isPendingRef.current = true;
     setIsPending(true);
-    void result
-      .catch(() => showErrorToast('That didn’t work. Please try again.'))
-      .finally(() => {
-        isPendingRef.current = false;
-        setIsPending(false);
-      });
+    void result.catch(showFailureToast).finally(() => {
+      isPendingRef.current = false;
+      setIsPending(false);
+    });
   }
 
   return { handlePress, isPending };

@@ -1,0 +1,34 @@
+import { Redirect, useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { usePreferences } from '@/stores/preferences';
+
+export default function ExistingDataStep(): ReactElement {
+  const router = useRouter();
+  const hasAcceptedDisclaimer = usePreferences((preferences) => preferences.hasAcceptedDisclaimer);
+
+  if (!hasAcceptedDisclaimer) return <Redirect href="/onboarding?intent=restore" />;
+  return (
+    <StackScreen title="Bring your data" subtitle="Step 2 of 2" fallbackHref="/welcome">
+      <ListGroup>
+        <ListRow
+          icon="mail-outline"
+          title="Sign in"
+          subtitle="Get what you synced, or accept an invitation, with a code sent to your email."
+          onPress={() => router.navigate('/account/sign-in')}
+        />
+        <ListRow
+          icon="folder-open-outline"
+          title="Restore a backup"
+          subtitle="Open a file that you exported from Labkin."
+          onPress={() => router.navigate('/restore')}
+        />
+      </ListGroup>
+      <Button label="Start with a new profile" variant="text" onPress={() => router.navigate('/onboarding/profile')} />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import { unitLabels } from '@/components/settings/unitLabels';
+import { Banner } from '@/components/ui/Banner';
+import { Card } from '@/components/ui/Card';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { updatePreferences, usePreferences } from '@/stores/preferences';
+import { spacing } from '@/theme/metrics';
+
+const unitSettings = [
+  { key: 'weightUnit', label: 'Weight', units: ['kg', 'lb'] },
+  { key: 'volumeUnit', label: 'Water', units: ['ml', 'floz'] },
+  { key: 'heightUnit', label: 'Height', units: ['cm', 'ftin'] },
+] as const;
+
+export default function UnitsScreen(): ReactElement {
+  const preferences = usePreferences();
+  return (
+    <StackScreen title="Units" fallbackHref="/settings">
+      <Card style={{ gap: spacing.lg }}>
+        {unitSettings.map(({ key, label, units }) => (
+          <SegmentedControl
+            key={key}
+            label={label}
+            isLabelVisible
+            options={units.map((value) => ({ value, label: unitLabels[value] }))}
+            value={preferences[key]}
+            onChange={(unit) => updatePreferences({ [key]: unit })}
+          />
+        ))}
+      </Card>
+      <Banner
+        tone="neutral"
+        message="These apply to everyone on this phone. Lab results keep the unit printed on the report."
+      />
+    </StackScreen>
+  );
+}

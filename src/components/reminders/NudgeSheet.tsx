@@ -1,0 +1,50 @@
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Sheet } from '@/components/ui/Sheet';
+import { composeNudgeMessage, type NudgeKind } from '@/domain/reminders/reminder';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useToday } from '@/hooks/useToday';
+import { useServices } from '@/platform/ServicesContext';
+import { listLogs } from '@/storage/repositories/dailyLogs';
+import type { FamilyMember } from '@/storage/repositories/members';
+
+import { nudgeKindLabels } from './labels';
+import { ReminderForm } from './ReminderForm';
+import { UpcomingReminders } from './UpcomingReminders';
+
+const kindOptions = (['log', 'checkup'] as const).map((value) => ({ value, label: nudgeKindLabels[value] }));
+
+interface NudgeSheetProps {
+  member: FamilyMember;
+  onClose: () => void;
+}
+
+export function NudgeSheet({ member, onClose }: NudgeSheetProps): ReactElement {
+  const { fileSharing } = useServices();
+  const today = useToday();
+  const { data: isLoggedToday = false } = useDatabaseQuery(
+    ['isLogged', member.id, today],
+    async (session) => (await listLogs(session, member.id, today, today)).length > 0,
+  );
+  const [chosenKind, setChosenKind] = useState<NudgeKind | null>(null);
+  const kind = chosenKind ?? (isLoggedToday ? 'checkup' : 'log');
+
+  return (
+    <Sheet title={`Nudge ${member.name}`} onClose={onClose}>
+      <SegmentedControl label="Nudge about" options={kindOptions} value={kind} onChange={setChosenKind} />
+      <SectionHeader title="Remind on this phone" />
+      <ReminderForm member={member} kind={kind} isLoggedToday={isLoggedToday} onSaved={onClose} />
+      <SectionHeader title="Or reach them now" />
+      <Button
+        label="Send as a message"
+        icon="share-outline"
+        variant="secondary"
+        onPress={() => fileSharing.shareMessage(composeNudgeMessage(kind, member.name))}
+      />
+      <UpcomingReminders members={[member]} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,1 @@
+export const unitLabels = { kg: 'kg', lb: 'lb', ml: 'ml', floz: 'fl oz', cm: 'cm', ftin: 'ft/in' };

@@ -1,0 +1,29 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { showErrorToast } from '@/components/ui/toast';
+import { NOTIFICATION_SOURCE_TABLES, reconcileNotifications } from '@/storage/notificationReconciler';
+
+import { useForegroundEffect } from './useForegroundEffect';
+import { useRuntime } from './useRuntime';
+
+/** Keeps the scheduled notifications in step with the database, the date, the time zone and the permission. */
+export function useNotificationSchedule(): void {
+  const { database, services } = useRuntime();
+  const { mutate: reconcile } = useMutation({
+    // Mutations in one scope run one after another.
+    scope: { id: 'notifications' },
+    mutationFn: () => reconcileNotifications(database, services.notifications, Date.now),
+    onError: () => showErrorToast('Reminders couldn’t be updated. Labkin will try again when you next open it.'),
+    gcTime: 0,
+  });
+
+  useForegroundEffect(reconcile);
+  useEffect(
+    () =>
+      database.subscribe((tableNames) => {
+        if (NOTIFICATION_SOURCE_TABLES.some((name) => tableNames.has(name))) reconcile();
+      }),
+    [database, reconcile],
+  );
+}
