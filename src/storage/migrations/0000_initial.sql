@@ -166,7 +166,7 @@ CREATE TABLE `report_drafts` (
 	`error_code` text,
 	`date_candidates` text DEFAULT '[]' NOT NULL,
 	`rows` text DEFAULT '[]' NOT NULL,
-	`picker_opened_at` integer,
+	`scanned_at` integer,
 	`created_at` integer NOT NULL
 );
 --> statement-breakpoint

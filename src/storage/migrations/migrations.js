@@ -9,4 +9,4 @@ import m0000 from './0000_initial.sql';
       m0000
     }
   }
-  // fe7fe0d4b904
+  // 00a7bae08045

@@ -14,8 +14,8 @@ export const reportDrafts = sqliteTable('report_drafts', {
   errorCode: text('error_code'),
   dateCandidates: text('date_candidates', { mode: 'json' }).$type<LocalDate[]>().notNull().default([]),
   rows: text('rows', { mode: 'json' }).$type<ReviewRow[]>().notNull().default([]),
-  /** When the camera or a picker was last opened for this draft. */
-  pickerOpenedAt: integer('picker_opened_at'),
+  /** When the Scan screen last stored this draft, which it does before it opens the camera. */
+  scannedAt: integer('scanned_at'),
   createdAt: integer('created_at').notNull(),
 });
 

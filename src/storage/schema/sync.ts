@@ -8,7 +8,7 @@ export const syncState = sqliteTable('sync_state', {
   /** Server time minus device time. */
   clockOffsetMs: integer('clock_offset_ms').notNull().default(0),
   lastSyncAt: integer('last_sync_at'),
-  /** False after a first sign-in or a restore: nothing uploads until a full download has been compared with it. */
+  /** False after a first sign-in: nothing uploads until the phone's members are compared with the account's. */
   isReconciled: integer('is_reconciled', { mode: 'boolean' }).notNull().default(false),
 });
 
