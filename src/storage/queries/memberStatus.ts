@@ -1,14 +1,14 @@
 import { and, eq } from 'drizzle-orm';
 
-import { computeBioAge, type BioAge } from '../repositories/domain/bioAge/bioAge';
-import type { DatedWeight } from '../repositories/domain/bioAge/contributions';
-import { shiftDate } from '../repositories/domain/dates';
-import { compareByAttention } from '../repositories/domain/family/ordering';
-import { resolveGoals, type Goals } from '../repositories/domain/habits/goals';
-import { computeVitality, SCORE_INPUT_DAY_COUNT, type Vitality } from '../repositories/domain/habits/vitality';
-import type { AssessedMarker } from '../repositories/domain/lab/assessment';
-import { computeAttention, type Attention } from '../repositories/domain/lab/attention';
-import type { LocalDate, Member, Report } from '../repositories/domain/records';
+import { computeBioAge, type BioAge } from '@/domain/bioAge/bioAge';
+import type { DatedWeight } from '@/domain/bioAge/contributions';
+import { shiftDate } from '@/domain/dates';
+import { compareByAttention } from '@/domain/family/ordering';
+import { resolveGoals, type Goals } from '@/domain/habits/goals';
+import { computeVitality, SCORE_INPUT_DAY_COUNT, type Vitality } from '@/domain/habits/vitality';
+import type { AssessedMarker } from '@/domain/lab/assessment';
+import { computeAttention, type Attention } from '@/domain/lab/attention';
+import type { LocalDate, Member, Report } from '@/domain/records';
 
 import type { Session } from '../database';
 import { reports } from '../schema/records';
