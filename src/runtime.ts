@@ -2,8 +2,9 @@ import { createAccountStore, type AccountStore } from '@/api/accountStore';
 import { createApi, type Api } from '@/api/client';
 import type { PlatformServices } from '@/platform/services';
 import type { Database } from '@/storage/database';
-import { getSyncState, updateSyncState } from '@/storage/repositories/syncState';
+import { INITIAL_SYNC_STATE, updateSyncState } from '@/storage/repositories/syncState';
 import { syncState } from '@/storage/schema/sync';
+import { createSyncStore, type SyncStore } from '@/sync/syncStore';
 
 /** The long-lived objects of one running app. */
 export interface Runtime {
@@ -11,6 +12,7 @@ export interface Runtime {
   database: Database;
   account: AccountStore;
   api: Api;
+  sync: SyncStore;
 }
 
 export async function createRuntime(services: PlatformServices): Promise<Runtime> {
@@ -20,8 +22,9 @@ export async function createRuntime(services: PlatformServices): Promise<Runtime
   if (isFirstLaunch) {
     // The iOS keychain keeps the tokens of an earlier installation.
     await account.getState().clearCredentials();
-    await database.write(async (transaction) => updateSyncState(transaction, await getSyncState(transaction)));
+    await database.write((transaction) => updateSyncState(transaction, INITIAL_SYNC_STATE));
   }
   await account.getState().loadCredentials();
-  return { services, database, account, api: createApi(services, account) };
+  const api = createApi(services, account);
+  return { services, database, account, api, sync: createSyncStore({ database, api, account }) };
 }

@@ -3,6 +3,7 @@ import { useFonts } from 'expo-font';
 import type { ErrorBoundaryProps } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
+import { AppLock } from '@/components/lock/AppLock';
 import { BackgroundTasks } from '@/components/shell/BackgroundTasks';
 import { FailureScreen } from '@/components/shell/FailureScreen';
 import { RootNavigator } from '@/components/shell/RootNavigator';
@@ -35,10 +36,12 @@ export default function RootLayout(): ReactNode {
   return (
     <QueryClientProvider client={queryClient}>
       <RuntimeProvider>
-        <UiProviders>
-          <BackgroundTasks />
-          <RootNavigator />
-        </UiProviders>
+        <AppLock>
+          <UiProviders>
+            <BackgroundTasks />
+            <RootNavigator />
+          </UiProviders>
+        </AppLock>
       </RuntimeProvider>
     </QueryClientProvider>
   );

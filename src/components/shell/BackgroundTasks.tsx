@@ -1,12 +1,17 @@
 import { useEffect } from 'react';
 
-import { startAiWorker, type AiHandler } from '@/ai/queue';
+import { coachHandler } from '@/ai/coach';
+import { explanationHandler } from '@/ai/explanations';
+import { extractionHandler } from '@/ai/extractionHandler';
+import { startAiWorker } from '@/ai/queue';
+import { useAutoSync } from '@/hooks/useAutoSync';
 import { useConnectivityMonitor } from '@/hooks/useConnectivityMonitor';
+import { useNotificationSchedule } from '@/hooks/useNotificationSchedule';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { Runtime } from '@/runtime';
 import { deleteUnreferencedPages } from '@/storage/pageCleanup';
 
-const AI_HANDLERS: AiHandler[] = [];
+const AI_HANDLERS = [extractionHandler, explanationHandler, coachHandler];
 
 function startPageCleanup({ database, services }: Runtime): () => void {
   void deleteUnreferencedPages(database, services.pageFiles);
@@ -19,6 +24,8 @@ function startPageCleanup({ database, services }: Runtime): () => void {
 export function BackgroundTasks(): null {
   const runtime = useRuntime();
   useConnectivityMonitor();
+  useAutoSync();
+  useNotificationSchedule();
   useEffect(() => {
     const stopFunctions = [startPageCleanup(runtime), ...AI_HANDLERS.map((handler) => startAiWorker(runtime, handler))];
     return () => stopFunctions.forEach((stopTask) => stopTask());

@@ -3,11 +3,13 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 
 import { useMembers } from '@/hooks/useMembers';
+import { usePreferences } from '@/stores/preferences';
 import { useTheme } from '@/theme/useTheme';
 
 export function RootNavigator(): ReactNode {
   const { colors } = useTheme();
   const { data: members, error } = useMembers();
+  const hasAcceptedDisclaimer = usePreferences((state) => state.hasAcceptedDisclaimer);
   const isLoaded = members !== undefined;
   useEffect(() => {
     if (isLoaded) hideSplashScreen();
@@ -25,6 +27,9 @@ export function RootNavigator(): ReactNode {
       <Stack.Protected guard={!isOnboarded}>
         <Stack.Screen name="welcome" />
         <Stack.Screen name="onboarding" />
+      </Stack.Protected>
+      <Stack.Protected guard={isOnboarded || hasAcceptedDisclaimer}>
+        <Stack.Screen name="restore" />
       </Stack.Protected>
     </Stack>
   );

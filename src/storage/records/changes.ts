@@ -3,7 +3,7 @@ import { recordSchemas, type RecordType } from '@/domain/records';
 import type { Transaction } from '../database';
 import { getSyncState } from '../repositories/syncState';
 import { getRowsById, getTombstonesById, putRows, putTombstones } from './rows';
-import { getMemberId, type RecordContent, type SyncFields } from './tables';
+import { getMemberId, listFinalIds, type RecordContent, type SyncFields } from './tables';
 
 /** Thrown by a write to, or under, a member or report that was deleted while the user was editing it. */
 export class DeletedRecordError extends Error {}
@@ -29,11 +29,8 @@ function hasSameContent(content: RecordContent, row: object | undefined): boolea
 
 async function assertNotDeleted(transaction: Transaction, type: RecordType, contents: RecordContent[]): Promise<void> {
   const memberIds = [...new Set(contents.map(getMemberId))];
-  const reportIds = contents.flatMap((content) => {
-    if (type === 'report') return [content.id];
-    return 'reportId' in content ? [content.reportId] : [];
-  });
-  const parentTombstones = await getTombstonesById(transaction, [...memberIds, ...reportIds]);
+  const finalIds = new Set(contents.flatMap((content) => listFinalIds(type, content)));
+  const parentTombstones = await getTombstonesById(transaction, [...finalIds]);
   const hasMembers =
     type === 'member' || (await getRowsById(transaction, 'member', memberIds)).size === memberIds.length;
   if (parentTombstones.size > 0 || !hasMembers) {

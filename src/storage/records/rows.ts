@@ -7,7 +7,7 @@ import type { Session, Transaction } from '../database';
 import { aiRequests } from '../schema/aiRequests';
 import { markerExplanations } from '../schema/coach';
 import { chatMessages, dailyLogs, markers, nudges, reports, tombstones } from '../schema/records';
-import { memberAccess } from '../schema/sync';
+import { memberAccess, restoredRecords } from '../schema/sync';
 import { memberLocalTables, recordTables, reportLocalTables, type RecordRow, type Tombstone } from './tables';
 
 // Reads and writes record rows exactly as given. Local edits go through `changes.ts`, which sets the sync fields.
@@ -73,7 +73,8 @@ export async function putRows(transaction: Transaction, type: RecordType, rows: 
 }
 
 async function eraseMemberChildren(transaction: Transaction, memberIds: string[]): Promise<void> {
-  for (const table of [dailyLogs, reports, markers, chatMessages, nudges, memberAccess, ...memberLocalTables]) {
+  const childTables = [dailyLogs, reports, markers, chatMessages, nudges];
+  for (const table of [...childTables, memberAccess, restoredRecords, ...memberLocalTables]) {
     await transaction.delete(table).where(matchAny(table.memberId, memberIds));
   }
   await transaction
@@ -87,6 +88,7 @@ export async function eraseRows(transaction: Transaction, type: RecordType, ids:
   await transaction.delete(recordTables[type]).where(matchAny(recordTables[type].id, ids));
   if (type === 'member') await eraseMemberChildren(transaction, ids);
   if (type === 'report') {
+    await transaction.delete(restoredRecords).where(matchAny(restoredRecords.id, ids));
     for (const table of [markers, ...reportLocalTables]) {
       await transaction.delete(table).where(matchAny(table.reportId, ids));
     }

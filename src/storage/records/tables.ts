@@ -42,3 +42,14 @@ export type Tombstone = typeof tombstones.$inferSelect;
 export function getMemberId(record: RecordContent): string {
   return 'memberId' in record ? record.memberId : record.id;
 }
+
+/** No later write replaces the tombstone of a member or report. */
+export function hasFinalTombstone(type: RecordType): type is 'member' | 'report' {
+  return type === 'member' || type === 'report';
+}
+
+/** Returns the ids of the member and report whose final tombstone would cover `record`. */
+export function listFinalIds(type: RecordType, record: RecordContent): string[] {
+  if ('reportId' in record) return [record.memberId, record.reportId];
+  return type === 'report' ? [getMemberId(record), record.id] : [getMemberId(record)];
+}

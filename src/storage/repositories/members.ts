@@ -29,6 +29,12 @@ const MEMBER_DEFAULTS = {
   doctorQuestions: '',
 } as const;
 
+export function markOwnMember(rows: Omit<FamilyMember, 'isOwn'>[], userId: string | null): FamilyMember[] {
+  const ownMember =
+    rows.find((row) => userId !== null && row.linkedUserId === userId) ?? rows.find((row) => row.relation === 'self');
+  return rows.map((row) => ({ ...row, isOwn: row === ownMember }));
+}
+
 /** Returns the members in the order in which they were added. */
 export async function listMembers(session: Session): Promise<FamilyMember[]> {
   const { linkedUserId, organizerUserId } = memberAccess;
@@ -37,10 +43,7 @@ export async function listMembers(session: Session): Promise<FamilyMember[]> {
     .from(members)
     .leftJoin(memberAccess, eq(memberAccess.memberId, members.id))
     .orderBy(asc(members.createdAt), asc(members.id));
-  const { userId } = await getSyncState(session);
-  const ownMember =
-    rows.find((row) => userId !== null && row.linkedUserId === userId) ?? rows.find((row) => row.relation === 'self');
-  return rows.map((row) => ({ ...row, isOwn: row === ownMember }));
+  return markOwnMember(rows, (await getSyncState(session)).userId);
 }
 
 export async function getMember(session: Session, memberId: string): Promise<FamilyMember | null> {

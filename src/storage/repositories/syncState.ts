@@ -4,11 +4,17 @@ import { syncState } from '../schema/sync';
 export type SyncState = Omit<typeof syncState.$inferSelect, 'id'>;
 
 const ROW_ID = 1;
-const INITIAL_STATE: SyncState = { userId: null, syncEpoch: null, clockOffsetMs: 0, lastSyncAt: null };
+export const INITIAL_SYNC_STATE: SyncState = {
+  userId: null,
+  syncEpoch: null,
+  clockOffsetMs: 0,
+  lastSyncAt: null,
+  isReconciled: false,
+};
 
 export async function getSyncState(session: Session): Promise<SyncState> {
   const [state] = await session.select().from(syncState);
-  return state ?? INITIAL_STATE;
+  return state ?? INITIAL_SYNC_STATE;
 }
 
 export async function updateSyncState(transaction: Transaction, fields: Partial<SyncState>): Promise<void> {

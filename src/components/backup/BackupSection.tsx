@@ -1,0 +1,48 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { Text } from '@/components/ui/Text';
+import { toLocalDate } from '@/domain/dates';
+import { formatLongDate } from '@/format/dates';
+import { useRuntime } from '@/hooks/useRuntime';
+import { createBackup } from '@/storage/backup/createBackup';
+import { updatePreferences, usePreferences } from '@/stores/preferences';
+
+export function BackupSection(): ReactElement {
+  const router = useRouter();
+  const { account, database, services } = useRuntime();
+  const isSignedIn = useStore(account, (state) => state.credentials !== null);
+  const lastExportedAt = usePreferences((state) => state.lastExportedAt);
+
+  async function exportData(): Promise<void> {
+    const now = new Date();
+    const backup = await database.read((session) => createBackup(session, now));
+    await services.fileSharing.shareJson(`labkin-backup-${toLocalDate(now)}.json`, JSON.stringify(backup));
+    updatePreferences({ lastExportedAt: now.getTime() });
+  }
+
+  return (
+    <>
+      <SectionHeader title="Backup" />
+      <ListGroup>
+        <ListRow
+          icon="share-outline"
+          title="Export data"
+          subtitle={
+            lastExportedAt ? `Last exported ${formatLongDate(toLocalDate(new Date(lastExportedAt)))}` : 'Never exported'
+          }
+          onPress={exportData}
+        />
+        <ListRow icon="download-outline" title="Restore a backup" onPress={() => router.navigate('/restore')} />
+      </ListGroup>
+      <Text variant="caption" color="secondary">
+        {isSignedIn ? '' : 'Without an account, an export is your only copy if this phone is lost. '}
+        Anyone who has the file can read it, so keep it somewhere private.
+      </Text>
+    </>
+  );
+}

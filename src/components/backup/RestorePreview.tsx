@@ -1,0 +1,94 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import type { Backup } from '@/domain/backupFile';
+import { toLocalDate } from '@/domain/dates';
+import { formatLongDate } from '@/format/dates';
+import { formatCount, formatList } from '@/format/text';
+import { useRuntime } from '@/hooks/useRuntime';
+import { restoreBackup, type RestorePlan } from '@/storage/backup/restoreBackup';
+
+import { BackupContents } from './BackupContents';
+import { MemberPairQuestion, type PairAnswer } from './MemberPairQuestion';
+
+const PAIR_SOURCES = { existing: 'On this phone', incoming: 'In the backup' };
+
+interface RestorePreviewProps {
+  backup: Backup;
+  plan: RestorePlan;
+  onRestored(): void;
+}
+
+export function RestorePreview({ backup, plan, onRestored }: RestorePreviewProps): ReactElement {
+  const { database } = useRuntime();
+  const [answers, setAnswers] = useState<Record<string, PairAnswer>>({});
+  const [restoresDeleted, setRestoresDeleted] = useState(false);
+  const mergedMemberIds = Object.keys(answers).filter((id) => answers[id] === 'same');
+  const restore = useMutation({
+    mutationFn: () =>
+      database.write((transaction) => restoreBackup(transaction, backup, { mergedMemberIds, restoresDeleted })),
+    onSuccess: onRestored,
+  });
+
+  const questions = plan.memberPairs.filter(({ isCertain }) => !isCertain);
+  const isAnswered = questions.every(({ incoming }) => incoming.id in answers);
+  const deletedItems = plan.deletedMembers.map(({ name }) => name);
+  if (plan.deletedReports.length > 0) deletedItems.push(formatCount(plan.deletedReports.length, 'report'));
+
+  return (
+    <StackScreen
+      title="Restore a backup"
+      subtitle={`Exported ${formatLongDate(toLocalDate(new Date(backup.exportedAt)))}`}
+      footer={
+        <>
+          {restore.isError && (
+            <Banner
+              tone="severe"
+              icon="alert-circle"
+              message="The backup couldn’t be restored, and nothing was changed. Check that this phone has free storage."
+            />
+          )}
+          <Button
+            label="Restore"
+            isDisabled={!isAnswered}
+            isLoading={restore.isPending}
+            onPress={() => restore.mutate()}
+          />
+        </>
+      }
+    >
+      {questions.map((pair) => (
+        <MemberPairQuestion
+          key={pair.incoming.id}
+          pair={pair}
+          sources={PAIR_SOURCES}
+          answer={answers[pair.incoming.id] ?? null}
+          onAnswer={(answer) => setAnswers({ ...answers, [pair.incoming.id]: answer })}
+        />
+      ))}
+      {deletedItems.length > 0 && (
+        <ListGroup>
+          <SwitchRow
+            title="Bring back what was deleted"
+            subtitle={`Deleted since this backup: ${formatList(deletedItems, 'and')}`}
+            value={restoresDeleted}
+            onChange={setRestoresDeleted}
+          />
+        </ListGroup>
+      )}
+      <SectionHeader title="In this file" />
+      <BackupContents records={backup.records} />
+      <Banner
+        tone="neutral"
+        title="Page images are not included"
+        message="Results come back without the photos or PDFs they were read from. Anything newer on this phone is kept."
+      />
+    </StackScreen>
+  );
+}

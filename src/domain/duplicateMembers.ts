@@ -1,0 +1,42 @@
+import type { Member } from './records';
+
+type Profile = Member & { isOwn: boolean; linkedUserId?: string | null };
+
+/** Two profiles that may be one person. `isCertain` pairs are merged without asking. */
+export interface MemberPair {
+  incoming: Profile;
+  existing: Profile;
+  isCertain: boolean;
+}
+
+function normalizeName(name: string): string {
+  return name.normalize('NFC').trim().replace(/\s+/g, ' ').toLowerCase();
+}
+
+function hasSameNameAndBirthDate(left: Member, right: Member): boolean {
+  return left.birthDate === right.birthDate && normalizeName(left.name) === normalizeName(right.name);
+}
+
+/** Pairs the two owners, and members of equal name and birth date. A profile is in one pair at most. */
+export function findMemberPairs(incomingMembers: Profile[], existingMembers: Profile[]): MemberPair[] {
+  const combinations = incomingMembers.flatMap((incoming) =>
+    existingMembers.map((existing) => ({ incoming, existing, isCertain: false })),
+  );
+  const owners = combinations.filter(({ incoming, existing }) => incoming.isOwn && existing.isOwn);
+  const certainOwners = owners
+    .filter(({ incoming, existing }) => incoming.birthDate === existing.birthDate && incoming.sex === existing.sex)
+    .map((pair) => ({ ...pair, isCertain: !pair.incoming.linkedUserId && !pair.existing.linkedUserId }));
+  const namesakes = combinations.filter(({ incoming, existing }) => hasSameNameAndBirthDate(incoming, existing));
+
+  const pairs: MemberPair[] = [];
+  for (const candidate of [...certainOwners, ...namesakes, ...owners]) {
+    const isTaken = pairs.some((pair) => pair.incoming === candidate.incoming || pair.existing === candidate.existing);
+    if (!isTaken) pairs.push(candidate);
+  }
+  return pairs;
+}
+
+/** Returns the pairs to merge, given the ids of the incoming members that the user confirmed. */
+export function selectMergedPairs(pairs: MemberPair[], confirmedIds: readonly string[]): MemberPair[] {
+  return pairs.filter(({ incoming, isCertain }) => isCertain || confirmedIds.includes(incoming.id));
+}

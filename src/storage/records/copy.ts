@@ -1,0 +1,62 @@
+import { and, eq, type SQL } from 'drizzle-orm';
+
+import { deriveCopyId, deriveDailyLogId } from '@/domain/ids';
+
+import type { Transaction } from '../database';
+import { markers, reports } from '../schema/records';
+import { reportPages } from '../schema/reportDrafts';
+import { DeletedRecordError, deleteRecords } from './changes';
+import { mergeRecords, type TimestampedRecord } from './merge';
+import { getRowsById, selectRows } from './rows';
+import { recordTables } from './tables';
+
+// Moving a report, merging members, restoring and unlinking all copy records, since a record's member never changes.
+
+/** The record types that are copied with a member. A nudge is addressed to one member and is not. */
+export const COPIED_TYPES = ['dailyLog', 'report', 'marker', 'chatMessage'] as const;
+
+export type CopiedType = (typeof COPIED_TYPES)[number];
+
+/** `dirty` applies when the server or another phone has already copied the synced records. */
+export type CopyScope = 'all' | 'dirty';
+
+/** Returns `record` as it is stored under the member `memberId`. */
+export function reassignRecord<Record extends TimestampedRecord<CopiedType>>(record: Record, memberId: string): Record {
+  if ('date' in record) return { ...record, memberId, id: deriveDailyLogId(memberId, record.date) };
+  const copy = { ...record, memberId, id: deriveCopyId(memberId, record.id) };
+  return 'reportId' in record ? { ...copy, reportId: deriveCopyId(memberId, record.reportId) } : copy;
+}
+
+export async function copyRecords(
+  transaction: Transaction,
+  type: CopiedType,
+  condition: SQL,
+  { memberId, scope }: { memberId: string; scope: CopyScope },
+): Promise<void> {
+  const scopeCondition = scope === 'dirty' ? eq(recordTables[type].isDirty, true) : undefined;
+  const rows = await selectRows(transaction, type, and(condition, scopeCondition));
+  const copies = rows.map((row) => reassignRecord(row, memberId));
+  await mergeRecords(transaction, type, copies);
+}
+
+export async function moveReportPages(
+  transaction: Transaction,
+  reportId: string,
+  memberId: string,
+  copyId = deriveCopyId(memberId, reportId),
+): Promise<void> {
+  await transaction.update(reportPages).set({ memberId, reportId: copyId }).where(eq(reportPages.reportId, reportId));
+}
+
+/** Moves a saved report to the member `memberId`, and returns its new id. */
+export async function moveReport(transaction: Transaction, reportId: string, memberId: string): Promise<string> {
+  const copyId = deriveCopyId(memberId, reportId);
+  await copyRecords(transaction, 'report', eq(reports.id, reportId), { memberId, scope: 'all' });
+  await copyRecords(transaction, 'marker', eq(markers.reportId, reportId), { memberId, scope: 'all' });
+  if (!(await getRowsById(transaction, 'report', [copyId])).has(copyId)) {
+    throw new DeletedRecordError(`cannot move report_id=${reportId} to member_id=${memberId}: one of them is deleted`);
+  }
+  await moveReportPages(transaction, reportId, memberId);
+  await deleteRecords(transaction, 'report', [reportId], memberId);
+  return copyId;
+}
