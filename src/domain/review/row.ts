@@ -1,5 +1,6 @@
+import type { Specimen } from '@/domain/catalog/specimen';
 import { parseNumber } from '@/domain/numbers';
-import type { Marker } from '@/domain/records';
+import { markerSchema, type Marker } from '@/domain/records';
 import { formatForInput } from '@/format/numbers';
 
 /** The fields of a marker that the user can edit. */
@@ -36,14 +37,15 @@ export interface RowExtraction {
   pageFileName: string | null;
   region: ImageRegion;
   section: string | null;
-  specimen: 'blood' | 'urine' | 'stool' | 'other' | null;
+  specimen: Specimen | null;
   warnings: string[];
   suggestedValue: string | null;
 }
 
 export interface ReviewRow {
-  /** The id of the marker that the row is saved as. */
+  /** The marker's id for a saved row. Otherwise it is unique within the draft only. */
   id: string;
+  /** True for a marker of the saved report that is being edited. */
   isSaved: boolean;
   fields: RowFields;
   initialFields: RowFields;
@@ -53,6 +55,13 @@ export interface ReviewRow {
   /** A deleted row stays in the draft, so that it can be restored. */
   isDeleted: boolean;
 }
+
+export const MAX_LENGTHS = {
+  name: markerSchema.shape.name.maxLength ?? Infinity,
+  value: markerSchema.shape.textValue.unwrap().maxLength ?? Infinity,
+  unit: markerSchema.shape.unit.maxLength ?? Infinity,
+  expectedText: markerSchema.shape.expectedText.unwrap().maxLength ?? Infinity,
+};
 
 export const BLANK_FIELDS: RowFields = {
   name: '',
@@ -97,4 +106,39 @@ export function convertToFields(marker: Omit<MarkerContent, 'code'>): RowFields 
 
 export function hasWarning(row: ReviewRow): boolean {
   return row.extraction !== null && row.extraction.warnings.length > 0;
+}
+
+export function isMeasurementEdited({ fields, initialFields }: ReviewRow): boolean {
+  const keys = ['kind', 'value', 'unit', 'low', 'high', 'expectedText'] as const;
+  return keys.some((key) => fields[key] !== initialFields[key]);
+}
+
+export function isRowEdited(row: ReviewRow): boolean {
+  const { fields, initialFields } = row;
+  return (
+    isMeasurementEdited(row) ||
+    fields.name !== initialFields.name ||
+    fields.codeOverride?.code !== initialFields.codeOverride?.code
+  );
+}
+
+/** Returns whether the user has added, deleted or edited the row. */
+export function isRowChanged(row: ReviewRow): boolean {
+  const isAdded = !row.isSaved && row.extraction === null;
+  return row.isDeleted ? !isAdded : isRowEdited(row);
+}
+
+/** Returns whether the row has a warning that the user has answered neither by correcting nor by verifying it. */
+export function isUnverified(row: ReviewRow): boolean {
+  return hasWarning(row) && !row.isVerified && !isMeasurementEdited(row);
+}
+
+/** Returns whether the row is a line that could not be parsed, and for which the user has typed no value. */
+export function isUnparsedLine({ extraction, fields, initialFields }: ReviewRow): boolean {
+  return extraction !== null && initialFields.value === '' && fields.value.trim() === '';
+}
+
+/** Returns the rows that the report will contain. */
+export function listIncludedRows(rows: ReviewRow[]): ReviewRow[] {
+  return rows.filter((row) => !row.isDeleted && !isUnparsedLine(row));
 }

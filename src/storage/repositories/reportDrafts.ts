@@ -1,4 +1,4 @@
-import { and, desc, eq, not, sql } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, not, sql } from 'drizzle-orm';
 
 import type { LocalDate } from '@/domain/records';
 
@@ -47,19 +47,30 @@ export function listUnsavedReports(session: Session, memberId?: string): Promise
     .orderBy(desc(reportDrafts.createdAt));
 }
 
-/** Starts a report, and removes the empty drafts that earlier attempts left. */
-export async function createDraft(
+/** Returns the draft for which the camera or a picker was opened last. */
+export async function getLastScannedDraft(session: Session): Promise<ReportDraft | null> {
+  const [draft] = await session
+    .select()
+    .from(reportDrafts)
+    .where(and(eq(reportDrafts.status, 'draft'), isNotNull(reportDrafts.scannedAt)))
+    .orderBy(desc(reportDrafts.scannedAt))
+    .limit(1);
+  return draft ?? null;
+}
+
+/** Creates the draft if it does not exist, and sets `fields`. */
+export async function saveDraft(
   transaction: Transaction,
-  memberId: string,
-  fields: DraftFields = {},
-): Promise<DraftKey> {
+  { reportId, memberId }: DraftKey,
+  fields: DraftFields & Pick<ReportDraft, 'status'>,
+): Promise<void> {
   if (!(await getMember(transaction, memberId))) {
-    throw new DeletedRecordError(`cannot create a draft for member_id=${memberId}: it does not exist`);
+    throw new DeletedRecordError(`cannot save a draft for member_id=${memberId}: it does not exist`);
   }
-  const key = { reportId: transaction.createId(), memberId };
-  await transaction.delete(reportDrafts).where(isEmptyDraft);
-  await transaction.insert(reportDrafts).values({ status: 'draft', createdAt: transaction.now, ...fields, ...key });
-  return key;
+  await transaction
+    .insert(reportDrafts)
+    .values({ reportId, memberId, createdAt: transaction.now, ...fields })
+    .onConflictDoUpdate({ target: reportDrafts.reportId, set: fields });
 }
 
 export async function updateDraft(transaction: Transaction, reportId: string, fields: DraftFields): Promise<void> {
@@ -97,4 +108,8 @@ export async function discardUnsavedReport(transaction: Transaction, reportId: s
   await cancelAiRequest(transaction, 'extraction', reportId);
   await transaction.delete(reportPages).where(eq(reportPages.reportId, reportId));
   await deleteDraft(transaction, reportId);
+}
+
+export async function deleteEmptyDrafts(transaction: Transaction): Promise<void> {
+  await transaction.delete(reportDrafts).where(isEmptyDraft);
 }
