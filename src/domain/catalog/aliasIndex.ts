@@ -12,15 +12,23 @@ export interface AliasMatch {
 
 // Shorter words are too often one letter away from another test (lactase, lactate; inulin, insulin).
 const MIN_CORRECTABLE_LENGTH = 7;
+const MIN_TRUNCATED_LENGTH = 5;
 const MIN_FRAGMENT_LENGTH = 3;
 const MAX_SPLITTABLE_LENGTH = 48;
 
-/** Splits `text` into stems, writing each group of characters that OCR confuses (i, l, 1; o, 0) as one letter. */
-function splitTerms(text: string): string[] {
-  const words = splitNameWords(removeUrineWords(text).replace(IGNORED_CHINESE_PATTERN, ''));
-  return words.map((word) => stemWord(word.replace(/[l1]/g, 'i').replace(/0/g, 'o').replace(/ieuc/, 'ieuk')));
+/** Writes each group of characters that OCR confuses (i, l, 1; o, 0) as one letter. */
+function foldConfusableCharacters(word: string): string {
+  // The initial of a short abbreviation is kept, because IDL is not LDL.
+  const keptLength = /^[a-z]{1,3}$/.test(word) ? 1 : 0;
+  return word.slice(0, keptLength) + word.slice(keptLength).replace(/[i1]/g, 'l').replace(/0/g, 'o');
 }
 
+function splitTerms(text: string): string[] {
+  const words = splitNameWords(removeUrineWords(text).replace(IGNORED_CHINESE_PATTERN, ''));
+  return words.map(foldConfusableCharacters).map(stemWord);
+}
+
+const RATIO_TERM = foldConfusableCharacters('ratio');
 const IGNORED_TERMS = new Set(IGNORED_WORDS.flatMap(splitTerms));
 const SYNONYM_TERMS = new Map(
   Object.entries(SYNONYMS).flatMap(([replacement, words]) =>
@@ -45,7 +53,7 @@ function normalizeTerms(terms: string[]): string[] {
 
 /** Returns a key that ignores spacing and one that ignores word order. Order matters in a ratio, so it has one key. */
 function buildKeys(terms: string[]): string[] {
-  if (terms.includes('ratio')) return [`${terms.filter((term) => term !== 'ratio').join('')}ratio`];
+  if (terms.includes(RATIO_TERM)) return [`${terms.filter((term) => term !== RATIO_TERM).join('')}${RATIO_TERM}`];
   return [terms.join(''), [...new Set(terms)].sort().join(' ')];
 }
 
@@ -75,16 +83,24 @@ function repairTerm(term: string): string[] {
   if (term.length > MAX_SPLITTABLE_LENGTH || !/^\w+$/.test(term)) return [term];
   const fragments = splitConcatenatedTerm(term);
   if (fragments) return fragments;
-  if (term.length < MIN_CORRECTABLE_LENGTH) return [term];
-  return [[...KNOWN_TERMS].find((knownTerm) => isMisspelling(term, knownTerm)) ?? term];
+
+  const knownTerms = [...KNOWN_TERMS];
+  const completedTerm =
+    term.length >= MIN_TRUNCATED_LENGTH ? knownTerms.find((known) => known.startsWith(term)) : undefined;
+  return [completedTerm ?? knownTerms.find((known) => isMisspelling(term, known)) ?? term];
 }
 
 /** An extra or different character at the start, or an extra one at the end, may be a qualifier: "hemoglobinf". */
 function isMisspelling(term: string, knownTerm: string): boolean {
-  return term[0] === knownTerm[0] && !term.startsWith(knownTerm) && isOneEditApart(term, knownTerm);
+  return (
+    term.length >= MIN_CORRECTABLE_LENGTH &&
+    term[0] === knownTerm[0] &&
+    !term.startsWith(knownTerm) &&
+    isOneEditApart(term, knownTerm)
+  );
 }
 
-/** Returns the normalised terms of a printed name, with misspellings and missing spaces repaired. */
+/** Returns the normalised terms of a printed name, with truncations, misspellings and missing spaces repaired. */
 export function parseTerms(text: string): string[] {
   return normalizeTerms(splitTerms(text).flatMap(repairTerm));
 }

@@ -2,7 +2,6 @@ import { findDefinition } from '@/domain/catalog/catalog';
 import type { UnitConversion } from '@/domain/catalog/definition';
 import { listScaleFactors, normalizeUnit } from '@/domain/catalog/units';
 import { roundToSignificantDigits } from '@/domain/numbers';
-import type { Marker } from '@/domain/records';
 
 // A unit further than this from every unit listed for the marker is a misreading (pmol for µmol) or another test
 // (albumin in mg/L is a urine test), and converting it would produce a wrong number.
@@ -65,9 +64,4 @@ export function selectUnitEntry<Entry>(
   if (findConversion(code, unit) === null) return null;
   const [first, ...others] = Object.entries(entriesByUnit).map(([listedUnit, entry]) => ({ unit: listedUnit, entry }));
   return others.find((other) => listScaleFactors(unit, other.unit).length > 0) ?? first ?? null;
-}
-
-/** Returns the printed unit, except that a specific gravity printed without its point (1015) is in g/L. */
-export function getEffectiveUnit({ code, value, unit }: Pick<Marker, 'code' | 'value' | 'unit'>): string {
-  return code === 'urine_specific_gravity' && value !== null && value >= 1000 ? 'g/L' : unit;
 }

@@ -1,6 +1,6 @@
-import { findBuiltInRange } from '@/domain/catalog/builtInRange';
 import { isPlausibleScaleFactor } from '@/domain/catalog/conversion';
 import type { MarkerDefinition } from '@/domain/catalog/definition';
+import { computeBoundFactor, CONTRADICTING_BOUND_FACTOR } from '@/domain/catalog/effectiveUnit';
 import { matchName } from '@/domain/catalog/nameMatching';
 import { detectSectionSpecimen, detectSpecimen, removeUrineWords, type Specimen } from '@/domain/catalog/specimen';
 import { foldText, splitNameWords, stemWord } from '@/domain/catalog/tokens';
@@ -15,6 +15,7 @@ export interface PrintedRow {
   /** The specimen, when the report states it. */
   specimen?: Specimen | null;
   textValue?: string | null;
+  refLow?: number | null;
   refHigh?: number | null;
 }
 
@@ -23,8 +24,7 @@ const MAX_CODE_NAME_LENGTH = 120;
 const MISREAD_MICRO_FACTORS = [1e-6, 1e6];
 /** Laboratories' upper bounds for one marker lie within this factor of the built-in one. */
 const SIMILAR_BOUND_FACTOR = 3;
-/** An upper bound this far from the built-in one belongs to another test, or to a misread unit. */
-const CONTRADICTING_BOUND_FACTOR = 50;
+const SAME_BOUND_FACTOR = 1.2;
 
 const PERCENT_NAME_PATTERN = /%|percent|百分|比率/;
 const COUNT_NAME_PATTERN = /#|\babs|\bcount|绝对|计数/;
@@ -53,19 +53,14 @@ function acceptsUnit(
   return Object.keys(definition.units).some((listedUnit) => listScaleFactors(unit, listedUnit).some(isAccepted));
 }
 
-/** Returns the factor (1 or more) between the printed and the built-in upper bound, or null when either is missing. */
-function computeBoundFactor(definition: MarkerDefinition, unit: string, { refHigh }: PrintedRow): number | null {
-  const builtInHigh = findBuiltInRange(definition.code, unit, 'm')?.high;
-  return refHigh && builtInHigh ? Math.max(refHigh / builtInHigh, builtInHigh / refHigh) : null;
+/** Detects another specimen's test of the same name: "WBC 0–25 /µL" counts cells in urine. */
+function isRangeOfOtherTest(code: string, unit: string, { refLow, refHigh }: PrintedRow): boolean {
+  return !refLow && (computeBoundFactor(code, unit, refHigh) ?? 1) >= CONTRADICTING_BOUND_FACTOR;
 }
 
 function filterByUnit(candidates: MarkerDefinition[], unit: string, row: PrintedRow): MarkerDefinition[] {
   const matches = candidates.filter((definition) => acceptsUnit(definition, unit, isPlausibleScaleFactor));
-  if (matches.length > 0) {
-    return matches.filter(
-      (definition) => (computeBoundFactor(definition, unit, row) ?? 1) < CONTRADICTING_BOUND_FACTOR,
-    );
-  }
+  if (matches.length > 0) return matches.filter(({ code }) => !isRangeOfOtherTest(code, unit, row));
   return candidates.filter((definition) =>
     acceptsUnit(definition, unit, (factor) => MISREAD_MICRO_FACTORS.includes(factor)),
   );
@@ -77,11 +72,12 @@ function filterWithoutUnit(candidates: MarkerDefinition[], row: PrintedRow): Mar
   if (COUNT_NAME_PATTERN.test(foldText(row.name))) return candidates.filter((definition) => !('%' in definition.units));
   return candidates.filter((definition) => {
     const [canonicalUnit = ''] = Object.keys(definition.units);
-    return (computeBoundFactor(definition, canonicalUnit, row) ?? Infinity) <= SIMILAR_BOUND_FACTOR;
+    return (computeBoundFactor(definition.code, canonicalUnit, row.refHigh) ?? Infinity) <= SIMILAR_BOUND_FACTOR;
   });
 }
 
-function listCandidates(row: PrintedRow, specimen: Specimen | null): MarkerDefinition[] {
+function listCandidates(row: PrintedRow): MarkerDefinition[] {
+  const specimen = inferSpecimen(row);
   if (specimen === 'stool' || specimen === 'other') return [];
   const { aliases, isPartial } = matchName(row.name);
   // "Glucose 2+" is a dipstick result even where no heading says so.
@@ -100,17 +96,22 @@ function listCandidates(row: PrintedRow, specimen: Specimen | null): MarkerDefin
   return isPartial ? [] : filterWithoutUnit(candidates, row);
 }
 
-/** Uses no alias or synonym, so that the code stays the same when the catalog grows. */
-function buildCustomCode(row: PrintedRow, specimen: Specimen): string {
+/** Returns the code of a marker outside the catalog. It uses no alias, so it is stable when the catalog grows. */
+export function createCustomCode(row: PrintedRow): string {
   const words = splitNameWords(removeUrineWords(row.name)).filter((word) => !['serum', 'plasma', 'in'].includes(word));
   const name = (words.map(stemWord).join('_') || foldText(row.name).trim()).slice(0, MAX_CODE_NAME_LENGTH);
   const isPercentage = listScaleFactors(getKnownUnit(row) ?? '', '%').length > 0;
-  return `custom:${specimen}:${name}${isPercentage ? ':pct' : ''}`;
+  return `custom:${inferSpecimen(row) ?? 'blood'}:${name}${isPercentage ? ':pct' : ''}`;
+}
+
+/** Electrolyte panels print ionised calcium as plain "Calcium". Taken for the total, a normal value would be critical. */
+function hasIonizedCalciumRange({ unit, refHigh }: PrintedRow): boolean {
+  return (computeBoundFactor('calcium_ionized', unit, refHigh) ?? Infinity) <= SAME_BOUND_FACTOR;
 }
 
 /** Returns the catalog code of a row. An unknown or ambiguous row gets a stable `custom:` code, never a guess. */
 export function resolveMarkerCode(row: PrintedRow): string {
-  const specimen = inferSpecimen(row);
-  const [candidate, ...otherCandidates] = listCandidates(row, specimen);
-  return candidate && otherCandidates.length === 0 ? candidate.code : buildCustomCode(row, specimen ?? 'blood');
+  const [candidate, ...otherCandidates] = listCandidates(row);
+  if (candidate === undefined || otherCandidates.length > 0) return createCustomCode(row);
+  return candidate.code === 'calcium' && hasIonizedCalciumRange(row) ? 'calcium_ionized' : candidate.code;
 }

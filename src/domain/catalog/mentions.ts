@@ -53,7 +53,7 @@ const CODES_BY_PHRASE: Record<string, string[]> = {
 
 /** Aliases that are also ordinary words, names or units. Like all aliases of one or two letters, they are not mentions. */
 const AMBIGUOUS_ALIASES = new Set(
-  'got gran mon mono bas fer fib amy pal ade tlc che glo glob prog cast ves ams'.split(' '),
+  'got gran mon mono bas fer fib amy pal ade tlc che glo glob prog cast ves ams pcr saturation'.split(' '),
 );
 
 function normalizePhrase(text: string): string {

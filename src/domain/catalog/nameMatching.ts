@@ -1,6 +1,6 @@
 import { findAliases, hasSignificantTerm, parseTerms, type AliasMatch } from '@/domain/catalog/aliasIndex';
 import { foldText } from '@/domain/catalog/tokens';
-import { QUALIFIER_PATTERN } from '@/domain/catalog/vocabulary';
+import { IGNORED_PHRASE_PATTERN, QUALIFIER_PATTERN } from '@/domain/catalog/vocabulary';
 
 export interface NameMatch {
   aliases: AliasMatch[];
@@ -11,7 +11,7 @@ export interface NameMatch {
 const MAX_TERM_COUNT = 12;
 const BRACKET_PATTERN = /[([{][^()[\]{}]*(?:[)\]}]|$)/g;
 /** A leading row number or specimen initial ("12.", "S.", "B_"), or a trailing footnote number ("01"). */
-const AFFIX_PATTERN = /^\W*(\d{1,2}(?![.,\s-]*\d)[.)\s]*|(s|sr|b|fs|fp)[-_.\s]+|p_)|\s0\d$/g;
+const AFFIX_PATTERN = /^\W*(\d{1,2}(?![.,\s-]*\d)[.)\s]*|(s|se|sr|b|fs|fp)[-_.\s]+|p_)|\s0\d$/g;
 
 function intersectMatches(matchLists: AliasMatch[][]): AliasMatch[] {
   return matchLists
@@ -35,13 +35,19 @@ function matchTerms(terms: string[]): AliasMatch[] {
   return [];
 }
 
-/** A slash separates either the parts of a ratio ("Cholesterol/HDL") or two names of one marker ("SGOT/AST"). */
+/** A slash or colon separates the parts of a ratio ("Cholesterol/HDL") or two names of one marker ("SGOT/AST"). */
 function matchPhrase(text: string): AliasMatch[] {
-  const ratioMatches = /[/:]/.test(text) ? findAliases(parseTerms(`${text} ratio`)) : [];
+  if (!/[/:]/.test(text)) return matchTerms(parseTerms(text));
+  const ratioMatches = findAliases(parseTerms(`${text} ratio`));
   if (ratioMatches.length > 0) return ratioMatches;
 
-  const parts = text.includes('/') ? text.split('/').filter(hasSignificantTerm) : [text];
-  return intersectMatches(parts.map((part) => matchTerms(parseTerms(part))));
+  const partMatches = text
+    .split(/[/:]/)
+    .filter(hasSignificantTerm)
+    .map((part) => matchTerms(parseTerms(part)));
+  // A colon can also be plain punctuation, as in "Glucose: fasting".
+  const isPunctuation = !text.includes('/') && partMatches.some((matches) => matches.length === 0);
+  return isPunctuation ? matchTerms(parseTerms(text)) : intersectMatches(partMatches);
 }
 
 /** A bracket holds another name, which must agree; a qualifier, which must match too; or a note, which is skipped. */
@@ -61,7 +67,7 @@ function matchBracketedName(text: string): NameMatch {
 
 /** Returns the markers that a printed name can denote. It never matches on a substring: "non-HDL" is not "HDL". */
 export function matchName(name: string): NameMatch {
-  const text = foldText(name).trim();
+  const text = foldText(name).replace(IGNORED_PHRASE_PATTERN, '').trim();
   const variants = [text, text.replace(AFFIX_PATTERN, '')];
   const attempts = [
     ...variants.map((variant) => ({ aliases: matchPhrase(variant), isPartial: false })),

@@ -16,7 +16,8 @@ function scoreName(nameWords: string[], queryWords: string[]): number {
   const name = nameWords.join('');
   const query = queryWords.join('');
   if (name === query) return SCORES.exact;
-  if (name.startsWith(query)) return SCORES.prefix;
+  // The fraction ranks "hemoglobin" above "hemoglobin A1c" for the query "hemog".
+  if (name.startsWith(query)) return SCORES.prefix + query.length / name.length;
 
   const hasEveryWord = queryWords.every((queryWord) =>
     // Chinese has no spaces, so its words match anywhere.

@@ -55,7 +55,7 @@ export function normalizeUnit(unit: string): string {
     .normalize('NFKC')
     .toLowerCase()
     .replace(/\bper\b/, '/')
-    .replace(/[\s.,()[\]^]|cells?|个|alb(umin)?|crea(t(inine?)?)?/g, '')
+    .replace(/[\s.,()[\]^]|calc|cells?|个|alb(umin)?|crea(t(inine?)?)?/g, '')
     .replace(/μ|micro|mc(?=[gliu])/g, 'u')
     .replace(/\/?(cumm|cmm|mm3|mmc)$/, '/ul')
     .replace(/(gm?s?)%$/, '$1/dl');

@@ -4,9 +4,9 @@ export const IGNORED_WORDS = `
   total totale totales totali totaux gesamt level value test count number quantitative quant estimation assay
   calculated calc cal estimated est measured automated auto berechnet calcule calculado calcolato estime estimado
   absolute abs absolut absolu absoluto assoluti percent percentage relative recuento numeration conta wert
-  of in the to by de del des du la di della en im
-  method ifcc ngsp dcct hplc ise clia eclia cmia ckd epi mdrd 2009 2021 nih friedewald westergren wintrobe modified
-  jaffe enzymatic kinetic hexokinase photometry impedance
+  of in the to by if using de del des du la di della en im
+  method ifcc ngsp dcct hplc ia ise clia eclia cmia ckd epi mdrd 2009 2021 nih friedewald westergren wintrobe modified
+  jaffe enzymatic kinetic hexokinase photometry impedance standardised standardized aligned
 `
   .trim()
   .split(/\s+/);
@@ -15,13 +15,17 @@ export const IGNORED_WORDS = `
 export const IGNORED_CHINESE_PATTERN =
   /血清|血浆|全血|测定|检测|含量|百分[比数率]?|绝对值|计数|数目|总数|(?<=细胞|血小板)(数|比率|比例)/g;
 
+/** Remarks inside a name: a follow-up test, the body surface area of an eGFR, and the German for "in serum". */
+export const IGNORED_PHRASE_PATTERN = /(\bw\/|\bwith)? ?\b(reflex|rfx|refl)\b.*|(per |\/)?1[.,]73.*|\bi\. ?[sp]\./g;
+
 /** Each key replaces the words listed beside it. */
 export const SYNONYMS: Record<string, string[]> = {
   antibody: ['antibodies', 'anti', 'ab', 'antikörper', 'ak', 'anticorps', 'anticuerpos', 'anticorpi'],
   bilirubin: ['bili', 'bilirubine', 'bilirubina', 'bilirrubina'],
-  cell: ['corpuscular', 'corp'],
+  cell: ['corpuscular', 'corpuscle', 'corp'],
   cholesterol: ['chol', 'cholesterin', 'colesterol', 'colesterolo'],
   concentration: ['conc'],
+  corrected: ['corr', 'adj', 'adjusted'],
   creatinine: ['creat', 'crea', 'kreatinin', 'creatinina'],
   distribution: ['dist', 'distrib'],
   'fasting glucose': ['fbs', 'fbg', 'fpg'],
@@ -36,6 +40,8 @@ export const SYNONYMS: Record<string, string[]> = {
   ratio: ['quotient', 'rapport', 'cociente', 'relación', 'rapporto'],
   rbc: ['rbcs'],
   sensitivity: ['sensitive'],
+  t3: ['triiodothyronine'],
+  t4: ['thyroxine', 'thyroxin', 'tiroxina'],
   vitamin: ['vit', 'vitamine', 'vitamina'],
   wbc: ['wbcs'],
 };
@@ -44,9 +50,10 @@ export const SYNONYMS: Record<string, string[]> = {
 export const QUALIFIER_PATTERN = new RegExp(
   [
     /\b(ratio|index|clearance|excretion|fraction|saturation|binding|activ|anti|iso|sub|ig[agme]\b)/,
-    /\b(free|frei|lib[er]|non|un[a-z]+ed|(in)?dire[ckt]t|conjug|ioni|correct|adjust|bioavail|reverse|uptake)/,
+    /\b(free|frei|lib[er]|non|un[a-z]+ed|(in)?dire[ckt]t|conjug|ioni|[ck]orr|adj|bioavail|reverse|uptake)/,
     /\b(fast|nuchtern|jeun|ayun|digiun|post|pre\b|pp|after|o?gtt|gct|load|evening|pm\b|peak|mean|average|glyc)/,
     /\b(fo?etal|neonat|cord|nucleated|immature|atypical|reactive|band|large|small|oxid|particle|remnant|micro(?!sc))/,
+    /\b(control|random|idl\b|ester|intracell|heat|peg\b|macro|monomer|cystatin)/,
     /\b(bone|pancrea|placent|arterial|mb\b|a[12]|alpha|beta|gamma|cd ?\d|hs\b|sensitiv|retic|african|black)/,
     /\d\s*(st|nd|rd)?\s*-?(h|hrs?|hours?|mins?|minutes?)\b|1[.,] ?25|^\W*[a-z]\W*$/,
     /游离|比值|抗体|小时|空腹|餐后|直接|间接|同工酶/,

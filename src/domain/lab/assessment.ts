@@ -1,9 +1,9 @@
 import { findBuiltInRange } from '@/domain/catalog/builtInRange';
-import { findDefinition, listUnits } from '@/domain/catalog/catalog';
-import { getEffectiveUnit } from '@/domain/catalog/conversion';
+import { findDefinition, getMarkerPanel, listUnits } from '@/domain/catalog/catalog';
+import { getEffectiveUnit } from '@/domain/catalog/effectiveUnit';
 import { computeAgeYears } from '@/domain/dates';
 import { gradeMeasurement, type Direction, type Grade, type ReferenceRange } from '@/domain/lab/grade';
-import { isUnexpectedText } from '@/domain/lab/textResult';
+import { classifyTextResult, isUnexpectedText } from '@/domain/lab/textResult';
 import { computeUrgency, type Urgency } from '@/domain/lab/urgency';
 import { roundToDecimals } from '@/domain/numbers';
 import type { LocalDate, Marker, Member, Report, Sex } from '@/domain/records';
@@ -61,7 +61,10 @@ function selectRange(marker: MarkerResult, sex: Sex, isChild: boolean): RangeSel
 }
 
 function assessTextResult(marker: MarkerResult, isChild: boolean): Assessment {
-  const expectedText = marker.expectedText || (findDefinition(marker.code)?.expectedText ?? null);
+  // The catalog's "Negative" would be misleading beside a count such as "0-2".
+  const isClassified = classifyTextResult(marker.textValue ?? '') !== null;
+  const builtInText = isClassified ? findDefinition(marker.code)?.expectedText : undefined;
+  const expectedText = marker.expectedText || (builtInText ?? null);
   return {
     grade: null,
     direction: null,
@@ -77,14 +80,21 @@ function assessTextResult(marker: MarkerResult, isChild: boolean): Assessment {
   };
 }
 
+/** A dipstick may report a positive result as a number: "Glucose 100 mg/dL", expected "Negative". */
+function isUnexpectedDipstickValue({ code, value, comparator, expectedText }: MarkerResult): boolean {
+  const isPositive = value !== 0 && comparator !== '<';
+  return isPositive && getMarkerPanel(code) === 'urine' && classifyTextResult(expectedText ?? '') === 'negative';
+}
+
 /** Derives the grade and urgency of one result from the member's sex and age on `reportDate`. */
 export function assessMarker(marker: MarkerResult, member: Demographics, reportDate: LocalDate): Assessment {
-  const { code, value, comparator, unit } = marker;
+  const { code, value, comparator } = marker;
   const ageYears = computeAgeYears(member.birthDate, reportDate);
   const isChild = ageYears < ADULT_AGE_YEARS;
   if (value === null) return assessTextResult(marker, isChild);
 
   const definition = findDefinition(code);
+  const unit = getEffectiveUnit(marker);
   const { range, rangeSource, ungradedReason } = selectRange(marker, member.sex, isChild);
   const digitCount = rangeSource === 'built_in' ? definition?.rangeFractionDigitCount : undefined;
   const gradedValue = digitCount === undefined ? value : roundToDecimals(value, digitCount);
@@ -99,8 +109,8 @@ export function assessMarker(marker: MarkerResult, member: Demographics, reportD
     ungradedReason: range !== null && grade === null ? 'inconclusive_comparator' : ungradedReason,
     ...computeUrgency({ code, value, comparator, unit, grade, direction, isChild, isInfant: ageYears < 1 }),
     isUsuallyHarmless: direction === definition?.harmlessDirection,
-    expectedText: null,
-    differsFromExpected: false,
+    expectedText: marker.expectedText,
+    differsFromExpected: range === null && isUnexpectedDipstickValue(marker),
     isChild,
   };
 }

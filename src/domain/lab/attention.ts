@@ -27,7 +27,7 @@ export interface Attention {
   summary: MarkerSummary;
 }
 
-function needsAttention({ assessment }: AssessedMarker): boolean {
+export function needsAttention({ assessment }: AssessedMarker): boolean {
   return assessment.grade === 'moderate' || assessment.grade === 'severe' || assessment.urgency !== 'none';
 }
 

@@ -1,4 +1,5 @@
-import { convertValue, getEffectiveUnit } from '@/domain/catalog/conversion';
+import { convertValue } from '@/domain/catalog/conversion';
+import { getEffectiveUnit } from '@/domain/catalog/effectiveUnit';
 import type { AssessedMarker, DatedMarker } from '@/domain/lab/assessment';
 import type { ReferenceRange } from '@/domain/lab/grade';
 

@@ -3,7 +3,18 @@ import { SOURCES } from '@/domain/catalog/sources';
 
 // A percentage and a count are printed under the same names; the unit tells them apart.
 const NEUTROPHIL_ALIASES = {
-  en: ['neutrophils', 'neut', 'neu', 'segmented neutrophils', 'segs', 'polymorphs', 'polys', 'neutrophil granulocytes'],
+  en: [
+    'neutrophils',
+    'neut',
+    'neu',
+    'NE',
+    'ANC',
+    'segmented neutrophils',
+    'segs',
+    'polymorphs',
+    'polys',
+    'neutrophil granulocytes',
+  ],
   de: ['Neutrophile', 'neutrophile Granulozyten', 'Segmentkernige'],
   fr: ['polynucléaires neutrophiles'],
   es: ['neutrófilos', 'segmentados', 'neutrófilos segmentados'],
@@ -11,21 +22,21 @@ const NEUTROPHIL_ALIASES = {
   zh: ['中性粒细胞', '中性细胞'],
 };
 const LYMPHOCYTE_ALIASES = {
-  en: ['lymphocytes', 'lymphs', 'lym'],
+  en: ['lymphocytes', 'lymphs', 'lym', 'LY'],
   de: ['Lymphozyten'],
   es: ['linfocitos'],
   it: ['linfociti'],
   zh: ['淋巴细胞'],
 };
 const MONOCYTE_ALIASES = {
-  en: ['monocytes', 'monos', 'mon'],
+  en: ['monocytes', 'monos', 'mon', 'MO'],
   de: ['Monozyten'],
   es: ['monocitos'],
   it: ['monociti'],
   zh: ['单核细胞'],
 };
 const EOSINOPHIL_ALIASES = {
-  en: ['eosinophils', 'eos', 'eo'],
+  en: ['eosinophils', 'eos', 'eo', 'AEC'],
   de: ['Eosinophile', 'eosinophile Granulozyten'],
   fr: ['polynucléaires éosinophiles'],
   es: ['eosinófilos'],
@@ -33,7 +44,7 @@ const EOSINOPHIL_ALIASES = {
   zh: ['嗜酸性粒细胞', '嗜酸细胞'],
 };
 const BASOPHIL_ALIASES = {
-  en: ['basophils', 'basos', 'bas'],
+  en: ['basophils', 'basos', 'bas', 'BA'],
   de: ['Basophile', 'basophile Granulozyten'],
   fr: ['polynucléaires basophiles'],
   es: ['basófilos'],

@@ -14,6 +14,7 @@ export const HORMONES_MARKERS: MarkerFacts[] = [
     code: 'testosterone_free',
     name: 'Free testosterone',
     aliases: {
+      en: ['free testosterone direct'],
       de: ['freies Testosteron'],
       fr: ['testostérone libre'],
       es: ['testosterona libre'],

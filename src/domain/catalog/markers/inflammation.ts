@@ -10,7 +10,7 @@ export const INFLAMMATION_MARKERS: MarkerFacts[] = [
       en: ['C-reactive protein'],
       de: ['C-reaktives Protein'],
       fr: ['protéine C réactive'],
-      es: ['proteína C reactiva'],
+      es: ['proteína C reactiva', 'PCR'],
       it: ['proteina C reattiva'],
       zh: ['C反应蛋白'],
     },

@@ -69,7 +69,7 @@ export const IRON_MARKERS: MarkerFacts[] = [
     name: 'Transferrin saturation',
     loinc: '2502-3',
     aliases: {
-      en: ['TSAT', 'iron saturation', 'transferrin sat'],
+      en: ['TSAT', '% saturation', 'iron saturation', 'transferrin sat'],
       de: ['Transferrinsättigung'],
       fr: ['coefficient de saturation de la transferrine'],
       es: ['saturación de transferrina'],

@@ -31,7 +31,9 @@ export const KIDNEY_MARKERS: MarkerFacts[] = [
         'glomerular filtration rate',
         'eGFR creatinine',
         'eGFR non-African American',
-        'eGFR if non-African American',
+        'eGFR non-Afr. American',
+        'eGFR NonAfricn Am',
+
         'estimated GFR',
       ],
       de: ['glomeruläre Filtrationsrate'],
@@ -75,7 +77,7 @@ export const KIDNEY_MARKERS: MarkerFacts[] = [
     code: 'urea',
     name: 'Urea',
     loinc: '3091-6',
-    aliases: { de: ['Harnstoff'], fr: ['urée'], zh: ['尿素'] },
+    aliases: { de: ['Harnstoff'], fr: ['urée'], zh: ['尿素', '尿素 BUN'] },
     units: { 'mmol/L': 1, 'mg/dL': 0.1665, 'g/L': 16.65 },
     ranges: { 'mmol/L': [2.5, 7.8] },
     criticalLimits: [
@@ -87,7 +89,7 @@ export const KIDNEY_MARKERS: MarkerFacts[] = [
   {
     code: 'bun_creatinine_ratio',
     name: 'BUN/creatinine ratio',
-    aliases: { en: ['urea nitrogen/creatinine ratio'], zh: ['尿素氮/肌酐 ratio'] },
+    aliases: { en: ['urea nitrogen/creatinine ratio'], zh: ['尿素氮肌酐比'] },
     units: { '': 1 },
     sources: [],
   },

@@ -133,6 +133,7 @@ export const LIPIDS_MARKERS: MarkerFacts[] = [
     aliases: {
       en: [
         'TC/HDL ratio',
+        'T. cholesterol/HDL ratio',
         'TC/HDL-C ratio',
         'cholesterol/HDL-C ratio',
         'cholesterol/HDL cholesterol ratio',

@@ -7,7 +7,7 @@ export const TUMOUR_MARKERS: MarkerFacts[] = [
     name: 'PSA',
     loinc: '2857-1',
     aliases: {
-      en: ['tPSA', 'prostatic specific antigen', 'prostate-specific antigen'],
+      en: ['tPSA', 'prostate-specific Ag', 'prostatic specific antigen', 'prostate-specific antigen'],
       de: ['prostataspezifisches Antigen'],
       fr: ['antigène prostatique spécifique'],
       es: ['antígeno prostático específico'],

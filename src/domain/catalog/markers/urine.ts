@@ -91,7 +91,7 @@ export const URINE_MARKERS: MarkerFacts[] = [
       de: ['Albumin/Kreatinin-Quotient'],
       fr: ['rapport albumine/créatinine'],
       es: ['cociente albúmina/creatinina'],
-      zh: ['尿白蛋白肌酐比', '尿微量白蛋白/肌酐 ratio'],
+      zh: ['尿白蛋白肌酐比', '尿微量白蛋白肌酐比'],
     },
     units: { 'mg/mmol': 1, 'mg/g': 0.113 },
     ranges: { 'mg/mmol': [null, 3], 'mg/g': [null, 30] },

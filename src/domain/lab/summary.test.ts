@@ -1,0 +1,26 @@
+import { groupByGrade, summarizeMarkers } from '@/domain/lab/summary';
+import { buildAssessedMarker } from '@test/markers';
+
+const normalMarker = buildAssessedMarker({ value: 5, refHigh: 10 });
+const ungradedMarker = buildAssessedMarker({ value: 5 });
+const differingMarker = buildAssessedMarker({ textValue: '2+', expectedText: 'Negative' });
+const severeMarker = buildAssessedMarker({ value: 20, refHigh: 10 });
+const markers = [normalMarker, ungradedMarker, differingMarker, severeMarker];
+
+test('never counts an ungraded result as in range', () => {
+  expect(summarizeMarkers(markers)).toEqual({
+    totalCount: 4,
+    gradeCounts: { normal: 1, mild: 0, moderate: 0, severe: 1 },
+    gradedCount: 2,
+    ungradedCount: 2,
+    differingTextCount: 1,
+    urgency: 'consultation_required',
+  });
+});
+
+test('groups severe first and lists ungraded results with the normal ones', () => {
+  expect(groupByGrade(markers)).toEqual([
+    { grade: 'severe', markers: [severeMarker] },
+    { grade: 'normal', markers: [differingMarker, normalMarker, ungradedMarker] },
+  ]);
+});
