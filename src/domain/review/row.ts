@@ -142,3 +142,10 @@ export function isUnparsedLine({ extraction, fields, initialFields }: ReviewRow)
 export function listIncludedRows(rows: ReviewRow[]): ReviewRow[] {
   return rows.filter((row) => !row.isDeleted && !isUnparsedLine(row));
 }
+
+/** Replaces the row that has the id of `row`, or appends `row`. */
+export function upsertRow(rows: ReviewRow[], row: ReviewRow): ReviewRow[] {
+  return rows.some(({ id }) => id === row.id)
+    ? rows.map((other) => (other.id === row.id ? row : other))
+    : [...rows, row];
+}

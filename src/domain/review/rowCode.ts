@@ -1,0 +1,50 @@
+import { getMarkerName } from '@/domain/catalog/catalog';
+import type { MarkerDefinition } from '@/domain/catalog/definition';
+import { createCustomCode, resolveMarkerCode, type PrintedRow } from '@/domain/catalog/identity';
+import { parseNumber } from '@/domain/numbers';
+
+import { updateFields, type ReviewRow } from './row';
+
+function convertToPrintedRow({ fields, extraction }: ReviewRow): PrintedRow {
+  const high = parseNumber(fields.high);
+  return {
+    name: fields.name,
+    unit: fields.unit,
+    section: extraction?.section,
+    specimen: extraction?.specimen,
+    textValue: fields.kind === 'text' ? fields.value : null,
+    refHigh: fields.kind === 'number' && high.status === 'valid' ? high.value : null,
+  };
+}
+
+/** Returns the code under which the row is saved: a catalog code, or a `custom:` code. */
+export function getRowCode(row: ReviewRow): string {
+  const resolvedCode = resolveMarkerCode(convertToPrintedRow(row));
+  const { codeOverride } = row.fields;
+  return codeOverride?.resolvedCode === resolvedCode ? codeOverride.code : resolvedCode;
+}
+
+/** Fixes the row's code until its name or unit becomes that of another test. Null means "not in the catalog". */
+export function overrideRowCode(row: ReviewRow, code: string | null): ReviewRow {
+  const printedRow = convertToPrintedRow(row);
+  return updateFields(row, {
+    codeOverride: { code: code ?? createCustomCode(printedRow), resolvedCode: resolveMarkerCode(printedRow) },
+  });
+}
+
+/** Returns the catalog's name of the row's test, or else the printed name. */
+export function getRowName(row: ReviewRow): string {
+  return getMarkerName({ code: getRowCode(row), name: row.fields.name.trim() || 'Unnamed result' });
+}
+
+/** Fills in a suggested test. The unit is left to the user unless the test has only one. */
+export function applyDefinition(row: ReviewRow, { code, name, units, expectedText }: MarkerDefinition): ReviewRow {
+  const [firstUnit = '', ...otherUnits] = Object.keys(units);
+  const hasValue = row.fields.value !== '';
+  const namedRow = updateFields(row, {
+    name,
+    ...(row.fields.unit === '' && otherUnits.length === 0 && expectedText === undefined && { unit: firstUnit }),
+    ...(!hasValue && { kind: expectedText === undefined ? 'number' : 'text' }),
+  });
+  return overrideRowCode(namedRow, code);
+}

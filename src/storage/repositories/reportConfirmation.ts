@@ -1,0 +1,92 @@
+import { eq } from 'drizzle-orm';
+
+import type { LocalDate, Marker, Report } from '@/domain/records';
+import type { ComparableReport } from '@/domain/review/duplicates';
+import { isRowChanged, listIncludedRows, type MarkerContent, type ReviewRow } from '@/domain/review/row';
+import { parseRow } from '@/domain/review/rowParsing';
+import { selectChangedContent } from '@/domain/review/savedRows';
+
+import type { Session, Transaction } from '../database';
+import { deleteRecords, saveRecords, updateRecord } from '../records/changes';
+import { selectRows } from '../records/rows';
+import { markers, reports } from '../schema/records';
+import { deleteDraft, type DraftKey } from './reportDrafts';
+import { finalizePages } from './reportPages';
+import { createReport } from './reports';
+
+/** A saved row keeps its marker's id. Only a blood pressure pair has a second marker. */
+function convertToMarkers(transaction: Transaction, row: ReviewRow): { id: string; content: MarkerContent }[] {
+  const { markers: contents, errors } = parseRow(row);
+  if (contents.length === 0) throw new Error(`row id=${row.id} has invalid fields=${Object.keys(errors).join()}`);
+  return contents.map((content, index) => ({
+    id: row.isSaved && index === 0 ? row.id : transaction.createId(),
+    content,
+  }));
+}
+
+/** Turns a draft into a saved report with the same id. */
+export async function saveNewReport(
+  transaction: Transaction,
+  { reportId, memberId }: DraftKey,
+  reportDate: LocalDate,
+  rows: ReviewRow[],
+): Promise<void> {
+  const newMarkers = listIncludedRows(rows)
+    .flatMap((row) => convertToMarkers(transaction, row))
+    .map(({ id, content }) => ({ ...content, id }));
+  const pageCount = await finalizePages(transaction, reportId);
+  await createReport(transaction, { id: reportId, memberId, reportDate, pageCount }, newMarkers);
+  await deleteDraft(transaction, reportId);
+}
+
+async function saveChangedMarkers(transaction: Transaction, key: DraftKey, rows: ReviewRow[]): Promise<void> {
+  const savedMarkers = await selectRows(transaction, 'marker', eq(markers.reportId, key.reportId));
+  let lastSortIndex = Math.max(-1, ...savedMarkers.map(({ sortIndex }) => sortIndex));
+  const changedMarkers = rows.flatMap((row) =>
+    convertToMarkers(transaction, row).map(({ id, content }): Marker => {
+      const savedMarker = savedMarkers.find((marker) => marker.id === id);
+      if (savedMarker) return { ...savedMarker, ...selectChangedContent(row, content) };
+      lastSortIndex += 1;
+      return { ...content, id, memberId: key.memberId, reportId: key.reportId, sortIndex: lastSortIndex };
+    }),
+  );
+  await saveRecords(transaction, 'marker', changedMarkers);
+}
+
+/**
+ * Applies the user's changes to a saved report. Nothing else is written, so an edit from another phone survives.
+ * `reportDate` is null when the user did not change it.
+ */
+export async function saveReportEdits(
+  transaction: Transaction,
+  key: DraftKey,
+  reportDate: LocalDate | null,
+  rows: ReviewRow[],
+): Promise<void> {
+  await deleteDraft(transaction, key.reportId);
+  const changedRows = rows.filter(isRowChanged);
+  if (changedRows.length === 0 && reportDate === null) return;
+
+  const fields: Partial<Report> = { acknowledgedAt: null, ...(reportDate !== null && { reportDate }) };
+  await updateRecord(transaction, 'report', key.reportId, fields);
+  await saveChangedMarkers(transaction, key, listIncludedRows(changedRows));
+  const deletedIds = changedRows.filter((row) => row.isDeleted).map((row) => row.id);
+  await deleteRecords(transaction, 'marker', deletedIds);
+}
+
+/** Returns the saved lab reports of the whole family with their results, for duplicate detection. */
+export async function listComparableReports(session: Session): Promise<ComparableReport[]> {
+  const { reportId, memberId, code, value, textValue } = markers;
+  const rows = await session
+    .select({ reportId, memberId, reportDate: reports.reportDate, result: { code, value, textValue } })
+    .from(markers)
+    .innerJoin(reports, eq(reports.id, reportId))
+    .where(eq(reports.kind, 'lab'));
+  const reportsById = new Map<string, ComparableReport>();
+  for (const row of rows) {
+    const report = reportsById.get(row.reportId) ?? { memberId: row.memberId, reportDate: row.reportDate, results: [] };
+    report.results.push(row.result);
+    reportsById.set(row.reportId, report);
+  }
+  return [...reportsById.values()];
+}
