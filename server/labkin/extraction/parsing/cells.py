@@ -17,6 +17,10 @@ class Cell:
     fragments: list[Fragment]
     box: Box
 
+    @property
+    def text(self) -> str:
+        return " ".join(fragment.text for fragment in self.fragments)
+
 
 def build_cells(fragments: list[Fragment], text_height: float) -> list[Cell]:
     runs: list[list[Fragment]] = []

@@ -27,8 +27,11 @@ _SYMBOL_VARIANTS = {
 }
 _CANONICAL_SYMBOLS = {ord(variant): symbol for symbol, variants in _SYMBOL_VARIANTS.items() for variant in variants}
 _FILLER = re.compile(r"\.{3,}|_{2,}|-{4,}|={2,}|\*{4,}|[|¦\u2500-\u25a0\ue000-\uf8ff\x00-\x1f]")
-_NUMBER_WITH_LETTERS = re.compile(r"(?<![^\s(<>~-])(?=[^\s~-]*\d)(?:[\dOoIl]+[.,][\dOoIl]+|\d[\dOo]+)(?![^\s)~-])")
-_DIGIT_LOOKALIKES = str.maketrans("OoIl", "0011")
+_NUMBER_WITH_LETTERS = re.compile(
+    r"(?<![^\s(<>~-])(?=[^\s~-]*\d)(?:[\dOoIl]+[.,][\dOoIl]+|L[.,]\d+|\d[\dOo]+)(?![^\s)~-])"
+)
+_RAISED_DECIMAL_POINT = re.compile(r"(?<=\d)[·•。](?=\d)")
+_DIGIT_LOOKALIKES = str.maketrans("OoIlL", "00111")
 
 
 class Fragment(NamedTuple):
@@ -66,5 +69,6 @@ def _split_word(word: Word) -> list[Fragment]:
 
 def _repair_digits(fragment: Fragment) -> Fragment:
     """Read `1O.5` as `10.5`, with a confidence low enough to cause a warning."""
+    fragment = fragment._replace(text=_RAISED_DECIMAL_POINT.sub(".", fragment.text))
     text = _NUMBER_WITH_LETTERS.sub(lambda match: match[0].translate(_DIGIT_LOOKALIKES), fragment.text)
     return fragment if text == fragment.text else Fragment(text, fragment.box, REPAIRED_DIGIT_CONFIDENCE)

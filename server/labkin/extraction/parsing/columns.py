@@ -1,14 +1,13 @@
-"""Divides lines into tables at their headers, and labels each token with the role of its column."""
+"""Labels each token of a table with the role of its column."""
 
+from itertools import pairwise
 from statistics import median
-from typing import NamedTuple
 
-from labkin.extraction.parsing.dates import DateOrder
 from labkin.extraction.parsing.geometry import Box, measure_overlap
-from labkin.extraction.parsing.headers import Column, Header, read_header
+from labkin.extraction.parsing.headers import Column, Header
+from labkin.extraction.parsing.tables import Table
 from labkin.extraction.parsing.tokens import (
     RANGE_KINDS,
-    VALUE_KINDS,
     Kind,
     Line,
     Token,
@@ -16,47 +15,50 @@ from labkin.extraction.parsing.tokens import (
     filter_kinds,
     split_cells,
 )
-from labkin.extraction.parsing.values import find_value
-from labkin.extraction.parsing.vocabulary.columns import ColumnRole
+from labkin.extraction.parsing.values import find_value, list_candidates
+from labkin.extraction.parsing.vocabulary.columns import OTHER_NUMBER_ROLES, ColumnRole
 
 MAX_TITLE_DISTANCE = 4.0
 """The widest gap, in text heights, between a cell and its title: one can be centred and the other left-aligned."""
 MIN_ALIGNED_SHARE = 0.6
 
 
-class Table(NamedTuple):
-    header: Header
-    lines: list[Line]
+def assign_columns(table: Table, previous_header: Header) -> Header:
+    """Set `Token.column` from the first header that fits the rows or, failing that, from their alignment.
 
-
-def split_tables(lines: list[Line], inherited_header: Header, date_order: DateOrder | None) -> list[Table]:
-    """The lines above the first header continue the last table of the previous page, under `inherited_header`."""
-    tables = [Table(inherited_header, [])]
-    for index, line in enumerate(lines):
-        adjacent_lines = lines[max(index - 1, 0) : index] + lines[index + 1 : index + 2]
-        if header := read_header(line, adjacent_lines, date_order):
-            _label_tokens([line], header)
-            tables.append(Table(header, []))
-        else:
-            tables[-1].lines.append(line)
-    return tables
-
-
-def assign_columns(table: Table) -> None:
-    """Set `Token.column` from the header or, where that is missing or does not fit, from the alignment of the rows."""
+    Return the header that later tables inherit.
+    """
     complete_lines = [line for line in table.lines if _is_complete(line)]
-    _label_tokens(table.lines, table.header)
-    fitting_lines = [
-        line
-        for line in complete_lines
-        if any(token.column is ColumnRole.RESULT for token in filter_kinds(line, *VALUE_KINDS))
-    ]
-    has_result_title = any(column.role is ColumnRole.RESULT for column in table.header)
-    if has_result_title and 3 * len(fitting_lines) >= len(complete_lines):
-        return
-    header = [] if has_result_title else table.header
+    headers = [header for header in (table.header, previous_header) if header]
+    for header in headers:
+        if _has_role(header, ColumnRole.RESULT) and _fits_lines(header, complete_lines):
+            _label_tokens(table.lines, header)
+            return header
+        if header is table.header and _has_role(header, ColumnRole.PREVIOUS):
+            break
+    header = next((header for header in headers[:1] if not _has_role(header, ColumnRole.RESULT)), [])
     _label_tokens(complete_lines, header)
     _label_tokens(table.lines, header + _infer_columns(complete_lines))
+    if headers and not header:
+        _label_by_order(table.lines, headers[0])
+    return headers[0] if headers and complete_lines else previous_header
+
+
+def _has_role(header: Header, role: ColumnRole) -> bool:
+    return any(column.role is role for column in header)
+
+
+def _fits_lines(header: Header, complete_lines: list[Line]) -> bool:
+    boxes = sorted(column.box for column in header)
+    if all(second.left - first.right < first.height for first, second in pairwise(boxes)):
+        # Titles that only spaces separate say nothing about positions.
+        return False
+    _label_tokens(complete_lines, header)
+    fitting_count = sum(
+        any(token.column is ColumnRole.RESULT for token in filter_kinds(line, Kind.NUMBER, Kind.TEXT_RESULT))
+        for line in complete_lines
+    )
+    return 3 * fitting_count >= len(complete_lines)
 
 
 def _is_complete(line: Line) -> bool:
@@ -89,6 +91,19 @@ def _label_tokens(lines: list[Line], header: Header) -> None:
             cell_role = _find_nearest_role(compute_box(cell), header, max_gap)
             for token in cell:
                 token.column = (_find_nearest_role(token.box, header, 0) if len(cell) > 1 else None) or cell_role
+
+
+def _label_by_order(lines: list[Line], header: Header) -> None:
+    """Pair the numbers of a line with the numeric titles from left to right, if their counts are equal."""
+    numeric_roles = (ColumnRole.RESULT, *OTHER_NUMBER_ROLES)
+    roles = [column.role for column in sorted(header, key=lambda column: column.box) if column.role in numeric_roles]
+    for line in lines if len(roles) > 1 else []:
+        numbers = filter_kinds(list_candidates(line), Kind.NUMBER)
+        for tokens in (numbers, filter_kinds(line, Kind.NUMBER)):
+            if len(tokens) == len(roles):
+                for token, role in zip(tokens, roles, strict=True):
+                    token.column = role
+                break
 
 
 def _find_nearest_role(box: Box, header: Header, max_gap: float) -> ColumnRole | None:

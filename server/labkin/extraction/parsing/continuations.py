@@ -2,13 +2,23 @@
 
 from itertools import pairwise
 
-from labkin.extraction.parsing.assembly import Entry, is_unfinished, measure_distance
 from labkin.extraction.parsing.evidence import is_test_name
-from labkin.extraction.parsing.names import is_range_label
-from labkin.extraction.parsing.rows import Row, is_prose
-from labkin.extraction.parsing.tokens import RANGE_KINDS, Kind, Line, filter_kinds, join_folded, split_cells
+from labkin.extraction.parsing.geometry import measure_overlap
+from labkin.extraction.parsing.names import is_name_ending, is_range_label, is_unfinished
+from labkin.extraction.parsing.rows import Entry, Row, is_prose
+from labkin.extraction.parsing.tokens import (
+    NUMERIC_KINDS,
+    RANGE_KINDS,
+    Kind,
+    Line,
+    Token,
+    filter_kinds,
+    join_folded,
+    measure_distance,
+    split_cells,
+)
 from labkin.extraction.parsing.vocabulary.columns import ColumnRole
-from labkin.extraction.parsing.vocabulary.labels import METADATA, RANGE_CAPTION
+from labkin.extraction.parsing.vocabulary.labels import METADATA
 
 # Vertical distances between the centres of lines, in text heights.
 MAX_WRAP_DISTANCE = 1.5
@@ -27,15 +37,32 @@ def attach_continuations(entries: list[Entry]) -> list[Entry]:
         lower = entries[end] if end < len(entries) else None
         between = entries[start + 1 : end]
         _attach_ranges(upper.rows[-1] if upper else None, between, lower.rows[0] if lower else None)
-        if upper and between and _is_wrapped_name(upper.rows[0], between[0].line, lower):
+        if (
+            upper
+            and between
+            and _is_wrapped_name(upper.rows[0], between[0].line, lower.line if lower and len(between) == 1 else None)
+        ):
             name = upper.rows[0].name + split_cells(between[0].line)[0]
             for row in upper.rows:
                 row.name = name
             wrapped_entries.add(between[0])
+    _attach_column_units(entries)
     return [entry for entry in entries if entry not in wrapped_entries]
 
 
-def _is_wrapped_name(row: Row, line: Line, next_result: Entry | None) -> bool:
+def _attach_column_units(entries: list[Entry]) -> None:
+    """Where percentages and counts have a column each, their units can be the column titles."""
+    titles: list[Token] = []
+    for entry in entries:
+        units = [token for token in filter_kinds(entry.line, Kind.UNIT) if token.is_cell_start]
+        if len(units) > 1 and not filter_kinds(entry.line, *NUMERIC_KINDS):
+            titles, entry.rows = units, []
+        for row in entry.rows if len(entry.rows) > 1 else []:
+            if row.value and not row.unit:
+                row.unit = next((unit for unit in titles if measure_overlap(unit.box, row.value.box) > 0), None)
+
+
+def _is_wrapped_name(row: Row, line: Line, next_line: Line | None) -> bool:
     cell = split_cells(line)[0]
     first, start = row.name[0], cell[0]
     distance = measure_distance(row.name[-1], start)
@@ -46,13 +73,10 @@ def _is_wrapped_name(row: Row, line: Line, next_result: Entry | None) -> bool:
         return start.box.left < row.name[-1].box.right
     if not is_aligned or abs(start.box.height / first.box.height - 1) > 0.1:
         return False
-    if start.text == "(":
-        return not any(token.separator for token in cell[1:])
+    if start.text == "(" or is_name_ending(cell):
+        return is_name_ending(cell)
     # A heading is at least as close to the row below it as to the row above.
-    is_nearer = (
-        next_result is not None and measure_distance(start, next_result.rows[0].name[0]) > ROW_GAP_RATIO * distance
-    )
-    return start.text[0].islower() or is_nearer
+    return next_line is not None and measure_distance(start, next_line[0]) > ROW_GAP_RATIO * distance
 
 
 def _attach_ranges(upper: Row | None, between: list[Entry], lower: Row | None) -> None:
@@ -60,7 +84,7 @@ def _attach_ranges(upper: Row | None, between: list[Entry], lower: Row | None) -
     anchor = upper or lower
     if anchor is None:
         return
-    parts = [part for entry in between if (part := _find_range_part(entry.line, anchor, between))]
+    parts = [part for entry in between if (part := _find_range_part(entry.line, anchor))]
     if not parts:
         return
     positions = [upper and upper.value, *(part[0] for part in parts), lower and lower.value]
@@ -76,13 +100,11 @@ def _attach_ranges(upper: Row | None, between: list[Entry], lower: Row | None) -
         lower.range_lines += parts[breaks[-1] :]
 
 
-def _find_range_part(line: Line, row: Row, siblings: list[Entry]) -> Line:
-    """Return the cells of `line` that continue the range column, or all of a range that is captioned under its row."""
+def _find_range_part(line: Line, row: Row) -> Line:
+    """Return the cells of `line` that continue the range column."""
     if not filter_kinds(line, *RANGE_KINDS):
         cells = [cell for cell in split_cells(line) if cell[0].column is ColumnRole.RANGE and is_range_label(cell)]
         return [token for cell in cells for token in cell]
-    if is_range_label(line) and any(RANGE_CAPTION.search(join_folded(entry.line[:3])) for entry in siblings[:3]):
-        return line if not filter_kinds(row.details, *RANGE_KINDS) else []
     min_left = (row.value or row.name[-1]).box.right
     cells = [
         cell

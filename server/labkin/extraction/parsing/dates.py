@@ -69,6 +69,8 @@ def find_report_dates(lines: list[Line], order: DateOrder | None) -> list[date]:
         for index, token in enumerate(line):
             if token.kind is not Kind.DATE:
                 continue
+            if _is_latest_title(token, line):
+                return parse_date(token.folded, order)
             line_above = lines[line_index - 1] if line_index else []
             rank = _rank_date(token, line[max(index - MAX_LABEL_TOKEN_COUNT, 0) : index], line_above)
             if rank is None:
@@ -84,6 +86,13 @@ def find_report_dates(lines: list[Line], order: DateOrder | None) -> list[date]:
     return max(candidates) if best_rank == _UNLABELED_RANK else candidates[0]
 
 
+def _is_latest_title(token: Token, line: Line) -> bool:
+    """Recognise the title of the result column in a cumulative report."""
+    titles = [other for other in filter_kinds(line, Kind.DATE) if other.is_cell_start]
+    has_previous = any(title.column is ColumnRole.PREVIOUS for title in titles)
+    return has_previous and token in titles and token.column is ColumnRole.RESULT
+
+
 def _build_date(year: int, month: int, day: int) -> date | None:
     if year < 100:
         year += 2000 if year < CENTURY_PIVOT else 1900
@@ -95,6 +104,8 @@ def _build_date(year: int, month: int, day: int) -> date | None:
 
 def _rank_date(token: Token, preceding_tokens: list[Token], line_above: Line) -> int | None:
     """Rank by the label to the left, or else above. Lower is better, and None is not a date of this report."""
+    if any(other.column is ColumnRole.PREVIOUS for other in filter_kinds(preceding_tokens, Kind.NUMBER)):
+        return None
     left_labels = [cell for cell in split_cells(preceding_tokens) if filter_kinds(cell, Kind.WORD, Kind.DATE)][-1:]
     upper_labels = [cell for cell in split_cells(line_above) if measure_overlap(compute_box(cell), token.box) > 0]
     for cell in left_labels + upper_labels:
@@ -106,10 +117,5 @@ def _rank_date(token: Token, preceding_tokens: list[Token], line_above: Line) ->
             return _PRINTED_RANK
         for rank, pattern in enumerate(DATE_LABELS):
             if pattern.search(label):
-                return None if _follows_previous_result(preceding_tokens) else rank
-    is_previous = token.column is ColumnRole.PREVIOUS or _follows_previous_result(preceding_tokens)
-    return None if is_previous else _UNLABELED_RANK
-
-
-def _follows_previous_result(preceding_tokens: list[Token]) -> bool:
-    return any(token.column is ColumnRole.PREVIOUS for token in filter_kinds(preceding_tokens, Kind.NUMBER))
+                return rank
+    return None if token.column is ColumnRole.PREVIOUS else _UNLABELED_RANK

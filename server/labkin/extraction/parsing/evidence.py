@@ -13,14 +13,16 @@ from labkin.extraction.parsing.tokens import (
     join_folded,
     split_cells,
 )
-from labkin.extraction.parsing.values import REFERENCE_ROLES
 from labkin.extraction.parsing.vocabulary.analytes import ANALYTE, BLOOD_PRESSURE
-from labkin.extraction.parsing.vocabulary.columns import ColumnRole
+from labkin.extraction.parsing.vocabulary.columns import REFERENCE_ROLES, ColumnRole
 from labkin.extraction.parsing.vocabulary.labels import METADATA, NOTE_CAPTION, RANGE_LABEL, SENTENCE_WORD
+from labkin.extraction.parsing.vocabulary.values import PLACEHOLDER
 
 MIN_RESULT_SCORE = 2
 MAX_NAME_WORD_COUNT = 12
-MAX_UNITLESS_DIGIT_COUNT = 5
+
+_IDENTIFIER = re.compile(r"\d{5,}")
+_UNIT_SHAPE = re.compile(r".*/ ?(?:[mdu]?[l1i]|g\w*)|s")
 
 
 def score_row(row: Row) -> int:
@@ -29,36 +31,48 @@ def score_row(row: Row) -> int:
     if value is None or not is_test_name(row.name):
         return 0
     name = join_folded(row.name)
-    has_unit = row.unit is not None and row.unit.kind is Kind.UNIT
     if value.kind is Kind.PRESSURE:
         is_pressure = BLOOD_PRESSURE.search(name) or (row.unit is not None and "hg" in row.unit.folded)
-        return MIN_RESULT_SCORE if is_pressure else 0
+        return MIN_RESULT_SCORE + 1 if is_pressure else 0
+    has_unit = row.unit is not None and (row.unit.kind is Kind.UNIT or bool(_UNIT_SHAPE.fullmatch(row.unit.folded)))
+    has_reference = _has_reference(row, value)
+    is_analyte = bool(ANALYTE.search(name))
+    score = has_unit + has_reference + is_analyte
+    if score < MIN_RESULT_SCORE and (METADATA.search(name) or _IDENTIFIER.fullmatch(value.text)):
+        return 0
     if value.kind in RANGE_KINDS and _lists_tiers(row):
         return 0
-    is_analyte = bool(ANALYTE.search(name))
-    has_reference = _has_reference(row, value)
-    if METADATA.search(name) and not (has_unit + has_reference + is_analyte >= 2):
-        return 0
-    if not has_unit and not has_reference and re.fullmatch(rf"\d{{{MAX_UNITLESS_DIGIT_COUNT + 1},}}", value.text):
-        return 0
-    is_delimited = value.is_cell_start or value.box.left - row.name[-1].box.right > value.box.height
-    is_aligned = is_delimited and value.column is ColumnRole.RESULT
-    penalty = 0 if is_aligned else 2 * _is_sentence(row, is_delimited)
-    return has_unit + has_reference + is_analyte + is_aligned - penalty
+    is_delimited = value.is_cell_start or value.box.left - row.name[-1].box.right > 0.7 * value.box.height
+    is_lone_pair = value.column is None and is_analyte and not filter_kinds(row.details, Kind.WORD, Kind.NUMBER)
+    is_aligned = is_delimited and (value.column is ColumnRole.RESULT or is_lone_pair)
+    is_worded_bound = value.kind is Kind.BOUND and value.text[0].isalpha()
+    if (is_worded_bound and not value.is_cell_start) or (not is_aligned and _is_sentence(row, is_delimited)):
+        return score - 1 if has_reference else 0
+    if value.kind is Kind.WORD:
+        return 0 if has_unit and not has_reference else is_aligned + has_reference
+    if value.kind is Kind.TEXT_RESULT and not has_unit:
+        score += is_delimited or is_analyte
+    # Two bounds and no unit are more often two columns of an interpretation table.
+    is_bare_bound = value.kind is Kind.BOUND and not has_unit and not is_analyte
+    return score + is_aligned - is_bare_bound
 
 
-def is_unparsed_result(row: Row) -> bool:
-    """Return whether a row without a value has the other fields of a result."""
-    if not is_test_name(row.name) or _lists_tiers(row) or _is_sentence(row, is_delimited=True):
-        return False
-    name = join_folded(row.name)
-    if METADATA.search(name):
-        return False
-    cell_starts = [cell[0] for cell in split_cells(row.details)]
+def is_unparsed_result(row: Row, has_neighbors: bool) -> bool:
+    """Return whether a row that lacks a value or a name has the other fields of a result."""
+    cell_starts = [token for token in row.details if token.is_cell_start]
     has_unit = row.unit is not None and row.unit.kind is Kind.UNIT and row.unit not in row.name
     has_range = bool(filter_kinds(cell_starts, *RANGE_KINDS))
-    has_placeholder = any(token.kind is Kind.CODE or re.fullmatch(r"-+|\?", token.text) for token in cell_starts[:1])
-    return has_unit + has_range + has_placeholder + bool(ANALYTE.search(name)) >= MIN_RESULT_SCORE
+    if row.value:
+        is_in_table = has_neighbors and row.value.kind is Kind.NUMBER and row.value.column is ColumnRole.RESULT
+        return is_in_table and has_range and not row.name
+    name = join_folded(row.name)
+    if not row.details or not is_test_name(row.name) or METADATA.search(name):
+        return False
+    if _lists_tiers(row) or _is_sentence(row, is_delimited=True):
+        return False
+    has_placeholder = row.details[0].kind is Kind.CODE or bool(PLACEHOLDER.fullmatch(row.details[0].text))
+    has_unit_cell = has_unit and (has_range or row.unit in cell_starts)
+    return has_unit_cell + has_range + has_placeholder + bool(ANALYTE.search(name)) >= MIN_RESULT_SCORE
 
 
 def is_test_name(name: list[Token]) -> bool:
@@ -70,9 +84,9 @@ def is_test_name(name: list[Token]) -> bool:
 
 
 def _has_reference(row: Row, value: Token) -> bool:
-    kinds = (*RANGE_KINDS, Kind.TEXT_RESULT) if value.kind is Kind.TEXT_RESULT else RANGE_KINDS
+    kinds = (*RANGE_KINDS, Kind.TEXT_RESULT) if value.kind is not Kind.BOUND else RANGE_KINDS
     limits = [token for token in filter_kinds(row.details, Kind.NUMBER) if token.column in REFERENCE_ROLES]
-    return bool(limits or filter_kinds(row.details, *kinds))
+    return bool(limits or any(filter_kinds(line, *kinds) for line in (row.details, *row.range_lines)))
 
 
 def _lists_tiers(row: Row) -> bool:

@@ -3,7 +3,6 @@
 import re
 from typing import NamedTuple
 
-from labkin.extraction.parsing.dates import DateOrder, parse_date
 from labkin.extraction.parsing.geometry import Box, measure_overlap, slice_box
 from labkin.extraction.parsing.text import IDEOGRAPHS, compile_phrases, count_letters
 from labkin.extraction.parsing.tokens import (
@@ -37,19 +36,17 @@ class Column(NamedTuple):
 Header = list[Column]
 
 
-def read_header(line: Line, adjacent_lines: list[Line], date_order: DateOrder | None) -> Header | None:
+def read_header(line: Line, adjacent_lines: list[Line]) -> Header | None:
     """Return the columns of `line` if it is a header. Titles can wrap onto `adjacent_lines`."""
-    if filter_kinds(line, *RANGE_KINDS):
+    if filter_kinds(line, *RANGE_KINDS) or (filter_kinds(line, Kind.NUMBER) and filter_kinds(line, Kind.UNIT)):
         return None
     columns = _read_titles(line)
-    dates = [token for token in filter_kinds(line, Kind.DATE) if token.is_cell_start]
     main_roles = {column.role for column in columns} & _MAIN_ROLES
-    if len(main_roles) + (len(dates) >= 2) < 2:
+    if len(main_roles) < 2:
         return None
     for adjacent_line in adjacent_lines:
         if not filter_kinds(adjacent_line, Kind.NUMBER, *RANGE_KINDS) and _is_close(line, adjacent_line):
             columns = _merge_titles(columns, _read_titles(adjacent_line))
-    columns += _read_date_titles(dates, columns, date_order)
     roles = {column.role for column in columns}
     if not {ColumnRole.LOW, ColumnRole.HIGH} <= roles:
         columns = [column for column in columns if column.role not in (ColumnRole.LOW, ColumnRole.HIGH)]
@@ -106,12 +103,3 @@ def _merge_titles(columns: Header, wrapped_columns: Header) -> Header:
         if all(get_precedence(wrapped) > get_precedence(column) for column in overlapping):
             columns = [column for column in columns if column not in overlapping] + [wrapped]
     return columns
-
-
-def _read_date_titles(dates: list[Token], columns: Header, date_order: DateOrder | None) -> Header:
-    """A cumulative report has a column a date. The latest is the result, unless another column has that title."""
-    if not dates:
-        return []
-    has_result = any(column.role in (ColumnRole.RESULT, ColumnRole.PREVIOUS) for column in columns)
-    latest = None if has_result else max(dates, key=lambda token: parse_date(token.folded, date_order))
-    return [Column(ColumnRole.RESULT if token is latest else ColumnRole.PREVIOUS, token.box) for token in dates]

@@ -1,6 +1,5 @@
 """Reads the numbers of a row, and builds its markers with their warnings."""
 
-import re
 from dataclasses import replace
 
 from labkin.extraction.parsing import checks
@@ -11,8 +10,18 @@ from labkin.extraction.parsing.ranges import PrintedRange, find_numbers, parse_b
 from labkin.extraction.parsing.references import Reference, read_reference
 from labkin.extraction.parsing.results import BoundingBox, Bounds, MarkerWarning, ParsedMarker, RangesBySex
 from labkin.extraction.parsing.rows import Row
-from labkin.extraction.parsing.tokens import NUMERIC_KINDS, Kind, Token, compute_box, filter_kinds, join_text
-from labkin.extraction.parsing.units import format_unit, is_cell_count_unit
+from labkin.extraction.parsing.tokens import (
+    NUMERIC_KINDS,
+    TEXT_KINDS,
+    Kind,
+    Token,
+    compute_box,
+    filter_kinds,
+    join_text,
+    split_cells,
+)
+from labkin.extraction.parsing.unit_repair import RepairedUnit, repair_unit
+from labkin.extraction.parsing.units import is_cell_count_unit
 from labkin.extraction.parsing.vocabulary.columns import ColumnRole
 from labkin.extraction.words import PageWords
 
@@ -29,12 +38,12 @@ def build_markers(row: Row, page: PageWords, page_index: int, decimal_separator:
     """Return one marker, or two for a blood pressure. `decimal_separator` is that of the whole report."""
     marker = ParsedMarker(
         name=format_name(row.name, row.unit),
-        unit=format_unit(row.unit, page.is_ocr) if row.unit else "",
         section=row.section,
         specimen=row.specimen,
         page_index=page_index,
         bounding_box=_compute_bounding_box(row, page),
     )
+    marker = _apply_unit(marker, row, page.is_ocr)
     value = row.value
     is_uncertain = value is not None and value.confidence < MIN_CONFIDENCE
     marker = _add_warnings(marker, dict.fromkeys(row.warnings, True) | {MarkerWarning.LOW_CONFIDENCE: is_uncertain})
@@ -43,10 +52,23 @@ def build_markers(row: Row, page: PageWords, page_index: int, decimal_separator:
     row_separator = detect_decimal_separator(list_numbers(row))
     notation = Notation(row_separator or decimal_separator, is_cell_count_unit(row.unit), row.unit is not None)
     reference = read_reference(row, notation)
-    if value and value.kind in (Kind.TEXT_RESULT, Kind.INTERVAL):
+    if value and value.kind in TEXT_KINDS:
         return [replace(marker, text_value=_format_text([value]), range_text=_find_expected_text(row, reference))]
     marker = _apply_reference(marker, reference, page.is_ocr)
     return [_apply_value(marker, row, value, reference, notation, page.is_ocr) if value else marker]
+
+
+def _apply_unit(marker: ParsedMarker, row: Row, is_ocr: bool) -> ParsedMarker:
+    if row.unit is None:
+        return marker
+    unit = RepairedUnit(row.unit.text, is_certain=True)
+    if is_ocr:
+        # A unit is often printed again after the range, where OCR can have read it better.
+        readings = [repair_unit(token.text) for token in (row.unit, *filter_kinds(row.details, Kind.UNIT)[1:2])]
+        unit = max(readings, key=lambda reading: reading.is_certain)
+    # Unicode normalisation turned the micro sign into the Greek letter.
+    marker = replace(marker, unit=unit.text.replace("μ", "µ"))
+    return _add_warnings(marker, {MarkerWarning.UNCERTAIN_UNIT: not unit.is_certain})
 
 
 def _apply_reference(marker: ParsedMarker, reference: Reference, is_ocr: bool) -> ParsedMarker:
@@ -78,17 +100,18 @@ def _apply_value(
     # A bound is not an exact value, so it is not compared with the range.
     ranges = [PrintedRange()] if is_bound or not ranges else ranges
     other_tokens = [token for token in row.details if token not in reference.tokens]
-    flag = checks.read_flag(other_tokens)
-    suggested_value = checks.suggest_decimal_value(number, ranges[0], is_ocr)
+    flag = checks.read_flag([token for token in other_tokens if token not in reference.tier_labels])
+    suggested_value = checks.suggest_decimal_value(value.text, number, ranges[0], is_ocr)
+    has_arrow_digit = is_ocr and flag is None and checks.ends_with_misread_arrow(value.text, number, ranges[0])
     is_implausible = all(checks.is_implausible(number.value, limits, marker.unit) for limits in ranges)
     evidence = {
         MarkerWarning.AMBIGUOUS_SEPARATOR: number.is_ambiguous,
-        MarkerWarning.AMBIGUOUS_VALUE: any(_is_rival_value(token, value) for token in other_tokens),
+        MarkerWarning.AMBIGUOUS_VALUE: has_arrow_digit
+        or any(_is_rival_value(cell, value) for cell in split_cells(other_tokens)),
         MarkerWarning.POSSIBLE_MISSING_DECIMAL: suggested_value is not None,
         MarkerWarning.IMPLAUSIBLE_MAGNITUDE: is_implausible and suggested_value is None,
         MarkerWarning.FLAG_MISMATCH: flag is not None
         and all(checks.contradicts_flag(number.value, limits, flag) for limits in ranges),
-        MarkerWarning.UNCERTAIN_UNIT: is_ocr and row.unit is not None and _is_uncertain_unit(row.unit),
     }
     marker = replace(
         marker,
@@ -100,16 +123,12 @@ def _apply_value(
     return _add_warnings(marker, evidence)
 
 
-def _is_rival_value(token: Token, value: Token) -> bool:
-    """Return whether `token` is a second number that no column title explains."""
-    is_adjacent = abs(token.box.left - value.box.right) < value.box.height
-    return token.kind is Kind.NUMBER and (
-        is_adjacent or (token.is_cell_start and token.column in (None, ColumnRole.RESULT))
-    )
-
-
-def _is_uncertain_unit(unit: Token) -> bool:
-    return unit.kind is not Kind.UNIT or bool(re.search(r"10\D?/|/$", unit.text))
+def _is_rival_value(cell: list[Token], value: Token) -> bool:
+    """Recognise a second number that no column title explains, and characters that may be part of `value`."""
+    first = cell[0]
+    if abs(first.box.left - value.box.right) < value.box.height and not first.is_cell_start:
+        return first.kind is Kind.NUMBER or (first.kind is Kind.WORD and not first.separator and len(cell) == 1)
+    return first.kind is Kind.NUMBER and first.column in (None, ColumnRole.RESULT) and not filter_kinds(cell, Kind.WORD)
 
 
 def _add_warnings(marker: ParsedMarker, evidence: dict[MarkerWarning, bool]) -> ParsedMarker:

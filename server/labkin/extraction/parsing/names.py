@@ -1,5 +1,7 @@
 """Finds the test name among the tokens that precede a value."""
 
+import re
+
 from labkin.extraction.parsing.text import consists_of, count_letters
 from labkin.extraction.parsing.tokens import (
     RANGE_KINDS,
@@ -10,9 +12,9 @@ from labkin.extraction.parsing.tokens import (
     join_text,
     split_cells,
 )
-from labkin.extraction.parsing.vocabulary.analytes import ANALYTE
-from labkin.extraction.parsing.vocabulary.columns import ColumnRole
-from labkin.extraction.parsing.vocabulary.labels import METHOD, RANGE_LABEL, VALUE_CAPTION
+from labkin.extraction.parsing.vocabulary.analytes import ANALYTE, NAME_ENDING
+from labkin.extraction.parsing.vocabulary.columns import OTHER_NUMBER_ROLES, ColumnRole
+from labkin.extraction.parsing.vocabulary.labels import METHOD, METHOD_CAPTION, NAME_CAPTION, RANGE_LABEL, VALUE_CAPTION
 from labkin.extraction.parsing.vocabulary.sections import SPECIMEN_CAPTION
 
 MAX_NAME_LENGTH = 120
@@ -21,6 +23,7 @@ _NAME_ROLES = (None, ColumnRole.NAME, ColumnRole.RESULT)
 
 def find_name(tokens: list[Token], value: Token | None) -> list[Token]:
     """Return the name without row numbers, bullets, flags, and the cells of other columns."""
+    tokens = [token for token in tokens if token.kind is Kind.WORD or token.column not in OTHER_NUMBER_ROLES]
     cells = [cell for cell in split_cells(tokens) if _is_name_cell(cell)]
     in_name_column = [cell for cell in cells if cell[0].column in _NAME_ROLES or cell[-1].column is ColumnRole.NAME]
     name = [
@@ -29,6 +32,8 @@ def find_name(tokens: list[Token], value: Token | None) -> list[Token]:
         if index == 0 or not is_annotation(cell)
         for token in cell
     ]
+    if len(name) > 2 and name[1].text == ":" and NAME_CAPTION.fullmatch(name[0].folded):
+        name = name[2:]
     while name and _is_bullet(name[0], name[1:3]):
         name = name[1:]
     while name and _is_trailing_mark(name[-1], value):
@@ -45,14 +50,30 @@ def format_name(name: list[Token], unit: Token | None) -> str:
 
 def is_annotation(tokens: list[Token]) -> bool:
     """Return whether `tokens` state the method or the specimen of a test."""
-    text = join_folded(tokens).lstrip("([ ")
-    is_captioned = SPECIMEN_CAPTION.match(text) or (METHOD.match(text) and ":" in text)
-    return bool(is_captioned or (METHOD.search(text) and not ANALYTE.search(text)))
+    text = join_folded(tokens)
+    body = text.lstrip("([ ")
+    if SPECIMEN_CAPTION.match(body) or METHOD_CAPTION.match(body):
+        return True
+    if not METHOD.search(body) or ANALYTE.search(body):
+        return False
+    return text != body or 2 * count_letters(METHOD.sub("", body)) < count_letters(body)
+
+
+def is_name_ending(tokens: list[Token]) -> bool:
+    """Recognise the second line of a name, such as "(TSH)", "capacity" or "CONCENTRATION (MCHC)"."""
+    text = re.sub(r"\(\S+\)$", "", join_folded(tokens))
+    is_lowercase = len(tokens[0].text) > 3 and tokens[0].text.islower() and not ANALYTE.match(text)
+    return not text or is_lowercase or consists_of(NAME_ENDING, text) or text.count(")") > text.count("(")
 
 
 def is_range_label(tokens: list[Token]) -> bool:
     """Return whether the words of `tokens` only label a range, as "Borderline high" and "Adult male" do."""
     return consists_of(RANGE_LABEL, join_folded(filter_kinds(tokens, Kind.WORD, Kind.FLAG, Kind.TEXT_RESULT)))
+
+
+def is_unfinished(name: list[Token]) -> bool:
+    text = join_folded(name)
+    return text.count("(") > text.count(")") or text.endswith((",", "/", "&", " of", " de", " di"))
 
 
 def _is_name_cell(cell: list[Token]) -> bool:
@@ -63,6 +84,8 @@ def _is_name_cell(cell: list[Token]) -> bool:
 
 
 def _is_bullet(token: Token, following: list[Token]) -> bool:
+    if token.kind in (Kind.DATE, Kind.TIME):
+        return True
     if token.kind is Kind.NUMBER:
         return bool(following) and following[0].text in ".)"
     is_attached = bool(following) and not following[0].separator and following[0].kind is not Kind.SYMBOL

@@ -7,15 +7,16 @@ from typing import NamedTuple
 
 # "150 000" is one number, but "140 136 145" is three, so a space groups digits only with further evidence.
 _SPACE_GROUPED = (
-    r"[1-9]\d{0,2}(?: \d{3})? 0\d\d(?![.,]\d)|[1-9]\d{0,2}(?: \d{3}){1,2}(?= ?/)|(?<![^\W\da] )[1-9] \d{3}(?:,\d+)?"
+    r"[1-9]\d{0,2}(?: \d{3})? 0\d\d(?![.,]\d)|[1-9]\d{0,2}(?: \d{3}){1,2}(?= ?/)"
+    r"|(?<![^\W\da] )[1-9] \d{3}(?:,\d+)?(?!-)|(?:(?<=[-a] )|(?<=-))[1-9]\d \d00"
 )
 _GROUPED = (
     r"\d{1,3}(?:,\d{2,3}){1,3},\d{3}(?:\.\d+)?|\d{1,3}(?:\.\d{3}){2,3}(?:,\d+)?"
     r"|\d{1,3}(?:'\d{3}){1,3}(?:[.,]\d+)?|\d{1,3},\d{3}\.\d+|\d{1,3}\.\d{3},\d+"
 )
-UNSIGNED_NUMBER = (
-    rf"(?>(?:{_SPACE_GROUPED}|{_GROUPED}|\d{{1,9}}(?:(?: ?\. ?|,)\d{{1,6}})?|(?<![\w.])\.\d{{1,6}})(?!\d))"
-)
+# OCR can put a space beside the decimal point.
+_UNGROUPED = r"\d{1,9}(?:[.,]\d{1,6}|(?: \. ?|\. )\d{1,3}(?![.,]?\d))?|(?<![\w.])\.\d{1,6}"
+UNSIGNED_NUMBER = rf"(?>(?:{_SPACE_GROUPED}|{_GROUPED}|{_UNGROUPED})(?!\d))"
 
 _AMBIGUOUS = re.compile(r"[1-9]\d{0,2}[.,]\d{3}")
 _SPECIFIC_GRAVITY = re.compile(r"1[.,]0[0-5]\d")

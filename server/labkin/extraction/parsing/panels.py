@@ -4,9 +4,17 @@ import re
 from bisect import bisect_left
 
 from labkin.extraction.parsing.text import consists_of, count_letters
-from labkin.extraction.parsing.tokens import CELL_SEPARATOR, Kind, Line, filter_kinds, join_folded, split_cells
+from labkin.extraction.parsing.tokens import (
+    RANGE_KINDS,
+    Kind,
+    Line,
+    filter_kinds,
+    join_folded,
+    split_cells,
+    start_cell,
+)
 from labkin.extraction.parsing.vocabulary.analytes import ANALYTE
-from labkin.extraction.parsing.vocabulary.labels import METADATA, RANGE_LABEL
+from labkin.extraction.parsing.vocabulary.labels import METADATA, RANGE_CAPTION, RANGE_LABEL
 
 MAX_PANEL_COUNT = 4
 MAX_EDGE_SHIFT = 3.0
@@ -23,7 +31,7 @@ _KIND_CODES = {
     Kind.UNIT: "u",
 }
 # One character a token: a value and its fields, then a second name (after an optional row number) and its value.
-_SECOND_RESULT = re.compile(r"(?<=[ntbiu])\.{0,4}(?P<name>(?:(?<=[biu.])n\.?)?u?w[w.]{0,12}+)u?\.{0,2}[ntb]")
+_SECOND_RESULT = re.compile(r"(?<=[ntbiu])\.{0,4}(?P<name>(?:(?<=[btiu.])n\.?)?u?w[w.]{0,12}+)u?\.{0,2}[ntb]")
 
 
 def split_panels(lines: list[Line]) -> list[list[Line]]:
@@ -36,23 +44,45 @@ def split_panels(lines: list[Line]) -> list[list[Line]]:
 
 
 def _split_first_panel(lines: list[Line]) -> tuple[list[Line], list[Line]]:
+    if (edge_x := _find_card_edge(lines)) is not None:
+        return _split_lines(lines, [_find_first_cell_from(line, edge_x) for line in lines])
     starts = {index: start for index, line in enumerate(lines) if (start := _find_second_result(line))}
     if not starts:
         return lines, []
     indexes = list(starts)
-    left_lines, right_lines = [], []
+    split_indexes = []
     for index, line in enumerate(lines):
         position = bisect_left(indexes, index)
-        nearest = min(indexes[max(position - 1, 0) : position + 1], key=lambda other: abs(other - index))
-        start = starts.get(index, len(line))
-        if 0 < abs(nearest - index) <= MAX_LINE_DISTANCE:
-            start = _find_cell_at(line, lines[nearest][starts[nearest]].box.left)
-        if line[:start]:
-            left_lines.append(line[:start])
-        if line[start:]:
-            line[start].separator = CELL_SEPARATOR
-            right_lines.append(line[start:])
-    return left_lines, right_lines
+        _, nearest = min((abs(other - index), other) for other in indexes[max(position - 1, 0) : position + 1])
+        is_near = 0 < abs(nearest - index) <= MAX_LINE_DISTANCE
+        edge_x = lines[nearest][starts[nearest]].box.left
+        split_indexes.append(_find_name_at(line, edge_x) if is_near else starts.get(index, len(line)))
+    return _split_lines(lines, split_indexes)
+
+
+def _split_lines(lines: list[Line], split_indexes: list[int]) -> tuple[list[Line], list[Line]]:
+    pairs = list(zip(lines, split_indexes, strict=True))
+    right_lines = [start_cell(line[index:]) for line, index in pairs if index < len(line)]
+    return [line[:index] for line, index in pairs if index], right_lines
+
+
+def _find_card_edge(lines: list[Line]) -> float | None:
+    """Cards on a patient portal caption each range. Return the left edge of a second card, if there is one."""
+    for line in lines:
+        cells = split_cells(line)
+        is_range = (filter_kinds(cell, *RANGE_KINDS) and RANGE_CAPTION.search(join_folded(cell[:2])) for cell in cells)
+        if len(cells) > 1 and all(is_range):
+            return cells[1][0].box.left
+    return None
+
+
+def _find_first_cell_from(line: Line, edge_x: float) -> int:
+    indexes = (
+        index
+        for index, token in enumerate(line)
+        if token.is_cell_start and token.box.left >= edge_x - MAX_EDGE_SHIFT / 2 * token.box.height
+    )
+    return next(indexes, len(line))
 
 
 def _find_second_result(line: Line) -> int | None:
@@ -81,12 +111,11 @@ def _ends_result(line: Line, codes: str, index: int) -> bool:
     return bool(has_fields and has_cells) or bool(value_cells and line[index].is_cell_start)
 
 
-def _find_cell_at(line: Line, edge_x: float) -> int:
+def _find_name_at(line: Line, edge_x: float) -> int:
     """Return the index of the name, title or row number that starts at `edge_x`, or else `len(line)`."""
-    for index, token in enumerate(line):
-        shift = (token.box.left - edge_x) / token.box.height
-        if token.is_cell_start and shift >= -MAX_EDGE_SHIFT / 2:
-            words = filter_kinds(line[index : index + 2], Kind.WORD)
-            is_name = bool(words) and not consists_of(RANGE_LABEL, join_folded(words))
-            return index if index == 0 or (is_name and shift <= 2 * MAX_EDGE_SHIFT) else len(line)
+    index = _find_first_cell_from(line, edge_x)
+    words = filter_kinds(line[index : index + 2], Kind.WORD)
+    is_name = bool(words) and not consists_of(RANGE_LABEL, join_folded(words))
+    if index == 0 or (is_name and line[index].box.left - edge_x <= 2 * MAX_EDGE_SHIFT * line[index].box.height):
+        return index
     return len(line)

@@ -1,5 +1,6 @@
 """Selects the reference range of a row from the ranges printed for it: by tier, by age group or by sex."""
 
+from itertools import takewhile
 from typing import NamedTuple
 
 from labkin.extraction.parsing.numbers import Notation, parse_number
@@ -18,6 +19,8 @@ class Reference(NamedTuple):
     limits: PrintedRange = PrintedRange()
     female_and_male: tuple[PrintedRange, PrintedRange] | None = None
     is_ambiguous: bool = False
+    tier_labels: tuple[Token, ...] = ()
+    """Words such as "High" that label one of several ranges, and so are not flags."""
 
 
 class _Option(NamedTuple):
@@ -38,6 +41,11 @@ def read_reference(row: Row, notation: Notation) -> Reference:
     all_options = _list_options(lines)
     if not all_options:
         return _read_separate_limits(row, notation)
+    tier_labels = tuple(token for option in all_options for token in option.label) if len(all_options) > 1 else ()
+    return _choose_range(all_options, row, notation)._replace(tier_labels=tier_labels)
+
+
+def _choose_range(all_options: list[_Option], row: Row, notation: Notation) -> Reference:
     options = _select_normal_options(all_options)
     tokens = [token for option in options or all_options for token in option.tokens]
     female = [option for option in options if FEMALE.search(option.label_text)]
@@ -90,17 +98,17 @@ def _trim_leading_label(segment: list[Token], range_token: Token) -> list[Token]
 
 
 def _trim_trailing_label(segment: list[Token]) -> list[Token]:
-    end = next(
-        (index for index, token in enumerate(segment) if token.is_cell_start and token.column is not ColumnRole.RANGE),
-        len(segment),
+    """Stop at another column, and at the end of a bracketed range, after which a comment can follow."""
+    label = takewhile(
+        lambda token: token.text not in ";])" and (token.column is ColumnRole.RANGE or not token.is_cell_start), segment
     )
-    return filter_kinds(segment[:end], *_LABEL_KINDS)
+    return filter_kinds(label, *_LABEL_KINDS)
 
 
 def _select_normal_options(options: list[_Option]) -> list[_Option]:
     """Keep the ranges that apply to a healthy adult."""
     if len(options) == 1 and not filter_kinds(options[0].label, Kind.WORD) and ":" not in options[0].label_text:
-        return options
+        return [_Option(options[0].token, [])]
     tiers = [ANY_TIER.findall(option.label_text) for option in options]
     normal = [option for option, names in zip(options, tiers, strict=True) if names and NORMAL_TIER.fullmatch(names[0])]
     options = normal or [option for option, names in zip(options, tiers, strict=True) if not names]
@@ -127,6 +135,12 @@ def _read_separate_limits(row: Row, notation: Notation) -> Reference:
         limits = PrintedRange(*(parse_number(token.folded, notation) for token in pair))
         # Without a title or a unit in between, the pair could be two earlier results.
         return Reference(pair, limits, is_ambiguous=not in_column and not follows_unit)
+    column_text = join_folded(token for token in row.details if token.column is ColumnRole.RANGE).strip("()[]")
+    if len(in_column) == 1 and column_text.startswith("-") != column_text.endswith("-"):
+        # "- 50" is an upper limit, unless OCR missed the number before it.
+        limit = parse_number(in_column[0].folded.lstrip("-"), notation)
+        limits = PrintedRange(high=limit) if column_text.startswith("-") else PrintedRange(low=limit)
+        return Reference(in_column, limits, is_ambiguous=in_column[0].confidence < 1)
     misprints = [token for token in filter_kinds(row.details, Kind.CODE, Kind.DATE) if token.column is ColumnRole.RANGE]
     unread = in_column + misprints + lows + highs
     return Reference(unread, is_ambiguous=any(token.text != "0" for token in unread))

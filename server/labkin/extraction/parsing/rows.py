@@ -1,28 +1,26 @@
 """Splits one line into the fields of its results."""
 
-import re
 from dataclasses import dataclass, field
 
 from labkin.extraction.parsing.names import find_name
 from labkin.extraction.parsing.results import MarkerWarning, Specimen
-from labkin.extraction.parsing.text import count_letters
+from labkin.extraction.parsing.text_values import merge_text_value
 from labkin.extraction.parsing.tokens import (
     NUMERIC_KINDS,
     RANGE_KINDS,
+    VALUE_KINDS,
     Kind,
     Line,
     Token,
     filter_kinds,
-    join_folded,
-    merge_tokens,
     split_cells,
 )
 from labkin.extraction.parsing.units import find_unit
-from labkin.extraction.parsing.values import REFERENCE_ROLES, find_value
+from labkin.extraction.parsing.values import find_value
 from labkin.extraction.parsing.vocabulary.columns import ColumnRole
 from labkin.extraction.parsing.vocabulary.labels import RANGE_LABEL
+from labkin.extraction.parsing.vocabulary.values import PLACEHOLDER
 
-MAX_FREE_TEXT_TOKEN_COUNT = 5
 MIN_PROSE_WORD_COUNT = 5
 
 
@@ -37,17 +35,28 @@ class Row:
     """The other tokens of the line: flags, ranges and their labels, the method, the specimen."""
     range_lines: list[Line] = field(default_factory=list)
     """Parts of the reference range that are printed on other lines."""
+    captions: list[Line] = field(default_factory=list)
+    """Lines between a name and its value, which can state the specimen."""
     warnings: set[MarkerWarning] = field(default_factory=set)
     section: str | None = None
     specimen: Specimen | None = None
 
 
+@dataclass(slots=True, eq=False)
+class Entry:
+    """A line and the rows that it holds."""
+
+    line: Line
+    rows: list[Row]
+
+
 def read_rows(line: Line) -> list[Row]:
     """Return one row, or two for a line with two results. The name can be empty and the value None."""
+    line = _move_name_to_front(line)
     value = find_value(line)
     if value is None or value.kind is Kind.TEXT_RESULT:
-        line, value = _merge_text_value(line, value)
-    value_index = line.index(value) if value else len(split_cells(line)[0])
+        line, value = merge_text_value(line, value)
+    value_index = line.index(value) if value else _find_name_end(line)
     name = find_name(line[:value_index], value)
     name_end = line.index(name[-1]) + 1 if name else 0
     details = [
@@ -61,31 +70,18 @@ def read_rows(line: Line) -> list[Row]:
     return [Row(name, value, find_unit(name, value, details), details)]
 
 
-def _merge_text_value(line: Line, value: Token | None) -> tuple[Line, Token | None]:
-    """Extend a text result to the end of its cell, or accept any short text in the result column."""
-    for cell in split_cells(line)[1:]:
-        is_free_text = cell[0].column is ColumnRole.RESULT and len(cell) <= MAX_FREE_TEXT_TOKEN_COUNT
-        words = [token for token in cell if token.kind in (Kind.WORD, Kind.TEXT_RESULT)]
-        if is_free_text and (words or join_folded(cell) == "+") and (value is None or value in cell):
-            value = (words or cell)[0]
-            break
-    if value is None:
-        return line, None
-    start = line.index(value)
-    end = start + 1
-    while end < min(len(line), start + 2 * MAX_FREE_TEXT_TOKEN_COUNT) and _continues_text(line[end], line[end - 1]):
-        end += 1
-    while line[end - 1].text in "([,;:" and end > start + 1:
-        end -= 1
-    merged_value = merge_tokens(line[start:end], Kind.TEXT_RESULT)
-    return [*line[:start], merged_value, *line[end:]], merged_value
+def _move_name_to_front(line: Line) -> Line:
+    if line[0].column is not ColumnRole.RESULT or line[0].kind not in VALUE_KINDS:
+        return line
+    cells = sorted(split_cells(line), key=lambda cell: cell[0].column is not ColumnRole.NAME)
+    return [token for cell in cells for token in cell]
 
 
-def _continues_text(token: Token, previous: Token) -> bool:
-    if token.is_cell_start or token.kind in (Kind.UNIT, Kind.FLAG, *RANGE_KINDS) or token.column in REFERENCE_ROLES:
-        return False
-    is_expected_text = token.kind is previous.kind is Kind.TEXT_RESULT and count_letters(token.text) > 0
-    return not is_expected_text or token.column is ColumnRole.RESULT
+def _find_name_end(line: Line) -> int:
+    """Without a value, the name ends with its cell or at a placeholder."""
+    cell = split_cells(line)[0]
+    is_placeholder = [len(token.text) > 1 and bool(PLACEHOLDER.fullmatch(token.text)) for token in cell]
+    return is_placeholder.index(True) if any(is_placeholder) else len(cell)
 
 
 def _remove_prose(tokens: list[Token]) -> list[Token]:
@@ -113,7 +109,8 @@ def _find_second_value(value: Token, details: list[Token]) -> Token | None:
     second_units = [unit.folded for unit in filter_kinds(fields[index + 1 : index + 3], Kind.UNIT)]
     is_pair_of_limits = bool(filter_kinds(fields[index + 1 : index + 2], Kind.NUMBER))
     has_own_unit = first_units and second_units and first_units[0] != second_units[0]
-    has_own_range = "%" in first_units + second_units and len(filter_kinds(fields, *RANGE_KINDS)) == 2
+    is_share = "%" in first_units + second_units or not filter_kinds(details, Kind.UNIT, Kind.WORD)
+    has_own_range = is_share and len(filter_kinds(fields, *RANGE_KINDS)) == 2
     return numbers[0] if (has_own_unit or has_own_range) and not is_pair_of_limits else None
 
 

@@ -2,10 +2,9 @@
 
 from dataclasses import dataclass
 
-from labkin.extraction.parsing.assembly import Entry, measure_distance
 from labkin.extraction.parsing.evidence import is_test_name
 from labkin.extraction.parsing.results import Specimen
-from labkin.extraction.parsing.rows import Row
+from labkin.extraction.parsing.rows import Entry, Row
 from labkin.extraction.parsing.text import count_letters
 from labkin.extraction.parsing.tokens import (
     NUMERIC_KINDS,
@@ -14,12 +13,15 @@ from labkin.extraction.parsing.tokens import (
     filter_kinds,
     join_folded,
     join_text,
+    measure_distance,
     split_cells,
 )
+from labkin.extraction.parsing.vocabulary.analytes import ANALYTE
 from labkin.extraction.parsing.vocabulary.columns import ColumnRole
 from labkin.extraction.parsing.vocabulary.labels import METADATA, SENTENCE_WORD
 from labkin.extraction.parsing.vocabulary.sections import (
     BLOOD_PANEL,
+    SERUM,
     SPECIMEN_CAPTION,
     SPECIMEN_CODES,
     SPECIMEN_NAMES,
@@ -64,7 +66,7 @@ def _enter_section(context: _Context, line: Line, is_above_result: bool) -> None
     if specimens or (BLOOD_PANEL.search(text) and not is_subsection and (context.has_results or not context.specimen)):
         context.specimen = specimens[0] if specimens else Specimen.BLOOD
         context.has_results = False
-    elif not is_above_result:
+    elif not is_above_result and not ANALYTE.search(text):
         return
     elif context.has_results and not is_subsection:
         context.specimen = None
@@ -101,7 +103,9 @@ def _find_own_specimen(row: Row, following: list[Entry]) -> Specimen | None:
     if code in SPECIMEN_CODES:
         return SPECIMEN_CODES[code]
     # "Blood" and "Red blood cells" are also tests on urine.
-    specimens = _list_specimens(column_text) + [item for item in _list_specimens(name) if item is not Specimen.BLOOD]
+    in_name = [specimen for specimen in _list_specimens(name) if specimen is not Specimen.BLOOD or SERUM.search(name)]
+    declared = [specimen for line in row.captions for specimen in _list_declared_specimens(line)]
+    specimens = _list_specimens(column_text) + in_name + declared
     if following and not following[0].rows and 0 < measure_distance(row.name[-1], following[0].line[0]) < 1.5:
         specimens += _list_declared_specimens(following[0].line)
     return specimens[0] if specimens else None

@@ -15,15 +15,21 @@ from labkin.extraction.parsing.vocabulary.values import HIGH_FLAGS, LOW_FLAGS, N
 
 _GRADE = r"(?<![^\s(:])(?:[1-4]\+|\+{2,4}|\+/?-|±|\((?:\+{1,4}|-|±)\))(?![\w.])"
 _TITER = r"[<>]? ?1 ?: ?\d{1,4}(?![\d:.]| ?[ap]m)"
+_BLOOD_GROUP = (
+    r"(?:(?<=\t)|(?<=: ))['\"]?(?:ab|[abo])['\"]? ?(?:rh ?(?:\(?d\)?)? ?)?(?:(?:posi|nega)ti[vf]\w?|[+-]ve|\+)"
+)
 _FLAG_WORD = build_alternation(f"{HIGH_FLAGS}, {LOW_FLAGS}, {NEUTRAL_FLAGS}")
 # Digits continue a word, as in "B-12" and "HbA1c", unless they are a decimal number or follow a long word.
-_WORD = rf"{LETTER}{{7,}}+|{LETTER}++(?:-?\d{{1,3}}(?![.,]?\d){LETTER}*+)*+|[{IDEOGRAPHS}](?:(?![阴阳陰陽]性)[{IDEOGRAPHS}])*+"
+_WORD = (
+    rf"{LETTER}{{7,}}+|{LETTER}++(?:-?\d{{1,3}}(?![.,]?\d){LETTER}*+)*+"
+    rf"|[{IDEOGRAPHS}](?:(?![阴阳陰陽]性)[{IDEOGRAPHS}])*+"
+)
 
 _RULES = (
     (Kind.DATE, DATE),
-    (Kind.TEXT_RESULT, f"{_GRADE}|{_TITER}"),
+    (Kind.TEXT_RESULT, f"{_GRADE}|{_TITER}|{_BLOOD_GROUP}"),
     (Kind.TIME, r"\d{1,2}:\d\d(?::\d\d)?(?![\d.,])(?: ?[ap]m\b)?"),
-    (Kind.UNIT, POWER_UNIT),
+    (Kind.UNIT, rf"{POWER_UNIT}|(?<=\t)[89]/d?l\b"),
     (Kind.INTERVAL, INTERVAL),
     (Kind.BOUND, BOUND),
     (Kind.PRESSURE, r"\d{2,3} ?/ ?\d{2,3}(?![\d/.,]| ?(?:wbc|ml|h\b))"),
@@ -42,7 +48,7 @@ _TOKEN = re.compile(r"(?=\S)(?:" + "|".join(f"({pattern})" for _, pattern in _RU
 
 def tokenize_line(cells: list[Cell]) -> Line:
     fragments = [fragment for cell in cells for fragment in cell.fragments]
-    text = "".join(CELL_SEPARATOR + " ".join(fragment.text for fragment in cell.fragments) for cell in cells)
+    text = "".join(CELL_SEPARATOR + cell.text for cell in cells)
     offsets = [1]
     for fragment in fragments:
         offsets.append(offsets[-1] + len(fragment.text) + 1)

@@ -29,6 +29,8 @@ class Kind(Enum):
 
 RANGE_KINDS = (Kind.INTERVAL, Kind.BOUND)
 NUMERIC_KINDS = (Kind.NUMBER, *RANGE_KINDS)
+TEXT_KINDS = (Kind.TEXT_RESULT, Kind.WORD, Kind.INTERVAL)
+"""A value of one of these kinds is kept as text."""
 VALUE_KINDS = (*NUMERIC_KINDS, Kind.PRESSURE, Kind.TEXT_RESULT)
 
 
@@ -76,8 +78,19 @@ def split_cells(tokens: Iterable[Token]) -> list[list[Token]]:
     return cells
 
 
+def start_cell(tokens: list[Token]) -> Line:
+    """Return the end of a line as a line of its own."""
+    tokens[0].separator = CELL_SEPARATOR
+    return tokens
+
+
 def merge_tokens(tokens: list[Token], kind: Kind) -> Token:
     first = tokens[0]
     confidence = min(token.confidence for token in tokens)
     text, folded = join_text(tokens), join_folded(tokens)
     return Token(kind, text, folded, first.separator, compute_box(tokens), confidence, first.column)
+
+
+def measure_distance(upper: Token, lower: Token) -> float:
+    """Return the vertical distance between the centres of two tokens, in text heights."""
+    return (lower.box.center_y - upper.box.center_y) / max(upper.box.height, lower.box.height)

@@ -1,4 +1,4 @@
-"""Finds the unit of a row, and undoes the usual OCR confusions in it."""
+"""Finds the unit of a row."""
 
 import re
 
@@ -9,6 +9,7 @@ from labkin.extraction.parsing.tokens import (
     Token,
     filter_kinds,
     join_folded,
+    join_text,
     merge_tokens,
 )
 from labkin.extraction.parsing.vocabulary.columns import ColumnRole
@@ -18,16 +19,6 @@ from labkin.extraction.parsing.vocabulary.values import NO_RANGE
 MAX_UNKNOWN_UNIT_LENGTH = 16
 
 _CELL_COUNT_UNIT = re.compile(r"(?:cells?|cel\w*|zellen)?\.? ?(?:/|per)? ?(?:[u]l|mcl|c(?:u|ub)?\.? ?mm|mm ?\^?3|mmc)")
-_OCR_REPAIRS = [
-    (re.compile(pattern), replacement)
-    for pattern, replacement in (
-        (r"(?<=mo)[1Ii]", "l"),
-        (r"(?<=[/dmuμnf])[1Ii](?=$|/[^\d])", "l"),
-        (r"(?<![A-Z])[1l](?=U)", "I"),
-        (r"(?<=10) ?[~'\"°-]? ?(?=(?:3|6|9|12) ?/)", "^"),
-        (r"(?<=/)p(?=[lL]$)", "μ"),
-    )
-]
 
 
 def find_unit(name: list[Token], value: Token | None, details: list[Token]) -> Token | None:
@@ -47,23 +38,14 @@ def is_cell_count_unit(unit: Token | None) -> bool:
     return unit is not None and bool(_CELL_COUNT_UNIT.fullmatch(unit.folded))
 
 
-def format_unit(unit: Token, is_ocr: bool) -> str:
-    text = unit.text
-    if is_ocr:
-        text = re.sub(r" ?([/^]) ?|(?<=μ) ", r"\1", text)
-        for pattern, replacement in _OCR_REPAIRS:
-            text = pattern.sub(replacement, text)
-    # Unicode normalisation turned the micro sign into the Greek letter.
-    return text.replace("μ", "µ")
-
-
 def _split_words(tokens: list[Token]) -> list[list[Token]]:
-    """Group the tokens that no space separates, leaving out ranges."""
+    """Group the tokens that no space, bracket, colon or range separates."""
     words: list[list[Token]] = [[]]
     for token in tokens:
-        if token.separator or token.kind in RANGE_KINDS:
+        is_delimiter = token.kind in RANGE_KINDS or token.text in "()[]:;"
+        if token.separator or is_delimiter:
             words.append([])
-        if token.kind not in RANGE_KINDS:
+        if not is_delimiter:
             words[-1].append(token)
     return [word for word in words if word]
 
@@ -75,12 +57,8 @@ def _is_unknown_unit(word: list[Token], value: Token | None) -> bool:
     if "/" in text:
         is_beside_value = value is not None and 0 <= word[0].box.left - value.box.right < 2 * value.box.height
         return is_beside_value or word[0].column in (None, ColumnRole.UNIT) or bool(filter_kinds(word, Kind.UNIT))
-    is_word = word[0].kind is Kind.WORD and not RANGE_LABEL.match(text)
-    return (
-        text == "s"
-        and word[0].text == "s"
-        or (is_word and word[0].column is ColumnRole.UNIT and word[0].is_cell_start and len(text) > 1)
-    )
+    is_in_column = word[0].column is ColumnRole.UNIT and word[0].is_cell_start and word[0].kind is Kind.WORD
+    return join_text(word) in ("s", "f") or (is_in_column and len(text) > 1 and not RANGE_LABEL.match(text))
 
 
 def _find_unit_in_name(name: list[Token]) -> Token | None:

@@ -1,6 +1,7 @@
 """Selects the token of a line that is its result."""
 
 import re
+from itertools import pairwise
 
 from labkin.extraction.parsing.tokens import (
     RANGE_KINDS,
@@ -10,24 +11,32 @@ from labkin.extraction.parsing.tokens import (
     Token,
     filter_kinds,
 )
-from labkin.extraction.parsing.vocabulary.columns import ColumnRole
+from labkin.extraction.parsing.vocabulary.columns import REFERENCE_ROLES, ColumnRole
 from labkin.extraction.parsing.vocabulary.labels import DURATION, RANGE_LABEL
 
-REFERENCE_ROLES = (ColumnRole.RANGE, ColumnRole.LOW, ColumnRole.HIGH)
 _PER_FIELD_UNIT = re.compile(r"[hl]\.?p\.?f?|field|campo|champ")
 
 
 def find_value(line: Line) -> Token | None:
-    candidates = [
+    candidates = list_candidates(line)
+    in_result_column = [token for token in candidates if token.column is ColumnRole.RESULT]
+    # The first of two results on a line can be printed left of the result column.
+    leading = [token for token in candidates[:1] if token.is_cell_start and not token.column and _has_unit(token, line)]
+    return next(
+        (token for token in leading + in_result_column + candidates if _is_value(token, line, candidates)), None
+    )
+
+
+def list_candidates(line: Line) -> list[Token]:
+    return [
         token
         for index, token in enumerate(line)
         if token.kind in VALUE_KINDS and token.column is not ColumnRole.PREVIOUS and not _is_part_of_name(line, index)
     ]
-    in_result_column = [token for token in candidates if token.column is ColumnRole.RESULT]
-    for token in in_result_column + candidates:
-        if _is_value(token, line, candidates):
-            return token
-    return None
+
+
+def _has_unit(token: Token, line: Line) -> bool:
+    return any(first is token and second.kind is Kind.UNIT for first, second in pairwise(line))
 
 
 def _is_value(token: Token, line: Line, candidates: list[Token]) -> bool:
@@ -40,6 +49,9 @@ def _is_value(token: Token, line: Line, candidates: list[Token]) -> bool:
     has_later_range = bool(filter_kinds(later_candidates, *RANGE_KINDS))
     if token.column in REFERENCE_ROLES:
         return token.kind is Kind.NUMBER and has_later_range
+    if token.kind is Kind.TEXT_RESULT:
+        # A status such as "Normal" can precede the measured value.
+        return not any(_has_unit(number, line) for number in filter_kinds(later_candidates[:1], Kind.NUMBER))
     if token.kind is Kind.INTERVAL:
         is_per_field = any(_PER_FIELD_UNIT.search(unit.folded) for unit in filter_kinds(line, Kind.UNIT))
         return (is_per_field or has_later_range) and not filter_kinds(later_candidates, Kind.NUMBER)
@@ -53,6 +65,8 @@ def _is_part_of_name(line: Line, index: int) -> bool:
     """Recognise row numbers, and the numbers and words in "CA 125", "25-OH Vitamin D" and "Large platelets"."""
     token = line[index]
     following = line[index + 1 : index + 5]
+    if following and following[0].text == ":" and not following[0].separator:
+        return True
     if index == 0:
         return token.column is not ColumnRole.RESULT and bool(filter_kinds(following[:3], Kind.WORD))
     previous = line[index - 1]
@@ -83,7 +97,7 @@ def _is_followed_by_word(token: Token, following: list[Token]) -> bool:
             return False
         if other.kind is Kind.WORD:
             is_unit = any(later.text.startswith("/") for later in following[index + 1 : index + 2])
-            is_label = RANGE_LABEL.fullmatch(other.folded) and other.separator + following[0].separator
+            is_label = following[0].separator and RANGE_LABEL.fullmatch(other.folded)
             is_decimal = token.kind is Kind.NUMBER and "." in token.text
             return bool(DURATION.fullmatch(other.folded)) or not (is_unit or is_label or is_decimal)
     return False

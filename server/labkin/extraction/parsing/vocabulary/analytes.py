@@ -22,7 +22,14 @@ ANALYTE = compile_phrases("""
     yeast, mucus, blood pressure, bp, systolic, diastolic, pulse, heart rate, spo, saturation, bmi, body mass, waist,
     гемоглобин, гематокрит, эритроцит*, лейкоцит*, тромбоцит*, нейтрофил*, лимфоцит*, моноцит*, эозинофил*, базофил*,
     соэ, глюкоз*, холестерин*, триглицерид*, билирубин*, белок, креатинин, мочевин*, алт, аст, ттг, ферритин, железо,
-    细胞, 細胞, 蛋白, 血小板, 血糖, 葡萄糖, 胆固醇, 甘油三酯, 胆红素, 肌酐, 尿素, 尿酸, 酶, 激素, 抗体, 抗原, 比重, 酸碱度, 酮体, 潜血
+    细胞, 細胞, 蛋白, 血小板, 血糖, 葡萄糖, 胆固醇, 甘油三酯, 胆红素, 肌酐, 尿素, 尿酸, 酶, 激素, 抗体, 抗原, 比重,
+    酸碱度, 酮体, 潜血
+""")
+
+NAME_ENDING = compile_phrases("""
+    concentration, conc, count, ratio, width, distribution, volume, capacity, binding, hormone, rate, antibody,
+    antibodies, antigen, nitrogen, transferase, aminotransferase, transaminase, dehydrogenase, phosphatase, time,
+    absolute, serum, plasma
 """)
 
 BLOOD_PRESSURE = compile_phrases("""

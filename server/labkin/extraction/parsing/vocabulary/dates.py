@@ -19,21 +19,22 @@ MONTH_NAMES = (
 
 UNRELATED_DATE_LABEL = compile_phrases("""
     birth*, born, d o b, date of birth, geb, geboren, geburt*, naissance, né le, née le, né(e), nascita, nato, nata,
-    nacimiento, f nac, nascimento, nasc, naroz*, naroden*, urodz*, doğum, geboorte*, lahir, рожд*, д р, 出生, 生日, 生年月日,
-    생년월일, previous, prior, last, next, due, expir*, valid until, lmp, effective, vorwert*, vorbefund, antérior*,
-    anterior*, preceden*, önceki, предыдущ*
+    nacimiento, f nac, nascimento, nasc, naroz*, naroden*, urodz*, doğum, geboorte*, lahir, рожд*, д р, 出生, 生日,
+    生年月日, 생년월일, previous, prior, last, next, due, expir*, valid until, lmp, effective, vorwert*, vorbefund,
+    antérior*, anterior*, preceden*, önceki, предыдущ*
 """)
 
 DATE_LABELS = (
     compile_phrases("""
         collect*, date collected, coll, col dt, drawn, sampled, sampling, sample date, sample collect*, specimen date,
         taken, date of service, entnahme*, abnahme*, probenahme*, probenentnahme, blutentnahme, prélèvement, prélevé*,
-        prelievo, toma, extracción, recolección, coleta*, colheita, odběr*, pobrani*, alma, alım, afname*, взяти*, забор*,
-        采集, 采样, 採檢, 採取, 採血, 채취
+        prelievo, toma, extracción, recolección, coleta*, colheita, odběr*, pobrani*, alma, alım, afname*, взяти*,
+        забор*, 采集, 采样, 採檢, 採取, 採血, 채취
     """),
     compile_phrases("""
-        receiv*, recv, regist*, reg, accept*, request*, order*, test date, tested, eingang*, zuweisung, reçu, enregistré,
-        accettazione, richiesta, recepción, ingreso, atendimento, příjem, kabul, поступ*, 接收, 送检, 检验, 检测, 检查
+        receiv*, recv, regist*, reg, accept*, request*, order*, test date, tested, eingang*, zuweisung, reçu,
+        enregistré, accettazione, richiesta, recepción, ingreso, atendimento, příjem, kabul, поступ*, 接收, 送检, 检验,
+        检测, 检查
     """),
     compile_phrases("""
         report date, reported, result*, released, approved, authori*, verified, issued, befund*, validé, referto,

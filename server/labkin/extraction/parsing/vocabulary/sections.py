@@ -6,7 +6,8 @@ from labkin.extraction.parsing.text import compile_phrases
 SPECIMEN_NAMES = {
     Specimen.URINE: compile_phrases("""
         urin*, harn, harnstatus, harnsediment, harnbefund, orina, uroanálisis, eas, ecbu, moč, moči, moče, moču,
-        močový sediment, mocz, moczu, idrar, nước tiểu, моча, мочи, моче, сечі, 尿液, 尿常规, 尿沉渣, 尿干化, 尿検査, 소변
+        močový sediment, mocz, moczu, idrar, nước tiểu, моча, мочи, моче, сечі, 尿液, 尿常规, 尿沉渣, 尿干化, 尿検査,
+        소변
     """),
     Specimen.STOOL: compile_phrases("""
         stool, faeces, feces, faecal, fecal, stuhl, selles, feci, heces, fezes, stolice, gaita, кал, кала, 粪便, 大便
@@ -20,6 +21,8 @@ SPECIMEN_NAMES = {
     """),
 }
 """In order of precedence: "Urine blood" names urine."""
+
+SERUM = compile_phrases("serum, plasma, sérique, sérico, sérica, siero, suero, 血清")
 
 SPECIMEN_CODES = {"s": Specimen.BLOOD, "p": Specimen.BLOOD, "b": Specimen.BLOOD, "u": Specimen.URINE}
 

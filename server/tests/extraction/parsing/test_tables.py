@@ -1,0 +1,254 @@
+from tests.extraction.parsing.layouts import build_page, read_pages, read_text
+
+
+def test_reads_range_and_unit_before_value():
+    assert read_text("""
+        Test          Reference     Unit      Result
+        Sodium        135 - 145     mmol/L    139
+        CRP           <5            mg/L      <0.6
+    """) == ["Sodium | 139 | mmol/L | 135..145", "CRP | <0.6 | mg/L | ..5"]
+
+
+def test_reads_name_after_value():
+    assert read_text("""
+        Result    Unit      Test          Reference
+        139       mmol/L    Sodium        135 - 145
+        4.2       mmol/L    Potassium     3.5 - 5.1
+    """) == ["Sodium | 139 | mmol/L | 135..145", "Potassium | 4.2 | mmol/L | 3.5..5.1"]
+
+
+def test_ignores_previous_column_after_current():
+    assert read_text("""
+        Test          Current   Previous   Date         Unit    Range
+        Hemoglobin    12.9      13.8       2025-02-10   g/dL    12.0-15.5
+    """) == ["Hemoglobin | 12.9 | g/dL | 12..15.5"]
+
+
+def test_ignores_previous_column_before_current():
+    assert read_text("""
+        Test          Previous   Date         Current   Unit    Range
+        Hemoglobin    13.8       2025-02-10   12.9      g/dL    12.0-15.5
+    """) == ["Hemoglobin | 12.9 | g/dL | 12..15.5"]
+
+
+def test_ignores_previous_column_under_unaligned_header():
+    assert read_text("""
+        Test Previous Current Date Unit Range
+        Hemoglobin 13.8 12.9 2025-02-10 g/dL 12.0-15.5
+        Mean corpuscular volume 91 88 2025-02-10 fL 80-100
+    """) == ["Hemoglobin | 12.9 | g/dL | 12..15.5", "Mean corpuscular volume | 88 | fL | 80..100"]
+
+
+def test_never_takes_previous_result_for_missing_current_one():
+    assert (
+        read_text("""
+        Test          Result    Previous   Unit    Range
+        Hemoglobin    12.9      13.8       g/dL    12.0-15.5
+        Ferritin                48         ng/mL   15-150
+    """)[1]
+        == "Ferritin | ng/mL | 15..150 | unparsed_line"
+    )
+
+
+def test_reads_titles_on_two_lines():
+    assert read_text("""
+                      Previous   Current             Reference
+        Test          Result     Result     Unit     Interval
+        Hemoglobin    13.8       12.9       g/dL     12.0-15.5
+    """) == ["Hemoglobin | 12.9 | g/dL | 12..15.5"]
+
+
+def test_takes_latest_column_of_cumulative_report():
+    assert read_text("""
+        Test          14/01/2025   20/06/2026   02/11/2025   Units    Range
+        Creatinine    71           84           77           umol/L   60-110
+        Urea          4.1          5.2                       mmol/L   2.5-7.8
+    """) == ["Creatinine | 84 | umol/L | 60..110", "Urea | 5.2 | mmol/L | 2.5..7.8"]
+
+
+def test_takes_latest_column_when_dates_are_above_the_titles():
+    assert read_text("""
+        Date          14/01/25   02/11/25   20/06/26
+        Time          08:10      09:25      07:55
+        Lab ID        5518204    5690317    5822946    Units    Reference
+        Creatinine    71         77         84         umol/L   (60-110)
+        Urea          4.1        4.9        8.2 H      mmol/L   (2.5-7.8)
+    """) == ["Creatinine | 84 | umol/L | 60..110", "Urea | 8.2 | mmol/L | 2.5..7.8"]
+
+
+def test_reads_in_range_and_out_of_range_columns():
+    assert read_text("""
+        Test Name            In Range    Out Of Range    Reference Range           Lab
+        GLUCOSE                          104 H           65-99 mg/dL               KX
+        CREATININE           0.91                        0.60-1.29 mg/dL           KX
+        EGFR                 98                          > OR = 60 mL/min/1.73m2   KX
+        GLOBULIN             2.4                         1.9-3.7 g/dL (calc)       KX
+    """) == [
+        "GLUCOSE | 104 | mg/dL | 65..99",
+        "CREATININE | 0.91 | mg/dL | 0.6..1.29",
+        "EGFR | 98 | mL/min/1.73m2 | 60..",
+        "GLOBULIN | 2.4 | g/dL | 1.9..3.7",
+    ]
+
+
+def test_reads_low_and_high_columns():
+    assert read_text("""
+        Test           Result    Low     High    Units
+        Sodium         139       135     145     mmol/L
+        HDL            1.4       1.0             mmol/L
+        Triglycerides  1.2               1.7     mmol/L
+    """) == ["Sodium | 139 | mmol/L | 135..145", "HDL | 1.4 | mmol/L | 1..", "Triglycerides | 1.2 | mmol/L | ..1.7"]
+
+
+def test_reads_value_between_low_and_high_columns():
+    assert read_text("""
+        Test           Min     Result    Max     Units
+        Sodium         135     139       145     mmol/L
+    """) == ["Sodium | 139 | mmol/L | 135..145"]
+
+
+def test_leaves_method_specimen_and_lab_columns_out():
+    assert read_text("""
+        S.No  Investigation    Specimen   Technology     Value   Units    Ref. Range   Lab
+        1     Total T3         Serum      C.M.I.A        104     ng/dL    58-159       01
+        2     Urea             Serum      Urease GLDH    24      mg/dL    15-40        02
+    """) == ["Total T3 | 104 | ng/dL | 58..159", "Urea | 24 | mg/dL | 15..40"]
+
+
+def test_applies_header_to_next_page():
+    first_page = build_page("""
+        Test          Previous   Result    Unit     Range
+        Sodium        141        139       mmol/L   135-145
+    """)
+    second_page = build_page("Potassium     4.9        4.2       mmol/L   3.5-5.1")
+
+    assert read_pages(first_page, second_page)[1] == "Potassium | 4.2 | mmol/L | 3.5..5.1"
+
+
+def test_reads_tables_side_by_side_in_column_order():
+    assert read_text("""
+        Sodium      139   mmol/L   135-145     Hemoglobin   141   g/L      130-170
+        Potassium   4.2   mmol/L   3.5-5.1     Platelets    222   10^9/L   150-400
+                                               MCV          88    fL       80-100
+    """) == [
+        "Sodium | 139 | mmol/L | 135..145",
+        "Potassium | 4.2 | mmol/L | 3.5..5.1",
+        "Hemoglobin | 141 | g/L | 130..170",
+        "Platelets | 222 | 10^9/L | 150..400",
+        "MCV | 88 | fL | 80..100",
+    ]
+
+
+def test_reads_numbered_text_tables_side_by_side():
+    assert read_text("""
+        序号 项目      结果    参考值         序号 项目      结果    参考值
+        1 颜色         淡黄色                 4 酮体         -       阴性
+        2 比重         1.015   1.003-1.030    5 亚硝酸盐     +       阴性
+        3 葡萄糖       阴性    阴性           6 酸碱度       6.5     4.5-8.0
+    """) == [
+        "颜色 | 淡黄色",
+        "比重 | 1.015 | 1.003..1.03",
+        "葡萄糖 | 阴性",
+        "酮体 | -",
+        "亚硝酸盐 | +",
+        "酸碱度 | 6.5 | 4.5..8",
+    ]
+
+
+def test_reads_several_results_in_one_sentence():
+    assert read_text("Sodium 139 mmol/L, Potassium 4.2 mmol/L, Urea 5.1 mmol/L (2.5-7.8)") == [
+        "Sodium | 139 | mmol/L",
+        "Potassium | 4.2 | mmol/L",
+        "Urea | 5.1 | mmol/L | 2.5..7.8",
+    ]
+
+
+def test_reads_percent_and_count_with_a_range_each():
+    assert read_text("""
+        Neutrophils    58.0  %   40-75     3.9  10^9/L   2.0-7.5
+        Lymphocytes    31.0  %   20-45     2.1  10^9/L   1.0-4.0
+    """)[:2] == ["Neutrophils | 58 | % | 40..75", "Neutrophils | 3.9 | 10^9/L | 2..7.5"]
+
+
+def test_gives_single_range_to_the_count():
+    assert read_text("""
+                                                        Valeurs de référence    Antériorités
+        Polynucléaires neutrophiles ... 58,0 %  soit  3,91 G/L   (1,80-7,50)    4,20
+        Lymphocytes ................... 31,0 %  soit  2,09 G/L   (1,00-4,00)    1,88
+    """)[2:] == ["Lymphocytes | 31 | %", "Lymphocytes | 2.09 | G/L | 1..4"]
+
+
+def test_reads_percent_and_count_with_units_in_the_header():
+    assert read_text("""
+        LEUCOGRAMA        %       /mm³       %             /mm³
+        Segmentados       58,0    3.944      45,0 a 70,0   1.800 a 7.000
+        Linfócitos        31,0    2.108      20,0 a 45,0   1.000 a 4.000
+    """)[:2] == ["Segmentados | 58 | % | 45..70", "Segmentados | 3944 | /mm3 | 1800..7000"]
+
+
+def test_reads_second_unit_on_next_line():
+    assert read_text("""
+        Glycémie à jeun ........   0,92 g/L       (0,70-1,10)
+                                   5,11 mmol/L    (3,89-6,11)
+    """) == ["Glycémie à jeun | 0.92 | g/L | 0.7..1.1", "Glycémie à jeun | 5.11 | mmol/L | 3.89..6.11"]
+
+
+def test_reads_upper_limit_after_a_bare_dash():
+    assert (
+        read_text("""
+        Untersuchung    Ergebnis   Einheit   Referenzbereich
+        Kreatinin       0,9        mg/dl     0,7 - 1,2
+        GPT             31         U/l           - 50
+    """)[1]
+        == "GPT | 31 | U/l | ..50"
+    )
+
+
+def test_reads_table_drawn_with_characters():
+    assert read_text("""
+        +------------+--------+--------+---------+
+        | Test       | Result | Unit   | Range   |
+        +------------+--------+--------+---------+
+        | Sodium     | 139    | mmol/L | 135-145 |
+    """) == ["Sodium | 139 | mmol/L | 135..145"]
+
+
+def test_keeps_unknown_test_that_lines_up_with_results():
+    assert (
+        read_text("""
+        Sodium           139       mmol/L   135-145
+        Potassium        4.2       mmol/L   3.5-5.1
+        Fibrosis score   1.31
+    """)[2]
+        == "Fibrosis score | 1.31"
+    )
+
+
+def test_reads_free_text_in_result_column():
+    assert read_text("""
+        Test          Result         Reference
+        Colour        Tea coloured   Yellow
+        Odour         Aromatic
+        pH            6.0            4.5-8.0
+    """) == ["Colour | Tea coloured", "Odour | Aromatic", "pH | 6 | 4.5..8"]
+
+
+def test_reads_practice_printout_with_comments():
+    assert read_text("""
+        Serum sodium level 139 mmol/L [133.0 - 146.0]
+        Serum ferritin level 9 ug/L [13.0 - 150.0]; Below low reference limit
+        Haemoglobin A1c level - IFCC standardised 44 mmol/mol [20.0 - 41.0]; Above high reference limit; repeat
+        12-Mar-2026  Serum TSH level (XaELV) 2.1 mu/L [0.3 - 4.2]
+    """) == [
+        "Serum sodium level | 139 | mmol/L | 133..146",
+        "Serum ferritin level | 9 | ug/L | 13..150",
+        "Haemoglobin A1c level - IFCC standardised | 44 | mmol/mol | 20..41",
+        "Serum TSH level (XaELV) | 2.1 | mu/L | 0.3..4.2",
+    ]
+
+
+def test_reads_value_after_status_column():
+    assert read_text("""
+        Sodium       Normal    139    mmol/L   135-145
+        Potassium    High      5.6    mmol/L   3.5-5.1
+    """) == ["Sodium | 139 | mmol/L | 135..145", "Potassium | 5.6 | mmol/L | 3.5..5.1"]

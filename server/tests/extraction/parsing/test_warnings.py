@@ -1,0 +1,87 @@
+from dataclasses import replace
+
+import pytest
+
+from tests.extraction.parsing.layouts import build_page, map_words, parse_markers, read_pages, read_text
+
+
+def test_offers_but_does_not_apply_missing_decimal():
+    (marker,) = parse_markers("Potassium 42 mmol/L 3.5-5.1")
+
+    assert (marker.value, marker.suggested_value, marker.warnings) == (42, 4.2, ("possible_missing_decimal",))
+
+
+@pytest.mark.parametrize(
+    ("line", "expected_warning"),
+    [
+        ("Specific gravity  1,025", "ambiguous_separator"),
+        ("Ferritin  1,025  ng/mL  24-336", "ambiguous_separator"),
+        ("Sodium  13900  mmol/L  135-145", "implausible_magnitude"),
+        ("Lymphocytes  310  %  0-45", "implausible_magnitude"),
+        ("Sodium  139  H  mmol/L  135-145", "flag_mismatch"),
+        ("Sodium  149  ↓  mmol/L  135-145", "flag_mismatch"),
+        ("Sodium  139  mmol/L  145-135", "ambiguous_range"),
+        ("Hemoglobin  12.9  13.8  g/dL  12.0-15.5", "ambiguous_value"),
+        ("Hemoglobin  -11.0  g/dL  12.0-15.5", "implausible_magnitude"),
+        ("CRP  -3.0  mg/L  <5", "implausible_magnitude"),
+        ("Hemoglobin  1.2.9  g/dL  12.0-15.5", "unparsed_line"),
+    ],
+)
+def test_warns_on_evidence_in_text_layer(line, expected_warning):
+    assert parse_markers(line)[0].warnings == (expected_warning,)
+
+
+@pytest.mark.parametrize(
+    "line",
+    ["ALT  755  H  U/L  7-56", "CRP  142  mg/L  0.0-5.0", "TSH  48  mIU/L  0.4-4.0", "Sodium  145  H  mmol/L  135-145"],
+)
+def test_does_not_warn_on_abnormal_result(line):
+    assert parse_markers(line)[0].warnings == ()
+
+
+@pytest.mark.parametrize(
+    ("other_line", "expected_value"),
+    [("Urea      5,1    mmol/L  2,5-7,8", 1.025), ("Urea      5.1    mmol/L  2.5-7.8", 1025)],
+)
+def test_settles_separator_from_other_rows(other_line, expected_value):
+    marker = parse_markers(f"Ferritin  1,025  ng/mL   24-336\n{other_line}")[0]
+
+    assert (marker.value, marker.warnings) == (expected_value, ())
+
+
+@pytest.mark.parametrize("faint_text", ["139", "135-145"])
+def test_warns_on_low_confidence_in_a_number(faint_text):
+    page = build_page("Sodium  139  mmol/L  135-145", is_ocr=True)
+    page = map_words(page, lambda word: replace(word, confidence=0.4) if word.text == faint_text else word)
+
+    assert read_pages(page) == ["Sodium | 139 | mmol/L | 135..145 | low_confidence"]
+
+
+@pytest.mark.parametrize(
+    "line",
+    [
+        "Creatinine  1O.2  mg/L  6.0-12.0",
+        "Creatinine  09  mg/dL  0.6-12",
+        "Bilirubin  0 8  mg/dL  0.2-1.2",
+        "Platelets  2S0  K/uL  150-400",
+        "Platelets  25B  K/uL  150-400",
+        "Platelets  250  K/uL  150-4B0",
+        "Potassium  4.2  mmol/L  3.5-51",
+        "Creatinine  0.9  mg/dL  0.6-12",
+        "Hemoglobin  1281  g/L  130-175",
+        "WBC  3.861  10^9/L  4.00-10.00",
+        "Hemoglobin  135  g/dL  12-16",
+    ],
+)
+def test_warns_on_typical_ocr_damage(line):
+    assert parse_markers(line, is_ocr=True)[0].warnings
+
+
+def test_surfaces_row_whose_name_was_not_recognised():
+    text = """
+        Sodium       139    mmol/L   135-145
+                     4.2    mmol/L   3.5-5.1
+        Chloride     101    mmol/L   98-107
+    """
+
+    assert read_text(text, is_ocr=True)[1].endswith("unparsed_line")
