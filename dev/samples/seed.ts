@@ -17,11 +17,15 @@ export interface MemberSeed extends NewMember {
 
 const EMPTY_LOG = { sleepHours: null, waterMl: null, steps: null, weightKg: null };
 
+export async function seedLogs(transaction: Transaction, memberId: string, logs: LogSeed[]): Promise<void> {
+  const dailyLogs = logs.map((log) => ({ ...EMPTY_LOG, ...log, memberId, id: deriveDailyLogId(memberId, log.date) }));
+  await saveRecords(transaction, 'dailyLog', dailyLogs);
+}
+
 export async function seedMembers(transaction: Transaction, seeds: MemberSeed[]): Promise<void> {
   for (const { logs = [], reports = [], chatMessages = [], ...fields } of seeds) {
     const { id: memberId } = await createMember(transaction, fields);
-    const dailyLogs = logs.map((log) => ({ ...EMPTY_LOG, ...log, memberId, id: deriveDailyLogId(memberId, log.date) }));
-    await saveRecords(transaction, 'dailyLog', dailyLogs);
+    await seedLogs(transaction, memberId, logs);
     for (const { markers, ...report } of reports) await createReport(transaction, { ...report, memberId }, markers);
     const messages = chatMessages.map((message) => ({ ...message, memberId, id: transaction.createId() }));
     await saveRecords(transaction, 'chatMessage', messages);

@@ -4,6 +4,7 @@ import { coachHandler } from '@/ai/coach';
 import { explanationHandler } from '@/ai/explanations';
 import { extractionHandler } from '@/ai/extractionHandler';
 import { startAiWorker } from '@/ai/queue';
+import { useScanRecovery } from '@/components/scan/useScanRecovery';
 import { useAutoSync } from '@/hooks/useAutoSync';
 import { useConnectivityMonitor } from '@/hooks/useConnectivityMonitor';
 import { useNotificationSchedule } from '@/hooks/useNotificationSchedule';
@@ -26,6 +27,7 @@ export function BackgroundTasks(): null {
   useConnectivityMonitor();
   useAutoSync();
   useNotificationSchedule();
+  useScanRecovery();
   useEffect(() => {
     const stopFunctions = [startPageCleanup(runtime), ...AI_HANDLERS.map((handler) => startAiWorker(runtime, handler))];
     return () => stopFunctions.forEach((stopTask) => stopTask());
