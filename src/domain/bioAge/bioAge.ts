@@ -87,9 +87,13 @@ function computeSubAge(chronoAge: number, contributions: Contribution[]): SubAge
   return hasMeasuredInput ? applyDelta(chronoAge, sumYears(contributions)) : null;
 }
 
+/** Truncates to 0.1, so that a displayed age does not reach the next whole year before the birthday. */
+export function truncateAge(exactAge: number): number {
+  return Math.floor(exactAge * 10) / 10;
+}
+
 export function computeBioAge(input: BioAgeInput, today: LocalDate): BioAge {
-  // Truncated, so that the age does not reach the next whole year before the birthday.
-  const chronoAge = Math.floor(computeExactAge(input.member.birthDate, today) * 10) / 10;
+  const chronoAge = truncateAge(computeExactAge(input.member.birthDate, today));
   if (chronoAge < MIN_AGE_YEARS) return { status: 'child' };
   const loggedDayCount = input.vitality?.loggedDayCount ?? 0;
   if (input.latestMarkers.length === 0 && loggedDayCount < MIN_LOGGED_DAY_COUNT) {

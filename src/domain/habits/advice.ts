@@ -9,17 +9,18 @@ const STEPS_PER_MINUTE = 100;
 /** With an urgent result for one of these codes, drinking more can be harmful. */
 const FLUID_SENSITIVE_CODES = new Set(['egfr', 'creatinine', 'sodium']);
 
+export function isFluidSensitive(latestMarkers: AssessedMarker[]): boolean {
+  return latestMarkers.some(({ code, assessment }) => FLUID_SENSITIVE_CODES.has(code) && assessment.urgency !== 'none');
+}
+
 export function countMissingPoints(part: VitalityPart): number {
   return part.maxPoints - part.points;
 }
 
 /** Returns the part with the most points to gain, or null when no part that is safe to advise on lacks a whole point. */
 export function findWeakestPart(vitality: Vitality, latestMarkers: AssessedMarker[]): VitalityPart | null {
-  const isFluidSensitive = latestMarkers.some(
-    ({ code, assessment }) => FLUID_SENSITIVE_CODES.has(code) && assessment.urgency !== 'none',
-  );
   const [weakestPart] = vitality.parts
-    .filter((part) => countMissingPoints(part) >= 1 && !(part.name === 'water' && isFluidSensitive))
+    .filter((part) => countMissingPoints(part) >= 1 && !(part.name === 'water' && isFluidSensitive(latestMarkers)))
     .sort((first, second) => countMissingPoints(second) - countMissingPoints(first));
   return weakestPart ?? null;
 }

@@ -1,6 +1,6 @@
 import { computeAgeYears } from '../dates';
 import type { LocalDate, Member } from '../records';
-import type { GoalHabit } from './habit';
+import type { GoalHabit, Habit } from './habit';
 
 /** Daily goals in hours, millilitres and steps. Null means that the habit has no goal. */
 export type Goals = Record<GoalHabit, number | null>;
@@ -20,7 +20,7 @@ const CHILD_GOALS: { maxAge: number; goals: Goals }[] = [
   { maxAge: 12, goals: { sleep: 10.5, water: 1400, steps: 8000 } },
   { maxAge: 17, goals: { sleep: 9, water: 1700, steps: 8000 } },
 ];
-const ADULT_GOALS: Goals = { sleep: 7.5, water: 2000, steps: 8000 };
+export const ADULT_GOALS: Goals = { sleep: 7.5, water: 2000, steps: 8000 };
 
 export function getDefaultGoals(ageYears: number): Goals {
   return CHILD_GOALS.find(({ maxAge }) => ageYears <= maxAge)?.goals ?? ADULT_GOALS;
@@ -34,4 +34,12 @@ export function resolveGoals(member: GoalSettings, date: LocalDate): Goals {
     water: defaults.water !== null && member.hasWaterGoal ? (member.waterGoalMl ?? defaults.water) : null,
     steps: defaults.steps !== null && member.hasStepsGoal ? (member.stepsGoal ?? defaults.steps) : null,
   };
+}
+
+export function hasAnyGoal(goals: Goals): boolean {
+  return Object.values(goals).some((goal) => goal !== null);
+}
+
+export function getHabitGoal(goals: Goals, habit: Habit): number | null {
+  return habit === 'weight' ? null : goals[habit];
 }

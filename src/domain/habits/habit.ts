@@ -30,9 +30,14 @@ export function selectLogsInWindow<Log extends HabitLog>(logs: Log[], lastDate: 
   return logs.filter((log) => log.date >= firstDate && log.date <= lastDate);
 }
 
+/** Returns the metric values of `habit`, skipping the logs in which it is blank. */
+export function listHabitValues(logs: HabitValues[], habit: Habit): number[] {
+  return logs.map((log) => log[HABIT_FIELDS[habit]]).filter((value) => value !== null);
+}
+
 /** Returns the metric mean over the logs that have a value for `habit`, or null when none has. */
 export function computeHabitAverage(logs: HabitValues[], habit: Habit): number | null {
-  const values = logs.map((log) => log[HABIT_FIELDS[habit]]).filter((value) => value !== null);
+  const values = listHabitValues(logs, habit);
   if (values.length === 0) return null;
   return values.reduce((total, value) => total + value, 0) / values.length;
 }

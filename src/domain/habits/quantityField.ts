@@ -85,11 +85,13 @@ export function addToQuantityText(text: string, amount: number, field: QuantityF
   return formatInputValue(Math.min(max, Math.max(min, inputValue + amount)), field.unit);
 }
 
+/** Returns the parsed value from a zod transform, or reports its message as the field's issue. */
+export function unwrapQuantity(parsed: ParsedQuantity, context: z.RefinementCtx): number | null {
+  if (parsed.isValid) return parsed.value;
+  context.addIssue({ code: 'custom', message: parsed.message });
+  return z.NEVER;
+}
+
 export function createQuantitySchema(field: QuantityField): z.ZodType<number | null, string> {
-  return z.string().transform((text, context) => {
-    const parsed = parseQuantity(text, field);
-    if (parsed.isValid) return parsed.value;
-    context.addIssue({ code: 'custom', message: parsed.message });
-    return z.NEVER;
-  });
+  return z.string().transform((text, context) => unwrapQuantity(parseQuantity(text, field), context));
 }

@@ -1,6 +1,6 @@
 import { roundToDecimals } from '../numbers';
 import type { LocalDate } from '../records';
-import type { Goals } from './goals';
+import { hasAnyGoal, type Goals } from './goals';
 import { computeHabitAverage, GOAL_HABITS, selectLogsInWindow, type GoalHabit, type HabitLog } from './habit';
 import { countStreakDays } from './streak';
 
@@ -40,16 +40,20 @@ export interface Vitality {
 /** Returns null when the window has no log, or when no habit has a goal. */
 export function computeVitality(logs: HabitLog[], goals: Goals, today: LocalDate): Vitality | null {
   const windowLogs = selectLogsInWindow(logs, today, WINDOW_DAY_COUNT);
+  if (windowLogs.length === 0 || !hasAnyGoal(goals)) return null;
+
+  const streakDayCount = Math.min(countStreakDays(logs, today), WINDOW_DAY_COUNT);
+  const parts = computeVitalityParts(windowLogs, streakDayCount, goals);
+  const totalPoints = parts.reduce((total, part) => total + part.points, 0);
+  return { score: roundToDecimals(totalPoints, 0), parts, streakDayCount, loggedDayCount: windowLogs.length };
+}
+
+export function computeVitalityParts(windowLogs: HabitLog[], streakDayCount: number, goals: Goals): VitalityPart[] {
   const habitProgress = GOAL_HABITS.flatMap((habit) => {
     const goal = goals[habit];
     return goal === null ? [] : [computeHabitProgress(windowLogs, habit, goal)];
   });
-  if (windowLogs.length === 0 || habitProgress.length === 0) return null;
-
-  const streakDayCount = Math.min(countStreakDays(logs, today), WINDOW_DAY_COUNT);
-  const parts = assignPoints([...habitProgress, computeStreakProgress(streakDayCount)]);
-  const totalPoints = parts.reduce((total, part) => total + part.points, 0);
-  return { score: roundToDecimals(totalPoints, 0), parts, streakDayCount, loggedDayCount: windowLogs.length };
+  return assignPoints([...habitProgress, computeStreakProgress(streakDayCount)]);
 }
 
 function computeHabitProgress(logs: HabitLog[], habit: GoalHabit, goal: number): GoalProgress {

@@ -11,6 +11,7 @@ import {
   type VitalityPart,
 } from '../habits/vitality';
 import type { AssessedMarker } from '../lab/assessment';
+import { roundToDecimals } from '../numbers';
 import type { LocalDate, Member } from '../records';
 
 /** The number of dates on which this week's and last week's scores depend. */
@@ -45,6 +46,8 @@ export interface Recap {
   lastDate: LocalDate;
   /** The members who have a score. Never empty. */
   weeks: MemberWeek[];
+  /** The rounded mean of the members' score changes. Null when nobody had a score a week ago. */
+  averageScoreChange: number | null;
   bestHabit: HabitResult | null;
   /** The member and part with the most points to gain. */
   suggestion: { week: MemberWeek; part: VitalityPart } | null;
@@ -75,6 +78,12 @@ function computeHabitResult(habit: GoalHabit, weeks: MemberWeek[]): HabitResult 
   return { habit, entries, goalRatio: entries.reduce((total, entry) => total + entry.goalRatio, 0) / entries.length };
 }
 
+function computeAverageScoreChange(weeks: MemberWeek[]): number | null {
+  const changes = weeks.flatMap(({ scoreChange }) => scoreChange ?? []);
+  if (changes.length === 0) return null;
+  return roundToDecimals(changes.reduce((total, change) => total + change, 0) / changes.length, 0);
+}
+
 function findSuggestion(weeks: MemberWeek[]): Recap['suggestion'] {
   const [suggestion] = weeks
     .flatMap((week) => {
@@ -93,5 +102,12 @@ export function computeRecap(inputs: RecapInput[], today: LocalDate): Recap | nu
     (first, second) => second.goalRatio - first.goalRatio,
   );
   const firstDate = shiftDate(today, 1 - WINDOW_DAY_COUNT);
-  return { firstDate, lastDate: today, weeks, bestHabit, suggestion: findSuggestion(weeks) };
+  return {
+    firstDate,
+    lastDate: today,
+    weeks,
+    averageScoreChange: computeAverageScoreChange(weeks),
+    bestHabit,
+    suggestion: findSuggestion(weeks),
+  };
 }

@@ -1,0 +1,55 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+
+import { NudgeSheet } from '@/components/reminders/NudgeSheet';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
+import type { LocalDate } from '@/domain/records';
+import type { FamilyOverview } from '@/storage/queries/familyOverview';
+import type { FamilyMember } from '@/storage/repositories/members';
+
+import { MemberCard } from './MemberCard';
+import { UrgencyBanner } from './UrgencyBanner';
+
+export function FamilyList({ statuses, unsavedReports, today }: FamilyOverview & { today: LocalDate }): ReactElement {
+  const [nudgeRecipient, setNudgeRecipient] = useState<FamilyMember | null>(null);
+  return (
+    <>
+      {statuses.map(({ member, attention }) => (
+        <UrgencyBanner key={member.id} member={member} markers={attention.bannerMarkers} />
+      ))}
+      {statuses.map((status) => (
+        <MemberCard
+          key={status.member.id}
+          status={status}
+          today={today}
+          unsavedReports={unsavedReports.filter(({ memberId }) => memberId === status.member.id)}
+          onNudge={() => setNudgeRecipient(status.member)}
+        />
+      ))}
+      {statuses.some(({ vitality }) => vitality !== null) && (
+        <ListGroup>
+          <ListRow
+            icon="sparkles"
+            title="Weekly recap"
+            subtitle="Scores, streaks and one thing to try"
+            onPress={() => router.navigate('/recap')}
+          />
+        </ListGroup>
+      )}
+      {statuses.length === 1 && (
+        <Card isPadded={false}>
+          <EmptyState
+            icon="people"
+            title="Who else do you look after?"
+            message="Parents, a partner and children each get their own reports, scores and advice."
+            action={{ label: 'Add a family member', icon: 'add', onPress: () => router.navigate('/member/new') }}
+          />
+        </Card>
+      )}
+      {nudgeRecipient && <NudgeSheet member={nudgeRecipient} onClose={() => setNudgeRecipient(null)} />}
+    </>
+  );
+}

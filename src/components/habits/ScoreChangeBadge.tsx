@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+
+import { Badge } from '@/components/ui/Badge';
+import { formatSigned } from '@/format/numbers';
+
+export function ScoreChangeBadge({ change }: { change: number }): ReactElement {
+  if (change === 0) return <Badge label="No change" />;
+  return (
+    <Badge
+      label={formatSigned(change, 0)}
+      tone={change > 0 ? 'normal' : 'neutral'}
+      icon={change > 0 ? 'arrow-up' : 'arrow-down'}
+    />
+  );
+}

@@ -1,0 +1,79 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { ScoreRing } from '@/components/charts/ScoreRing';
+import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Column';
+import { Icon } from '@/components/ui/Icon';
+import { IconParagraph } from '@/components/ui/IconParagraph';
+import { PressableCard } from '@/components/ui/PressableCard';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { hasAnyGoal, type Goals } from '@/domain/habits/goals';
+import { computeVitalityParts, type Vitality } from '@/domain/habits/vitality';
+import { dataColors } from '@/theme/colors';
+import { spacing } from '@/theme/metrics';
+
+import { VitalitySheet } from './VitalitySheet';
+import { formatPartLabel, formatPartPoints } from './vitalityText';
+
+const MAX_RING_SIZE = 132;
+const RING_WIDTH_RATIO = 0.34;
+
+interface VitalityCardProps {
+  memberName: string;
+  vitality: Vitality | null;
+  goals: Goals;
+}
+
+export function VitalityCard({ memberName, vitality, goals }: VitalityCardProps): ReactElement {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const ringSize = Math.min(MAX_RING_SIZE, Math.round(useWindowDimensions().width * RING_WIDTH_RATIO));
+  if (!hasAnyGoal(goals)) {
+    return (
+      <Card>
+        <IconParagraph
+          icon="happy-outline"
+          title="The Vitality Score starts at age 1"
+          text="Babies have no daily goals here. You can still log sleep and weight to follow them over time."
+        />
+      </Card>
+    );
+  }
+
+  const parts = vitality?.parts ?? computeVitalityParts([], 0, goals);
+  const partLabels = parts.map((part) => `${formatPartLabel(part)}, ${formatPartPoints(part)} points`).join('. ');
+  const summary = vitality ? `Vitality Score ${vitality.score}. ${partLabels}` : 'No Vitality Score yet';
+  return (
+    <>
+      <PressableCard label={`${summary}. How the score is earned`} onPress={() => setIsSheetOpen(true)}>
+        <Row gap={spacing.lg}>
+          <ScoreRing score={vitality?.score ?? null} size={ringSize} caption="Vitality" />
+          <Column isFlexible>
+            {parts.map((part) => (
+              <Column key={part.name} gap={2}>
+                <Row gap={0} justify="space-between" isWrapping style={styles.partLabels}>
+                  <Text variant="caption">{formatPartLabel(part)}</Text>
+                  <Text variant="caption" color="secondary">
+                    {formatPartPoints(part)}
+                  </Text>
+                </Row>
+                <ProgressBar label={formatPartLabel(part)} fraction={part.goalRatio} color={dataColors[part.name]} />
+              </Column>
+            ))}
+          </Column>
+        </Row>
+        <View style={styles.infoIcon}>
+          <Icon name="information-circle-outline" color="secondary" size={18} />
+        </View>
+      </PressableCard>
+      {isSheetOpen && <VitalitySheet memberName={memberName} parts={parts} onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  partLabels: { columnGap: spacing.xs },
+  infoIcon: { position: 'absolute', top: spacing.sm, left: spacing.sm },
+});

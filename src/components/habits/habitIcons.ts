@@ -1,0 +1,10 @@
+import type { IconName } from '@/components/ui/Icon';
+import type { Habit } from '@/domain/habits/habit';
+
+export const habitIcons: Record<Habit | 'streak', IconName> = {
+  sleep: 'moon',
+  water: 'water',
+  steps: 'footsteps',
+  weight: 'scale',
+  streak: 'flame',
+};

@@ -1,0 +1,179 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import { shiftDate, toLocalDate } from '@/domain/dates';
+import { selectRows } from '@/storage/records/rows';
+import { updatePreferences } from '@/stores/preferences';
+import { OWNER } from '@test/database';
+import { renderApp } from '@test/renderApp';
+
+const VALUES = { sleepHours: 7.5, waterMl: 1750, steps: 8000, weightKg: 61.4 };
+
+function getPastDate(dayOffset) {
+  return shiftDate(toLocalDate(new Date()), -dayOffset);
+}
+
+async function pressButton(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
+async function typeValue(label, text) {
+  await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+}
+
+async function renderLog(loggedDayOffsets, options = {}) {
+  const logs = loggedDayOffsets.map((dayOffset) => ({ date: getPastDate(dayOffset), ...VALUES }));
+  const { database } = await renderApp({
+    seeds: [{ ...OWNER, logs }],
+    url: ([owner]) => `/member/${owner.id}/log`,
+    ...options,
+  });
+  await screen.findByRole('button', { name: 'Save log' });
+  return database;
+}
+
+/** Waits for the dashboard, which follows a save or a deletion. */
+async function readStoredLogs(database) {
+  await screen.findByText('Last 30 days');
+  const logs = await database.read((session) => selectRows(session, 'dailyLog'));
+  return logs.sort((first, second) => first.date.localeCompare(second.date));
+}
+
+test('starts a first log empty', async () => {
+  await renderLog([]);
+
+  expect(screen.getAllByDisplayValue('')).toHaveLength(4);
+});
+
+test('refuses a log without a value', async () => {
+  await renderLog([]);
+
+  await pressButton('Save log');
+
+  expect(screen.getByText('Enter at least one value.')).toBeOnTheScreen();
+});
+
+test('fills in from the latest log when yesterday has none', async () => {
+  await renderLog([20]);
+
+  expect(screen.getByLabelText('Water')).toHaveDisplayValue('1,750');
+});
+
+test('replaces yesterday’s water with the first preset and adds the second', async () => {
+  await renderLog([1]);
+
+  await pressButton('Set to 250 ml');
+  await pressButton('Add 500 ml');
+
+  expect(screen.getByLabelText('Water')).toHaveDisplayValue('750');
+});
+
+test('adds a preset to the water already saved today', async () => {
+  await renderLog([0]);
+
+  await pressButton('Add 250 ml');
+
+  expect(screen.getByLabelText('Water')).toHaveDisplayValue('2,000');
+});
+
+test('steps a value by its step size', async () => {
+  await renderLog([1]);
+
+  await pressButton('Decrease Weight');
+
+  expect(screen.getByLabelText('Weight')).toHaveDisplayValue('61.3');
+});
+
+test('previews the score while typing', async () => {
+  await renderLog([]);
+
+  await typeValue('Steps', '4000');
+
+  expect(screen.getByLabelText('Vitality Score 15 of 100')).toBeOnTheScreen();
+});
+
+test('refuses an out-of-range value beside its field', async () => {
+  await renderLog([1]);
+  await typeValue('Sleep', '25');
+
+  await pressButton('Save log');
+
+  expect(screen.getByText('Enter a number from 0 to 24.')).toBeOnTheScreen();
+});
+
+test('stores a cleared field as null', async () => {
+  const database = await renderLog([0]);
+  await typeValue('Water', '');
+
+  await pressButton('Save log');
+
+  expect(await readStoredLogs(database)).toMatchObject([{ ...VALUES, waterMl: null }]);
+});
+
+test('stores the same metric values after saving in imperial units', async () => {
+  const database = await renderLog([1], {
+    prepareDevice: () => updatePreferences({ weightUnit: 'lb', volumeUnit: 'floz' }),
+  });
+
+  await pressButton('Save log');
+
+  expect(await readStoredLogs(database)).toMatchObject([VALUES, VALUES]);
+});
+
+test('adds a log for a past day', async () => {
+  const database = await renderLog([0]);
+  await pressButton('Previous day');
+  await screen.findByText(/^Yesterday,/);
+
+  await pressButton('Save log');
+
+  expect(await readStoredLogs(database)).toMatchObject([{ date: getPastDate(1) }, { date: getPastDate(0) }]);
+});
+
+test('opens today for a link with a future date', async () => {
+  await renderLog([], { url: ([owner]) => `/member/${owner.id}/log?date=2999-01-01` });
+
+  expect(screen.getByText(/^Today,/)).toBeOnTheScreen();
+});
+
+test('deletes a log after confirmation', async () => {
+  const database = await renderLog([0]);
+
+  await pressButton('Delete log');
+  await pressButton('Delete');
+
+  expect(await readStoredLogs(database)).toEqual([]);
+});
+
+test('asks before a date change discards typed input', async () => {
+  await renderLog([1]);
+  await typeValue('Steps', '1234');
+
+  await pressButton('Previous day');
+  await pressButton('Keep editing');
+
+  expect(await screen.findByLabelText('Steps')).toHaveDisplayValue('1234');
+});
+
+test('keeps typed input when the save fails', async () => {
+  const database = await renderLog([1]);
+  await typeValue('Steps', '1234');
+  jest.spyOn(database, 'write').mockRejectedValueOnce(new Error('database or disk is full'));
+
+  await pressButton('Save log');
+
+  expect(await screen.findByText('That didn’t work. Please try again.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Steps')).toHaveDisplayValue('1234');
+});
+
+test('keeps the date and typed input when the app returns after midnight', async () => {
+  await renderLog([1]);
+  await typeValue('Steps', '1234');
+
+  jest.setSystemTime(new Date(`${getPastDate(-1)}T00:05`));
+  await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+
+  expect(await screen.findByText(/^Yesterday,/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Steps')).toHaveDisplayValue('1234');
+});

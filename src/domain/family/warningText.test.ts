@@ -1,0 +1,22 @@
+import { buildAssessedMarker } from '@test/markers';
+
+import { describeWarning } from './warningText';
+
+const DAD = { name: 'Dad', isOwn: false };
+const SEVERE_GLUCOSE = { code: 'glucose_fasting', value: 7, unit: 'mmol/L', refLow: 3.9, refHigh: 6.1 };
+
+test.each([
+  [SEVERE_GLUCOSE, 'Dad’s fasting glucose is well above its range.'],
+  [{ code: 'hba1c', value: 6.5, unit: '%', refHigh: 6.4 }, 'Dad’s HbA1c is at a level that a doctor should check.'],
+  [{ code: 'potassium', value: 7, unit: 'mmol/L' }, 'Dad’s potassium is at a critical level.'],
+])('describes %j', (marker, expected) => {
+  expect(describeWarning(DAD, buildAssessedMarker(marker), 0)).toBe(expected);
+});
+
+test('addresses the own member directly', () => {
+  expect(describeWarning({ name: 'Maya', isOwn: true }, buildAssessedMarker(SEVERE_GLUCOSE), 0)).toMatch(/^Your /);
+});
+
+test('counts the other urgent results', () => {
+  expect(describeWarning(DAD, buildAssessedMarker(SEVERE_GLUCOSE), 2)).toContain('2 more results need a doctor too.');
+});

@@ -1,0 +1,27 @@
+import { formatCount, formatPossessive } from '@/format/text';
+
+import { getMarkerName } from '../catalog/catalog';
+import type { AssessedMarker } from '../lab/assessment';
+
+/** Lower-cases "Fasting glucose", and leaves "LDL cholesterol" and "HbA1c" unchanged. */
+export function formatInlineName(marker: Pick<AssessedMarker, 'code' | 'name'>): string {
+  return getMarkerName(marker).replace(/^[A-Z](?=[a-z]+(?:[\s,]|$))/, (letter) => letter.toLowerCase());
+}
+
+function describeFinding({ assessment }: AssessedMarker): string {
+  if (assessment.urgency === 'critical') return 'is at a critical level';
+  if (assessment.grade !== 'severe') return 'is at a level that a doctor should check';
+  return `is well ${assessment.direction === 'low' ? 'below' : 'above'} its range`;
+}
+
+/** Describes an urgent `marker` of `member`, and counts the other urgent results. */
+export function describeWarning(
+  member: { name: string; isOwn: boolean },
+  marker: AssessedMarker,
+  otherCount: number,
+): string {
+  const possessive = member.isOwn ? 'Your' : formatPossessive(member.name);
+  const sentence = `${possessive} ${formatInlineName(marker)} ${describeFinding(marker)}.`;
+  if (otherCount === 0) return sentence;
+  return `${sentence} ${formatCount(otherCount, 'more result needs', 'more results need')} a doctor too.`;
+}

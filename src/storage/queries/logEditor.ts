@@ -1,0 +1,32 @@
+import { shiftDate } from '@/domain/dates';
+import { SCORE_INPUT_DAY_COUNT } from '@/domain/habits/vitality';
+import type { DailyLog, LocalDate } from '@/domain/records';
+
+import type { Session } from '../database';
+import { getLatestLog, listLogs } from '../repositories/dailyLogs';
+import { getMember, type FamilyMember } from '../repositories/members';
+
+export interface LogEditorData {
+  member: FamilyMember;
+  date: LocalDate;
+  /** The log that fills the form: that of `date`, else the closest earlier one, else the latest one. */
+  sourceLog: DailyLog | null;
+  /** The logs on which today's score depends. */
+  scoreLogs: DailyLog[];
+}
+
+export async function loadLogEditor(
+  session: Session,
+  memberId: string,
+  date: LocalDate,
+  today: LocalDate,
+): Promise<LogEditorData | null> {
+  const member = await getMember(session, memberId);
+  if (!member) return null;
+  return {
+    member,
+    date,
+    sourceLog: (await getLatestLog(session, memberId, date)) ?? (await getLatestLog(session, memberId, today)),
+    scoreLogs: await listLogs(session, memberId, shiftDate(today, 1 - SCORE_INPUT_DAY_COUNT), today),
+  };
+}
