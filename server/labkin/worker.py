@@ -49,7 +49,12 @@ async def run_worker(settings: Settings) -> None:
     worker = Worker(
         functions=[cast_job(deliver_code)],
         cron_jobs=[
-            cron(cast_job(enqueue_pending_deliveries), name=f"{queue_name}:deliveries", second={0, 30}),
+            cron(
+                cast_job(enqueue_pending_deliveries),
+                name=f"{queue_name}:deliveries",
+                second={0, 30},
+                run_at_startup=True,
+            ),
             cron(cast_job(purge_expired_rows), name=f"{queue_name}:purge", minute={0, 15, 30, 45}, run_at_startup=True),
         ],
         queue_name=queue_name,

@@ -16,4 +16,4 @@ async def send_nudge(body: NudgeRequest, writer: RecordWriterDep, now: NowDep) -
     Errors: 404 `member_not_found`, 409 `member_not_linked`, 409 `nudge_too_soon`.
     """
     record = await store_nudge(writer, body, now)
-    return record.to_schema(writer.members[record.member_id])
+    return record.to_schema(writer.members)

@@ -10,6 +10,8 @@ from labkin.sync.schemas import PayloadJson, SyncRecord
 
 RecordKey = tuple[UUID, UUID]
 
+PARENT_TYPES = (RecordType.MEMBER, RecordType.REPORT)
+
 
 @dataclass(slots=True)
 class RecordState:
@@ -38,7 +40,7 @@ class RecordState:
     @property
     def is_final(self) -> bool:
         """Whether this is a member's or report's tombstone, which erases its children and is never replaced."""
-        return self.is_deleted and self.type in (RecordType.MEMBER, RecordType.REPORT)
+        return self.is_deleted and self.type in PARENT_TYPES
 
     def supersedes(self, stored: Self | None) -> bool:
         """Applies last-write-wins. On a tie the stored record stays."""
@@ -60,7 +62,10 @@ class RecordState:
     def to_tombstone(self, now_ms: int) -> Self:
         return replace(self.with_payload(None, now_ms), deleted_at=now_ms)
 
-    def to_schema(self, member: Member) -> SyncRecord:
+    def to_schema(self, accessible_members: dict[UUID, Member]) -> SyncRecord:
+        member = accessible_members[self.member_id]
+        # A report can move from a linked member to one that only the other account may know of.
+        hides_destination = self.type is RecordType.REPORT and self.moved_to_member_id not in accessible_members
         is_profile = self.type is RecordType.MEMBER and not self.is_deleted
         return SyncRecord(
             type=self.type,
@@ -70,7 +75,7 @@ class RecordState:
             deleted_at=self.deleted_at,
             remote_version=self.version,
             payload=self.payload,
-            moved_to_member_id=self.moved_to_member_id,
+            moved_to_member_id=None if hides_destination else self.moved_to_member_id,
             organizer_user_id=member.organizer_id if is_profile else None,
             linked_user_id=member.linked_account_id if is_profile else None,
         )

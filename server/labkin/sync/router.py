@@ -20,7 +20,7 @@ router = APIRouter(tags=["sync"])
 def build_change_result(outcome: RecordState | RecordError, members: dict[UUID, Member]) -> ChangeResult:
     if isinstance(outcome, RecordError):
         return ChangeResult(record=None, error=ErrorResponse(code=outcome.code, message=outcome.message))
-    return ChangeResult(record=outcome.to_schema(members[outcome.member_id]), error=None)
+    return ChangeResult(record=outcome.to_schema(members), error=None)
 
 
 @router.post("/sync")
@@ -41,7 +41,7 @@ async def sync_records(
 
     return SyncResponse(
         results=[build_change_result(outcome, members) for outcome in upload.outcomes],
-        records=[record.to_schema(members[record.member_id]) for record in page.records],
+        records=[record.to_schema(members) for record in page.records],
         cursors=page.cursors,
         has_more=page.remaining_count > 0,
         remaining_count=page.remaining_count,

@@ -33,7 +33,7 @@ class RecordEnvelope(Schema):
     payload: Annotated[PayloadJson, document_as(TypeAdapter(AnyPayload))] | None
     """The schema that `type` selects, or null for a tombstone."""
     moved_to_member_id: RecordId | None
-    """Set only on the tombstone of a member that was merged into another."""
+    """Set only on the tombstone of a merged member or a moved report."""
 
 
 class SyncRecord(RecordEnvelope):

@@ -7,7 +7,7 @@ from pydantic import ValidationError
 from labkin.errors import describe_validation_errors
 from labkin.sync.errors import InvalidRecordError
 from labkin.sync.payloads import PAYLOAD_SCHEMAS, AnyPayload, ChildPayload, DailyLogPayload, MarkerPayload, RecordType
-from labkin.sync.records import RecordState, derive_daily_log_id
+from labkin.sync.records import PARENT_TYPES, RecordState, derive_daily_log_id
 from labkin.sync.schemas import RecordEnvelope
 
 
@@ -38,8 +38,8 @@ def find_inconsistency(envelope: RecordEnvelope, payload: AnyPayload | None) -> 
         return "exactly one of deletedAt and payload must be set"
     if is_member != (envelope.id == envelope.member_id):
         return "memberId must equal id for a member record, and only for one"
-    if envelope.moved_to_member_id is not None and not (is_member and payload is None):
-        return "movedToMemberId is allowed only on a member tombstone"
+    if envelope.moved_to_member_id is not None and not (envelope.type in PARENT_TYPES and payload is None):
+        return "movedToMemberId is allowed only on a member's or report's tombstone"
     if payload is not None and payload.id != envelope.id:
         return "payload.id differs from id"
     if isinstance(payload, ChildPayload) and payload.member_id != envelope.member_id:

@@ -4,34 +4,22 @@ from collections.abc import Collection
 from dataclasses import dataclass, field
 from uuid import UUID
 
-from sqlalchemy import ARRAY, bindparam, func, or_
-from sqlalchemy import select as select_columns
-from sqlalchemy.dialects.postgresql import Insert, insert
+from sqlalchemy import or_
+from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from labkin.auth.errors import AccountDeletedError
 from labkin.auth.models import Account
+from labkin.sync.bulk_upsert import BulkUpsert
 from labkin.sync.errors import MemberNotFoundError
 from labkin.sync.models import Member, Record
 from labkin.sync.payloads import RecordType
-from labkin.sync.queries import RECORD_COLUMNS, RECORD_TABLE, match_accessible_members, match_any
+from labkin.sync.queries import RECORD_TABLE, match_accessible_members, match_any
 from labkin.sync.records import RecordState
 
-
-def build_upsert_statement() -> Insert:
-    """Returns a statement that takes one array for each column, and so stores any number of records at once."""
-    names = [column.name for column in RECORD_COLUMNS]
-    arrays = [bindparam(f"{column.name}_values", type_=ARRAY(column.type, dimensions=1)) for column in RECORD_COLUMNS]
-    rows = func.unnest(*arrays).table_valued(*names).render_derived()
-    statement = insert(RECORD_TABLE).from_select(names, select_columns(rows))
-    return statement.on_conflict_do_update(
-        constraint=RECORD_TABLE.primary_key,
-        set_={column.name: statement.excluded[column.name] for column in RECORD_COLUMNS if not column.primary_key},
-    )
-
-
-UPSERT_STATEMENT = build_upsert_statement()
+MEMBER_UPSERT = BulkUpsert(Member.metadata.tables["member"])
+RECORD_UPSERT = BulkUpsert(RECORD_TABLE)
 
 
 @dataclass
@@ -60,9 +48,8 @@ class RecordWriter:
             .where(or_(match_accessible_members(self.account_id), col(Member.id) == invited_member_id))
             .order_by(col(Member.id))
             .with_for_update(key_share=True)
-            .execution_options(populate_existing=True)
         )
-        self.members = {member.id: member for member in members}
+        self._add_members(members.all())
 
     def get_member(self, member_id: UUID) -> Member:
         """Returns a member that the account can access and that is not deleted."""
@@ -77,10 +64,10 @@ class RecordWriter:
             return
         rows = [Member(id=member_id, organizer_id=organizer_id).model_dump() for member_id in sorted(member_ids)]
         result = await self.session.exec(insert(Member).values(rows).on_conflict_do_nothing().returning(Member))
-        self.members |= {member.id: member for member in result.scalars()}
+        self._add_members(result.scalars().all())
 
     async def save_records(self, records: Collection[RecordState]) -> None:
-        """Assigns each record its member's next version and stores it. A final tombstone erases its children."""
+        """Stores the records, each at its member's next version, and their members. A final tombstone erases its children."""
         if not records:
             return
         for record in records:
@@ -91,12 +78,16 @@ class RecordWriter:
                 member.is_deleted = record.is_deleted
             is_private = record.type is RecordType.CHAT_MESSAGE
             self.affected_account_ids |= {self.account_id} if is_private else member.get_account_ids()
-        await self.session.flush()
-        arrays = {
-            f"{column.name}_values": [getattr(record, column.name) for record in records] for column in RECORD_COLUMNS
-        }
-        await self.session.exec(UPSERT_STATEMENT, params=arrays)
+        changed_member_ids = {record.member_id for record in records}
+        await MEMBER_UPSERT.execute(self.session, [self.members[member_id] for member_id in changed_member_ids])
+        await RECORD_UPSERT.execute(self.session, records)
         await self._erase_children([record for record in records if record.is_final])
+
+    def _add_members(self, members: Collection[Member]) -> None:
+        for member in members:
+            # `save_records` stores all changed members in one statement, where the session would issue one for each.
+            self.session.expunge(member)
+            self.members[member.id] = member
 
     async def _erase_children(self, tombstones: list[RecordState]) -> None:
         member_ids = [tombstone.id for tombstone in tombstones if tombstone.type is RecordType.MEMBER]

@@ -20,12 +20,16 @@ class SignedInAccount:
         return {"Authorization": f"Bearer {self.access_token}"}
 
 
-def insert_account(database, settings, email=None, now=None):
-    now = now or datetime.now(UTC)
+def insert_account(database, settings):
     account_id = uuid4()
-    email = email or f"{uuid4().hex}@example.com"
-    device_session = DeviceSession(account_id=account_id, expires_at=now + SESSION_LIFETIME)
+    email = f"{uuid4().hex}@example.com"
     database.execute("INSERT INTO account (id, email) VALUES (%s, %s)", [account_id, email])
+    return insert_device_session(database, settings, account_id, email)
+
+
+def insert_device_session(database, settings, account_id, email):
+    now = datetime.now(UTC)
+    device_session = DeviceSession(account_id=account_id, expires_at=now + SESSION_LIFETIME)
     database.execute(
         "INSERT INTO device_session (id, account_id, generation, expires_at) VALUES (%s, %s, 0, %s)",
         [device_session.id, account_id, device_session.expires_at],

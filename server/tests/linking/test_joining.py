@@ -1,0 +1,155 @@
+import pytest
+
+from tests.support.records import (
+    build_chat_message,
+    build_edit,
+    build_log,
+    build_marker,
+    build_member,
+    build_report,
+    build_tombstone,
+    derive_id,
+)
+
+
+@pytest.fixture
+def own_member(relative):
+    own_member = build_member(name="Robert", relation="self")
+    relative.sync(own_member)
+    return own_member
+
+
+@pytest.fixture
+def join_family(organizer, relative, member, own_member):
+    code = organizer.create_invite(member)
+    return lambda: relative.accept_invite(code, own_member).raise_for_status()
+
+
+def test_organizers_phone_receives_the_linked_account_id(organizer, relative, join_family):
+    join_family()
+
+    [record] = organizer.sync()["records"]
+    assert (record["organizerUserId"], record["linkedUserId"]) == (organizer.account.id, relative.account.id)
+
+
+def test_acceptance_whose_response_was_lost_can_be_repeated(member, join_family):
+    join_family()
+
+    assert join_family().json() == {"memberId": member["id"]}
+
+
+def test_own_reports_merge_into_the_member(organizer, relative, member, own_member, join_family):
+    report = build_report(own_member)
+    relative.sync(report, build_marker(report, value=6.3))
+
+    join_family()
+
+    [marker] = organizer.download_payloads("marker")
+    assert (marker["reportId"], marker["value"]) == (derive_id(member["id"], report["id"]), 6.3)
+
+
+def test_newer_log_wins_on_a_shared_date(organizer, relative, member, own_member, join_family):
+    organizer.sync(build_edit(build_log(member, 0), 3000, steps=1), build_edit(build_log(member, 1), 2000, steps=2))
+    relative.sync(
+        build_edit(build_log(own_member, 0), 2000, steps=3), build_edit(build_log(own_member, 1), 3000, steps=4)
+    )
+
+    join_family()
+
+    assert sorted(log["steps"] for log in organizer.download_payloads("dailyLog")) == [1, 4]
+
+
+def test_own_profile_becomes_a_tombstone_that_names_the_member(relative, member, own_member, join_family):
+    join_family()
+
+    tombstone = relative.sync()["records"][-1]
+    assert (tombstone["id"], tombstone["movedToMemberId"]) == (own_member["id"], member["id"])
+
+
+def test_own_profile_fills_only_the_members_empty_fields(organizer, relative, member, own_member, join_family):
+    relative.sync(build_edit(own_member, heightCm=178))
+
+    join_family()
+
+    assert organizer.download_payloads("member") == [member["payload"] | {"heightCm": 178}]
+
+
+def test_both_profiles_questions_for_the_doctor_are_kept(organizer, relative, member, own_member, join_family):
+    organizer.sync(build_edit(member, doctorQuestions="Statin?\nDiet?"))
+    relative.sync(build_edit(own_member, doctorQuestions="Diet?\nKnee pain"))
+
+    join_family()
+
+    assert organizer.download_payloads("member")[0]["doctorQuestions"] == "Statin?\nDiet?\nKnee pain"
+
+
+def test_merged_chat_messages_stay_private(organizer, relative, member, own_member, join_family):
+    relative.sync(build_chat_message(own_member))
+
+    join_family()
+
+    assert [message["memberId"] for message in relative.download_payloads("chatMessage")] == [member["id"]]
+    assert organizer.download_payloads("chatMessage") == []
+
+
+def test_each_account_edits_the_others_records(organizer, relative, linked_member):
+    log = build_log(linked_member)
+    organizer.sync(log)
+
+    relative.sync(build_edit(log, steps=1234))
+
+    assert [record["payload"]["steps"] for record in organizer.sync()["records"]] == [1234]
+
+
+def test_neither_account_sees_the_others_other_members(organizer, relative, linked_member):
+    organizers_child, relatives_partner = build_member(), build_member()
+    organizer.sync(organizers_child)
+    relative.sync(relatives_partner)
+
+    assert organizer.download_all().keys() == {linked_member["id"], organizers_child["id"]}
+    assert relative.download_all().keys() == {linked_member["id"], relatives_partner["id"]}
+
+
+def test_each_account_sees_only_its_own_chat_messages(organizer, relative, linked_member):
+    organizer.sync(build_chat_message(linked_member, text="from the organizer"))
+    relative.sync(build_chat_message(linked_member, text="from the relative"))
+
+    assert [message["text"] for message in organizer.download_payloads("chatMessage")] == ["from the organizer"]
+    assert [message["text"] for message in relative.download_payloads("chatMessage")] == ["from the relative"]
+
+
+@pytest.mark.parametrize("build_change", [build_edit, build_tombstone])
+@pytest.mark.parametrize("updated_at", [1, 9000])
+def test_write_to_the_other_accounts_chat_message_is_rejected(
+    organizer, relative, linked_member, build_change, updated_at
+):
+    message = build_chat_message(linked_member)
+    organizer.sync(message)
+
+    result = relative.upload_change(build_change(message, updated_at))
+
+    assert (result["record"], result["error"]["code"]) == (None, "id_conflict")
+
+
+def test_moved_report_does_not_reveal_its_private_destination(organizer, relative, linked_member):
+    report, destination = build_report(linked_member), build_member()
+
+    organizer.sync(destination, build_tombstone(report, moved_to=destination))
+
+    assert destination["id"] not in str(relative.download_all())
+
+
+def test_relatives_deletion_of_the_member_is_answered_with_its_records(organizer, relative, linked_member):
+    log = build_log(linked_member)
+    relative.sync(log)
+
+    reply = relative.sync(build_tombstone(linked_member))
+
+    assert reply["results"][0]["record"]["payload"] == linked_member["payload"]
+    assert [record["payload"] for record in reply["records"]] == [log["payload"]]
+
+
+def test_phone_cannot_set_the_linked_account(organizer, relative, member):
+    organizer.sync(build_edit(member) | {"linkedUserId": relative.account.id})
+
+    assert relative.download_all() == {}
