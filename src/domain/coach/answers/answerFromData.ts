@@ -1,0 +1,142 @@
+import { formatMarkerValue } from '@/format/markers';
+
+import { getMarkerName } from '../../catalog/catalog';
+import { computeAgeYears } from '../../dates';
+import type { BodyUnits } from '../../habits/bodyUnits';
+import type { ChatMessage } from '../../records';
+import { isUrgent } from '../coachData';
+import type { QuestionContext } from '../coachRequest';
+import type { Intent } from '../intents';
+import { SAFETY_LINE } from '../messageText';
+import { findTypedBloodPressure, hasSubject, normalizeQuestion, selectTopicMarkers, type Topic } from '../topic';
+import {
+  answerAboutSeeingDoctor,
+  answerWithDoctorQuestions,
+  answerWithNextSteps,
+  describeNextCheckup,
+} from './actionAnswer';
+import { formatBulletList, joinAnswers, type Answer, type AnswerData } from './answer';
+import { answerTypedBloodPressure } from './bloodPressureAnswer';
+import { answerAboutDiet } from './dietAnswer';
+import { answerAboutHabit } from './habitAnswer';
+import { answerAboutMarkers } from './markerAnswer';
+import { answerAboutChanges, answerWithOverview } from './reportAnswer';
+import { answerAboutBioAge, answerAboutVitality } from './scoreAnswer';
+import { answerAboutSymptoms } from './symptomAnswer';
+import { formatNames, getName, getPossessive } from './wording';
+
+const ADULT_AGE_YEARS = 18;
+const MAX_LISTED_MARKER_COUNT = 8;
+
+const CAPABILITIES = formatBulletList('You can ask me about:', [
+  'A result or a group of them, such as LDL or the kidneys',
+  'Sleep, water, steps or weight',
+  'The Vitality Score or biological age',
+  'What changed, what to eat, what to ask the doctor or what to do next',
+]);
+
+const LIMITATIONS: Partial<Record<Intent, string>> = {
+  medicine:
+    'I can’t advise on medicines, supplements or doses. Ask a doctor or pharmacist before starting, stopping or changing any.',
+  diagnosis: 'Only a doctor can make a diagnosis or rule one out. I can show what the results say.',
+};
+
+/** The answers to a question without a subject. */
+const GENERAL_ANSWERS: Record<Intent, (data: AnswerData) => Answer | null> = {
+  medicine: () => null,
+  doctorQuestions: (data) => answerWithDoctorQuestions(data.markers, data),
+  recheck: (data) => joinAnswers({ paragraphs: [describeNextCheckup(data)] }, answerAboutSeeingDoctor(data)),
+  diagnosis: answerWithOverview,
+  diet: (data) => answerAboutDiet(data.markers, data),
+  change: answerAboutChanges,
+  seeDoctor: answerAboutSeeingDoctor,
+  causes: answerWithOverview,
+  improve: answerWithNextSteps,
+  overview: answerWithOverview,
+  meaning: answerWithOverview,
+  thanks: () => ({ paragraphs: ['You’re welcome. Ask again whenever you like.'] }),
+  greeting: () => ({ paragraphs: ['Hello. I answer from the results and logs saved on this phone.', CAPABILITIES] }),
+};
+// These still make sense beside a word that the coach does not know. "Is zinc worrying?" does not.
+const SELF_CONTAINED_INTENTS: Intent[] = ['medicine', 'doctorQuestions', 'recheck', 'diagnosis', 'diet', 'overview'];
+
+function answerWithoutSubject({ intents, hasUnknownSubject }: Topic, data: AnswerData): Answer | null {
+  const [intent] = intents;
+  const isAnswerable = !hasUnknownSubject || intents.some((candidate) => SELF_CONTAINED_INTENTS.includes(candidate));
+  if (intent && isAnswerable) return GENERAL_ANSWERS[intent](data);
+  return {
+    paragraphs: [
+      `That question is beyond me: I can’t match it to a result, habit or score saved for ${getName(data)}. For anything medical, ask a doctor or pharmacist.`,
+      CAPABILITIES,
+    ],
+  };
+}
+
+/** Returns true when `question` quotes a number that is not the saved value of any of its markers. */
+function hasUnsavedValue(question: string, markers: AnswerData['markers']): boolean {
+  const numbers = question.match(/\b\d+(?:[.,]\d+)?\b(?![ -]?(?:year|yr|month|week|day|hour|h\b|oh\b))/gi) ?? [];
+  const values = numbers.filter((text) => !/^20\d\d$/.test(text)).map((text) => Number(text.replace(',', '.')));
+  return values.length > 0 && !markers.some(({ value }) => value !== null && values.includes(value));
+}
+
+function answerAboutSubject(question: string, topic: Topic, data: AnswerData): Answer {
+  const typedBloodPressure = findTypedBloodPressure(question);
+  if (typedBloodPressure) return answerTypedBloodPressure(typedBloodPressure, data);
+
+  const { intents, habits, scores } = topic;
+  const markers = selectTopicMarkers(topic, data.markers);
+  const isAboutMarkers = topic.codes.length + topic.panels.length > 0;
+  const advisedMarkers = isAboutMarkers ? markers : data.markers;
+  return joinAnswers(
+    isAboutMarkers &&
+      hasUnsavedValue(question, markers) && {
+        paragraphs: [
+          '**I have not checked the number in your question.** If it is a new result, add it with Scan to have it graded. If it seems very high or low, get medical advice without waiting.',
+        ],
+      },
+    answerAboutMarkers(topic, data),
+    ...habits.map((habit) => answerAboutHabit(habit, data)),
+    scores.includes('vitality') && answerAboutVitality(data),
+    scores.includes('bioAge') && answerAboutBioAge(data),
+    intents.includes('diet') && answerAboutDiet(advisedMarkers, data),
+    intents.includes('doctorQuestions') && answerWithDoctorQuestions(advisedMarkers, data),
+    intents.includes('recheck') && { paragraphs: [describeNextCheckup(data)] },
+  );
+}
+
+/** Good news about one result never leaves an urgent one unmentioned. */
+function mentionOtherUrgentResults({ markers: usedMarkers }: Required<Answer>, data: AnswerData): Answer | null {
+  const markers = data.markers.filter((marker) => isUrgent(marker) && !usedMarkers.some(({ id }) => id === marker.id));
+  if (usedMarkers.length === 0 || markers.length === 0) return null;
+  const timing = markers.some(({ assessment }) => assessment.urgency === 'critical') ? 'now' : 'promptly';
+  const adverb = usedMarkers.some(isUrgent) ? ' also' : '';
+  return {
+    paragraphs: [`${getPossessive(data)} ${formatNames(markers)} should${adverb} be shown to a doctor ${timing}.`],
+    markers,
+  };
+}
+
+function summarizeUsedData({ markers, sources }: Required<Answer>): string {
+  const results = [...new Set(markers.map((marker) => `${getMarkerName(marker)} ${formatMarkerValue(marker)}`))];
+  const otherCount = results.length - MAX_LISTED_MARKER_COUNT;
+  const listedResults = otherCount > 0 ? [...results.slice(0, MAX_LISTED_MARKER_COUNT), `${otherCount} more`] : results;
+  return [listedResults.join(' · '), [...new Set(sources)].join(' · ')].filter(Boolean).join('\n');
+}
+
+/** Answers a question on the device, from the member's data and the catalog's texts. */
+export function answerFromData(
+  context: QuestionContext,
+  units: BodyUnits,
+): Pick<ChatMessage, 'text' | 'contextSummary'> {
+  const { question, topic } = context;
+  const ageYears = computeAgeYears(context.data.member.birthDate, context.data.today);
+  const data = { ...context.data, ageYears, isChild: ageYears < ADULT_AGE_YEARS, units };
+  const symptomAnswer = answerAboutSymptoms(normalizeQuestion(question), data);
+  const mainAnswer = joinAnswers(
+    { paragraphs: topic.intents.map((intent) => LIMITATIONS[intent]) },
+    symptomAnswer,
+    hasSubject(topic) ? answerAboutSubject(question, topic, data) : !symptomAnswer && answerWithoutSubject(topic, data),
+  );
+  const answer = joinAnswers(mainAnswer, mentionOtherUrgentResults(mainAnswer, data));
+  return { text: [...answer.paragraphs, SAFETY_LINE].join('\n\n'), contextSummary: summarizeUsedData(answer) };
+}

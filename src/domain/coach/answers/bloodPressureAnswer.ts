@@ -1,0 +1,70 @@
+import { formatMarkerValue, formatMeasurement } from '@/format/markers';
+
+import { assessMarker, type Assessment } from '../../lab/assessment';
+import { getBuiltInExplanation } from '../../lab/explanation';
+import { GRADES } from '../../lab/grade';
+import { getHighestUrgency } from '../../lab/urgency';
+import type { TrackedMarker } from '../coachData';
+import { BLOOD_PRESSURE_CODES } from '../topic';
+import { joinSentences, type Answer, type AnswerData } from './answer';
+import { describePosition, describePositionWithRange, formatDate, getPossessive } from './wording';
+
+const CHILD_NOTE = 'A child’s range depends on age and height, so a doctor needs to judge it.';
+
+function describePair(systolicPosition: string, diastolicPosition: string): string {
+  return `The top number is ${systolicPosition}, and the bottom number is ${diastolicPosition}.`;
+}
+
+/** Describes the systolic and diastolic value of one reading together. Returns '' when `markers` holds no such pair. */
+export function describeBloodPressure(markers: TrackedMarker[], data: AnswerData): string {
+  const [systolic, diastolic] = BLOOD_PRESSURE_CODES.map((code) => markers.find((marker) => marker.code === code));
+  if (!systolic || !diastolic || systolic.reportId !== diastolic.reportId) return '';
+
+  const position = describePosition(systolic.assessment);
+  const reading = `**${formatMarkerValue(systolic)}/${formatMeasurement(diastolic)}** on ${formatDate(systolic.reportDate, data)}`;
+  const { previous: previousSystolic } = systolic.change;
+  const { previous: previousDiastolic } = diastolic.change;
+  return joinSentences(
+    position === describePosition(diastolic.assessment)
+      ? `${getPossessive(data)} blood pressure was ${reading}, which is ${position}.`
+      : `${getPossessive(data)} blood pressure was ${reading}. ${describePair(describePositionWithRange(systolic), describePositionWithRange(diastolic))}`,
+    systolic.assessment.ungradedReason === 'child' && CHILD_NOTE,
+    previousSystolic &&
+      previousSystolic.reportId === previousDiastolic?.reportId &&
+      `The reading before was ${formatMarkerValue(previousSystolic)}/${formatMarkerValue(previousDiastolic)}, on ${formatDate(previousSystolic.reportDate, data)}.`,
+  );
+}
+
+/** Grades a reading that is typed in the question, so that it is never answered with an older, saved one. */
+export function answerTypedBloodPressure(values: number[], data: AnswerData): Answer {
+  const fields = { comparator: null, textValue: null, unit: 'mmHg', refLow: null, refHigh: null, expectedText: null };
+  const results = BLOOD_PRESSURE_CODES.map((code, index) => ({
+    code,
+    textValue: null,
+    assessment: assessMarker({ ...fields, code, value: values[index] ?? null }, data.member, data.today),
+  }));
+  const urgency = getHighestUrgency(results.map(({ assessment }) => assessment.urgency));
+  const getGradeIndex = ({ grade }: Assessment): number => GRADES.indexOf(grade ?? 'normal');
+  const [worstResult] = results
+    .filter(({ assessment }) => assessment.urgency === urgency && (urgency !== 'none' || getGradeIndex(assessment) > 0))
+    .sort((first, second) => getGradeIndex(second.assessment) - getGradeIndex(first.assessment));
+  const explanation = worstResult && getBuiltInExplanation(worstResult);
+  const [systolicPosition = '', diastolicPosition = ''] = results.map(({ assessment }) => describePosition(assessment));
+  const reading = `**${values.join('/')} mmHg**`;
+  return {
+    paragraphs: [
+      systolicPosition === diastolicPosition
+        ? `A blood pressure of ${reading} is ${systolicPosition}.`
+        : `That is a blood pressure of ${reading}. ${describePair(systolicPosition, diastolicPosition)}`,
+      data.isChild && CHILD_NOTE,
+      urgency === 'critical'
+        ? 'Measure it again now. If it is still at this level, **get medical advice now**.'
+        : explanation?.lifestyle,
+      urgency === 'critical'
+        ? 'Call emergency services for chest pain, breathlessness, sudden weakness or trouble speaking.'
+        : explanation?.seeDoctor,
+      'A number in a question is not saved. To keep it, add it as a home reading on the Results tab.',
+    ],
+    sources: ['The reading in the question'],
+  };
+}

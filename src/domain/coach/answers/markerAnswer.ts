@@ -1,0 +1,144 @@
+import { formatMeasurement } from '@/format/markers';
+import { capitalizeFirst, formatList } from '@/format/text';
+
+import { getMarkerPanel } from '../../catalog/catalog';
+import { findMarkerText } from '../../catalog/markerTexts';
+import { PANEL_LABELS } from '../../catalog/panels';
+import { formatInlineName } from '../../family/warningText';
+import type { AssessedMarker } from '../../lab/assessment';
+import type { ChangeKind } from '../../lab/change';
+import { getBuiltInExplanation, type Explanation } from '../../lab/explanation';
+import { UNGRADED_NOTES, USUALLY_HARMLESS_NOTE } from '../../lab/notes';
+import { isFlagged, isUrgent, type TrackedMarker } from '../coachData';
+import type { Intent } from '../intents';
+import { BLOOD_PRESSURE_CODES, selectTopicMarkers, type Topic } from '../topic';
+import { formatBulletList, joinAnswers, joinSentences, type Answer, type AnswerData } from './answer';
+import { describeBloodPressure } from './bloodPressureAnswer';
+import {
+  describeCounts,
+  describeListedMarker,
+  describeMovement,
+  describePositionWithRange,
+  formatDate,
+  formatNames,
+  getName,
+  getPossessive,
+} from './wording';
+
+const CHANGE_NOTES: Partial<Record<ChangeKind, string>> = {
+  improved: ', so it has improved',
+  further_out: ', so it is further out',
+};
+const PARTS_BY_INTENT: Partial<Record<Intent, keyof Explanation>> = {
+  meaning: 'meaning',
+  causes: 'causes',
+  improve: 'lifestyle',
+  seeDoctor: 'seeDoctor',
+  diagnosis: 'seeDoctor',
+  medicine: 'seeDoctor',
+};
+
+function describeMarker(marker: TrackedMarker, topic: Topic, data: AnswerData): string {
+  const { assessment, change } = marker;
+  const result = `${formatInlineName(marker)} was **${formatMeasurement(marker)}** on ${formatDate(marker.reportDate, data)}`;
+  const hasExpectedText = assessment.expectedText !== null && !assessment.differsFromExpected;
+  return joinSentences(
+    hasExpectedText
+      ? `${getPossessive(data)} ${result}. The expected result is “${assessment.expectedText}”.`
+      : `${getPossessive(data)} ${result}, which is ${describePositionWithRange(marker)}.`,
+    marker.value !== null && assessment.ungradedReason && UNGRADED_NOTES[assessment.ungradedReason],
+    change.previous
+      ? capitalizeFirst(
+          `${describeMovement(marker)} on ${formatDate(change.previous.reportDate, data)}${CHANGE_NOTES[change.kind] ?? ''}.`,
+        )
+      : topic.intents.includes('change') && 'It is the first saved result, so there is no trend yet.',
+  );
+}
+
+function describeMarkers(markers: TrackedMarker[], topic: Topic, data: AnswerData): string[] {
+  const bloodPressure = describeBloodPressure(markers, data);
+  const otherMarkers = markers.filter(({ code }) => !bloodPressure || !BLOOD_PRESSURE_CODES.includes(code));
+  if (otherMarkers.length <= 2)
+    return [bloodPressure, ...otherMarkers.map((marker) => describeMarker(marker, topic, data))];
+
+  const latestDate =
+    otherMarkers
+      .map((marker) => marker.reportDate)
+      .sort()
+      .at(-1) ?? data.today;
+  const panelLabels = [...new Set(otherMarkers.map(({ code }) => PANEL_LABELS[getMarkerPanel(code)].toLowerCase()))];
+  const heading = `${getPossessive(data)} latest test for ${formatList(panelLabels)} was on ${formatDate(latestDate, data)}. ${describeCounts(otherMarkers)}`;
+  return [
+    bloodPressure,
+    formatBulletList(
+      heading,
+      otherMarkers.map((marker) => describeListedMarker(marker, latestDate, data)),
+    ),
+  ];
+}
+
+/** Returns the parts of the built-in explanation that `intents` ask for. An urgent result always gets `seeDoctor`. */
+function selectExplanationParts(marker: AssessedMarker, intents: Intent[]): Answer['paragraphs'] {
+  const fields = new Set(intents.flatMap((intent) => PARTS_BY_INTENT[intent] ?? []));
+  const isOpenQuestion = intents.every((intent) => ['meaning', 'overview', 'change', 'thanks'].includes(intent));
+  if (isOpenQuestion && isFlagged(marker)) fields.add('lifestyle').add('seeDoctor');
+  if (isUrgent(marker)) fields.add('seeDoctor');
+  const explanation = getBuiltInExplanation(marker);
+  return [
+    marker.assessment.isUsuallyHarmless && USUALLY_HARMLESS_NOTE,
+    ...(['meaning', 'causes', 'lifestyle', 'seeDoctor'] as const).map(
+      (field) => fields.has(field) && explanation[field],
+    ),
+  ];
+}
+
+/** Variants of one test share a stem, such as free_t4 and total_t4, or every glucose code. */
+function getCodeStem(code: string): string {
+  return code.replace(/^(free|total|hs)_|_(pct|abs|total|cv|sd|mass|molar)$/, '').replace(/^glucose_.*/, 'glucose');
+}
+
+function describeMissingResults(topic: Topic, markers: TrackedMarker[], data: AnswerData): Answer {
+  const missingPanels = topic.panels.filter((panel) => !markers.some(({ code }) => getMarkerPanel(code) === panel));
+  const missingCodes = topic.codes.filter(
+    (code, index) =>
+      !topic.panels.includes(getMarkerPanel(code)) &&
+      ![...markers.map((marker) => marker.code), ...topic.codes.slice(0, index)]
+        .map(getCodeStem)
+        .includes(getCodeStem(code)),
+  );
+  const isBloodPressureMissing = BLOOD_PRESSURE_CODES.every((code) => missingCodes.includes(code));
+  const testCodes = missingCodes.filter((code) => !isBloodPressureMissing || !BLOOD_PRESSURE_CODES.includes(code));
+  const names = [
+    ...missingPanels.map((panel) => PANEL_LABELS[panel].toLowerCase()),
+    formatNames(
+      testCodes.map((code) => ({ code, name: code })),
+      'or',
+    ),
+  ].filter(Boolean);
+  return {
+    paragraphs: [
+      isBloodPressureMissing &&
+        `No blood pressure reading is saved for ${getName(data)}. You can add a home reading on the Results tab.`,
+      names.length > 0 && `No saved report for ${getName(data)} has measured ${formatList(names, 'or')}.`,
+      markers.length === 0 && testCodes.length === 1 && `About this test: ${findMarkerText(testCodes[0] ?? '')?.about}`,
+      markers.length === 0 &&
+        names.length > 0 &&
+        'If another report has it, scan that one. A doctor can say whether the test is needed.',
+    ],
+  };
+}
+
+/** Answers a question that names markers or panels. */
+export function answerAboutMarkers(topic: Topic, data: AnswerData): Answer {
+  const markers = selectTopicMarkers(topic, data.markers);
+  const [worstMarker] = markers;
+  const missingResults = describeMissingResults(topic, markers, data);
+  if (!worstMarker) return missingResults;
+
+  const parts = selectExplanationParts(worstMarker, topic.intents);
+  const isSingleSubject = markers.length === 1 || markers.every(({ code }) => BLOOD_PRESSURE_CODES.includes(code));
+  const advice = isSingleSubject ? parts : [formatBulletList(`About ${formatInlineName(worstMarker)}:`, parts)];
+  return joinAnswers({ paragraphs: describeMarkers(markers, topic, data), markers }, missingResults, {
+    paragraphs: advice,
+  });
+}

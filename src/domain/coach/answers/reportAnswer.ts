@@ -1,0 +1,80 @@
+import { formatCount } from '@/format/text';
+
+import type { ChangeKind } from '../../lab/change';
+import { getBuiltInExplanation } from '../../lab/explanation';
+import { isFlagged, isUrgent, listLatestReportMarkers, type TrackedMarker } from '../coachData';
+import { BLOOD_PRESSURE_CODES } from '../topic';
+import { formatBulletList, joinSentences, type Answer, type AnswerData } from './answer';
+import { describeBloodPressure } from './bloodPressureAnswer';
+import { HABITS_SOURCE } from './scoreAnswer';
+import {
+  describeCounts,
+  describeListedMarker,
+  describeMissingReport,
+  formatDate,
+  formatNames,
+  getPossessive,
+} from './wording';
+
+export function answerWithOverview(data: AnswerData): Answer {
+  const reportMarkers = listLatestReportMarkers(data);
+  const reportDate = reportMarkers[0]?.reportDate;
+  const bloodPressure = describeBloodPressure(data.markers, data);
+  const isBloodPressure = ({ code }: TrackedMarker): boolean =>
+    bloodPressure !== '' && BLOOD_PRESSURE_CODES.includes(code);
+  const urgentMarker = data.markers.find(isUrgent);
+  const flaggedMarkers = data.markers.filter((marker) => isFlagged(marker) && !isBloodPressure(marker));
+  return {
+    paragraphs: [
+      reportDate
+        ? `${getPossessive(data)} latest report is from ${formatDate(reportDate, data)}. ${describeCounts(reportMarkers)}`
+        : describeMissingReport(data),
+      formatBulletList(
+        'Worth a look:',
+        flaggedMarkers.map((marker) => describeListedMarker(marker, reportDate, data)),
+      ),
+      bloodPressure,
+      urgentMarker && `**Start with ${formatNames([urgentMarker])}.** ${getBuiltInExplanation(urgentMarker).seeDoctor}`,
+      data.vitality && `This week’s habits give a Vitality Score of **${data.vitality.score} of 100**.`,
+    ],
+    markers: [...flaggedMarkers, ...data.markers.filter(isBloodPressure), ...reportMarkers],
+    sources: data.vitality ? [HABITS_SOURCE] : [],
+  };
+}
+
+export function answerAboutChanges(data: AnswerData): Answer {
+  const markers = listLatestReportMarkers(data);
+  const reportDate = markers[0]?.reportDate;
+  if (!reportDate) return { paragraphs: [describeMissingReport(data)] };
+
+  const report = `${getPossessive(data)} report of ${formatDate(reportDate, data)}`;
+  const selectMarkers = (kind: ChangeKind): TrackedMarker[] => markers.filter(({ change }) => change.kind === kind);
+  const formatGroup = (heading: string, kind: ChangeKind): string =>
+    formatBulletList(
+      heading,
+      selectMarkers(kind).map((marker) => describeListedMarker(marker, reportDate, data)),
+    );
+  const newMarkers = selectMarkers('new');
+  const incomparableMarkers = selectMarkers('not_comparable');
+  if (newMarkers.length === markers.length) {
+    return {
+      paragraphs: [
+        `${report} is the first with these tests, so there is nothing to compare yet. ${describeCounts(markers)}`,
+      ],
+      markers,
+    };
+  }
+  return {
+    paragraphs: [
+      `${report}, against each test’s previous result: **${selectMarkers('further_out').length} further out**, **${selectMarkers('improved').length} improved** and ${selectMarkers('steady').length} steady.`,
+      formatGroup('Further out:', 'further_out'),
+      formatGroup('Improved:', 'improved'),
+      joinSentences(
+        newMarkers.length > 0 && `Measured for the first time: ${formatNames(newMarkers)}.`,
+        incomparableMarkers.length > 0 && `${formatCount(incomparableMarkers.length, 'result')} could not be compared.`,
+      ),
+    ],
+    markers,
+    sources: ['Previous results'],
+  };
+}

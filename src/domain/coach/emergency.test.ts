@@ -1,0 +1,46 @@
+import { findEmergencyAdvice } from './emergency';
+
+test.each([
+  'Dad has chest pain',
+  'his chest feels really tight',
+  'chestpain since an hour',
+  'pressure in my chest',
+  'Mum can’t breathe',
+  'she is having trouble breathing',
+  'SHORT OF BREATH',
+  'I think he is having a stroke',
+  'is this a heart attack?',
+  'her face is drooping',
+  'his speech is slurred',
+  'he cant lift his left arm',
+  'numb on one side',
+  'Dad collapsed',
+  'the baby won’t wake up',
+  'she is vomiting blood',
+  'his throat is swelling',
+  'he took too many of his pills',
+  'no chest pain but he fainted',
+])('advises calling emergency services for "%s"', (message) => {
+  expect(findEmergencyAdvice(message)).toContain('Call your local emergency number now');
+});
+
+test.each([
+  'I want to kill myself',
+  'my son is self-harming',
+  'she has suicidal thoughts',
+  'I don’t want to live anymore',
+])('names a crisis line for "%s"', (message) => {
+  expect(findEmergencyAdvice(message)).toContain('crisis line');
+});
+
+test.each([
+  'Is Dad’s blood pressure okay?',
+  'Does LDL raise the risk of a stroke?',
+  'How do I prevent a heart attack?',
+  'Do breathing exercises help sleep?',
+  'I want to diet',
+  'He has no chest pain. Is his LDL okay?',
+  'He can’t wake up in the morning',
+])('finds no emergency in "%s"', (message) => {
+  expect(findEmergencyAdvice(message)).toBeNull();
+});

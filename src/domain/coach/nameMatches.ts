@@ -1,0 +1,79 @@
+import { createWordSet, tokenizeText, type Token } from './tokens';
+
+export interface NameMatch {
+  firstIndex: number;
+  lastIndex: number;
+}
+
+// Part of a longer name that identifies nobody on its own.
+const TITLES = createWordSet('mr mrs ms miss dr sir jr sr the of and my our little big old baby law');
+const MONTHS = createWordSet('jan mar april may june jun july august summer autumn winter');
+// A question can start with one of these, so an initial capital does not make it a name.
+const FUNCTION_WORDS = createWordSet(
+  'will may can do does an a i me he so in on to no my be is has was his this ok how than the too you we any all per',
+);
+const CONTENT_WORDS = createWordSet(`
+  mark bill pat sue grace hope joy faith max min rose art ray dawn eve chance rich sunny ginger olive honey candy berry
+  cherry basil sage rosemary pepper drew grant long low young sun man guy don ben ed al lily iris amber ruby red white
+  brown green black day best good small short strong rice lamb bean ham cook park walker miles hale test user self`);
+
+const WORDS_BEFORE_NAME = createWordSet(`
+  is was does did has should can could would will about for with help tell give how hows son daughter wife husband`);
+const WORDS_AFTER_NAME = createWordSet(`
+  and or is isn was wasn has hasn had does doesn did didn should can needs feels felt seems sleeps slept drinks drank
+  eats ate walks weighs takes took wants gets got says said keeps went`);
+const WORDS_BEFORE_DATE = createWordSet('in since from until till by last next this before after during of early late');
+const WORDS_AFTER_VERB = createWordSet('i it he she we they you this that these the a an my his her');
+
+function isOrdinaryWord(word: string): boolean {
+  return FUNCTION_WORDS.has(word) || CONTENT_WORDS.has(word) || MONTHS.has(word) || /^\d+$/.test(word);
+}
+
+/** Decides from its neighbours whether an ordinary word, such as "will" or "May", is used as a name. */
+function isUsedAsName(token: Token, previousWord = '', nextWord = ''): boolean {
+  if (token.isPossessive) return true;
+  if (/^\d/.test(token.word)) return false;
+  const isBesideNumber = /^(\d+|st|nd|rd|th)$/.test(previousWord) || /^\d/.test(nextWord);
+  if (MONTHS.has(token.word) && (WORDS_BEFORE_DATE.has(previousWord) || isBesideNumber)) return false;
+  if (WORDS_AFTER_NAME.has(nextWord) || /[^e]ed$/.test(nextWord)) return true;
+  if (!token.startsSentence) return token.isCapitalized || WORDS_BEFORE_NAME.has(previousWord);
+  return nextWord === '' || !(FUNCTION_WORDS.has(token.word) || WORDS_AFTER_VERB.has(nextWord));
+}
+
+function listWords(text: string): string[] {
+  return tokenizeText(text).map((token) => token.word);
+}
+
+/** Returns the full name, then each part of it that can identify the person, as lists of words. */
+function listNameVariants(name: string): string[][] {
+  const parts = name.split(/[\s\-–.,()/]+/).map(listWords);
+  const identifyingParts = parts.filter(
+    (words) => !/^([a-z]?|\d+)$/.test(words.join('')) && !TITLES.has(words.join('')),
+  );
+  return [listWords(name), ...identifyingParts].filter((words) => words.length > 0);
+}
+
+function matchesVariant(tokens: Token[], index: number, variant: string[]): boolean {
+  const hasWords = variant.every((expectedWord, offset) => {
+    const word = tokens[index + offset]?.word ?? '';
+    // People leave out the apostrophe: "Mayas iron".
+    return word === expectedWord || (word === `${expectedWord}s` && word.length > 3 && !isOrdinaryWord(word));
+  });
+  const token = tokens[index];
+  if (!hasWords || !token) return false;
+  if (variant.length > 1 || !isOrdinaryWord(token.word)) return true;
+  return isUsedAsName(token, token.startsSentence ? '' : tokens[index - 1]?.word, tokens[index + 1]?.word);
+}
+
+/** Returns the token ranges in which `name`, or a part of it, is used as a name. */
+export function findNameMatches(tokens: Token[], name: string): NameMatch[] {
+  const variants = listNameVariants(name);
+  const matches: NameMatch[] = [];
+  for (let index = 0; index < tokens.length; index += 1) {
+    const variant = variants.find((candidate) => matchesVariant(tokens, index, candidate));
+    if (!variant) continue;
+    matches.push({ firstIndex: index, lastIndex: index + variant.length - 1 });
+    index += variant.length - 1;
+  }
+  return matches;
+}

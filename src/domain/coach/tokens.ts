@@ -1,0 +1,41 @@
+export interface Token {
+  /** Lower case, without accents or a possessive suffix. */
+  word: string;
+  /** Offsets of `word` in the source text; `end` excludes a possessive suffix. */
+  start: number;
+  end: number;
+  isPossessive: boolean;
+  isCapitalized: boolean;
+  startsSentence: boolean;
+}
+
+// Thai, kana, Han and Hangul attach particles to a name without a space, so each of their characters is a token.
+const UNSPACED_CHARACTER = '[\\u0e00-\\u0e7f\\u3040-\\u30ff\\u3400-\\u9fff\\uac00-\\ud7af]';
+const TOKEN_PATTERN = new RegExp(
+  `(${UNSPACED_CHARACTER}|(?:(?!${UNSPACED_CHARACTER})[\\p{L}\\p{M}])+|\\d+)(['’‘\`´][sS](?!\\p{L}))?`,
+  'gu',
+);
+
+export function tokenizeText(text: string): Token[] {
+  let previousEnd = 0;
+  return Array.from(text.matchAll(TOKEN_PATTERN), (match, index) => {
+    const [matchedText, source = '', suffix] = match;
+    const separator = text.slice(previousEnd, match.index);
+    previousEnd = match.index + matchedText.length;
+    return {
+      word: source
+        .normalize('NFD')
+        .replace(/[\u0300-\u036f]/g, '')
+        .toLowerCase(),
+      start: match.index,
+      end: match.index + source.length,
+      isPossessive: suffix !== undefined,
+      isCapitalized: /^\p{Lu}\p{Ll}/u.test(source),
+      startsSentence: index === 0 || /[.!?\n•]/.test(separator),
+    };
+  });
+}
+
+export function createWordSet(words: string): ReadonlySet<string> {
+  return new Set(words.trim().split(/\s+/));
+}

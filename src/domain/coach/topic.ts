@@ -1,0 +1,99 @@
+import { findDefinition, getMarkerPanel } from '../catalog/catalog';
+import { findMentions } from '../catalog/mentions';
+import type { Panel } from '../catalog/panels';
+import { isOneEditApart, splitWords } from '../catalog/tokens';
+import { HABITS, type Habit } from '../habits/habit';
+import type { AssessedMarker } from '../lab/assessment';
+import { findIntents, hasSpecificWord, type Intent } from './intents';
+
+const SCORES = ['vitality', 'bioAge'] as const;
+
+type Score = (typeof SCORES)[number];
+
+/** What a question is about, and what it asks. */
+export interface Topic {
+  codes: string[];
+  panels: Panel[];
+  habits: Habit[];
+  scores: Score[];
+  intents: Intent[];
+  /** True when the question names nothing above, and has a word that the coach does not know. */
+  hasUnknownSubject: boolean;
+}
+
+export const BLOOD_PRESSURE_CODES = ['systolic_bp', 'diastolic_bp'];
+
+const SUBJECT_PATTERNS: Record<Habit | Score, RegExp> = {
+  sleep: /\b(sleep\w*|slept|insomnia|bed|bedtime|naps?|habits)\b/,
+  water:
+    /\b(water|(de)?hydrat\w+|fluids?|drink(s|ing)? (enough|more)|how much (should|does|do) (\w+ ){1,2}drink|habits)\b/,
+  steps:
+    /\b(steps|step (count|goal)|walk\w*|exercis\w+|active|activity|workouts?|work out|gym|running|moving|habits)\b/,
+  weight:
+    /\b(weigh\w*|(over|under)weight|obes\w+|bmi|body mass|too (fat|thin|heavy)|lose (\w+ ){0,2}(fat|kg|kilos|pounds|lbs)|calories)\b/,
+  vitality: /\b(vitality|scores?|streak)\b/,
+  bioAge: /\b((bio|biological|body|real|heart|cardio|metabolic|pheno) ?age|aging|ageing|older than|younger|how old)\b/,
+};
+
+const OFTEN_MISSPELLED_WORDS = [
+  ...['cholesterol', 'triglycerides', 'glucose', 'hemoglobin', 'creatinine', 'ferritin', 'thyroid', 'potassium'],
+  ...['pressure', 'diabetes', 'platelets', 'bilirubin', 'magnesium', 'biological', 'vitality', 'exercise'],
+];
+const FOLLOW_UP_PATTERN =
+  /\b(it|its|this(?! week| report| month)|that|thats|these|those|they|them)\b|^(and |but |so )?(why|how|how come|how so)$/;
+
+export function hasSubject({ codes, panels, habits, scores }: Omit<Topic, 'intents' | 'hasUnknownSubject'>): boolean {
+  return codes.length + panels.length + habits.length + scores.length > 0;
+}
+
+export function selectTopicMarkers<Item extends AssessedMarker>({ codes, panels }: Topic, markers: Item[]): Item[] {
+  return markers.filter(({ code }) => codes.includes(code) || panels.includes(getMarkerPanel(code)));
+}
+
+/** Returns the systolic and diastolic value of a reading typed as "150/95" or "150 over 95". */
+export function findTypedBloodPressure(question: string): number[] | null {
+  const [, systolic = 0, diastolic = 0] = /\b(\d{2,3}) ?(?:\/|over) ?(\d{2,3})\b/i.exec(question)?.map(Number) ?? [];
+  return systolic >= 60 && systolic <= 300 && diastolic >= 30 && diastolic < systolic ? [systolic, diastolic] : null;
+}
+
+export function normalizeQuestion(question: string): string {
+  return splitWords(question.replace(/['’[\]]/g, ''))
+    .map((word) => OFTEN_MISSPELLED_WORDS.find((spelling) => isOneEditApart(word, spelling)) ?? word)
+    .join(' ');
+}
+
+function parseQuestion(question: string, markers: AssessedMarker[]): Topic {
+  const text = normalizeQuestion(question);
+  const intents = findIntents(text);
+  // On its own, "sugar" means the blood test unless the question is about food.
+  const mentions = findMentions(
+    intents.includes('diet') ? text : text.replace(/\b(fasting )?(blood )?sugars?\b/g, '$1blood sugar'),
+  );
+  const isAboutHeart = /\b(heart|cardiovascular)\b(?! (rate|age))/.test(text);
+  const unlistedMarkers = markers.filter(({ code, name }) => {
+    const phrase = findDefinition(code) ? '' : normalizeQuestion(name.replace(/[(,].*/, ''));
+    return phrase.length > 2 && ` ${text} `.includes(` ${phrase} `);
+  });
+  const subject = {
+    codes: [
+      // The weight answer covers BMI, which is usually computed and not measured.
+      ...mentions.codes.filter((code) => code !== 'bmi'),
+      ...unlistedMarkers.map(({ code }) => code),
+      ...(isAboutHeart || findTypedBloodPressure(question) ? BLOOD_PRESSURE_CODES : []),
+    ],
+    panels: isAboutHeart ? [...mentions.panels, 'lipids' as const] : mentions.panels,
+    habits: HABITS.filter((habit) => SUBJECT_PATTERNS[habit].test(text.replace(/\b(next|what|first) steps\b/, ''))),
+    scores: SCORES.filter((score) => SUBJECT_PATTERNS[score].test(text)),
+  };
+  return { ...subject, intents, hasUnknownSubject: !hasSubject(subject) && hasSpecificWord(text) };
+}
+
+/** Returns the topic of the last of `questions`. A follow-up such as "Why is it high?" takes the earlier subject. */
+export function findTopic(questions: string[], markers: AssessedMarker[]): Topic {
+  const question = questions.at(-1) ?? '';
+  const topic = parseQuestion(question, markers);
+  const isFollowUp =
+    !hasSubject(topic) && !topic.hasUnknownSubject && FOLLOW_UP_PATTERN.test(normalizeQuestion(question));
+  if (!isFollowUp || questions.length === 1) return topic;
+  return { ...findTopic(questions.slice(0, -1), markers), intents: topic.intents };
+}
