@@ -60,10 +60,6 @@ export function getMarkerPanel(code: string): Panel {
   return findDefinition(code)?.panel ?? (code.startsWith('custom:urine:') ? 'urine' : 'other');
 }
 
-export function listPanelCodes(panel: Panel): string[] {
-  return FACTS_BY_PANEL[panel].map((facts) => facts.code);
-}
-
 /** Returns the units in which the marker is reported, the canonical one first. The unit of a ratio is ''. */
 export function listUnits(code: string): string[] {
   return Object.keys(findDefinition(code)?.units ?? {});

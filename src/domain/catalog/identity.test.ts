@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { resolveMarkerCode } from '@/domain/catalog/identity';
 import { markerSchema } from '@/domain/records';
@@ -12,6 +12,8 @@ describe('names', () => {
     'ALT (SGPT)',
     'SGPT/ALT',
     'Serum ALT level',
+    'ALT UV kinetic',
+    'ALT 丙胺酸轉胺酶',
     '12. ALT (UV without P5P)',
   ])('resolves %j to alt', (name) => {
     expect(resolveMarkerCode({ name, unit: 'U/L' })).toBe('alt');
@@ -64,6 +66,7 @@ describe('names', () => {
     ['Hemoglobin A2', '%'],
     ['Prothrombin time (control)', 's'],
     ['Albumin', 'mg/L'],
+    ['Ca++', 'mmol/L'],
     ['前白蛋白', 'g/L'],
   ])('gives %j in %j no catalog code', (name, unit) => {
     expect(resolveMarkerCode({ name, unit })).toMatch(/^custom:/);

@@ -105,13 +105,16 @@ export function createCustomCode(row: PrintedRow): string {
 }
 
 /** Electrolyte panels print ionised calcium as plain "Calcium". Taken for the total, a normal value would be critical. */
-function hasIonizedCalciumRange({ unit, refHigh }: PrintedRow): boolean {
-  return (computeBoundFactor('calcium_ionized', unit, refHigh) ?? Infinity) <= SAME_BOUND_FACTOR;
+function resolveCalciumCode(row: PrintedRow): string {
+  const boundFactor = computeBoundFactor('calcium_ionized', row.unit, row.refHigh);
+  if (boundFactor !== null) return boundFactor <= SAME_BOUND_FACTOR ? 'calcium_ionized' : 'calcium';
+  // "Ca++" is printed for both, so without a range it is ambiguous.
+  return row.name.includes('++') ? createCustomCode(row) : 'calcium';
 }
 
 /** Returns the catalog code of a row. An unknown or ambiguous row gets a stable `custom:` code, never a guess. */
 export function resolveMarkerCode(row: PrintedRow): string {
   const [candidate, ...otherCandidates] = listCandidates(row);
   if (candidate === undefined || otherCandidates.length > 0) return createCustomCode(row);
-  return candidate.code === 'calcium' && hasIonizedCalciumRange(row) ? 'calcium_ionized' : candidate.code;
+  return candidate.code === 'calcium' ? resolveCalciumCode(row) : candidate.code;
 }

@@ -69,9 +69,15 @@ function matchBracketedName(text: string): NameMatch {
 export function matchName(name: string): NameMatch {
   const text = foldText(name).replace(IGNORED_PHRASE_PATTERN, '').trim();
   const variants = [text, text.replace(AFFIX_PATTERN, '')];
-  const attempts = [
-    ...variants.map((variant) => ({ aliases: matchPhrase(variant), isPartial: false })),
-    ...variants.map(matchBracketedName),
-  ].filter((attempt) => attempt.aliases.length > 0);
+  for (const variant of variants) {
+    const aliases = matchPhrase(variant);
+    if (aliases.length > 0) return { aliases, isPartial: false };
+  }
+
+  // The Chinese half of a bilingual name is another name, like one in brackets.
+  const attempts = variants
+    .map((variant) => matchBracketedName(variant.replace(/(^|\s)([\u4e00-\u9fff]+)(?=\s|$)/g, ' ($2)')))
+    .concat(variants.map(matchBracketedName))
+    .filter((attempt) => attempt.aliases.length > 0);
   return attempts.find((attempt) => !attempt.isPartial) ?? attempts[0] ?? { aliases: [], isPartial: false };
 }

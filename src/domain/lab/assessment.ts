@@ -45,7 +45,7 @@ type MarkerResult = Pick<
 type Demographics = Pick<Member, 'sex' | 'birthDate'>;
 type RangeSelection = Pick<Assessment, 'range' | 'rangeSource' | 'ungradedReason'>;
 
-const ADULT_AGE_YEARS = 18;
+export const ADULT_AGE_YEARS = 18;
 
 function selectRange(marker: MarkerResult, sex: Sex, isChild: boolean): RangeSelection {
   if (marker.refLow !== null || marker.refHigh !== null) {
@@ -113,8 +113,4 @@ export function assessMarker(marker: MarkerResult, member: Demographics, reportD
     differsFromExpected: range === null && isUnexpectedDipstickValue(marker),
     isChild,
   };
-}
-
-export function assessMarkers(markers: DatedMarker[], member: Demographics): AssessedMarker[] {
-  return markers.map((marker) => ({ ...marker, assessment: assessMarker(marker, member, marker.reportDate) }));
 }

@@ -11,7 +11,7 @@ export interface Explanation {
   seeDoctor: string;
 }
 
-function joinSentences(...sentences: (string | false | undefined)[]): string {
+export function joinSentences(...sentences: (string | false | null | undefined)[]): string {
   return sentences.filter(Boolean).join(' ');
 }
 

@@ -23,7 +23,7 @@ export const URINE_MARKERS: MarkerFacts[] = [
     name: 'Urine pH',
     loinc: '2756-5',
     aliases: {
-      en: ['urine reaction', 'urine reaction pH'],
+      en: ['urine reaction'],
       de: ['Urin-pH'],
       fr: ['pH urinaire'],
       es: ['pH de orina'],
