@@ -12,13 +12,14 @@ from typing import Annotated, Literal
 from fastapi import APIRouter, Header, Request
 from pydantic import Field
 
-from dev.ai_canned_output import CANNED_MODEL_OUTPUTS
+from dev.ai_canned_output import CANNED_MODEL_OUTPUTS, extract_canned_report
 from labkin.ai.dependencies import get_configured_model
 from labkin.ai.model_client import Model, Output, Prompt
 from labkin.ai.schemas import StrictSchema
 from labkin.app import Dependency
 from labkin.auth.errors import InvalidTokenError
 from labkin.errors import ServiceUnavailableError
+from labkin.extraction.router import Extractor, get_extractor
 
 MAX_RECORDED_INPUT_COUNT = 100
 
@@ -44,7 +45,10 @@ class AiStandIn:
     def __init__(self) -> None:
         self._switches: dict[str | None, Switches] = {}
         self._models: dict[str | None, CannedModel] = {}
-        self.overrides: dict[Dependency, Dependency] = {get_configured_model: self._get_model}
+        self.overrides: dict[Dependency, Dependency] = {
+            get_configured_model: self._get_model,
+            get_extractor: self._get_extractor,
+        }
         self.router = APIRouter(prefix="/ai-stand-in")
         self.router.put("")(self._set_switches)
         self.router.get("/inputs")(self._list_inputs)
@@ -64,6 +68,10 @@ class AiStandIn:
         if request.method == "POST":
             await inject_faults(switches)
         return self._models[device_id] if switches.enabled else await get_configured_model(request)
+
+    async def _get_extractor(self, request: Request, device_id: DeviceIdHeader = None) -> Extractor:
+        is_enabled = self._switches.get(device_id, Switches()).enabled
+        return extract_canned_report if is_enabled else await get_extractor(request)
 
 
 async def inject_faults(switches: Switches) -> None:
