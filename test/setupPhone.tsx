@@ -11,10 +11,7 @@ jest.mock('expo-network', () => ({ useNetworkState: () => ({ isConnected: true }
 
 // The router's test library registers Reanimated's own mock, which lacks useReducedMotion.
 jest.requireActual('expo-router/testing-library');
-jest.doMock('react-native-reanimated', () => ({
-  ...jest.requireActual('react-native-reanimated/mock'),
-  useReducedMotion: () => true,
-}));
+Object.assign(jest.requireMock('react-native-reanimated'), { useReducedMotion: () => true });
 
 beforeEach(() => {
   resetPreferences();

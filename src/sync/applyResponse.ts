@@ -4,7 +4,7 @@ import type { Session, Transaction } from '@/storage/database';
 import { moveMemberData, redirectMember, replaceMemberId } from '@/storage/records/moveMember';
 import { COPIED_TYPES } from '@/storage/records/copy';
 import { mergeRecords } from '@/storage/records/merge';
-import { getRowsById } from '@/storage/records/rows';
+import { eraseRows, getRowsById } from '@/storage/records/rows';
 import { recordTables } from '@/storage/records/tables';
 import { getSyncState, updateSyncState } from '@/storage/repositories/syncState';
 import { tombstones } from '@/storage/schema/records';
@@ -42,9 +42,10 @@ async function moveLostMember(transaction: Transaction, userId: string, entry: L
   const rows = await getRowsById(transaction, 'member', [memberId, movedToMemberId]);
   const [member, copy] = [rows.get(memberId), rows.get(movedToMemberId)];
   await transaction.delete(syncCursors).where(eq(syncCursors.memberId, memberId));
+  if (!member) return eraseRows(transaction, 'member', [memberId]);
   // A backup restored before signing in can hold a member whose id belongs to another account.
-  if (member?.remoteVersion === 0) return replaceMemberId(transaction, member, userId);
-  if (member?.isDirty && copy) {
+  if (member.remoteVersion === 0) return replaceMemberId(transaction, member, userId);
+  if (member.isDirty && copy) {
     await mergeRecords(transaction, 'member', [{ ...member, id: copy.id, relation: copy.relation }]);
   }
   await moveMemberData(transaction, memberId, movedToMemberId, 'dirty');

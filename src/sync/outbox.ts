@@ -87,7 +87,8 @@ export function markClean(transaction: Transaction, change: Change): Promise<voi
   return updateUploaded(transaction, change, { isDirty: false });
 }
 
-/** A rejected record stays dirty. A rejected deletion has nothing left to keep. */
+/** A rejected record stays dirty. A rejected deletion is dropped, unless it moves to the member's copy. */
 export function markRejected(transaction: Transaction, change: Change, syncErrorCode: string): Promise<void> {
-  return updateUploaded(transaction, change, change.payload ? { syncErrorCode } : { isDirty: false });
+  const isMoving = syncErrorCode === 'access_lost' && change.type !== 'member';
+  return updateUploaded(transaction, change, change.payload || isMoving ? { syncErrorCode } : { isDirty: false });
 }
