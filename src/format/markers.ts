@@ -11,15 +11,35 @@ export function formatMarkerValue(
   return `${marker.comparator ?? ''}${formatFixed(marker.value, marker.fractionDigitCount)}`;
 }
 
-/** Formats a result with its unit: "7.0 mmol/L", "6.4%". */
+/** Puts a multiplication sign before a unit that starts with a digit, which would otherwise run into the value. */
+export function formatUnit(unit: string): string {
+  return /^\d/.test(unit) ? `× ${unit}` : unit;
+}
+
+/** Formats `marker` in the unit of `target`, where it equals `value`. Keeps at least two significant digits. */
+export function formatConvertedValue(marker: Marker, value: number, target: Marker): string {
+  if (value === marker.value) return formatMarkerValue(marker);
+  const minDigitCount = value === 0 ? 0 : 1 - Math.floor(Math.log10(Math.abs(value)));
+  return formatMarkerValue({
+    ...marker,
+    value,
+    fractionDigitCount: Math.max(target.fractionDigitCount, minDigitCount),
+  });
+}
+
+/** Formats a result with its unit: "7.0 mmol/L", "6.4%", "245 × 10⁹/L". */
 export function formatMeasurement(marker: Marker): string {
-  return `${formatMarkerValue(marker)}${marker.unit === '%' ? '' : ' '}${marker.unit}`.trim();
+  return `${formatMarkerValue(marker)}${marker.unit === '%' ? '' : ' '}${formatUnit(marker.unit)}`.trim();
+}
+
+export function formatBound(bound: number): string {
+  return formatNumber(bound, 6);
 }
 
 /** Formats the range that graded the marker: "3.9–6.1", "under 3.4", "over 60". */
 export function formatRange({ assessment }: AssessedMarker): string | null {
   const [low, high] = [assessment.range?.low, assessment.range?.high].map((bound) =>
-    typeof bound === 'number' ? formatNumber(bound, 6) : null,
+    typeof bound === 'number' ? formatBound(bound) : null,
   );
   if (low && high) return `${low}–${high}`;
   if (high) return `under ${high}`;

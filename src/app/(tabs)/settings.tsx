@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { BackupSection } from '@/components/backup/BackupSection';
+import { ConsentSection } from '@/components/coach/ConsentSection';
 import { AppLockRow } from '@/components/lock/AppLockRow';
 import { AboutSection } from '@/components/settings/AboutSection';
+import { DeleteLocalDataSection } from '@/components/settings/DeleteLocalDataSection';
 import { PreferencesSection } from '@/components/settings/PreferencesSection';
 import { ProfileSection } from '@/components/settings/ProfileSection';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -17,7 +20,10 @@ export default function SettingsTab(): ReactElement {
       <ListGroup>
         <AppLockRow />
       </ListGroup>
+      <ConsentSection />
+      <BackupSection />
       <AboutSection />
+      <DeleteLocalDataSection />
     </TabScreen>
   );
 }

@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useRouter } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
@@ -7,8 +8,9 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { TranslucentFill } from '@/components/ui/TranslucentFill';
+import { withOpacity } from '@/theme/colors';
 import { radius, spacing, TAB_BAR_HEIGHT } from '@/theme/metrics';
-import { createThemedStyles } from '@/theme/useTheme';
+import { createThemedStyles, useTheme } from '@/theme/useTheme';
 
 import { useTabBarInsets } from './useTabBarInsets';
 
@@ -20,6 +22,7 @@ const tabs: { routeName: string; label: string; icon: IconName; selectedIcon: Ic
 ];
 
 export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
+  const { colors } = useTheme();
   const styles = useStyles();
   const router = useRouter();
   const { bottomOffset } = useTabBarInsets();
@@ -27,6 +30,10 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactE
 
   return (
     <View style={[styles.bar, { bottom: bottomOffset }]}>
+      <LinearGradient
+        colors={[withOpacity(colors.background, 0), withOpacity(colors.background, 0.92), colors.background]}
+        style={[styles.fade, { bottom: -bottomOffset }]}
+      />
       {/* The shadow is on its own view because the pill clips its blur. */}
       <View style={styles.pillShadow}>
         <View role="tablist" style={styles.pill}>
@@ -68,6 +75,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     gap: 10,
   },
+  fade: { position: 'absolute', top: -spacing.sm, left: -spacing.lg, right: -spacing.lg, pointerEvents: 'none' },
   pillShadow: { flex: 1, borderRadius: radius.pill, boxShadow: colors.floatingShadow },
   pill: {
     flex: 1,

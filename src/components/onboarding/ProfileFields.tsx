@@ -42,7 +42,7 @@ export function ProfileFields(): ReactElement {
         value={sex.field.value}
         onChange={sex.field.onChange}
         error={sex.fieldState.error?.message}
-        hint="As printed on lab reports. Some ranges depend on it."
+        hint="Some lab ranges depend on it."
       />
     </>
   );

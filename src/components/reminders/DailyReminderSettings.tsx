@@ -50,7 +50,7 @@ export function DailyReminderSettings({ members, reminders }: DailyReminderSetti
         <SwitchRow
           icon="alarm-outline"
           title="Daily reminder"
-          subtitle="Skipped on days that are already logged."
+          subtitle="Skips days already logged"
           value={isEnabled}
           onChange={toggleReminder}
         />

@@ -21,7 +21,7 @@ export const limitParagraphs: IconParagraphProps[] = [
   },
   {
     icon: 'options-outline',
-    title: 'A grade is a distance, not a diagnosis',
+    title: 'A grade is not a diagnosis',
     text: 'It says how far a result is from its range. A mild result can matter, and a normal one does not rule out illness.',
   },
   {
@@ -39,7 +39,7 @@ export const limitParagraphs: IconParagraphProps[] = [
 export const privacySummaryParagraphs: IconParagraphProps[] = [
   {
     icon: 'shield-checkmark-outline',
-    title: 'Never sold or shared',
+    title: 'It stays yours',
     text: 'Your health data is never sold or shared.',
   },
   {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { MIN_TARGET_SIZE, spacing } from '@/theme/metrics';
+import { MIN_TARGET_SIZE } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 
 import type { ChoiceProps } from './choice';
@@ -47,7 +47,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minWidth: MIN_TARGET_SIZE,
     maxWidth: '100%',
     justifyContent: 'center',
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: 14,
     borderRadius: MIN_TARGET_SIZE / 2,
     backgroundColor: colors.track,
   },

@@ -33,7 +33,11 @@ export function TabFrame({ title, children }: TabFrameProps): ReactElement {
         onScroll: (event) => setIsCollapsed(event.nativeEvent.contentOffset.y > COLLAPSE_OFFSET),
       })}
       {isCollapsed && (
-        <Animated.View aria-hidden entering={FadeIn.duration(150)} style={[styles.compactBar, { top }]}>
+        <Animated.View
+          aria-hidden
+          entering={FadeIn.duration(150)}
+          style={[styles.compactBar, { paddingTop: top + spacing.md }]}
+        >
           <TranslucentFill color="background" />
           <Text variant="cardTitle" align="center" maxFontSizeMultiplier={1.3}>
             {title}
@@ -48,9 +52,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   compactBar: {
     position: 'absolute',
+    top: 0,
     left: 0,
     right: 0,
-    paddingVertical: spacing.md,
+    paddingBottom: spacing.md,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
     pointerEvents: 'none',

@@ -10,12 +10,19 @@ import { Text } from './Text';
 import { TextInput, type TextInputProps } from './TextInput';
 
 export type TextFieldProps = FieldProps &
-  TextInputProps & { icon?: IconName; suffix?: string; containerStyle?: StyleProp<ViewStyle> };
+  TextInputProps & {
+    icon?: IconName;
+    suffix?: string;
+    /** Marks the field as invalid when its message is shown elsewhere. */
+    isInvalid?: boolean;
+    containerStyle?: StyleProp<ViewStyle>;
+  };
 
 export function TextField({
   label,
   isLabelHidden,
   error,
+  isInvalid = Boolean(error),
   hint,
   icon,
   suffix,
@@ -31,7 +38,7 @@ export function TextField({
 
   return (
     <Field label={label} isLabelHidden={isLabelHidden} error={error} hint={hint} style={containerStyle}>
-      <View style={[fieldStyles.box, isFocused && fieldStyles.focused, Boolean(error) && fieldStyles.invalid]}>
+      <View style={[fieldStyles.box, isFocused && fieldStyles.focused, isInvalid && fieldStyles.invalid]}>
         {icon && <Icon name={icon} color="secondary" size={18} />}
         <TextInput
           {...props}

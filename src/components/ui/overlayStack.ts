@@ -2,6 +2,8 @@ import { useEffect, useEffectEvent, useId } from 'react';
 import { BackHandler, Keyboard, Platform } from 'react-native';
 import { create } from 'zustand';
 
+import { hideToast } from './toast';
+
 // The ids of the open sheets and dialogs, bottom first.
 const useOverlayIds = create<readonly string[]>(() => []);
 
@@ -11,7 +13,9 @@ export function useOverlay(onBack: () => unknown): string {
   const handleBack = useEffectEvent(onBack);
 
   useEffect(() => {
+    // Both would cover the overlay's controls.
     Keyboard.dismiss();
+    hideToast();
     useOverlayIds.setState((ids) => [...ids, id], true);
     return () => useOverlayIds.setState((ids) => ids.filter((otherId) => otherId !== id), true);
   }, [id]);

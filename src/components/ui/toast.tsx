@@ -34,8 +34,13 @@ export function showFailureToast(error: unknown): void {
   showErrorToast(describeFailure(error));
 }
 
-function replaceToast(message: string, icon: IconName, duration: number): void {
+export function hideToast(): void {
   if (visibleToast) Toast.hide(visibleToast);
+  visibleToast = undefined;
+}
+
+function replaceToast(message: string, icon: IconName, duration: number): void {
+  hideToast();
   visibleToast = Toast.show(<ToastContent message={message} icon={icon} />, {
     duration,
     position: POSITION,

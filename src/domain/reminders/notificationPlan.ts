@@ -8,7 +8,7 @@ import { computeTriggerTime, getNudgeUrl, type NudgeKind, type Reminder } from '
 export const MAX_NOTIFICATION_COUNT = 64;
 /** A repeating trigger cannot skip a logged day, so a daily reminder is scheduled as this many single days. */
 export const DAILY_HORIZON_DAY_COUNT = 30;
-export const CHECKUP_REMINDER_TIME = '09:00';
+const CHECKUP_REMINDER_TIME = '09:00';
 
 /** The text never contains a health value, because it is shown on the lock screen. */
 export interface PlannedNotification {

@@ -1,0 +1,7 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+/** Waits for a control, presses it, and flushes the promises that its handler starts. */
+export async function pressControl(name: string | RegExp, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
