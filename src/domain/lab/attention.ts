@@ -27,12 +27,21 @@ export interface Attention {
   summary: MarkerSummary;
 }
 
+export function isUrgent({ assessment }: Pick<AssessedMarker, 'assessment'>): boolean {
+  return assessment.urgency !== 'none';
+}
+
+/** Returns true for a result that is out of range, urgent, or not the expected text. */
+export function isFlagged({ assessment }: AssessedMarker): boolean {
+  return assessment.direction !== null || assessment.urgency !== 'none' || assessment.differsFromExpected;
+}
+
 export function needsAttention({ assessment }: AssessedMarker): boolean {
   return assessment.grade === 'moderate' || assessment.grade === 'severe' || assessment.urgency !== 'none';
 }
 
 function isOpenWarning(marker: AssessedMarker): boolean {
-  return marker.assessment.urgency !== 'none' && marker.acknowledgedAt === null;
+  return isUrgent(marker) && marker.acknowledgedAt === null;
 }
 
 export function computeAttention({

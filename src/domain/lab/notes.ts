@@ -1,4 +1,5 @@
 import type { UngradedReason } from '@/domain/lab/assessment';
+import type { Report } from '@/domain/records';
 
 export const UNGRADED_NOTES: Record<UngradedReason, string> = {
   text_result: 'This result is not a single number, so it has no grade.',
@@ -9,3 +10,8 @@ export const UNGRADED_NOTES: Record<UngradedReason, string> = {
 };
 
 export const USUALLY_HARMLESS_NOTE = 'A result on this side of the range is usually harmless.';
+
+export const CRITICAL_NOTES: Record<Report['kind'], string> = {
+  lab: 'Check the number against the report. If it is right and no doctor has seen it, get medical advice now.',
+  home_reading: 'Rest for five minutes and measure again. If the reading is much the same, get medical advice now.',
+};

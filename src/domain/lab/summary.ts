@@ -38,7 +38,7 @@ function getListedGrade(marker: AssessedMarker): Grade {
 }
 
 /** Orders by urgency, then grade, then unexpected text results, then position in the report. */
-export function sortBySeverity(markers: AssessedMarker[]): AssessedMarker[] {
+export function sortBySeverity<Item extends AssessedMarker>(markers: Item[]): Item[] {
   return [...markers].sort(
     (first, second) =>
       URGENCY_RANKS[second.assessment.urgency] - URGENCY_RANKS[first.assessment.urgency] ||
@@ -49,7 +49,7 @@ export function sortBySeverity(markers: AssessedMarker[]): AssessedMarker[] {
 }
 
 /** Returns the non-empty groups, severe first. Ungraded results are in the normal group. */
-export function groupByGrade(markers: AssessedMarker[]): { grade: Grade; markers: AssessedMarker[] }[] {
+export function groupByGrade<Item extends AssessedMarker>(markers: Item[]): { grade: Grade; markers: Item[] }[] {
   const sortedMarkers = sortBySeverity(markers);
   return [...GRADES]
     .reverse()

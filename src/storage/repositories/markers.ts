@@ -1,7 +1,7 @@
 import { and, asc, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 
 import { assessMarker, type AssessedMarker } from '@/domain/lab/assessment';
-import type { Member } from '@/domain/records';
+import type { Member, Report } from '@/domain/records';
 
 import type { Session } from '../database';
 import { matchAny } from '../records/rows';
@@ -60,4 +60,28 @@ export function listLatestMarkers(session: Session, member: Member, countPerCode
       order by recency_key desc limit ${countPerCode}
     )`;
   return selectMarkers(session, member, sql`${markers}.rowid in (${latestRowIds})`);
+}
+
+/** Returns, for each code in `report`, the newest `countPerCode` values from before its date. */
+export function listEarlierMarkers(
+  session: Session,
+  member: Member,
+  report: Report,
+  countPerCode: number,
+): Promise<AssessedMarker[]> {
+  // A recency key starts with its date, so every key of `reportDate` sorts after the date alone.
+  const earlierRowIds = sql`
+    select earlier.rowid from markers as reported, markers as earlier
+    where reported.report_id = ${report.id} and earlier.rowid in (
+      select rowid from markers
+      where member_id = ${member.id} and code = reported.code and recency_key < ${report.reportDate}
+      order by recency_key desc limit ${countPerCode}
+    )`;
+  return selectMarkers(session, member, sql`${markers}.rowid in (${earlierRowIds})`);
+}
+
+/** Returns the values of `codes` that lab reports hold, newest first. Home readings are left out. */
+export function listLabMarkers(session: Session, member: Member, codes: string[]): Promise<AssessedMarker[]> {
+  const condition = and(eq(markers.memberId, member.id), matchAny(markers.code, codes), eq(reports.kind, 'lab'));
+  return selectMarkers(session, member, condition);
 }

@@ -1,0 +1,56 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { TrackedMarker } from '@/domain/lab/tracking';
+import { formatMarkerValue, formatUnit } from '@/format/markers';
+import { spacing } from '@/theme/metrics';
+
+import { RangeBar } from '../charts/RangeBar';
+import { ChangeLabel } from '../marker/ChangeLabel';
+import { MarkerLine } from '../marker/MarkerLine';
+import { composeRowLabel, describeDifference, describeStatus } from '../marker/markerText';
+import { Column } from '../ui/Column';
+import { Row } from '../ui/Row';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+interface ReportMarkerRowProps {
+  marker: TrackedMarker;
+  onOpen: (markerId: string) => void;
+}
+
+export const ReportMarkerRow = memo(function ReportMarkerRow({ marker, onOpen }: ReportMarkerRowProps): ReactElement {
+  const { value, unit, change } = marker;
+  const { grade, range, isUsuallyHarmless } = marker.assessment;
+  const caption = `${describeStatus(marker)}${isUsuallyHarmless ? ', usually harmless' : ''} · ${describeDifference(marker)}`;
+  return (
+    <Touchable label={composeRowLabel(marker, caption)} onPress={() => onOpen(marker.id)} style={styles.row}>
+      <MarkerLine
+        marker={marker}
+        caption={
+          <Text variant="caption" color="secondary">
+            {caption}
+          </Text>
+        }
+        trailing={
+          <Column gap={0} align="flex-end">
+            <Row gap={spacing.xs} align="baseline" justify="flex-end" isWrapping style={styles.measurement}>
+              <Text variant={value === null ? 'cardTitle' : 'value'} align="right">
+                {formatMarkerValue(marker)}
+              </Text>
+              {unit ? (
+                <Text variant="caption" color="secondary">
+                  {formatUnit(unit)}
+                </Text>
+              ) : null}
+            </Row>
+            <ChangeLabel kind={change.kind} />
+          </Column>
+        }
+      />
+      {grade && range && value !== null && <RangeBar value={value} {...range} grade={grade} />}
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({ row: { gap: 6, paddingVertical: spacing.md }, measurement: { maxWidth: '100%' } });

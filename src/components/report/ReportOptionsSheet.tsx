@@ -1,0 +1,72 @@
+import { router, type Href } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+
+import { formatLongDate } from '@/format/dates';
+import { formatCount } from '@/format/text';
+import type { ReportDetailData } from '@/storage/queries/reportDetail';
+import type { FamilyMember } from '@/storage/repositories/members';
+
+import { Avatar } from '../ui/Avatar';
+import { ListGroup } from '../ui/ListGroup';
+import { ListRow } from '../ui/ListRow';
+import { Sheet } from '../ui/Sheet';
+import { useReportActions } from './useReportActions';
+
+export function ReportOptionsSheet({ data, onClose }: { data: ReportDetailData; onClose: () => void }): ReactElement {
+  const { report, member, otherMembers, localPageCount } = data;
+  const [isChoosingMember, setIsChoosingMember] = useState(false);
+  const { confirmMove, confirmDeletion } = useReportActions(data, onClose);
+  const hasLocalPages = localPageCount > 0;
+
+  function openScreen(href: Href): void {
+    onClose();
+    router.navigate(href);
+  }
+
+  function renderDestination(destination: FamilyMember): ReactElement {
+    const isBornLater = destination.birthDate > report.reportDate;
+    return (
+      <ListRow
+        key={destination.id}
+        leading={<Avatar member={destination} size={36} />}
+        title={destination.name}
+        subtitle={isBornLater ? 'Born after the date of this report' : undefined}
+        onPress={isBornLater ? undefined : () => confirmMove(destination)}
+      />
+    );
+  }
+
+  return (
+    <Sheet
+      title={isChoosingMember ? 'Whose report is it?' : 'Report options'}
+      subtitle={`${member.name} · ${formatLongDate(report.reportDate)}`}
+      onClose={onClose}
+    >
+      {isChoosingMember ? (
+        <ListGroup>{otherMembers.map(renderDestination)}</ListGroup>
+      ) : (
+        <ListGroup>
+          <ListRow
+            icon="create"
+            title="Edit results or date"
+            onPress={() => openScreen(`/report/${report.id}/review`)}
+          />
+          {report.pageCount > 0 && (
+            <ListRow
+              icon="documents"
+              title={hasLocalPages ? 'View pages' : 'No pages on this phone'}
+              subtitle={
+                hasLocalPages ? formatCount(localPageCount, 'page') : 'They stay on the phone that scanned them'
+              }
+              onPress={hasLocalPages ? () => openScreen(`/report/${report.id}/pages`) : undefined}
+            />
+          )}
+          {otherMembers.length > 0 && (
+            <ListRow icon="people" title="Move to another member" onPress={() => setIsChoosingMember(true)} />
+          )}
+          <ListRow icon="trash" title="Delete report" isDestructive onPress={confirmDeletion} />
+        </ListGroup>
+      )}
+    </Sheet>
+  );
+}
