@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Tone } from '@/theme/colors';
 import { MIN_TARGET_SIZE, radius, spacing } from '@/theme/metrics';
@@ -65,7 +65,7 @@ export function Banner({
         ) : null}
         {children}
         {actions.length > 0 && (
-          <View style={styles.actions}>
+          <Row gap={spacing.xl} rowGap={0} isWrapping style={styles.actions}>
             {actions.map((action) => (
               <Touchable key={action.label} label={action.label} onPress={action.onPress} style={styles.action}>
                 <Text variant="subheadStrong" color={emphasisColor} style={styles.actionLabel}>
@@ -73,7 +73,7 @@ export function Banner({
                 </Text>
               </Touchable>
             ))}
-          </View>
+          </Row>
         )}
       </Column>
       {onPress && <Icon name="chevron-forward" color={emphasisColor} />}
@@ -90,7 +90,7 @@ export function Banner({
 
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: 14, paddingVertical: spacing.md, borderRadius: radius.button },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl, marginBottom: -spacing.sm },
+  actions: { marginBottom: -spacing.sm },
   action: { minHeight: MIN_TARGET_SIZE, minWidth: MIN_TARGET_SIZE, maxWidth: '100%', justifyContent: 'center' },
   actionLabel: { textDecorationLine: 'underline' },
 });

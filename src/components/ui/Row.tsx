@@ -5,6 +5,8 @@ import { spacing } from '@/theme/metrics';
 
 type RowProps = ViewProps & {
   gap?: number;
+  /** The gap between wrapped lines. Defaults to `gap`. */
+  rowGap?: number;
   align?: ViewStyle['alignItems'];
   justify?: ViewStyle['justifyContent'];
   isWrapping?: boolean;
@@ -12,6 +14,7 @@ type RowProps = ViewProps & {
 
 export function Row({
   gap = spacing.sm,
+  rowGap = gap,
   align = 'center',
   justify,
   isWrapping,
@@ -22,7 +25,10 @@ export function Row({
   return (
     <View
       {...props}
-      style={[{ flexDirection: 'row', gap, alignItems: align, justifyContent: justify, flexWrap }, style]}
+      style={[
+        { flexDirection: 'row', columnGap: gap, rowGap, alignItems: align, justifyContent: justify, flexWrap },
+        style,
+      ]}
     />
   );
 }
