@@ -6,14 +6,17 @@ import { parseNumber } from '@/domain/numbers';
 import { updateFields, type ReviewRow } from './row';
 
 function convertToPrintedRow({ fields, extraction }: ReviewRow): PrintedRow {
-  const high = parseNumber(fields.high);
+  const [refLow, refHigh] = [fields.low, fields.high]
+    .map(parseNumber)
+    .map((bound) => (fields.kind === 'number' && bound.status === 'valid' ? bound.value : null));
   return {
     name: fields.name,
     unit: fields.unit,
     section: extraction?.section,
     specimen: extraction?.specimen,
     textValue: fields.kind === 'text' ? fields.value : null,
-    refHigh: fields.kind === 'number' && high.status === 'valid' ? high.value : null,
+    refLow,
+    refHigh,
   };
 }
 
