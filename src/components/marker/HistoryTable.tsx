@@ -27,7 +27,7 @@ interface HistoryTableProps {
 function describeSource(marker: AssessedMarker): string {
   const date = formatShortDate(marker.reportDate);
   if (marker.reportKind === 'home_reading') return `${date} · at home`;
-  return marker.name.toLowerCase() === getMarkerName(marker).toLowerCase() ? date : `${date} · “${marker.name}”`;
+  return marker.name.toLowerCase() === getMarkerName(marker).toLowerCase() ? date : `${date}\n“${marker.name}”`;
 }
 
 /** Lists each result in its printed unit and under its printed name. */

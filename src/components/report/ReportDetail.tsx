@@ -30,6 +30,7 @@ export function ReportDetail({ data }: { data: ReportDetailData }): ReactElement
   const [openMarkerId, setOpenMarkerId] = useState<string | null>(null);
   const [areOptionsOpen, setAreOptionsOpen] = useState(false);
   const summary = summarizeMarkers(markers);
+  const isFirstReport = markers.every(({ change }) => change.kind === 'new');
   const openMarker = markers.find(({ id }) => id === openMarkerId);
 
   function renderItem({ item }: { item: ReportItem }): ReactElement {
@@ -42,7 +43,7 @@ export function ReportDetail({ data }: { data: ReportDetailData }): ReactElement
       />
     ) : (
       <ListSegment isFirst={item.isFirst} isLast={item.isLast}>
-        <ReportMarkerRow marker={item.marker} onOpen={setOpenMarkerId} />
+        <ReportMarkerRow marker={item.marker} isFirstReport={isFirstReport} onOpen={setOpenMarkerId} />
       </ListSegment>
     );
   }

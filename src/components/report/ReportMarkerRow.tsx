@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { TrackedMarker } from '@/domain/lab/tracking';
-import { formatMarkerValue, formatUnit } from '@/format/markers';
+import { formatMarkerValue, formatRange, formatUnit } from '@/format/markers';
 import { spacing } from '@/theme/metrics';
 
 import { RangeBar } from '../charts/RangeBar';
@@ -16,13 +16,27 @@ import { Touchable } from '../ui/Touchable';
 
 interface ReportMarkerRowProps {
   marker: TrackedMarker;
+  /** Shows the range in place of the change, which would be "first result" on every row. */
+  isFirstReport: boolean;
   onOpen: (markerId: string) => void;
 }
 
-export const ReportMarkerRow = memo(function ReportMarkerRow({ marker, onOpen }: ReportMarkerRowProps): ReactElement {
+function composeCaption(marker: TrackedMarker, isFirstReport: boolean): string {
+  const status = `${describeStatus(marker)}${marker.assessment.isUsuallyHarmless ? ', usually harmless' : ''}`;
+  if (!isFirstReport) return `${status} · ${describeDifference(marker)}`;
+  const range = formatRange(marker);
+  if (range === null) return status;
+  return marker.assessment.grade === 'normal' ? `${status} · ${range}` : `${status} · range ${range}`;
+}
+
+export const ReportMarkerRow = memo(function ReportMarkerRow({
+  marker,
+  isFirstReport,
+  onOpen,
+}: ReportMarkerRowProps): ReactElement {
   const { value, unit, change } = marker;
-  const { grade, range, isUsuallyHarmless } = marker.assessment;
-  const caption = `${describeStatus(marker)}${isUsuallyHarmless ? ', usually harmless' : ''} · ${describeDifference(marker)}`;
+  const { grade, range } = marker.assessment;
+  const caption = composeCaption(marker, isFirstReport);
   return (
     <Touchable label={composeRowLabel(marker, caption)} onPress={() => onOpen(marker.id)} style={styles.row}>
       <MarkerLine
@@ -35,9 +49,7 @@ export const ReportMarkerRow = memo(function ReportMarkerRow({ marker, onOpen }:
         trailing={
           <Column gap={0} align="flex-end">
             <Row gap={spacing.xs} align="baseline" justify="flex-end" isWrapping style={styles.measurement}>
-              <Text variant={value === null ? 'cardTitle' : 'value'} align="right">
-                {formatMarkerValue(marker)}
-              </Text>
+              <Text variant={value === null ? 'cardTitle' : 'value'}>{formatMarkerValue(marker)}</Text>
               {unit ? (
                 <Text variant="caption" color="secondary">
                   {formatUnit(unit)}

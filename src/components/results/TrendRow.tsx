@@ -1,0 +1,95 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { getMarkerName } from '@/domain/catalog/catalog';
+import { buildSeries } from '@/domain/lab/history';
+import type { TrackedMarker } from '@/domain/lab/tracking';
+import { formatShortDate } from '@/format/dates';
+import { formatMarkerValue, formatUnit } from '@/format/markers';
+
+import { Sparkline } from '../charts/Sparkline';
+import { MarkerLine } from '../marker/MarkerLine';
+import { CHANGE_LABELS, CHANGE_TONES, composeRowLabel, getDisplayGrade } from '../marker/markerText';
+import { listChartPoints } from '../marker/seriesPoints';
+import { Column } from '../ui/Column';
+import { getGradeTone, gradeIcons, gradeLabels } from '../ui/grades';
+import { Icon } from '../ui/Icon';
+import { Row } from '../ui/Row';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+const MIN_REGULAR_WINDOW_WIDTH = 360;
+const SPARKLINE_WIDTHS = { regular: 72, compact: 48 };
+
+interface TrendRowProps {
+  marker: TrackedMarker;
+  /** Shows the marker's date, for a result that is not from the latest report. */
+  isDated: boolean;
+  onOpen: (markerId: string) => void;
+}
+
+function TrendCaption({ marker, date }: { marker: TrackedMarker; date: string | null }): ReactElement {
+  const grade = getDisplayGrade(marker);
+  const { kind } = marker.change;
+  const detail = date ?? (CHANGE_TONES[kind] && CHANGE_LABELS[kind]);
+  return (
+    <Row gap={0} isWrapping>
+      <Row gap={3} style={styles.grade}>
+        <Icon name={gradeIcons[grade]} color={getGradeTone(grade)} size={13} />
+        <Text variant="caption" color={getGradeTone(grade)}>
+          {gradeLabels[grade]}
+        </Text>
+      </Row>
+      {detail ? (
+        <Text variant="caption" color="secondary">
+          {detail}
+        </Text>
+      ) : null}
+    </Row>
+  );
+}
+
+export const TrendRow = memo(function TrendRow({ marker, isDated, onOpen }: TrendRowProps): ReactElement {
+  const { width } = useWindowDimensions();
+  const series = buildSeries(marker.history).find(({ points }) =>
+    points.some((point) => point.marker.id === marker.id),
+  );
+  const date = isDated ? formatShortDate(marker.reportDate) : null;
+  return (
+    <Touchable label={composeRowLabel(marker, date)} onPress={() => onOpen(marker.id)} style={styles.row}>
+      <MarkerLine
+        marker={marker}
+        caption={<TrendCaption marker={marker} date={date} />}
+        trailing={
+          <Row gap={6}>
+            {series && (
+              <Sparkline
+                label={getMarkerName(marker)}
+                points={listChartPoints(series)}
+                low={series.range?.low ?? null}
+                high={series.range?.high ?? null}
+                width={width < MIN_REGULAR_WINDOW_WIDTH ? SPARKLINE_WIDTHS.compact : SPARKLINE_WIDTHS.regular}
+              />
+            )}
+            <Column gap={0} style={styles.measurement}>
+              <Text variant="cardTitle" align="right">
+                {formatMarkerValue(marker)}
+              </Text>
+              {marker.unit ? (
+                <Text variant="caption" color="secondary" align="right">
+                  {formatUnit(marker.unit)}
+                </Text>
+              ) : null}
+            </Column>
+          </Row>
+        }
+      />
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: 11 },
+  grade: { marginRight: 6 },
+  measurement: { minWidth: 60, flexShrink: 1 },
+});
