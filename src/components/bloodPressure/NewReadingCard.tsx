@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+
+import type { ReadingValues } from '@/domain/bloodPressure/reading';
+import { EMPTY_READING_FORM } from '@/domain/bloodPressure/readingForm';
+import type { Member } from '@/domain/records';
+import { useRuntime } from '@/hooks/useRuntime';
+import { createHomeReading } from '@/storage/repositories/homeReadings';
+
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { showToast } from '../ui/toast';
+import { useDiscardGuard } from '../ui/useDiscardGuard';
+import { ReadingFields } from './ReadingFields';
+import { useReadingForm } from './useReadingForm';
+
+export function NewReadingCard({ member }: { member: Member }): ReactElement {
+  const { database } = useRuntime();
+  const form = useReadingForm(member, EMPTY_READING_FORM);
+  useDiscardGuard(form.formState.isDirty);
+
+  async function saveReading(values: ReadingValues): Promise<void> {
+    await database.write((transaction) => createHomeReading(transaction, member.id, values));
+    form.reset();
+    Keyboard.dismiss();
+    showToast('Reading saved');
+  }
+
+  return (
+    <Card>
+      <ReadingFields form={form} member={member} />
+      <Button label="Save reading" onPress={form.handleSubmit(saveReading)} />
+    </Card>
+  );
+}

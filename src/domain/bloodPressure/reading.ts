@@ -1,0 +1,88 @@
+import { getMarkerName } from '../catalog/catalog';
+import { shiftDate } from '../dates';
+import { assessMarker, type AssessedMarker } from '../lab/assessment';
+import type { LocalDate, Marker, Member, Report } from '../records';
+
+export const READING_FIELDS = {
+  systolic: { code: 'systolic_bp', label: 'Systolic', unit: 'mmHg', min: 50, max: 300 },
+  diastolic: { code: 'diastolic_bp', label: 'Diastolic', unit: 'mmHg', min: 25, max: 200 },
+  pulse: { code: 'pulse', label: 'Pulse', unit: 'bpm', min: 25, max: 250 },
+};
+
+export type ReadingField = keyof typeof READING_FIELDS;
+
+export const READING_FIELD_NAMES = Object.keys(READING_FIELDS) as ReadingField[];
+
+const RECENT_DAY_COUNT = 30;
+
+export interface ReadingValues {
+  date: LocalDate;
+  systolic: number;
+  diastolic: number;
+  pulse: number | null;
+}
+
+/** A saved report of kind `home_reading`. */
+export interface HomeReading extends ReadingValues {
+  report: Report;
+  markers: AssessedMarker[];
+}
+
+type Pressure = Pick<ReadingValues, 'systolic' | 'diastolic'>;
+type MarkerContent = Omit<Marker, 'id' | 'memberId' | 'reportId'>;
+export type AssessedValue = Pick<AssessedMarker, 'code' | 'assessment'>;
+
+export function formatPressure({ systolic, diastolic }: Pressure): string {
+  return `${systolic}/${diastolic}`;
+}
+
+/** Returns the markers that store `values`. They have no printed range, so the built-in one grades them. */
+export function createReadingMarkers(values: ReadingValues): MarkerContent[] {
+  return READING_FIELD_NAMES.filter((field) => values[field] !== null).map((field, sortIndex) => {
+    const { code, label, unit } = READING_FIELDS[field];
+    return {
+      code,
+      name: getMarkerName({ code, name: label }),
+      value: values[field],
+      fractionDigitCount: 0,
+      comparator: null,
+      textValue: null,
+      unit,
+      refLow: null,
+      refHigh: null,
+      expectedText: null,
+      sortIndex,
+    };
+  });
+}
+
+export function assessReading(values: ReadingValues, member: Member): AssessedValue[] {
+  return createReadingMarkers(values).map((marker) => ({
+    code: marker.code,
+    assessment: assessMarker(marker, member, values.date),
+  }));
+}
+
+/** Returns null while a sync has delivered `report` without both of its pressures. */
+export function buildHomeReading(report: Report, markers: AssessedMarker[]): HomeReading | null {
+  const findValue = (field: ReadingField): number | null =>
+    markers.find(({ code }) => code === READING_FIELDS[field].code)?.value ?? null;
+  const [systolic, diastolic] = [findValue('systolic'), findValue('diastolic')];
+  if (systolic === null || diastolic === null) return null;
+  return { report, markers, date: report.reportDate, systolic, diastolic, pulse: findValue('pulse') };
+}
+
+/** Returns the readings of the 30 days that end with the newest one. `readings` are newest first. */
+export function selectRecentReadings(readings: HomeReading[]): HomeReading[] {
+  const [newestReading] = readings;
+  if (!newestReading) return [];
+  const firstDate = shiftDate(newestReading.date, 1 - RECENT_DAY_COUNT);
+  return readings.filter(({ date }) => date >= firstDate);
+}
+
+/** `readings` must not be empty. */
+export function computeAveragePressure(readings: Pressure[]): Pressure {
+  const computeAverage = (field: keyof Pressure): number =>
+    Math.round(readings.reduce((total, reading) => total + reading[field], 0) / readings.length);
+  return { systolic: computeAverage('systolic'), diastolic: computeAverage('diastolic') };
+}
