@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+
+import { spacing } from '@/theme/metrics';
+
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import type { IconName } from '../ui/Icon';
+import { IconTile } from '../ui/IconTile';
+import { Row } from '../ui/Row';
+import { Text } from '../ui/Text';
+
+interface PreviewCardProps {
+  icon: IconName;
+  title: string;
+  rows?: { label: string; text: string }[];
+  note: string;
+  action: { label: string; onPress: () => void } | false;
+}
+
+export function PreviewCard({ icon, title, rows = [], note, action }: PreviewCardProps): ReactElement {
+  return (
+    <Card>
+      <Row gap={spacing.md}>
+        <IconTile icon={icon} />
+        <Text role="heading" variant="cardTitle">
+          {title}
+        </Text>
+      </Row>
+      {rows.map(({ label, text }, index) => (
+        <Row key={index} accessible justify="space-between" isWrapping>
+          <Text variant="subhead">{label}</Text>
+          <Text variant="subheadStrong">{text}</Text>
+        </Row>
+      ))}
+      <Text variant="caption" color="secondary">
+        {note}
+      </Text>
+      {action && <Button {...action} variant="secondary" size="small" />}
+    </Card>
+  );
+}

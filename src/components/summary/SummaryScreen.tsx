@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+
+import { getSummaryFileName, type DoctorSummary } from '@/domain/summary/doctorSummary';
+import { useBodyUnits } from '@/hooks/useBodyUnits';
+import { useRuntime } from '@/hooks/useRuntime';
+
+import { Button } from '../ui/Button';
+import { SectionHeader } from '../ui/SectionHeader';
+import { StackScreen } from '../ui/StackScreen';
+import { Text } from '../ui/Text';
+import { TextField } from '../ui/TextField';
+import { useDiscardGuard } from '../ui/useDiscardGuard';
+import { renderSummaryHtml } from './summaryHtml';
+import { SummaryPreview } from './SummaryPreview';
+import { useDoctorQuestions } from './useDoctorQuestions';
+
+export function SummaryScreen({ summary }: { summary: DoctorSummary }): ReactElement {
+  const { member } = summary;
+  const { services } = useRuntime();
+  const units = useBodyUnits();
+  const { text, error, changeText } = useDoctorQuestions(member);
+  useDiscardGuard(error !== undefined);
+
+  function sharePdf(): Promise<void> {
+    Keyboard.dismiss();
+    return services.fileSharing.sharePdf(getSummaryFileName(summary), renderSummaryHtml(summary, text, units));
+  }
+
+  return (
+    <StackScreen
+      title="Summary for the doctor"
+      subtitle={member.name}
+      fallbackHref={`/member/${member.id}`}
+      footer={<Button label="Share PDF" icon="share-outline" onPress={sharePdf} />}
+    >
+      <TextField
+        label="Your questions"
+        multiline
+        placeholder="When should these tests be repeated?"
+        hint="One question a line. Saved as you type."
+        value={text}
+        error={error}
+        onChangeText={changeText}
+      />
+      <SectionHeader title="Also in the PDF" />
+      <SummaryPreview summary={summary} />
+      <Text variant="caption" color="secondary" align="center">
+        The PDF is made on this phone. It includes the name, sex and birth date.
+      </Text>
+    </StackScreen>
+  );
+}
