@@ -6,7 +6,7 @@ import { selectMember } from '@/stores/selectedMember';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
-jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...jest.requireActual('@gorhom/bottom-sheet/mock') }));
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./fakes/bottomSheet'));
 jest.mock('expo-network', () => ({ useNetworkState: () => ({ isConnected: true }) }));
 
 // The router's test library registers Reanimated's own mock, which lacks useReducedMotion.
