@@ -12,12 +12,13 @@ import { ChartFrame } from './ChartFrame';
 import { ChartLabel, LABEL_HEIGHT, LABEL_WIDTH } from './ChartLabel';
 import { ChartTooltip } from './ChartTooltip';
 import { computeHistoryLayout, type HistoryPoint } from './historyLayout';
-import { buildLinePath, findNearestPoint, selectSpacedPoints } from './scale';
+import { buildLinePath, findNearestPoint, selectExtremePoints, selectSpacedPoints } from './scale';
 
 const HEIGHT = 164;
 const PLOT_TOP = 36;
 const PLOT_BOTTOM = 128;
 const SIDE_MARGIN = 28;
+const VALUE_AXIS_WIDTH = 48;
 const VALUE_LABEL_SPACING = 38;
 const MAX_LABELLED_POINT_COUNT = 8;
 const MAX_SPOKEN_POINT_COUNT = 6;
@@ -52,25 +53,29 @@ type HistoryPlotProps = HistoryChartProps & { width: number; tapX: number | null
 
 function HistoryPlot({ points: history, low, high, unit, width, tapX }: HistoryPlotProps): ReactElement | null {
   const { colors } = useTheme();
+  // A dense history labels its extremes on a value axis in place of each point.
+  const isDense = history.length > MAX_LABELLED_POINT_COUNT;
+  const left = isDense ? VALUE_AXIS_WIDTH : SIDE_MARGIN;
   const { points, band } = computeHistoryLayout(
     history,
     { low, high },
-    { horizontal: [SIDE_MARGIN, width - SIDE_MARGIN], vertical: [PLOT_TOP, PLOT_BOTTOM], bandOverflow: 12 },
+    { horizontal: [left, width - SIDE_MARGIN], vertical: [PLOT_TOP, PLOT_BOTTOM], bandOverflow: 12 },
   );
   const [firstPoint] = points;
   const lastPoint = points.at(-1);
   if (!firstPoint || !lastPoint) return null;
 
-  const isDense = points.length > MAX_LABELLED_POINT_COUNT;
   const isShortSpan = points.length > 1 && countDaysBetween(firstPoint.date, lastPoint.date) < MIN_MONTH_AXIS_DAY_COUNT;
   const formatAxisDate = isShortSpan ? formatShortDayMonth : formatShortMonthYear;
   const tappedPoint = tapX === null ? undefined : findNearestPoint(points, tapX);
-  const labelledPoints = isDense ? [lastPoint] : selectSpacedPoints(points, VALUE_LABEL_SPACING);
+  const labelledPoints = isDense ? [] : selectSpacedPoints(points, VALUE_LABEL_SPACING);
+  const bandLeft = isDense ? left - 4 : 0;
+  const extremePoints = isDense ? selectExtremePoints(points, LABEL_HEIGHT) : [];
 
   return (
     <>
       <Svg width={width} height={HEIGHT}>
-        {band && <Rect {...band} width={width} rx={8} fill={colors.tones.normal.tint} />}
+        {band && <Rect {...band} x={bandLeft} width={width - bandLeft} rx={8} fill={colors.tones.normal.tint} />}
         <Path
           d={buildLinePath(points)}
           fill="none"
@@ -95,6 +100,9 @@ function HistoryPlot({ points: history, low, high, unit, width, tapX }: HistoryP
       </Svg>
       {selectSpacedPoints(points, LABEL_WIDTH).map(({ x, date }) => (
         <ChartLabel key={x} text={formatAxisDate(date)} x={x} top={HEIGHT - LABEL_HEIGHT} />
+      ))}
+      {extremePoints.map(({ y, text }) => (
+        <ChartLabel key={y} text={text} x={left - 8} top={y - LABEL_HEIGHT / 2} align="right" />
       ))}
       {tappedPoint ? (
         <ChartTooltip

@@ -1,11 +1,11 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { gradeMeasurement } from '@/domain/lab/grade';
 
 import { computeDailyLayout } from './dailyLayout';
 import { computeHistoryLayout } from './historyLayout';
 import { computeRangeZones } from './rangeZones';
-import { selectSpacedPoints } from './scale';
+import { selectExtremePoints, selectSpacedPoints } from './scale';
 
 describe('range bar', () => {
   const findMarkedZones = (value, range, grade) =>
@@ -62,6 +62,15 @@ describe('history chart', () => {
 
   test('extends the band of a one-sided range past the plot', () => {
     expect(computeHistoryLayout(points, { low: 6, high: null }, area).band).toEqual({ y: -5, height: 55 });
+  });
+
+  test.each([
+    [90, [10, 90]],
+    [20, [10]],
+  ])('with the bottom point at y=%d, labels the extremes at %j', (bottom, expected) => {
+    const plottedPoints = [15, bottom, 10].map((y, x) => ({ x, y }));
+
+    expect(selectExtremePoints(plottedPoints, 16).map(({ y }) => y)).toEqual(expected);
   });
 
   test('drops the earlier of two labels that would overlap', () => {

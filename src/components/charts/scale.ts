@@ -40,3 +40,11 @@ export function selectSpacedPoints<Item extends { x: number }>(points: readonly 
     [],
   );
 }
+
+/** Returns the top point, and the bottom point if it is at least `minDistance` below it. */
+export function selectExtremePoints<Item extends Point>(points: readonly Item[], minDistance: number): Item[] {
+  const [top, ...others] = [...points].sort((first, second) => first.y - second.y);
+  const bottom = others.at(-1);
+  if (!top) return [];
+  return bottom && bottom.y - top.y >= minDistance ? [top, bottom] : [top];
+}

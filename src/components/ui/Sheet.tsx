@@ -15,6 +15,7 @@ import { createThemedStyles } from '@/theme/useTheme';
 import { confirmDiscard } from './confirmation';
 import { useOverlay } from './overlayStack';
 import { SheetContent } from './SheetContent';
+import { useSheetKeyboard } from './useSheetKeyboard';
 
 interface SheetProps {
   title: string;
@@ -28,8 +29,10 @@ interface SheetProps {
 /** A bottom sheet that is open while it is mounted. Its children render in a portal under UiProviders. */
 export function Sheet({ onClose, isDirty = false, ...content }: SheetProps): ReactElement {
   const styles = useStyles();
-  const topInset = useSafeAreaInsets().top + spacing.lg;
-  const { height } = useWindowDimensions();
+  const safeArea = useSafeAreaInsets();
+  const topInset = safeArea.top + spacing.lg;
+  const maxHeight = useWindowDimensions().height - topInset;
+  const { keyboardHeight, animatedIndex, scrollRef, contentRef, revealFocusedField } = useSheetKeyboard(maxHeight);
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(false);
 
@@ -75,15 +78,25 @@ export function Sheet({ onClose, isDirty = false, ...content }: SheetProps): Rea
       accessibilityLabel={null}
       stackBehavior="push"
       topInset={topInset}
-      maxDynamicContentSize={height - topInset}
+      maxDynamicContentSize={maxHeight}
+      animatedIndex={animatedIndex}
       enablePanDownToClose={!isDirty}
       onDismiss={handleDismiss}
       backdropComponent={renderBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <SheetContent {...content} overlayId={overlayId} onRequestClose={requestClose} />
+      <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
+        {/* The sheet takes the height of its content, so the padding lifts the content above the keyboard. */}
+        <View
+          ref={contentRef}
+          collapsable={false}
+          onLayout={revealFocusedField}
+          onFocus={revealFocusedField}
+          style={{ paddingBottom: Math.max(safeArea.bottom, keyboardHeight) + spacing.lg }}
+        >
+          <SheetContent {...content} overlayId={overlayId} onRequestClose={requestClose} />
+        </View>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );

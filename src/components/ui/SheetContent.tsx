@@ -1,7 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/theme/metrics';
 
@@ -25,9 +23,6 @@ export function SheetContent({
   onRequestClose,
   children,
 }: SheetContentProps): ReactElement {
-  const insets = useSafeAreaInsets();
-  // The sheet takes the height of its content, so this padding lifts the content above the keyboard.
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   // True under another overlay, and during the closing animation, when a second tap could repeat a save.
   const isInactive = useTopOverlayId() !== overlayId;
 
@@ -37,11 +32,7 @@ export function SheetContent({
       aria-label={title}
       aria-hidden={isInactive}
       onAccessibilityEscape={onRequestClose}
-      style={[
-        styles.content,
-        isInactive && styles.inactive,
-        { paddingBottom: Math.max(insets.bottom, keyboardHeight) + spacing.lg },
-      ]}
+      style={[styles.content, isInactive && styles.inactive]}
     >
       <Row>
         <HeaderTitle title={title} subtitle={subtitle} maxLineCount={4} />
