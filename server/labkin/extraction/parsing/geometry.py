@@ -30,6 +30,8 @@ def merge_boxes(boxes: Iterable[Box]) -> Box:
 
 def slice_box(box: Box, start_fraction: float, end_fraction: float) -> Box:
     """Return the part of `box` between two fractions of its width."""
+    if start_fraction <= 0 and end_fraction >= 1:
+        return box
     width = box.right - box.left
     return Box(box.left + width * start_fraction, box.top, box.left + width * end_fraction, box.bottom)
 

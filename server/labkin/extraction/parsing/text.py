@@ -7,15 +7,16 @@ from functools import lru_cache
 IDEOGRAPHS = "\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af"
 """Chinese, Japanese and Korean characters, as the body of a character class. They have no word boundaries."""
 
-LETTER = rf"[^\W\d_{IDEOGRAPHS}]"
-"""One letter of a script that separates words with spaces."""
+LETTER = "[a-z\u00df-\u00f6\u00f8-\u024f\u03b1-\u052f\u05d0-\u05ea\u0621-\u064a\u0900-\u0963\u0e01-\u0e4e]"
+"""One folded Latin, Greek, Cyrillic, Hebrew, Arabic, Devanagari or Thai letter."""
 
+_STEM_ENDING = "[a-z\u00df-\u052f]*+"
 _UNDECOMPOSABLE_LETTERS = {"μ": "u", "ı": "i", "ł": "l", "ø": "o", "đ": "d", "ς": "σ"}
 
 
 @lru_cache(maxsize=8192)
 def _fold_character(character: str) -> str:
-    base, *marks = unicodedata.normalize("NFKD", character)
+    base, *marks = list(unicodedata.normalize("NFKD", character))
     lowercase = (base if all(map(unicodedata.combining, marks)) else character).lower()[0]
     return _UNDECOMPOSABLE_LETTERS.get(lowercase, lowercase)
 
@@ -32,7 +33,7 @@ def build_alternation(phrase_list: str) -> str:
     """
     phrases = {fold_text(phrase.strip()) for phrase in phrase_list.split(",")} - {""}
     alternatives = [
-        re.escape(phrase).replace(r"\ ", "[ .-]{0,2}").replace(r"\*", f"{LETTER}*+")
+        re.escape(phrase).replace(r"\ ", "[ .-]{0,2}").replace(r"\*", _STEM_ENDING)
         for phrase in sorted(phrases, key=lambda phrase: (-len(phrase), phrase))
     ]
     return f"(?:{'|'.join(alternatives)})"

@@ -61,8 +61,8 @@ def join_folded(tokens: Iterable[Token]) -> str:
     return "".join(f" {token.folded}" if token.separator else token.folded for token in tokens).strip()
 
 
-def compute_box(tokens: Iterable[Token]) -> Box:
-    return merge_boxes(token.box for token in tokens)
+def compute_box(tokens: list[Token]) -> Box:
+    return tokens[0].box if len(tokens) == 1 else merge_boxes([token.box for token in tokens])
 
 
 def filter_kinds(tokens: Iterable[Token], *kinds: Kind) -> list[Token]:

@@ -185,3 +185,54 @@ def test_reads_value_over_a_bar_of_tiers():
         mmol/L      Low          Normal       High
                     0.0 - 3.9    3.9 - 5.5    5.5 - 20.0
     """) == ["Glucose | 5.9 | mmol/L | 3.9..5.5"]
+
+
+def test_divides_evenly_spaced_tiers_between_centred_rows():
+    assert read_text("""
+        Test            Result   Unit    Reference range
+                                         Desirable: <200
+        Cholesterol     180      mg/dL   Borderline: 200-239
+                                         High: >240
+                                         Normal: <150
+        Triglycerides   160      mg/dL   Borderline: 150-199
+                                         High: 200-499
+    """) == ["Cholesterol | 180 | mg/dL | ..200", "Triglycerides | 160 | mg/dL | ..150"]
+
+
+def test_takes_normal_tier_labelled_under_the_range():
+    assert read_text("""
+        Test             Result   Reference range
+        Chol/HDL ratio   5.0      3.3 - 4.4
+                                  Low risk
+                                  4.5 - 7.0
+                                  Average risk
+    """) == ["Chol/HDL ratio | 5 | 3.3..4.4"]
+
+
+def test_joins_wrapped_unit():
+    assert read_text("""
+        Test    Result   Unit       Range
+        eGFR    98       mL/min/    >90
+                         1.73m2
+    """) == ["eGFR | 98 | mL/min/1.73m2 | 90.."]
+
+
+def test_joins_wrapped_range():
+    assert read_text("""
+        Test        Result   Unit    Range
+        Platelets   210000   /uL     150000 -
+                                     410000
+    """) == ["Platelets | 210000 | /uL | 150000..410000"]
+
+
+def test_completes_qualifiers_with_the_analyte_above():
+    assert read_text("""
+        Bilirubin
+          Total       0.8    mg/dL   0.2-1.2
+          Direct      0.2    mg/dL   0.0-0.3
+          Indirect    0.6    mg/dL   0.2-0.9
+    """) == [
+        "Bilirubin Total | 0.8 | mg/dL | 0.2..1.2",
+        "Bilirubin Direct | 0.2 | mg/dL | 0..0.3",
+        "Bilirubin Indirect | 0.6 | mg/dL | 0.2..0.9",
+    ]

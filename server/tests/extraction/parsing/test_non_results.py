@@ -73,3 +73,13 @@ def test_finds_nothing_in_a_receipt():
     """)
         == []
     )
+
+
+def test_keeps_text_in_the_margin_out_of_the_name():
+    assert (
+        read_text("""
+                  Test       Result   Unit    Range
+        invoice   Glucose    92       mg/dL   70 - 99
+    """)
+        == EXPECTED_ROWS[:1]
+    )

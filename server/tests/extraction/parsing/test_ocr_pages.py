@@ -42,6 +42,7 @@ def test_follows_rows_across_a_fold(row_fraction):
         ("μ mol / L", "µmol/L"),
         ("10~9/L", "10^9/L"),
         ("1012/L", "10^12/L"),
+        ("103/mm3", "10^3/mm3"),
         ("f1", "fl"),
         ("f", "fL"),
         ("8/L", "g/L"),

@@ -82,3 +82,13 @@ def test_bounding_box_covers_the_row_in_page_fractions():
     box = parse_markers("CHEMISTRY\nSodium  139  mmol/L  135-145")[0].bounding_box
 
     assert (box.x, box.y, box.width, box.height) == pytest.approx((0, 14 / 840, 140 / 600, 10 / 840))
+
+
+def test_unknown_method_line_does_not_end_section():
+    assert read_specimens("""
+        URINALYSIS
+        Protein            Negative
+        Tetrabromophenol
+
+        Glucose            2+
+    """) == ["urine", "urine"]

@@ -252,3 +252,15 @@ def test_reads_value_after_status_column():
         Sodium       Normal    139    mmol/L   135-145
         Potassium    High      5.6    mmol/L   3.5-5.1
     """) == ["Sodium | 139 | mmol/L | 135..145", "Potassium | 5.6 | mmol/L | 3.5..5.1"]
+
+
+def test_reads_a_range_column_for_each_sex():
+    assert read_text("""
+        Test          Result   Unit    Male         Female
+        Hemoglobin    13.1     g/dL    13.5-17.5    12.0-15.5
+        Hematocrit    40       %       41-53        36-46
+    """) == ["Hemoglobin | 13.1 | g/dL | F 12..15.5 M 13.5..17.5", "Hematocrit | 40 | % | F 36..46 M 41..53"]
+
+
+def test_leaves_untitled_method_column_out():
+    assert read_text("WBC count      Laser scatter      7.1   K/uL   4-11") == ["WBC count | 7.1 | K/uL | 4..11"]

@@ -23,6 +23,7 @@ def test_offers_but_does_not_apply_missing_decimal():
         ("Sodium  139  mmol/L  145-135", "ambiguous_range"),
         ("Hemoglobin  12.9  13.8  g/dL  12.0-15.5", "ambiguous_value"),
         ("Hemoglobin  -11.0  g/dL  12.0-15.5", "implausible_magnitude"),
+        ("Ferritin  4?.#  ug/L  15-150", "ambiguous_value"),
         ("CRP  -3.0  mg/L  <5", "implausible_magnitude"),
         ("Hemoglobin  1.2.9  g/dL  12.0-15.5", "unparsed_line"),
     ],
@@ -67,6 +68,9 @@ def test_warns_on_low_confidence_in_a_number(faint_text):
         "Platelets  25B  K/uL  150-400",
         "Platelets  250  K/uL  150-4B0",
         "Potassium  4.2  mmol/L  3.5-51",
+        "MCHC  33.4  g/dL  32:0-36.0",
+        "MPV  9.5  fL  78-110",
+        "Bilirubin  0.6  mg/dL  02-1.2",
         "Creatinine  0.9  mg/dL  0.6-12",
         "Hemoglobin  1281  g/L  130-175",
         "WBC  3.861  10^9/L  4.00-10.00",
@@ -85,3 +89,32 @@ def test_surfaces_row_whose_name_was_not_recognised():
     """
 
     assert read_text(text, is_ocr=True)[1].endswith("unparsed_line")
+
+
+def test_warns_on_unflagged_abnormal_value_where_the_others_are_flagged():
+    text = """
+        ALT          88     H   U/L     0-41
+        AST          72     H   U/L     0-40
+        GGT          120    H   U/L     0-60
+        Vitamin D    426        ng/mL   30-100
+    """
+
+    assert [marker.warnings for marker in parse_markers(text, is_ocr=True)] == [(), (), (), ("flag_mismatch",)]
+
+
+def test_warns_on_recognised_letters_beside_a_numeric_range():
+    text = """
+        Test          Result   Unit   Range
+        Eosinophils   Oz       %      1-6
+    """
+
+    assert parse_markers(text, is_ocr=True)[0].warnings == ("ambiguous_value",)
+
+
+def test_warns_when_a_number_in_the_name_could_be_the_result():
+    text = """
+        Test Result Previous Unit Range
+        CA 125 14 U/mL 0-35
+    """
+
+    assert parse_markers(text)[0].warnings

@@ -17,14 +17,20 @@ ANALYTE = compile_phrases("""
     tibc, uibc, vitamin*, vit, folat*, folic, homocyst*, tsh, ft, thyro*, tiro*, triiodo*, crp, rheumatoid, psa, afp,
     cea, ca, troponin*, bnp, testosteron*, estradiol, oestradiol, progesteron*, prolactin*, cortisol, fsh, lh, hcg,
     dhea, shbg, amh, pth, inr, pt, aptt, ptt, prothromb*, fibrinog*, dimer, antibod*, antigen*, anti, igg, igm, iga,
-    ige, hiv, hbsag, hcv, vdrl, blood group*, abo, rh, ratio, ph, specific gravity, densi*, colour, color, appearance,
-    aspect*, keton*, ceton*, nitrit*, urobilinog*, occult blood, pus cells, epithel*, cast, casts, crystal*, bacteri*,
-    yeast, mucus, blood pressure, bp, systolic, diastolic, pulse, heart rate, spo, saturation, bmi, body mass, waist,
-    гемоглобин, гематокрит, эритроцит*, лейкоцит*, тромбоцит*, нейтрофил*, лимфоцит*, моноцит*, эозинофил*, базофил*,
-    соэ, глюкоз*, холестерин*, триглицерид*, билирубин*, белок, креатинин, мочевин*, алт, аст, ттг, ферритин, железо,
-    细胞, 細胞, 蛋白, 血小板, 血糖, 葡萄糖, 胆固醇, 甘油三酯, 胆红素, 肌酐, 尿素, 尿酸, 酶, 激素, 抗体, 抗原, 比重,
-    酸碱度, 酮体, 潜血
+    ige, hiv, hbsag, hcv, vdrl, blood group*, abo, rh, ratio, ph, gravity, bile, parasit*, ova, cyst, cysts, osmol*,
+    lactat*, ammoni*, densi*, colour, color, appearance, aspect*, keton*, ceton*, nitrit*, urobilinog*, occult blood,
+    pus cells, epithel*, cast, casts, crystal*, bacteri*, yeast, mucus, blood pressure, bp, systolic, diastolic, pulse,
+    heart rate, spo, saturation, bmi, body mass, waist, гемоглобин, гематокрит, эритроцит*, лейкоцит*, тромбоцит*,
+    нейтрофил*, лимфоцит*, моноцит*, эозинофил*, базофил*, соэ, глюкоз*, холестерин*, триглицерид*, билирубин*, белок,
+    креатинин, мочевин*, алт, аст, ттг, ферритин, железо, 细胞, 細胞, 蛋白, 血小板, 血糖, 葡萄糖, 胆固醇, 甘油三酯,
+    胆红素, 肌酐, 尿素, 尿酸, 酶, 激素, 抗体, 抗原, 比重, 酸碱度, 酮体, 潜血
 """)
+
+QUALIFIER = compile_phrases("""
+    total, direct, indirect, conjugated, unconjugated, free, ionized, ionised, fasting, random, post prandial, absolute,
+    test, patient, control, gesamt, direkt, indirekt, directa, indirecta, direta, indireta, diretta, indiretta, libre
+""")
+"""Words that distinguish the tests on one analyte."""
 
 NAME_ENDING = compile_phrases("""
     concentration, conc, count, ratio, width, distribution, volume, capacity, binding, hormone, rate, antibody,

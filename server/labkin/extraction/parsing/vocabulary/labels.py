@@ -67,10 +67,10 @@ METHOD_CAPTION = compile_phrases("method*, metod*, technique, técnica, yöntem,
 METHOD = compile_phrases("""
     serum, plasma, whole blood, edta, modified, uv, method*, calculated, calculation, derived, computed, automated,
     manual, photometr*, spectrophoto*, colorimetr*, colourimetr*, turbidimetr*, immunoturbid*, nephelometr*,
-    potentiometr*, enzymatic, kinetic, end point, impedance, electrical impedance, flow cytometry, microscopy,
+    potentiometr*, enzymatic, kinetic, end point, impedance, electrical impedance, flow cytometry, microscop*,
     chemilumin*, electrochemilumin*, immunoassay, chromatograph*, clia, eclia, cmia, elisa, elfa, hplc, ise, ifcc,
-    hexokinase, god pod, chod, gpo, urease, uricase, jaffe*, biuret, diazo*, bromo*, bcg, arsenazo, westergren, nadh,
-    pnpp
+    hexokinase, god pod, chod, gpo, urease, uricase, jaffe*, biuret, diazo*, bromo*, cresol, substrate, reaction,
+    reagent strip, dipstick, indicator, oxidase, peroxidase, visual, bcg, arsenazo, westergren, nadh, pnpp
 """)
 
 METADATA = compile_phrases("""

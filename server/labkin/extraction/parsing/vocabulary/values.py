@@ -27,7 +27,7 @@ ABOVE_PHRASE = compile_phrases("""
     acima de, nad, více než, powyżej, более, больше, выше, не менее, 大于, 高于
 """)
 BELOW_SUFFIX = compile_phrases("or less, or below, or lower, and below, 以下, 未満, 이하, 미만")
-ABOVE_SUFFIX = compile_phrases("or more, or above, or greater, or higher, and above, & above, 以上, 이상")
+ABOVE_SUFFIX = compile_phrases("or more, or above, or greater, or higher, and above, and over, & above, 以上, 이상")
 INTERVAL_WORD = compile_phrases("to, bis, a, até, až, do, tot, till, ile, до, 至, 到")
 
 _INTENSITIES = build_alternation("""

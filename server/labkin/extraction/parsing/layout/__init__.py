@@ -1,0 +1,1 @@
+"""Stage 1: words to cells and lines, by position."""

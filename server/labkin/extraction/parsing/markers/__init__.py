@@ -1,0 +1,1 @@
+"""Stage 5: rows to markers, with their numbers, ranges and warnings."""

@@ -1,0 +1,160 @@
+"""Selects the reference range of a row from the ranges printed for it: by tier, by age group or by sex."""
+
+import re
+from itertools import takewhile
+from typing import NamedTuple
+
+from labkin.extraction.parsing.rows.fields import Row
+from labkin.extraction.parsing.syntax.numbers import Notation, parse_number
+from labkin.extraction.parsing.syntax.ranges import PrintedRange, parse_range
+from labkin.extraction.parsing.tokens import RANGE_KINDS, Kind, Line, Token, filter_kinds, join_folded, measure_distance
+from labkin.extraction.parsing.vocabulary.columns import ColumnRole
+from labkin.extraction.parsing.vocabulary.labels import ADULT, ANY_TIER, DURATION, FEMALE, MALE, NORMAL_TIER, SUBGROUP
+
+_LABEL_KINDS = (Kind.WORD, Kind.FLAG, Kind.TEXT_RESULT, Kind.SYMBOL)
+
+
+class Reference(NamedTuple):
+    tokens: list[Token]
+    """The tokens that the range was read from."""
+    limits: PrintedRange = PrintedRange()
+    female_and_male: tuple[PrintedRange, PrintedRange] | None = None
+    is_ambiguous: bool = False
+    tier_labels: tuple[Token, ...] = ()
+    """Words such as "High" that label one of several ranges, and so are not flags."""
+
+    @property
+    def ranges(self) -> tuple[PrintedRange, ...]:
+        return self.female_and_male or (self.limits,)
+
+
+class _Option(NamedTuple):
+    token: Token
+    label: list[Token]
+
+    @property
+    def label_text(self) -> str:
+        return join_folded(self.label)
+
+    @property
+    def tokens(self) -> list[Token]:
+        return sorted(
+            [*self.label, self.token], key=lambda token: (round(measure_distance(self.token, token)), token.box.left)
+        )
+
+
+def read_reference(row: Row, notation: Notation) -> Reference:
+    lines = sorted(filter(None, [row.details, *row.range_lines]), key=lambda line: line[-1].box.center_y)
+    all_options = _list_options(lines)
+    if not all_options:
+        return _read_separate_limits(row, notation)
+    tier_labels = tuple(token for option in all_options for token in option.label) if len(all_options) > 1 else ()
+    return _choose_range(all_options, row, notation)._replace(tier_labels=tier_labels)
+
+
+def _choose_range(all_options: list[_Option], row: Row, notation: Notation) -> Reference:
+    options = _select_normal_options(all_options)
+    tokens = [token for option in options or all_options for token in option.tokens]
+    female = [option for option in options if FEMALE.search(option.label_text)]
+    male = [option for option in options if MALE.search(option.label_text)]
+    if len(female) == len(male) == 1 and female != male:
+        ranges = parse_range(female[0].token.folded, notation), parse_range(male[0].token.folded, notation)
+        return Reference(tokens, female_and_male=ranges)
+    if len({option.token.folded for option in options}) == 1:
+        return Reference(tokens, parse_range(options[0].token.folded, notation))
+    own_options = [option for option in options if option.token in row.details]
+    if len(own_options) == 1 and not filter_kinds(own_options[0].label, Kind.WORD):
+        return Reference(own_options[0].tokens, parse_range(own_options[0].token.folded, notation), is_ambiguous=True)
+    return Reference(tokens, is_ambiguous=True)
+
+
+def _list_options(lines: list[Line]) -> list[_Option]:
+    """Pair each range with its label, which precedes it or, if the first range has none, follows it."""
+    options: list[_Option] = []
+    has_labels_below = not filter_kinds(lines[-1], *RANGE_KINDS) if lines else False
+    label_above: list[Token] = []
+    for line in lines:
+        indexes = [index for index, token in enumerate(line) if _is_range(token, line[index + 1 : index + 2])]
+        if not indexes:
+            label_above = [token for token in line if token.column is ColumnRole.RANGE]
+            if has_labels_below and options:
+                options[-1].label.extend(label_above)
+                label_above = []
+            continue
+        starts, ends = [0, *(index + 1 for index in indexes)], [*indexes, len(line)]
+        segments = [line[start:end] for start, end in zip(starts, ends, strict=True)]
+        labels = [_trim_leading_label(segment, line[index]) for segment, index in zip(segments, indexes, strict=False)]
+        if not any(token.kind is not Kind.SYMBOL for token in labels[0]):
+            labels = [_trim_trailing_label(segment) for segment in segments[1:]]
+        if ANY_TIER.search(join_folded(labels[0])) and ANY_TIER.search(join_folded(label_above)):
+            label_above = []
+        options += [_Option(line[index], label_above + label) for index, label in zip(indexes, labels, strict=True)]
+        label_above = []
+    return options
+
+
+def _is_range(token: Token, following: list[Token]) -> bool:
+    """An age such as "18-60 years" is part of a label."""
+    is_age = any(DURATION.fullmatch(other.folded) and not other.is_cell_start for other in following)
+    return token.kind in RANGE_KINDS and not is_age
+
+
+def _trim_leading_label(segment: list[Token], range_token: Token) -> list[Token]:
+    """Keep the cell before the range. A lone "High" in a cell of its own is a flag, not a tier."""
+    start = max((index for index, token in enumerate(segment) if token.is_cell_start and token.text != ":"), default=0)
+    label = filter_kinds(segment[start:], *_LABEL_KINDS, *RANGE_KINDS)
+    is_flag = all(token.kind is Kind.FLAG for token in label)
+    is_other_column = range_token.is_cell_start and any(
+        token.column in (ColumnRole.OTHER, ColumnRole.FLAG) for token in label
+    )
+    return [] if is_flag or is_other_column else label
+
+
+def _trim_trailing_label(segment: list[Token]) -> list[Token]:
+    """Stop at another column, and at the end of a bracketed range, after which a comment can follow."""
+    label = takewhile(
+        lambda token: token.text not in ";])" and (token.column is ColumnRole.RANGE or not token.is_cell_start), segment
+    )
+    return filter_kinds(label, *_LABEL_KINDS)
+
+
+def _select_normal_options(options: list[_Option]) -> list[_Option]:
+    """Keep the ranges that apply to a healthy adult."""
+    if len(options) == 1 and not re.search(r"(?:high|low) ?:$", options[0].label_text):
+        # Beside a single range, "High" is the flag of the value.
+        options = [_Option(options[0].token, filter_kinds(options[0].label, Kind.WORD))]
+    tiers = [ANY_TIER.findall(option.label_text) for option in options]
+    normal = [option for option, names in zip(options, tiers, strict=True) if names and NORMAL_TIER.fullmatch(names[0])]
+    options = normal or [option for option, names in zip(options, tiers, strict=True) if not names]
+    general = [option for option in options if not SUBGROUP.search(option.label_text)]
+    is_for_one_sex = all(MALE.search(option.label_text) for option in general)
+    options = options if is_for_one_sex else general
+    adult = [option for option in options if ADULT.search(option.label_text)]
+    has_sex = any(MALE.search(option.label_text) or FEMALE.search(option.label_text) for option in adult)
+    return adult if adult and (len(adult) > 1 or not has_sex) else options
+
+
+def _read_separate_limits(row: Row, notation: Notation) -> Reference:
+    """Read limits that have no dash between them: low and high columns, or the ends of a range bar."""
+    numbers = [token for token in filter_kinds(row.details, Kind.NUMBER) if token.column is not ColumnRole.OTHER]
+    lows = [token for token in numbers if token.column is ColumnRole.LOW]
+    highs = [token for token in numbers if token.column is ColumnRole.HIGH]
+    if (lows or highs) and len(lows) <= 1 and len(highs) <= 1:
+        low, high = (parse_number(tokens[0].folded, notation) if tokens else None for tokens in (lows, highs))
+        return Reference(lows + highs, PrintedRange(low, high))
+    in_column = [token for token in numbers if token.column is ColumnRole.RANGE]
+    pair = in_column if len(in_column) == 2 else numbers
+    if len(pair) == 2:
+        follows_unit = row.unit is not None and row.unit.box.left < pair[0].box.left
+        limits = PrintedRange(*(parse_number(token.folded, notation) for token in pair))
+        # Without a title or a unit in between, the pair could be two earlier results.
+        return Reference(pair, limits, is_ambiguous=not in_column and not follows_unit)
+    column_text = join_folded(token for token in row.details if token.column is ColumnRole.RANGE).strip("()[]")
+    if len(in_column) == 1 and column_text.startswith("-") != column_text.endswith("-"):
+        # "- 50" is an upper limit, unless OCR missed the number before it.
+        limit = parse_number(in_column[0].folded.lstrip("-"), notation)
+        limits = PrintedRange(high=limit) if column_text.startswith("-") else PrintedRange(low=limit)
+        return Reference(in_column, limits, is_ambiguous=in_column[0].confidence < 1)
+    misprints = [token for token in filter_kinds(row.details, Kind.CODE, Kind.DATE) if token.column is ColumnRole.RANGE]
+    unread = in_column + misprints + lows + highs
+    return Reference(unread, is_ambiguous=any(token.text != "0" for token in unread))

@@ -1,0 +1,130 @@
+"""Collects the evidence that a row was misread. Each warning has one predicate."""
+
+from collections.abc import Callable
+
+from labkin.extraction.parsing.markers.plausibility import (
+    contradicts_flag,
+    ends_with_misread_arrow,
+    has_lost_both_decimals,
+    has_lost_decimal,
+    is_implausible,
+    suggest_decimal_value,
+)
+from labkin.extraction.parsing.markers.readings import Reading
+from labkin.extraction.parsing.results import MarkerWarning
+from labkin.extraction.parsing.syntax.ranges import PrintedRange
+from labkin.extraction.parsing.tokens import NUMERIC_KINDS, Kind, Token, filter_kinds, split_cells
+from labkin.extraction.parsing.vocabulary.columns import ColumnRole
+
+MIN_CONFIDENCE = 0.6
+MIN_FLAGGED_ROW_COUNT = 3
+MIN_FLAGGED_SHARE = 0.75
+
+_STRAY_SYMBOLS = frozenset("?#@&$^~_\\\ufffd")
+
+
+def list_warnings(reading: Reading, expects_flags: bool) -> tuple[MarkerWarning, ...]:
+    warnings = reading.row.warnings | {warning for warning, predicate in _PREDICATES.items() if predicate(reading)}
+    if expects_flags and _is_out_of_range(reading) and not _has_mark(reading):
+        warnings.add(MarkerWarning.FLAG_MISMATCH)
+    return tuple(warning for warning in MarkerWarning if warning in warnings)
+
+
+def are_abnormal_rows_flagged(readings: list[Reading]) -> bool:
+    """On such a page, a recognised value that is out of range and has no flag is probably misread."""
+    abnormal_readings = [reading for reading in readings if reading.is_ocr and _is_out_of_range(reading)]
+    flagged_count = sum(map(_has_mark, abnormal_readings))
+    return flagged_count >= max(MIN_FLAGGED_ROW_COUNT, MIN_FLAGGED_SHARE * len(abnormal_readings))
+
+
+def suggest_value(reading: Reading) -> float | None:
+    ranges = _list_comparable_ranges(reading)
+    return suggest_decimal_value(reading.number, ranges[0], reading.is_ocr) if reading.number and ranges else None
+
+
+def _list_comparable_ranges(reading: Reading) -> list[PrintedRange]:
+    """A value with a comparator is not exact, so it is compared with no range."""
+    return [limits for limits in reading.reference.ranges if not limits.is_reversed and not reading.comparator]
+
+
+def _holds_for_all_ranges(reading: Reading, predicate: Callable[[float, PrintedRange], bool]) -> bool:
+    number, ranges = reading.number, _list_comparable_ranges(reading)
+    return number is not None and bool(ranges) and all(predicate(number.value, limits) for limits in ranges)
+
+
+def _is_out_of_range(reading: Reading) -> bool:
+    return _holds_for_all_ranges(reading, lambda value, limits: not limits.contains_value(value))
+
+
+def _has_mark(reading: Reading) -> bool:
+    marks = filter_kinds(reading.unused_tokens, Kind.FLAG, Kind.WORD)
+    return any(mark.kind is Kind.FLAG or mark.text in ("A", "P") for mark in marks)
+
+
+def _has_low_confidence(reading: Reading) -> bool:
+    limits = filter_kinds(reading.reference.tokens, *NUMERIC_KINDS) if reading.number else []
+    return any(token.confidence < MIN_CONFIDENCE for token in (reading.row.value, *limits) if token)
+
+
+def _has_implausible_magnitude(reading: Reading) -> bool:
+    is_extreme = _holds_for_all_ranges(reading, lambda value, limits: is_implausible(value, limits, reading.unit.text))
+    return is_extreme and suggest_value(reading) is None
+
+
+def _has_contradicting_flag(reading: Reading) -> bool:
+    flag = reading.flag
+    return flag is not None and _holds_for_all_ranges(
+        reading, lambda value, limits: contradicts_flag(value, limits, flag)
+    )
+
+
+def _has_ambiguous_separator(reading: Reading) -> bool:
+    limits = [limit for limits in reading.reference.ranges for limit in limits if limit]
+    return reading.number is not None and any(number.is_ambiguous for number in (reading.number, *limits))
+
+
+def _has_ambiguous_value(reading: Reading) -> bool:
+    number, value = reading.number, reading.row.value
+    if not value:
+        return False
+    if not number:
+        # Recognised free text beside a numeric range is usually a misread number.
+        return reading.is_ocr and value.kind is Kind.WORD and any(reading.reference.limits)
+    if reading.is_ocr and not _has_mark(reading) and ends_with_misread_arrow(number, reading.reference.limits):
+        return True
+    return any(_is_competing_value(cell, value) for cell in split_cells(reading.unused_tokens))
+
+
+def _is_competing_value(cell: list[Token], value: Token) -> bool:
+    """Recognise a second number that no column title explains, and characters that may be part of `value`."""
+    first = cell[0]
+    if first.text == value.text and first.is_cell_start:
+        return False
+    if abs(first.box.left - value.box.right) < value.box.height and not first.is_cell_start:
+        is_stray = first.text in _STRAY_SYMBOLS or (first.kind is Kind.WORD and len(cell) == 1)
+        return first.kind is Kind.NUMBER or (is_stray and not first.separator)
+    return first.kind is Kind.NUMBER and first.column in (None, ColumnRole.RESULT) and not filter_kinds(cell, Kind.WORD)
+
+
+def _has_ambiguous_range(reading: Reading) -> bool:
+    number, ranges = reading.number, reading.reference.ranges
+    if not number:
+        return False
+    if reading.is_ocr and any(map(has_lost_decimal, ranges)):
+        return True
+    # A share can fall to a fraction of its lower limit, as lymphocytes do in an infection.
+    if reading.is_ocr and reading.unit.text != "%" and has_lost_both_decimals(number, ranges[0]):
+        return True
+    return reading.reference.is_ambiguous or any(limits.is_reversed for limits in ranges)
+
+
+_PREDICATES: dict[MarkerWarning, Callable[[Reading], bool]] = {
+    MarkerWarning.LOW_CONFIDENCE: _has_low_confidence,
+    MarkerWarning.POSSIBLE_MISSING_DECIMAL: lambda reading: suggest_value(reading) is not None,
+    MarkerWarning.IMPLAUSIBLE_MAGNITUDE: _has_implausible_magnitude,
+    MarkerWarning.FLAG_MISMATCH: _has_contradicting_flag,
+    MarkerWarning.AMBIGUOUS_SEPARATOR: _has_ambiguous_separator,
+    MarkerWarning.AMBIGUOUS_VALUE: _has_ambiguous_value,
+    MarkerWarning.AMBIGUOUS_RANGE: _has_ambiguous_range,
+    MarkerWarning.UNCERTAIN_UNIT: lambda reading: reading.number is not None and not reading.unit.is_certain,
+}

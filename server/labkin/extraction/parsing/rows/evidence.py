@@ -1,0 +1,101 @@
+"""Decides whether a row is a result, as opposed to an address, an interpretation table or a sentence."""
+
+import re
+
+from labkin.extraction.parsing.rows.fields import Row, is_prose
+from labkin.extraction.parsing.rows.names import is_analyte, is_annotation, is_range_label
+from labkin.extraction.parsing.text import count_letters
+from labkin.extraction.parsing.tokens import (
+    RANGE_KINDS,
+    Kind,
+    Token,
+    filter_kinds,
+    join_folded,
+    split_cells,
+)
+from labkin.extraction.parsing.vocabulary.analytes import BLOOD_PRESSURE
+from labkin.extraction.parsing.vocabulary.columns import REFERENCE_ROLES, ColumnRole
+from labkin.extraction.parsing.vocabulary.labels import METADATA, NOTE_CAPTION, RANGE_LABEL, SENTENCE_WORD
+from labkin.extraction.parsing.vocabulary.values import PLACEHOLDER
+
+MIN_RESULT_SCORE = 2
+MAX_NAME_WORD_COUNT = 12
+
+_IDENTIFIER = re.compile(r"\d{5,}")
+_UNIT_SHAPE = re.compile(r".*/ ?(?:[mdu]?[l1i]|g\w*)|s")
+
+
+def score_row(row: Row) -> int:
+    """Count the independent signs that `row` is a result. It is one from `MIN_RESULT_SCORE`."""
+    value = row.value
+    if value is None or not is_test_name(row.name):
+        return 0
+    name = join_folded(row.name)
+    if value.kind is Kind.PRESSURE:
+        is_pressure = BLOOD_PRESSURE.search(name) or (row.unit is not None and "hg" in row.unit.folded)
+        return MIN_RESULT_SCORE + 1 if is_pressure else 0
+    has_unit = row.unit is not None and (row.unit.kind is Kind.UNIT or bool(_UNIT_SHAPE.fullmatch(row.unit.folded)))
+    has_reference = _has_reference(row, value)
+    is_known = is_analyte(row.name)
+    score = has_unit + has_reference + is_known
+    if score < MIN_RESULT_SCORE and (METADATA.search(name) or _IDENTIFIER.fullmatch(value.text)):
+        return 0
+    if value.kind in RANGE_KINDS and lists_tiers(row):
+        return 0
+    is_delimited = value.is_cell_start or value.box.left - row.name[-1].box.right > 0.7 * value.box.height
+    is_lone_pair = value.column is None and is_known and not filter_kinds(row.details, Kind.WORD, Kind.NUMBER)
+    is_aligned = is_delimited and (value.column is ColumnRole.RESULT or is_lone_pair)
+    is_worded_bound = value.kind is Kind.BOUND and value.text[0].isalpha()
+    if (is_worded_bound and not value.is_cell_start) or (not is_aligned and _is_sentence(row, is_delimited)):
+        return score - 1 if has_reference else 0
+    if value.kind is Kind.WORD:
+        return 0 if has_unit and not has_reference else is_aligned + has_reference
+    if value.kind is Kind.TEXT_RESULT and not has_unit:
+        score += is_delimited or is_known
+    # Two bounds and no unit are more often two columns of an interpretation table.
+    is_bare_bound = value.kind is Kind.BOUND and not has_unit and not is_known
+    return score + is_aligned - is_bare_bound
+
+
+def is_unparsed_result(row: Row, has_neighbors: bool) -> bool:
+    """Return whether a row that lacks a value or a test name has the other fields of a result."""
+    cell_starts = [token for token in row.details if token.is_cell_start]
+    has_unit = row.unit is not None and row.unit.kind is Kind.UNIT and row.unit not in row.name
+    has_range = bool(filter_kinds(cell_starts, *RANGE_KINDS))
+    if row.value:
+        is_in_table = has_neighbors and row.value.kind is Kind.NUMBER and row.value.column is ColumnRole.RESULT
+        return is_in_table and has_range and (has_unit or not row.name)
+    name = join_folded(row.name)
+    if not row.details or not is_test_name(row.name) or METADATA.search(name):
+        return False
+    if lists_tiers(row) or _is_sentence(row, is_delimited=True):
+        return False
+    has_placeholder = row.details[0].kind is Kind.CODE or bool(PLACEHOLDER.fullmatch(row.details[0].text))
+    has_unit_cell = has_unit and (has_range or row.unit in cell_starts)
+    return has_unit_cell + has_range + has_placeholder + is_analyte(row.name) >= MIN_RESULT_SCORE
+
+
+def is_test_name(name: list[Token]) -> bool:
+    text = join_folded(name)
+    long_words = [word for word in filter_kinds(name, Kind.WORD) if len(word.text) > 1]
+    if not count_letters(text) or len(long_words) > MAX_NAME_WORD_COUNT or name[0].column in REFERENCE_ROLES:
+        return False
+    return not (NOTE_CAPTION.match(text) or (is_range_label(name) and not is_analyte(name)) or is_annotation(name))
+
+
+def _has_reference(row: Row, value: Token) -> bool:
+    kinds = (*RANGE_KINDS, Kind.TEXT_RESULT) if value.kind is not Kind.BOUND else RANGE_KINDS
+    limits = [token for token in filter_kinds(row.details, Kind.NUMBER) if token.column in REFERENCE_ROLES]
+    return bool(limits or any(filter_kinds(line, *kinds) for line in (row.details, *row.range_lines)))
+
+
+def lists_tiers(row: Row) -> bool:
+    """A line of an interpretation table has several ranges, each in a cell of its own."""
+    return sum(token.is_cell_start for token in filter_kinds(row.details, *RANGE_KINDS)) >= 2
+
+
+def _is_sentence(row: Row, is_delimited: bool) -> bool:
+    if SENTENCE_WORD.search(join_folded(row.name)) or (not is_delimited and is_prose(row.name[1:])):
+        return True
+    value_cell = [] if not row.details or row.details[0].is_cell_start else split_cells(row.details)[0]
+    return sum(not RANGE_LABEL.fullmatch(word.folded) for word in filter_kinds(value_cell, Kind.WORD)) >= 3

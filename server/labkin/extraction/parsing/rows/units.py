@@ -1,0 +1,72 @@
+"""Finds the unit of a row."""
+
+import re
+
+from labkin.extraction.parsing.text import count_letters
+from labkin.extraction.parsing.tokens import (
+    RANGE_KINDS,
+    Kind,
+    Token,
+    filter_kinds,
+    join_folded,
+    join_text,
+    merge_tokens,
+)
+from labkin.extraction.parsing.vocabulary.columns import ColumnRole
+from labkin.extraction.parsing.vocabulary.labels import RANGE_LABEL
+from labkin.extraction.parsing.vocabulary.units import MULTIPLIER
+from labkin.extraction.parsing.vocabulary.values import NO_RANGE
+
+MAX_UNKNOWN_UNIT_LENGTH = 16
+
+_PER_MICROLITER = re.compile(r"(.*?) ?(?:/|per)? ?(?:u[l1i]|mcl|micro ?l\w*|c(?:u|ub)?\.? ?mm|mm ?\^?3|mmc|мкл)")
+_MULTIPLIER = re.compile(rf".*\d.*|{MULTIPLIER}\b.*")
+
+
+def find_unit(name: list[Token], value: Token | None, details: list[Token]) -> Token | None:
+    """Return a token of kind `UNIT`, or of kind `WORD` for text that is only positioned like a unit."""
+    fields = [token for token in details if token.column is not ColumnRole.OTHER or token.kind is Kind.UNIT]
+    for word in _split_words(fields):
+        units = filter_kinds(word, Kind.UNIT)
+        if units and not filter_kinds(word, Kind.WORD):
+            return units[0]
+        if _is_unknown_unit(word, value):
+            return merge_tokens(word, Kind.WORD)
+    return _find_unit_in_name(name)
+
+
+def is_cell_count_unit(unit: Token | None) -> bool:
+    """Counts in a microlitre are whole numbers, so a separator before three digits groups them."""
+    match = _PER_MICROLITER.fullmatch(unit.folded) if unit and unit.kind is Kind.UNIT else None
+    return match is not None and not _MULTIPLIER.fullmatch(match[1])
+
+
+def _split_words(tokens: list[Token]) -> list[list[Token]]:
+    """Group the tokens that no space, bracket, colon or range separates."""
+    words: list[list[Token]] = [[]]
+    for token in tokens:
+        is_delimiter = token.kind in RANGE_KINDS or token.text in "()[]:;"
+        if token.separator or is_delimiter:
+            words.append([])
+        if not is_delimiter:
+            words[-1].append(token)
+    return [word for word in words if word]
+
+
+def _is_unknown_unit(word: list[Token], value: Token | None) -> bool:
+    text = join_folded(word)
+    if not count_letters(text) or len(text) > MAX_UNKNOWN_UNIT_LENGTH or NO_RANGE.fullmatch(text):
+        return False
+    if "/" in text:
+        is_beside_value = value is not None and 0 <= word[0].box.left - value.box.right < 2 * value.box.height
+        return is_beside_value or word[0].column in (None, ColumnRole.UNIT) or bool(filter_kinds(word, Kind.UNIT))
+    is_in_column = word[0].column is ColumnRole.UNIT and word[0].is_cell_start and word[0].kind is Kind.WORD
+    return join_text(word) in ("s", "f") or (is_in_column and len(text) > 1 and not RANGE_LABEL.match(text))
+
+
+def _find_unit_in_name(name: list[Token]) -> Token | None:
+    """Find the unit in "Glucose (mg/dL)" and "Neutrophils %", but not in "A/G Ratio"."""
+    for previous, token in zip(name[-2::-1], name[::-1], strict=False):
+        if token.kind is Kind.UNIT and (previous.text in "([," or (token.separator and re.search("[/%]", token.text))):
+            return token
+    return None

@@ -1,0 +1,1 @@
+"""Stage 2: lines to typed tokens, and the grammars of numbers, ranges and dates."""

@@ -1,0 +1,1 @@
+"""Stage 3: lines to tables whose tokens know their column."""
