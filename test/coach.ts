@@ -21,6 +21,7 @@ export function buildPerson(
 export function loadContext(database: Database, memberName: string, text: string) {
   return database.read(async (session) => {
     const member = (await listMembers(session)).find(({ name }) => name === memberName);
+    if (!member) throw new Error(`no member has memberName=${memberName}`);
     return loadQuestionContext(session, { memberId: member.id, text }, TODAY);
   });
 }

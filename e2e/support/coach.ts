@@ -21,8 +21,9 @@ export async function sendQuestion(page: Page, question: string) {
   await pressButton(page, 'Send');
 }
 
-/** Sends `question` and waits until it is stored. */
+/** Sends `question` and waits until it is in the conversation. */
 export async function askQuestion(page: Page, question: string) {
   await sendQuestion(page, question);
   await expect(page.getByRole('textbox', { name: 'Question' })).toHaveValue('');
+  await expect(page.getByText(question, { exact: true })).toBeVisible();
 }

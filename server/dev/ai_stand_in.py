@@ -6,6 +6,7 @@ Switches set with an `X-Dev-Device` header apply only to requests with the same 
 import asyncio
 import json
 from collections import deque
+from contextlib import suppress
 from dataclasses import dataclass, field
 from typing import Annotated, Literal
 
@@ -66,7 +67,7 @@ class AiStandIn:
         # Every /ai endpoint resolves this dependency, so it is also where the faults are injected.
         switches = self._switches.get(device_id, Switches())
         if request.method == "POST":
-            await inject_faults(switches)
+            await inject_faults(switches, request)
         return self._models[device_id] if switches.enabled else await get_configured_model(request)
 
     async def _get_extractor(self, request: Request, device_id: DeviceIdHeader = None) -> Extractor:
@@ -74,8 +75,10 @@ class AiStandIn:
         return extract_canned_report if is_enabled else await get_extractor(request)
 
 
-async def inject_faults(switches: Switches) -> None:
-    await asyncio.sleep(switches.delay_ms / 1000)
+async def inject_faults(switches: Switches, request: Request) -> None:
+    # The body has been read, so the next message is the client's disconnection, which ends the delay early.
+    with suppress(TimeoutError):
+        await asyncio.wait_for(request.receive(), switches.delay_ms / 1000)
     if switches.failure_status == 401:
         raise InvalidTokenError("injected by the AI stand-in: failure_status=401")
     if switches.failure_status == 503:

@@ -58,12 +58,7 @@ export function CoachChat({ members, member }: { members: FamilyMember[]; member
           <MemberSwitcher members={members} selectedId={member.id} onSelect={selectMember} />
         </View>
       )}
-      <Conversation
-        key={member.id}
-        member={member}
-        isKeyboardOpen={isKeyboardOpen}
-        onAsk={(question) => askAboutMember(member.id, question)}
-      />
+      <Conversation key={member.id} member={member} onAsk={(question) => askAboutMember(member.id, question)} />
       <Composer text={draft} placeholder={getPlaceholder(member)} onChangeText={setDraft} onSend={handleSend} />
       {candidateIds && (
         <SubjectSheet

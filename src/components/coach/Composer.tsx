@@ -32,6 +32,8 @@ export function Composer({ text, placeholder, onChangeText, onSend }: ComposerPr
       <Row align="flex-end" style={styles.field}>
         <TextInput
           multiline
+          // At large text sizes the placeholder would wrap and make the empty field taller.
+          numberOfLines={text === '' ? 1 : undefined}
           aria-label="Question"
           placeholder={placeholder}
           value={text}
@@ -64,5 +66,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   input: { flex: 1, maxHeight: 112, paddingTop: spacing.md, paddingBottom: spacing.md },
-  disclaimer: { fontSize: 12 },
+  disclaimer: { marginHorizontal: -spacing.md, fontSize: 12 },
 }));

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { UrgencyBanner } from '@/components/family/UrgencyBanner';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { suggestQuestions } from '@/domain/coach/suggestions';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
@@ -8,24 +9,27 @@ import { useModelStatus } from '@/hooks/useModelStatus';
 import { useToday } from '@/hooks/useToday';
 import { listExchanges, loadCoachData } from '@/storage/queries/coach';
 import type { FamilyMember } from '@/storage/repositories/members';
+import { spacing } from '@/theme/metrics';
 
-import { CoachBanner } from './CoachBanner';
 import { CoachIntro } from './CoachIntro';
 import { ExchangeList } from './ExchangeList';
 import { SuggestionRow } from './SuggestionRow';
 
 const PAGE_SIZE = 25;
+// Below this height, as on a small phone or above the keyboard, the full banner leaves no room for messages.
+const MIN_FULL_BANNER_HEIGHT = 450;
 
 interface ConversationProps {
   member: FamilyMember;
-  isKeyboardOpen: boolean;
   onAsk: (question: string) => Promise<void>;
 }
 
 /** One member's conversation. Mount it with the member's id as its key. */
-export function Conversation({ member, isKeyboardOpen, onAsk }: ConversationProps): ReactElement {
+export function Conversation({ member, onAsk }: ConversationProps): ReactElement {
   const today = useToday();
   const { isModelEnabled } = useModelStatus();
+  const { fontScale } = useWindowDimensions();
+  const [isCompact, setIsCompact] = useState(false);
   const [exchangeCount, setExchangeCount] = useState(PAGE_SIZE);
   const query = useDatabaseQuery(
     ['conversation', member, today, exchangeCount],
@@ -37,32 +41,37 @@ export function Conversation({ member, isKeyboardOpen, onAsk }: ConversationProp
   );
 
   return (
-    <View style={styles.conversation}>
+    <View
+      style={styles.conversation}
+      onLayout={({ nativeEvent }) => setIsCompact(nativeEvent.layout.height / fontScale < MIN_FULL_BANNER_HEIGHT)}
+    >
       <QueryContent query={query}>
         {({ data, exchanges }) => {
+          const [latestExchange] = exchanges;
           const questionsOfToday = exchanges
             .filter(({ date }) => date === today)
             .map(({ questionText }) => questionText);
-          const suggestions = suggestQuestions(data, questionsOfToday);
+          const suggestions =
+            latestExchange?.reply?.source === 'emergency' ? [] : suggestQuestions(data, questionsOfToday);
           return (
             <>
-              <CoachBanner
-                member={member}
-                markers={[...data.markers, ...data.supersededMarkers]}
-                isKeyboardOpen={isKeyboardOpen}
-              />
-              {exchanges.length === 0 ? (
-                <CoachIntro member={member} isModelEnabled={isModelEnabled} suggestions={suggestions} onAsk={onAsk} />
+              <View style={styles.banner}>
+                <UrgencyBanner
+                  member={member}
+                  markers={[...data.markers, ...data.supersededMarkers]}
+                  isCompact={isCompact}
+                />
+              </View>
+              {latestExchange ? (
+                <ExchangeList
+                  exchanges={exchanges}
+                  footer={<SuggestionRow key={latestExchange.id} suggestions={suggestions} onAsk={onAsk} />}
+                  onOldestReached={() =>
+                    exchanges.length >= exchangeCount && setExchangeCount(exchangeCount + PAGE_SIZE)
+                  }
+                />
               ) : (
-                <>
-                  <ExchangeList
-                    exchanges={exchanges}
-                    onOldestReached={() =>
-                      exchanges.length >= exchangeCount && setExchangeCount(exchangeCount + PAGE_SIZE)
-                    }
-                  />
-                  {!isKeyboardOpen && <SuggestionRow suggestions={suggestions} onAsk={onAsk} />}
-                </>
+                <CoachIntro member={member} isModelEnabled={isModelEnabled} suggestions={suggestions} onAsk={onAsk} />
               )}
             </>
           );
@@ -72,4 +81,7 @@ export function Conversation({ member, isKeyboardOpen, onAsk }: ConversationProp
   );
 }
 
-const styles = StyleSheet.create({ conversation: { flex: 1 } });
+const styles = StyleSheet.create({
+  conversation: { flex: 1 },
+  banner: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+});

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type LayoutRectangle } from 'react-native';
 
 import { Column } from '@/components/ui/Column';
 import { Text } from '@/components/ui/Text';
@@ -8,13 +8,14 @@ import { radius, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 
 import { ContextChip } from './ContextChip';
+import { MESSAGE_TEXT_STYLE } from './MessageText';
 import { ReplyBubble } from './ReplyBubble';
 import { UnansweredBubble } from './UnansweredBubble';
 
 interface ExchangeItemProps {
   exchange: Exchange;
   isLatest: boolean;
-  onReplyLayout: (height: number) => void;
+  onReplyLayout: (layout: LayoutRectangle) => void;
 }
 
 function getChipTitle({ reply }: Exchange): string {
@@ -28,14 +29,14 @@ export function ExchangeItem({ exchange, isLatest, onReplyLayout }: ExchangeItem
   return (
     <Column>
       <View style={styles.question}>
-        <Text selectable color="onAccent">
+        <Text selectable color="onAccent" style={MESSAGE_TEXT_STYLE}>
           {questionText}
         </Text>
       </View>
       {contextSummary !== '' && (
         <ContextChip title={getChipTitle(exchange)} summary={contextSummary} isExpandedByDefault={isLatest} />
       )}
-      <View onLayout={({ nativeEvent }) => onReplyLayout(nativeEvent.layout.height)}>
+      <View onLayout={({ nativeEvent }) => onReplyLayout(nativeEvent.layout)}>
         {reply && <ReplyBubble reply={reply} />}
         {unanswered && <UnansweredBubble question={unanswered} />}
       </View>

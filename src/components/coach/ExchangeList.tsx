@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
@@ -8,34 +8,25 @@ import type { Exchange } from '@/storage/queries/coach';
 import { spacing } from '@/theme/metrics';
 
 import { ExchangeItem } from './ExchangeItem';
+import { useLatestExchangeScroll } from './useLatestExchangeScroll';
 
 interface ExchangeListProps {
   /** Newest first. */
   exchanges: Exchange[];
+  /** Shown under the latest exchange. */
+  footer: ReactNode;
   onOldestReached: () => void;
 }
 
-export function ExchangeList({ exchanges, onOldestReached }: ExchangeListProps): ReactElement {
+export function ExchangeList({ exchanges, footer, onOldestReached }: ExchangeListProps): ReactElement {
   const today = useToday();
   const listRef = useRef<FlatList<Exchange>>(null);
-  const [listHeight, setListHeight] = useState(0);
-  const [replyHeight, setReplyHeight] = useState(0);
-  const latestId = exchanges[0]?.id;
-
-  // An inverted list rests at the end of the latest reply. A reply taller than the list is shown from its start.
-  useEffect(() => {
-    if (listHeight > 0)
-      listRef.current?.scrollToOffset({
-        offset: Math.max(0, replyHeight + 2 * spacing.sm - listHeight),
-        animated: false,
-      });
-  }, [latestId, listHeight, replyHeight]);
+  const { updateHeights, stopFollowing } = useLatestExchangeScroll(listRef, exchanges[0]?.id);
 
   function renderExchange({ item, index }: { item: Exchange; index: number }): ReactElement {
-    const previous = exchanges[index + 1];
     return (
       <View style={styles.item}>
-        {item.date !== (previous?.date ?? today) && (
+        {item.date !== (exchanges[index + 1]?.date ?? today) && (
           <Text variant="caption" color="secondary" align="center">
             {formatRelativeDate(item.date, today)}
           </Text>
@@ -43,7 +34,7 @@ export function ExchangeList({ exchanges, onOldestReached }: ExchangeListProps):
         <ExchangeItem
           exchange={item}
           isLatest={index === 0}
-          onReplyLayout={(height) => index === 0 && setReplyHeight(height)}
+          onReplyLayout={({ y, height }) => index === 0 && updateHeights({ question: y, reply: height })}
         />
       </View>
     );
@@ -55,9 +46,14 @@ export function ExchangeList({ exchanges, onOldestReached }: ExchangeListProps):
       inverted
       data={exchanges}
       renderItem={renderExchange}
+      ListHeaderComponent={
+        <View onLayout={({ nativeEvent }) => updateHeights({ footer: nativeEvent.layout.height })}>{footer}</View>
+      }
+      ListHeaderComponentStyle={styles.footer}
       initialNumToRender={4}
       onEndReached={onOldestReached}
-      onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}
+      onLayout={({ nativeEvent }) => updateHeights({ list: nativeEvent.layout.height })}
+      onScrollBeginDrag={stopFollowing}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
@@ -66,6 +62,7 @@ export function ExchangeList({ exchanges, onOldestReached }: ExchangeListProps):
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'flex-end', paddingHorizontal: spacing.lg },
-  item: { gap: spacing.md, paddingVertical: spacing.sm },
+  content: { flexGrow: 1 },
+  footer: { flexGrow: 1, justifyContent: 'flex-end' },
+  item: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });

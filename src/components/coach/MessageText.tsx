@@ -5,6 +5,8 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { parseMessageLines } from '@/domain/coach/messageText';
 
+export const MESSAGE_TEXT_STYLE = { fontSize: 15, lineHeight: 21 };
+
 export function MessageText({ text }: { text: string }): ReactElement {
   return (
     <Column>
@@ -15,10 +17,10 @@ export function MessageText({ text }: { text: string }): ReactElement {
               •
             </Text>
           )}
-          <Text selectable>
+          <Text selectable style={MESSAGE_TEXT_STYLE}>
             {spans.map((span, spanIndex) =>
               span.isEmphasized ? (
-                <Text key={spanIndex} variant="bodyStrong">
+                <Text key={spanIndex} variant="bodyStrong" style={MESSAGE_TEXT_STYLE}>
                   {span.text}
                 </Text>
               ) : (

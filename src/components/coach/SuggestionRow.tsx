@@ -13,6 +13,7 @@ export function SuggestionRow({ suggestions, onAsk }: SuggestionRowProps): React
   return (
     <ScrollView
       horizontal
+      keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.row}
       contentContainerStyle={styles.content}

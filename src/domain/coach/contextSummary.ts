@@ -30,8 +30,8 @@ export function summarizeRequest(request: CoachRequest): string {
   return [
     `${RELATION_LABELS[member.relation]} · ${member.ageYears} · ${member.sex === 'f' ? 'female' : 'male'} · no name`,
     markers.map(({ label, value }) => `${label} ${value}`).join(' · '),
-    markers.length > 0 && `Each with its ${formatList(markerDetails)}`,
-    loggedHabits.length > 0 ? `7-day ${formatList(loggedHabits)}, with trend and goals` : 'Daily goals',
+    markers.length > 0 && `With ${formatList(markerDetails)}`,
+    loggedHabits.length > 0 ? `7-day ${formatList([...loggedHabits, 'trend', 'goals'])}` : 'Daily goals',
     vitalityScore !== null && `Vitality Score ${vitalityScore}`,
     biologicalAgeDeltaYears !== null && `Biological age ${formatSigned(biologicalAgeDeltaYears)} years`,
     history.length > 0 && formatCount(history.length, 'earlier message'),

@@ -12,6 +12,10 @@ const INTENT_PHRASES = {
     '\\w*(?:statin|sartan|olol|dipine|opril|ipril|april|thyroxine|glutide)s?|metformin|aspirin|ibuprofen|paracetamol|warfarin|ozempic',
     '(?:stop|start|keep) taking|(?:should|can) (?:\\w+ ){1,2}take(?! (?:a walk|more steps|him|her|my|the test|care|\\w+ to))|need insulin',
   ],
+  pregnancy: ['pregnan\\w+|breast ?feeding'],
+  smoking: ['smok\\w+|cigarettes?|vap(?:e|es|ing)'],
+  stress: ['stress\\w*'],
+  safety: ['safe|safely'],
   doctorQuestions: [
     `(?:ask|tell|say|raise|discuss|mention|bring|show|questions?|prepare|talk)\\b.* ${DOCTOR}`,
     'to ask|should \\w+ ask',
@@ -21,31 +25,33 @@ const INTENT_PHRASES = {
     're ?test\\w*|re ?check\\w*|next (?:check ?up|appointment|blood test|test)',
   ],
   diagnosis: [
-    'diagnos\\w+|disease|cancer|failure|(?:pre)?diabetic|ana?emic',
+    'diagnos\\w+|disease|cancer|failure|at risk|(?:pre)?diabetic|ana?emic',
     '(?:do|does|could|might|has|have) (?:\\w+ ){1,2}(?:have|got) (?:pre ?)?(?:diabetes|ana?emia|gout|hyp\\w+|fatty)',
   ],
   diet: [
     'eat|eating|foods?|diet|meals?|nutrition|breakfast|lunch|dinner|snacks?|cook|avoid|cut (?:out|down|back)',
-    'alcohol|beer|wine|coffee|tea|salt|eggs?|fruits?|meat|rice|bread|carbs|sweets|dairy|keto|vegan|vegetarian',
+    'alcohol|beer|wine|coffee|caffeine|tea|juice|soda|salt|eggs?|fruits?|bananas?|meat|rice|bread|pasta|carbs',
+    'sweets|cake|desserts?|chocolate|(?:can|should) \\w+ have sugar|dairy|keto|vegan|vegetarian',
   ],
   change: [
-    'changed|changes? (?:since|from|in|over)|any changes?|trend\\w*|compar\\w+|since|progress|history|previous|last time|different|whats new',
+    'changed|changes? (?:since|from|in|over)|any changes?|trend\\w*|compar\\w+|since|progress|history|previous|last time|differen\\w+|whats new',
     'worse|improved|improving|improvement|(?:getting|got|gotten|any|doing|is it) better|better than|(?:gone|going|went) (?:up|down)|rising|dropp\\w+',
   ],
   seeDoctor: [
     `(?:see|visit|go|call|need|book|take)\\b.* ${DOCTOR}`,
     'worr\\w+|serious|danger\\w*|urgent\\w*|concern\\w*|how bad|(?:it|this|that) bad|risks?|alarming|scary',
+    'red flags?|keep an eye|watch out|to watch|be (?:ok|okay|alright|all right|fine)',
   ],
   causes: ['why|causes?|caused|causing|reasons?|how come|due to|because|affects?'],
   improve: [
-    'lower|lowering|reduce|raise|increase|improve|fix|boost|control|manage|prevent|reverse|treat|lose|healthier',
+    'lower|lowering|reduce|raise|increase|improve|fix|boost|control|manage|prevent|reverse|treat|lose|healthier|live longer',
     '(?:bring|get|come|go)\\b.* (?:down|up|better|back)|(?:should|can|could|do|to|must) (?:\\w+ ){0,2}(?:do|change)',
     '(?:what|whats) (?:next|now)|next steps?|advice|advise|tips?|focus|recommend\\w*|suggest\\w*|priorit\\w+|plan|lifestyle|\\w+ helps?',
   ],
   overview: [
     `(?:how is|hows|how am|how are|what about|how about|tell me about) (?:my )?${PERSON}(?: doing| going)?(?: overall| today| lately| now)?$`,
     `(?:is|am|are) (?:my )?${PERSON} (?:doing )?(?:ok|okay|alright|all right|fine|well|normal|good)`,
-    'summar\\w+|overall|overview|results?|reports?|labs?|blood ?(?:tests?|work)|bloods|numbers|markers|check ?up|health|healthy',
+    'summar\\w+|overall|overview|results?|reports?|labs?|blood ?(?:tests?|work)|bloods|numbers|levels|markers|check ?up|health|healthy',
     'abnormal|out of range|attention|wrong|worst|stands? out|flagged|(?:anything|whats|what is) (?:high|low|off|bad)$',
   ],
   meaning: [
@@ -74,7 +80,7 @@ const GENERAL_WORDS = createWordSet(`
   there these they thing things think this those time today too top try value values very visit want was way ways week
   well were what whats when where which who will with words work would year you your alright fine back book bring call
   check checked come cut discuss due gone gotten helps mention often prepare question questions repeat repeated stand stands
-  step steps talk tested went`);
+  step steps talk tested went red flag flags live longer news drink sugar tomorrow find found eye watch`);
 const KNOWN_NOUN_PATTERN = new RegExp(`^(?:${PERSON}s?|${DOCTOR})$`);
 
 /** Returns what `text` asks for, the most specific intent first. */

@@ -5,6 +5,8 @@ import type { CoachData } from '../coachData';
 const MAX_LIST_LENGTH = 8;
 
 export interface AnswerData extends CoachData {
+  /** The question in lower case, without punctuation. */
+  normalizedQuestion: string;
   ageYears: number;
   isChild: boolean;
   units: BodyUnits;
@@ -26,10 +28,6 @@ export function joinAnswers(...answers: (Answer | false | null | undefined)[]): 
     markers: parts.flatMap((part) => part.markers ?? []),
     sources: parts.flatMap((part) => part.sources ?? []),
   };
-}
-
-export function joinSentences(...sentences: Answer['paragraphs']): string {
-  return sentences.filter(Boolean).join(' ');
 }
 
 /** Returns `heading` and a bulleted list of the distinct `items`, or an empty string when there is none. */

@@ -3,6 +3,7 @@ import { formatMarkerValue } from '@/format/markers';
 import { getMarkerName } from '../../catalog/catalog';
 import { computeAgeYears } from '../../dates';
 import type { BodyUnits } from '../../habits/bodyUnits';
+import { ADULT_AGE_YEARS } from '../../lab/assessment';
 import type { ChatMessage } from '../../records';
 import { isUrgent } from '../coachData';
 import type { QuestionContext } from '../coachRequest';
@@ -25,8 +26,10 @@ import { answerAboutBioAge, answerAboutVitality } from './scoreAnswer';
 import { answerAboutSymptoms } from './symptomAnswer';
 import { formatNames, getName, getPossessive } from './wording';
 
-const ADULT_AGE_YEARS = 18;
 const MAX_LISTED_MARKER_COUNT = 8;
+// Numbers in years, ordinals, durations and marker names such as CA 19-9.
+const NON_VALUE_PATTERN =
+  /\b(?:20\d\d|(?:ca|type) ?[\d.-]+|\d+[ -]?(?:(?:year|yr|month|week|day|hour)s?|h|oh|st|nd|rd|th))\b/gi;
 
 const CAPABILITIES = formatBulletList('You can ask me about:', [
   'A result or a group of them, such as LDL or the kidneys',
@@ -35,15 +38,21 @@ const CAPABILITIES = formatBulletList('You can ask me about:', [
   'What changed, what to eat, what to ask the doctor or what to do next',
 ]);
 
-const LIMITATIONS: Partial<Record<Intent, string>> = {
+const LIMITATION_NOTES: Partial<Record<Intent, string>> = {
   medicine:
     'I can’t advise on medicines, supplements or doses. Ask a doctor or pharmacist before starting, stopping or changing any.',
-  diagnosis: 'Only a doctor can make a diagnosis or rule one out. I can show what the results say.',
+  diagnosis: 'Only a doctor can make a diagnosis, and results in range do not rule one out.',
+  pregnancy:
+    'Labkin’s ranges and advice are not made for pregnancy or breastfeeding. Check with a midwife or doctor first.',
+  smoking:
+    'Labkin doesn’t track smoking. Stopping does more for the heart than any other change, and a doctor or pharmacist can help with it.',
+  stress:
+    'Labkin doesn’t track stress, which can raise blood pressure and blood sugar. Steady sleep and a daily walk help. Tell a doctor if it lasts.',
+  safety: 'I can’t say what is safe for one person. A doctor who knows their history can.',
 };
 
 /** The answers to a question without a subject. */
-const GENERAL_ANSWERS: Record<Intent, (data: AnswerData) => Answer | null> = {
-  medicine: () => null,
+const GENERAL_ANSWERS: Partial<Record<Intent, (data: AnswerData) => Answer>> = {
   doctorQuestions: (data) => answerWithDoctorQuestions(data.markers, data),
   recheck: (data) => joinAnswers({ paragraphs: [describeNextCheckup(data)] }, answerAboutSeeingDoctor(data)),
   diagnosis: answerWithOverview,
@@ -58,12 +67,19 @@ const GENERAL_ANSWERS: Record<Intent, (data: AnswerData) => Answer | null> = {
   greeting: () => ({ paragraphs: ['Hello. I answer from the results and logs saved on this phone.', CAPABILITIES] }),
 };
 // These still make sense beside a word that the coach does not know. "Is zinc worrying?" does not.
-const SELF_CONTAINED_INTENTS: Intent[] = ['medicine', 'doctorQuestions', 'recheck', 'diagnosis', 'diet', 'overview'];
+const SELF_CONTAINED_INTENTS: Intent[] = ['doctorQuestions', 'recheck', 'diagnosis'];
 
 function answerWithoutSubject({ intents, hasUnknownSubject }: Topic, data: AnswerData): Answer | null {
-  const [intent] = intents;
-  const isAnswerable = !hasUnknownSubject || intents.some((candidate) => SELF_CONTAINED_INTENTS.includes(candidate));
-  if (intent && isAnswerable) return GENERAL_ANSWERS[intent](data);
+  const [buildAnswer] = intents.flatMap((intent) => GENERAL_ANSWERS[intent] ?? []);
+  const isUnderstood = !hasUnknownSubject || intents.some((intent) => SELF_CONTAINED_INTENTS.includes(intent));
+  if (buildAnswer && isUnderstood) return buildAnswer(data);
+  if (buildAnswer && (intents.includes('diet') || intents.includes('overview'))) {
+    return joinAnswers(
+      { paragraphs: ['I only understood part of that, so this is a general answer.'] },
+      buildAnswer(data),
+    );
+  }
+  if (intents.some((intent) => intent in LIMITATION_NOTES)) return null;
   return {
     paragraphs: [
       `That question is beyond me: I can’t match it to a result, habit or score saved for ${getName(data)}. For anything medical, ask a doctor or pharmacist.`,
@@ -74,8 +90,8 @@ function answerWithoutSubject({ intents, hasUnknownSubject }: Topic, data: Answe
 
 /** Returns true when `question` quotes a number that is not the saved value of any of its markers. */
 function hasUnsavedValue(question: string, markers: AnswerData['markers']): boolean {
-  const numbers = question.match(/\b\d+(?:[.,]\d+)?\b(?![ -]?(?:year|yr|month|week|day|hour|h\b|oh\b))/gi) ?? [];
-  const values = numbers.filter((text) => !/^20\d\d$/.test(text)).map((text) => Number(text.replace(',', '.')));
+  const numbers = question.replace(NON_VALUE_PATTERN, '').match(/\b\d+(?:[.,]\d+)?/g) ?? [];
+  const values = numbers.map((text) => Number(text.replace(',', '.')));
   return values.length > 0 && !markers.some(({ value }) => value !== null && values.includes(value));
 }
 
@@ -130,10 +146,16 @@ export function answerFromData(
 ): Pick<ChatMessage, 'text' | 'contextSummary'> {
   const { question, topic } = context;
   const ageYears = computeAgeYears(context.data.member.birthDate, context.data.today);
-  const data = { ...context.data, ageYears, isChild: ageYears < ADULT_AGE_YEARS, units };
-  const symptomAnswer = answerAboutSymptoms(normalizeQuestion(question), data);
+  const data = {
+    ...context.data,
+    ageYears,
+    isChild: ageYears < ADULT_AGE_YEARS,
+    units,
+    normalizedQuestion: normalizeQuestion(question),
+  };
+  const symptomAnswer = answerAboutSymptoms(data);
   const mainAnswer = joinAnswers(
-    { paragraphs: topic.intents.map((intent) => LIMITATIONS[intent]) },
+    { paragraphs: topic.intents.map((intent) => LIMITATION_NOTES[intent]) },
     symptomAnswer,
     hasSubject(topic) ? answerAboutSubject(question, topic, data) : !symptomAnswer && answerWithoutSubject(topic, data),
   );

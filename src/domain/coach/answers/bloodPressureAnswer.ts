@@ -1,12 +1,12 @@
 import { formatMarkerValue, formatMeasurement } from '@/format/markers';
 
 import { assessMarker, type Assessment } from '../../lab/assessment';
-import { getBuiltInExplanation } from '../../lab/explanation';
+import { getBuiltInExplanation, joinSentences } from '../../lab/explanation';
 import { GRADES } from '../../lab/grade';
 import { getHighestUrgency } from '../../lab/urgency';
 import type { TrackedMarker } from '../coachData';
 import { BLOOD_PRESSURE_CODES } from '../topic';
-import { joinSentences, type Answer, type AnswerData } from './answer';
+import type { Answer, AnswerData } from './answer';
 import { describePosition, describePositionWithRange, formatDate, getPossessive } from './wording';
 
 const CHILD_NOTE = 'A child’s range depends on age and height, so a doctor needs to judge it.';

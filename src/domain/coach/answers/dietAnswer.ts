@@ -1,7 +1,8 @@
 import type { Direction } from '../../lab/grade';
 import { getBuiltInExplanation } from '../../lab/explanation';
 import { isActionable, isUrgent, type TrackedMarker } from '../coachData';
-import { formatBulletList, type Answer, type AnswerData } from './answer';
+import { formatBulletList, joinAnswers, type Answer, type AnswerData } from './answer';
+import { describeNamedFoods } from './foodAnswer';
 import { formatNames, getName } from './wording';
 
 const MAX_TIP_COUNT = 4;
@@ -103,7 +104,7 @@ export function answerAboutDiet(markers: TrackedMarker[], data: AnswerData): Ans
     markers.length === 0
       ? 'With no results to go on, the basics apply:'
       : 'These results call for no special diet, so the basics apply:';
-  return {
+  return joinAnswers(...describeNamedFoods(data), {
     paragraphs: [
       actionableMarkers.length > 0
         ? formatBulletList(
@@ -116,5 +117,5 @@ export function answerAboutDiet(markers: TrackedMarker[], data: AnswerData): Ans
         : 'Allergies and any diet set by a doctor come first.',
     ],
     markers: actionableMarkers.length > 0 ? actionableMarkers : markers,
-  };
+  });
 }

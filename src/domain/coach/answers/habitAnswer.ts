@@ -3,15 +3,17 @@ import { formatFixed } from '@/format/numbers';
 import { computeBmiContribution } from '../../bioAge/contributions';
 import { isFluidSensitive } from '../../habits/advice';
 import { formatHabitValue } from '../../habits/bodyUnits';
-import type { GoalHabit, Habit } from '../../habits/habit';
+import { HABIT_FIELDS, type GoalHabit, type Habit } from '../../habits/habit';
+import { joinSentences } from '../../lab/explanation';
 import { computeHabitTrend, type HabitTrend } from '../coachData';
-import { joinSentences, type Answer, type AnswerData } from './answer';
+import type { Answer, AnswerData } from './answer';
 import { formatDate, getName, getPossessive } from './wording';
 
 // In metric units. A smaller difference is day-to-day noise.
 const MIN_DIFFERENCES: Record<Habit, number> = { sleep: 0.25, water: 100, steps: 300, weight: 0.3 };
 // Recommended sleep is a band around the goal, so only a larger excess gets advice.
 const MAX_SLEEP_EXCESS_HOURS = 1.5;
+const POOR_SLEEP_PATTERN = /\b(cant|cannot|wont|trouble|insomnia|badly|poorly|sleep better|wak(e|es|ing) up)\b/;
 const HEALTHY_BMI = { low: 18.5, high: 24.9 };
 
 const TIPS: Record<GoalHabit, { adult: string; child: string }> = {
@@ -48,12 +50,24 @@ function describeGoalProgress(habit: GoalHabit, average: number, goal: number | 
   return `, ${average < goal ? 'under' : 'over'} ${goalText}`;
 }
 
+function describeLastLog(habit: GoalHabit, data: AnswerData): string | null {
+  const [lastLog] = data.logs
+    .filter((log) => log[HABIT_FIELDS[habit]] !== null)
+    .sort((first, second) => second.date.localeCompare(first.date));
+  if (!lastLog) return null;
+  const value = formatHabitValue(habit, lastLog[HABIT_FIELDS[habit]] ?? 0, data.units);
+  return `The last log, on ${formatDate(lastLog.date, data)}, was ${value}.`;
+}
+
 function composeHabitAdvice(habit: GoalHabit, { average, goal }: HabitTrend, data: AnswerData): string | null {
   if (habit === 'water' && data.ageYears < 1)
     return 'A baby under 1 gets fluid from breast milk or formula. Ask a doctor before giving water.';
   if (goal === null) return `There is no ${habit} goal for ${getName(data)}, so I give no advice on it.`;
   if (habit === 'water' && isFluidSensitive(data.markers)) {
     return 'A kidney or sodium result needs a doctor, so ask how much to drink before changing anything.';
+  }
+  if (habit === 'sleep' && POOR_SLEEP_PATTERN.test(data.normalizedQuestion)) {
+    return 'A fixed wake-up time, morning daylight, a cool dark room and no screens in the last hour all help. See a doctor if poor sleep lasts for weeks or comes with loud snoring.';
   }
   if (average === null)
     return `The goal is ${formatHabitValue(habit, goal, data.units)}. Log a few days and I can compare.`;
@@ -75,7 +89,10 @@ function answerAboutGoalHabit(habit: GoalHabit, data: AnswerData): Answer {
       ? `Nothing is logged under ${habit} for ${getName(data)} in the last 7 days.`
       : `${getPossessive(data)} ${habit === 'steps' ? 'activity' : habit} averaged **${formatHabitValue(habit, average, data.units)}** a ${habit === 'sleep' ? 'night' : 'day'} over the last 7 days${describeGoalProgress(habit, average, goal, data)}.`;
   return {
-    paragraphs: [joinSentences(summary, describeTrend(habit, trend, data)), composeHabitAdvice(habit, trend, data)],
+    paragraphs: [
+      joinSentences(summary, describeTrend(habit, trend, data), describeLastLog(habit, data)),
+      composeHabitAdvice(habit, trend, data),
+    ],
     sources: [`7-day ${habit}`],
   };
 }

@@ -7,12 +7,12 @@ import { PANEL_LABELS } from '../../catalog/panels';
 import { formatInlineName } from '../../family/warningText';
 import type { AssessedMarker } from '../../lab/assessment';
 import type { ChangeKind } from '../../lab/change';
-import { getBuiltInExplanation, type Explanation } from '../../lab/explanation';
+import { getBuiltInExplanation, joinSentences, type Explanation } from '../../lab/explanation';
 import { UNGRADED_NOTES, USUALLY_HARMLESS_NOTE } from '../../lab/notes';
 import { isFlagged, isUrgent, type TrackedMarker } from '../coachData';
 import type { Intent } from '../intents';
 import { BLOOD_PRESSURE_CODES, selectTopicMarkers, type Topic } from '../topic';
-import { formatBulletList, joinAnswers, joinSentences, type Answer, type AnswerData } from './answer';
+import { formatBulletList, joinAnswers, type Answer, type AnswerData } from './answer';
 import { describeBloodPressure } from './bloodPressureAnswer';
 import {
   describeCounts,
@@ -40,7 +40,9 @@ const PARTS_BY_INTENT: Partial<Record<Intent, keyof Explanation>> = {
 
 function describeMarker(marker: TrackedMarker, topic: Topic, data: AnswerData): string {
   const { assessment, change } = marker;
-  const result = `${formatInlineName(marker)} was **${formatMeasurement(marker)}** on ${formatDate(marker.reportDate, data)}`;
+  const name = formatInlineName(marker);
+  const verb = /[a-z]s( %| \(.*)?$/.test(name) ? 'were' : 'was';
+  const result = `${name} ${verb} **${formatMeasurement(marker)}** on ${formatDate(marker.reportDate, data)}`;
   const hasExpectedText = assessment.expectedText !== null && !assessment.differsFromExpected;
   return joinSentences(
     hasExpectedText

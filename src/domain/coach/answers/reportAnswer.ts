@@ -1,10 +1,10 @@
 import { formatCount } from '@/format/text';
 
 import type { ChangeKind } from '../../lab/change';
-import { getBuiltInExplanation } from '../../lab/explanation';
+import { getBuiltInExplanation, joinSentences } from '../../lab/explanation';
 import { isFlagged, isUrgent, listLatestReportMarkers, type TrackedMarker } from '../coachData';
 import { BLOOD_PRESSURE_CODES } from '../topic';
-import { formatBulletList, joinSentences, type Answer, type AnswerData } from './answer';
+import { formatBulletList, type Answer, type AnswerData } from './answer';
 import { describeBloodPressure } from './bloodPressureAnswer';
 import { HABITS_SOURCE } from './scoreAnswer';
 import {

@@ -24,7 +24,7 @@ export function answerAboutVitality(data: AnswerData): Answer {
   if (!vitality)
     return {
       paragraphs: [
-        `There is no Vitality Score for ${getName(data)}, because nothing is logged in the last 7 days. One log is enough to start.`,
+        `The Vitality Score rates the last 7 days of sleep, water, steps and logging, out of 100. Nothing is logged for ${getName(data)} in that time, and one log is enough to start.`,
       ],
     };
   return {

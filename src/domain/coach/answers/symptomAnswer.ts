@@ -7,7 +7,7 @@ const GLUCOSE_CODES = ['glucose_fasting', 'glucose_random', 'hba1c'];
 /** Each symptom with the tests that doctors commonly start with. */
 const SYMPTOMS: { pattern: RegExp; codes: string[] }[] = [
   {
-    pattern: /\b(tired\w*|fatigue\w*|exhaust\w+|(no|low) energy|sluggish|weak|weakness|pale)\b/,
+    pattern: /\b(tired\w*|fatigue\w*|exhaust\w+|(no|low|more) energy|sluggish|weak|weakness|pale)\b/,
     codes: ['hemoglobin', 'ferritin', 'tsh', 'vitamin_b12', 'vitamin_d', ...GLUCOSE_CODES],
   },
   { pattern: /\b(dizz\w+|light ?headed\w*|faint)\b/, codes: [...BLOOD_PRESSURE_CODES, 'hemoglobin', ...GLUCOSE_CODES] },
@@ -22,9 +22,9 @@ const SYMPTOMS: { pattern: RegExp; codes: string[] }[] = [
   },
 ];
 
-/** Returns null when the normalized `text` describes no symptom. */
-export function answerAboutSymptoms(text: string, data: AnswerData): Answer | null {
-  const symptoms = SYMPTOMS.filter(({ pattern }) => pattern.test(text));
+/** Returns null when the question describes no symptom. */
+export function answerAboutSymptoms(data: AnswerData): Answer | null {
+  const symptoms = SYMPTOMS.filter(({ pattern }) => pattern.test(data.normalizedQuestion));
   if (symptoms.length === 0) return null;
   const markers = data.markers.filter(({ code }) => symptoms.some(({ codes }) => codes.includes(code)));
   return {

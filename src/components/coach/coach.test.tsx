@@ -1,0 +1,155 @@
+import { pressControl } from '@test/controls';
+import { OWNER } from '@test/database';
+import { renderApp, setOnline } from '@test/renderApp';
+import { createJsonResponse } from '@test/services';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
+import { router } from 'expo-router';
+
+import { useModelStatusStore } from '@/stores/modelStatus';
+import { updatePreferences } from '@/stores/preferences';
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
+
+const GLUCOSE = { code: 'glucose_fasting', name: 'Glucose', value: 7, unit: 'mmol/L', refLow: 3.9, refHigh: 6.1 };
+const PARENT = { birthDate: '1958-04-02', relation: 'parent' };
+const SEEDS = [
+  OWNER,
+  { ...PARENT, name: 'Raj', sex: 'm', reports: [{ reportDate: '2026-06-01', markers: [GLUCOSE] }] },
+  { ...PARENT, name: 'Anita', sex: 'f' },
+];
+
+function renderCoach({
+  modelConsent = null,
+  handleQuestion = () => createJsonResponse({ text: 'All is fine.' }),
+} = {}) {
+  const status = { isModelConfigured: modelConsent !== null };
+  return renderApp({
+    url: '/coach',
+    seeds: SEEDS,
+    routes: { 'GET /ai/status': () => createJsonResponse(status), 'POST /ai/coach': handleQuestion },
+    prepareDevice() {
+      useModelStatusStore.setState(status);
+      updatePreferences({ modelConsent: modelConsent ?? 'undecided' });
+    },
+  });
+}
+
+async function sendQuestion(question) {
+  fireEvent.changeText(await screen.findByLabelText('Question'), question);
+  await pressControl('Send');
+}
+
+test('moves to the conversation of the member that a question names', async () => {
+  await renderCoach();
+
+  await sendQuestion('Is Dad’s glucose okay?');
+
+  expect(await screen.findByText(/Raj’s fasting glucose was 7 mmol\/L/)).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'Raj' })).toBeChecked();
+});
+
+test('asks which member is meant when two fit', async () => {
+  await renderCoach();
+
+  await sendQuestion('How is my parent’s glucose?');
+  await pressControl('Anita');
+
+  expect(await screen.findByText(/No saved report for Anita has measured/)).toBeOnTheScreen();
+});
+
+test('answers a suggested question', async () => {
+  await renderCoach();
+  await pressControl('Raj', 'radio');
+
+  await pressControl('What should he eat?');
+
+  expect(await screen.findByText(/The food changes most likely to help Raj/)).toBeOnTheScreen();
+});
+
+test('shows emergency advice offline, without asking for consent or a member', async () => {
+  await renderCoach({ modelConsent: 'undecided' });
+  await setOnline(false);
+
+  await sendQuestion('My parent has chest pain');
+
+  expect(await screen.findByText('Get help now')).toBeOnTheScreen();
+});
+
+test('sends a question to the model once the user allows it', async () => {
+  await renderCoach({ modelConsent: 'undecided' });
+
+  await sendQuestion('How is Dad?');
+  await pressControl('Allow AI model');
+
+  expect(await screen.findByText('AI-written')).toBeOnTheScreen();
+});
+
+test('keeps the banner beside a reassuring reply', async () => {
+  await renderCoach({ modelConsent: 'granted' });
+
+  await sendQuestion('How is Dad?');
+
+  expect(await screen.findByText('All is fine.')).toBeOnTheScreen();
+  expect(screen.getByText('See a doctor promptly')).toBeOnTheScreen();
+});
+
+test('names the cause of a failed question', async () => {
+  await renderCoach({
+    modelConsent: 'granted',
+    handleQuestion: () => createJsonResponse({ code: 'model_refused' }, 422),
+  });
+
+  await sendQuestion('How is Dad?');
+
+  expect(await screen.findByText(/The AI model declined this question/)).toBeOnTheScreen();
+});
+
+test('answers a queued question on the device when Settings withdraws consent', async () => {
+  await renderCoach({ modelConsent: 'granted' });
+  await setOnline(false);
+  await sendQuestion('How is Dad?');
+
+  await pressControl('Settings', 'tab');
+  await pressControl('Use the AI model', 'switch');
+  await pressControl('Coach', 'tab');
+
+  expect(await screen.findByText('From your data')).toBeOnTheScreen();
+});
+
+test('keeps a question that is too long, and says how much to cut', async () => {
+  await renderCoach();
+
+  await sendQuestion('a'.repeat(2005));
+
+  expect(screen.getByText(/Shorten it by 5/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});
+
+test('adds the route’s question after text that is already typed', async () => {
+  await renderCoach();
+  fireEvent.changeText(await screen.findByLabelText('Question'), 'Typed');
+
+  await act(async () => router.navigate({ pathname: '/coach', params: { question: 'What is LDL?' } }));
+
+  expect(screen.getByLabelText('Question').props.value).toBe('Typed\nWhat is LDL?');
+});
+
+test('copies an answer as plain text', async () => {
+  await renderCoach({ modelConsent: 'granted', handleQuestion: () => createJsonResponse({ text: 'It is **7.0**.' }) });
+  await sendQuestion('How is Dad?');
+
+  await pressControl('Copy answer');
+
+  expect(setStringAsync).toHaveBeenCalledWith('It is 7.0.');
+});
+
+test('clears a conversation after confirmation', async () => {
+  await renderCoach();
+  await sendQuestion('Hello');
+
+  await pressControl('Clear conversation');
+  await pressControl('Clear');
+
+  expect(await screen.findByText('Ask about your results and habits')).toBeOnTheScreen();
+});
