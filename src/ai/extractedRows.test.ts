@@ -1,5 +1,5 @@
 import type { Sex } from '@/domain/records';
-import { isUnparsedLine } from '@/domain/review/row';
+import { isUnparsedLine } from '@/domain/review/rowStatus';
 import { getRowCode } from '@/domain/review/rowCode';
 import { buildExtractedMarker, MISREAD_POTASSIUM } from '@test/review';
 

@@ -1,6 +1,13 @@
 import type { components } from '@/api/generated/schema';
 import type { Sex } from '@/domain/records';
-import { convertToFields, createRow, formatFieldNumber, MAX_LENGTHS, type ReviewRow } from '@/domain/review/row';
+import {
+  applyRangeForSex,
+  convertToFields,
+  createRow,
+  formatFieldNumber,
+  MAX_LENGTHS,
+  type ReviewRow,
+} from '@/domain/review/row';
 
 type ExtractedMarker = components['schemas']['ExtractedMarker'];
 
@@ -11,24 +18,23 @@ interface RowContext {
 }
 
 function convertToRow(marker: ExtractedMarker, index: number, { sex, pageFileNames }: RowContext): ReviewRow {
-  const range = marker.rangesBySex?.[sex === 'f' ? 'female' : 'male'] ?? { low: marker.refLow, high: marker.refHigh };
   const expectedText = marker.textValue === null ? null : marker.rangeText;
   const fields = convertToFields({
     ...marker,
     name: marker.name.slice(0, MAX_LENGTHS.name),
-    refLow: range.low,
-    refHigh: range.high,
     expectedText: expectedText?.slice(0, MAX_LENGTHS.expectedText) ?? null,
   });
-  const { section, specimen, warnings, suggestedValue, comparator } = marker;
-  return createRow(`extracted-${index}`, fields, {
+  const { section, specimen, warnings, suggestedValue, comparator, rangesBySex } = marker;
+  const row = createRow(`extracted-${index}`, fields, {
     pageFileName: pageFileNames[marker.pageIndex] ?? null,
     region: marker.boundingBox,
     section,
     specimen,
     warnings,
     suggestedValue: suggestedValue === null ? null : `${comparator ?? ''}${formatFieldNumber(suggestedValue)}`,
+    rangesBySex: rangesBySex && { f: rangesBySex.female, m: rangesBySex.male },
   });
+  return applyRangeForSex(row, sex);
 }
 
 /** Overlapping photos, and a summary page, show the same line twice. */

@@ -1,16 +1,22 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Row } from '@/components/ui/Row';
+import { MIN_TARGET_SIZE } from '@/theme/metrics';
 
 /** Wraps chips under the field that they fill in. */
 export function ChipRow({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <Row gap={6} isWrapping style={styles.row}>
-      {children}
-    </Row>
-  );
+  return <View style={styles.row}>{children}</View>;
 }
 
-// A chip's 44-point target already leaves space above and below it.
-const styles = StyleSheet.create({ row: { rowGap: 0, marginVertical: -5 } });
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: 6,
+    minHeight: MIN_TARGET_SIZE,
+    // A chip's 44-point target already leaves space above and below it.
+    marginVertical: -5,
+  },
+});

@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
 import { getPagesHref } from '@/components/scan/pagesHref';
 import { RegionHighlight } from '@/components/scan/RegionHighlight';
 import { usePageImage } from '@/components/scan/usePageImage';
+import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
 import type { ImageRegion, ReviewRow } from '@/domain/review/row';
 import { getRowName } from '@/domain/review/rowCode';
@@ -25,6 +26,8 @@ function CropImage({ label, fileName, region, onPress }: CropImageProps): ReactN
   const styles = useStyles();
   const { data: image, isError } = usePageImage(fileName);
   const [width, setWidth] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
+  const scrollRef = useRef<ScrollView>(null);
   if (isError) return null;
 
   const layout = image && width > 0 ? computeCropLayout(region, image.aspectRatio, width) : null;
@@ -33,7 +36,9 @@ function CropImage({ label, fileName, region, onPress }: CropImageProps): ReactN
       {/* Gesture Handler's ScrollView also scrolls inside a bottom sheet. */}
       <ScrollView
         horizontal
-        persistentScrollbar
+        ref={scrollRef}
+        onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.x > 0)}
+        scrollEventThrottle={100}
         keyboardShouldPersistTaps="handled"
         onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
       >
@@ -46,6 +51,15 @@ function CropImage({ label, fileName, region, onPress }: CropImageProps): ReactN
           )}
         </Touchable>
       </ScrollView>
+      {layout && layout.crop.width > width + 1 && (
+        <IconButton
+          label={isScrolled ? 'Show the start of the line' : 'Show the rest of the line'}
+          icon={isScrolled ? 'chevron-back' : 'chevron-forward'}
+          variant="plain"
+          iconSize={18}
+          onPress={() => scrollRef.current?.scrollTo({ x: isScrolled ? 0 : layout.crop.width - width })}
+        />
+      )}
     </View>
   );
 }
@@ -67,6 +81,8 @@ export function LineCrop({ reportId, row }: { reportId: string; row: ReviewRow }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   frame: {
+    flexDirection: 'row',
+    alignItems: 'center',
     overflow: 'hidden',
     borderRadius: radius.field,
     borderWidth: 1,

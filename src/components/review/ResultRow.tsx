@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Column } from '@/components/ui/Column';
@@ -10,6 +10,7 @@ import { splitWords } from '@/domain/catalog/tokens';
 import type { ReviewRow, RowFields } from '@/domain/review/row';
 import { getRowName } from '@/domain/review/rowCode';
 import { parseRow } from '@/domain/review/rowParsing';
+import { formatUnit } from '@/format/markers';
 
 function describeReference({ kind, low, high, expectedText }: RowFields): string {
   if (kind === 'text') return expectedText ? `Expected: ${expectedText}` : 'Text result';
@@ -19,21 +20,31 @@ function describeReference({ kind, low, high, expectedText }: RowFields): string
 }
 
 /** The summary of a row. It opens the row's editor. */
-export function ResultRow({ row, onEdit }: { row: ReviewRow; onEdit(row: ReviewRow): void }): ReactElement {
+export const ResultRow = memo(function ResultRow({
+  row,
+  onEdit,
+}: {
+  row: ReviewRow;
+  onEdit(row: ReviewRow): void;
+}): ReactElement {
   const { fields } = row;
   const { markers, errors } = parseRow(row);
-  const name = markers.length > 1 ? 'Blood pressure' : getRowName(row);
+  const isPair = markers.length > 1;
+  const name = isPair ? 'Blood pressure' : getRowName(row);
+  const unit = formatUnit(markers[0]?.unit ?? fields.unit);
   const isRenamed = fields.name !== '' && splitWords(name).join() !== splitWords(fields.name).join();
   const [error] = Object.values(errors);
-  const detail = error ?? describeReference(fields);
+  const notes = [
+    describeReference(fields),
+    isPair && '2 results',
+    markers[0]?.code === 'glucose_random' && 'not fasting',
+  ];
+  const detail = error ?? notes.filter(Boolean).join(' · ');
 
   return (
-    <Touchable
-      label={`Edit ${name}, ${`${fields.value} ${fields.unit}`.trim()}, ${detail}`}
-      onPress={() => onEdit(row)}
-    >
+    <Touchable label={`Edit ${name}, ${`${fields.value} ${unit}`.trim()}, ${detail}`} onPress={() => onEdit(row)}>
       <Row style={styles.row}>
-        <Row isWrapping justify="flex-end" style={styles.content}>
+        <Row rowGap={0} isWrapping justify="flex-end" style={styles.content}>
           <Column gap={0} style={styles.names}>
             <Text variant="bodyStrong">{name}</Text>
             {isRenamed && (
@@ -49,9 +60,9 @@ export function ResultRow({ row, onEdit }: { row: ReviewRow; onEdit(row: ReviewR
             <Text variant="bodyStrong" align="right">
               {fields.value}
             </Text>
-            {(fields.kind === 'number' || fields.unit !== '') && (
+            {(fields.kind === 'number' || unit !== '') && (
               <Text variant="caption" color="secondary" style={styles.unit}>
-                {fields.unit}
+                {unit}
               </Text>
             )}
           </Row>
@@ -60,11 +71,11 @@ export function ResultRow({ row, onEdit }: { row: ReviewRow; onEdit(row: ReviewR
       </Row>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { minHeight: 62, paddingVertical: 10 },
-  content: { flex: 1, rowGap: 0 },
+  content: { flex: 1 },
   names: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
   measurement: { maxWidth: '100%' },
   unit: { minWidth: 48 },

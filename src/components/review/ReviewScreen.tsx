@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useRef, useState, type ReactElement } from 'react';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
 import type { FlatList } from 'react-native';
 
 import { DiscardReportButton } from '@/components/scan/DiscardReportButton';
@@ -11,7 +11,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { StackListScreen } from '@/components/ui/StackListScreen';
 import { selectReportDate, validateReportDate } from '@/domain/review/reportDate';
-import { listIncludedRows, upsertRow, type ReviewRow } from '@/domain/review/row';
+import { upsertRow, type ReviewRow } from '@/domain/review/row';
+import { listIncludedRows } from '@/domain/review/rowStatus';
 import { getRowName } from '@/domain/review/rowCode';
 import { countResults, isRowValid } from '@/domain/review/rowParsing';
 import { formatLongDate } from '@/format/dates';
@@ -53,6 +54,8 @@ export function ReviewScreen({ capture }: { capture: ReportCapture }): ReactElem
   const confirmLabel = resultCount > 0 ? `Confirm ${formatCount(resultCount, 'result')}` : 'Confirm';
   const changePagesAction = { label: 'Change pages', onPress: () => changePages(capture) };
 
+  const editRow = useCallback((row: ReviewRow) => setSelection({ row, isNew: false }), []);
+
   function addRow(): void {
     setSelection(createNewSelection(rows));
   }
@@ -64,7 +67,7 @@ export function ReviewScreen({ capture }: { capture: ReportCapture }): ReactElem
 
   async function submitReport(): Promise<void> {
     const invalidRow = listIncludedRows(rows).find((row) => !isRowValid(row));
-    if (invalidRow) return setSelection({ row: invalidRow, isNew: false });
+    if (invalidRow) return editRow(invalidRow);
     setIsSubmitted(true);
     // The date field and the rows with a warning, either of which can stop the save, are at the top.
     listRef.current?.scrollToOffset({ offset: 0 });
@@ -103,13 +106,7 @@ export function ReviewScreen({ capture }: { capture: ReportCapture }): ReactElem
         // On Android, clipping takes the focus from a text field.
         removeClippedSubviews={false}
         renderItem={({ item }) => (
-          <ReviewListItem
-            item={item}
-            reportId={reportId}
-            onAdd={addRow}
-            onEdit={(row) => setSelection({ row, isNew: false })}
-            onChange={changeRow}
-          />
+          <ReviewListItem item={item} reportId={reportId} onAdd={addRow} onEdit={editRow} onChange={changeRow} />
         )}
         ListEmptyComponent={
           <EmptyState
@@ -120,7 +117,7 @@ export function ReviewScreen({ capture }: { capture: ReportCapture }): ReactElem
           />
         }
         ListFooterComponent={
-          isEdit ? null : (
+          isEdit || (rows.length === 0 && pages.length === 0) ? null : (
             <Column>
               <Button
                 {...changePagesAction}

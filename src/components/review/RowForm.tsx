@@ -9,10 +9,11 @@ import { TextField } from '@/components/ui/TextField';
 import { listUnits } from '@/domain/catalog/catalog';
 import { findConversion } from '@/domain/catalog/conversion';
 import { updateFields, type ReviewRow } from '@/domain/review/row';
-import { applyDefinition, getRowCode } from '@/domain/review/rowCode';
+import { applyDefinition, getRowCode, overrideRowCode } from '@/domain/review/rowCode';
 import { parseRow } from '@/domain/review/rowParsing';
 
 import { CatalogMatch } from './CatalogMatch';
+import { CatalogSearch } from './CatalogSearch';
 import { CatalogSuggestions } from './CatalogSuggestions';
 import { ChipRow } from './ChipRow';
 import { GradePreview, type GradingContext } from './GradePreview';
@@ -46,6 +47,7 @@ export function RowForm({
   const isValid = markers.length > 0;
   const [areErrorsVisible, setAreErrorsVisible] = useState(!isNew && !isValid);
   const [isNaming, setIsNaming] = useState(false);
+  const [isSearching, setIsSearching] = useState(false);
 
   const { fields } = row;
   const code = getRowCode(row);
@@ -69,8 +71,15 @@ export function RowForm({
     onDone();
   }
 
+  function selectCode(selectedCode: string | null): void {
+    setIsSearching(false);
+    changeRow(overrideRowCode(row, selectedCode));
+  }
+
+  if (isSearching) return <CatalogSearch onSelect={selectCode} onCancel={() => setIsSearching(false)} />;
   return (
     <>
+      {' '}
       <TextField
         label="Name"
         placeholder="As on the report, such as HbA1c"
@@ -85,12 +94,6 @@ export function RowForm({
           onSelect={(definition) => changeRow(applyDefinition(row, definition))}
         />
       )}
-      <SegmentedControl
-        label="Kind of result"
-        options={KIND_OPTIONS}
-        value={fields.kind}
-        onChange={(kind) => changeRow(updateFields(row, { kind }))}
-      />
       <MeasurementFields row={row} errors={visibleErrors} onChange={changeRow}>
         {offeredUnits.length > 0 && (
           <ChipRow>
@@ -100,9 +103,15 @@ export function RowForm({
           </ChipRow>
         )}
       </MeasurementFields>
+      <SegmentedControl
+        label="Kind of result"
+        options={KIND_OPTIONS}
+        value={fields.kind}
+        onChange={(kind) => changeRow(updateFields(row, { kind }))}
+      />
       {fields.kind === 'number' && <GradePreview markers={markers} {...gradingContext} />}
       {fields.name.trim() !== '' && markers.length < 2 && !(isNew && isNaming) && (
-        <CatalogMatch row={row} onChange={changeRow} />
+        <CatalogMatch code={code} onSelect={selectCode} onSearch={() => setIsSearching(true)} />
       )}
       <Row isWrapping>
         {isNew ? (

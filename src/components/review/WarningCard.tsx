@@ -8,12 +8,14 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { describeWarnings } from '@/domain/review/messages';
-import { isMeasurementEdited, isUnparsedLine, isUnverified, updateFields, type ReviewRow } from '@/domain/review/row';
+import { updateFields, type ReviewRow } from '@/domain/review/row';
+import { isMeasurementEdited, isUnparsedLine, isUnverified } from '@/domain/review/rowStatus';
 import { getRowName } from '@/domain/review/rowCode';
 import { parseRow } from '@/domain/review/rowParsing';
 import { dataColors } from '@/theme/colors';
-import { MIN_TARGET_SIZE, spacing } from '@/theme/metrics';
+import { spacing } from '@/theme/metrics';
 
+import { ChipRow } from './ChipRow';
 import { LineCrop } from './LineCrop';
 import { MeasurementFields } from './MeasurementFields';
 
@@ -62,7 +64,7 @@ export function WarningCard({ reportId, row, onChange, onEdit }: WarningCardProp
       </Row>
       <MeasurementFields row={row} errors={isUnparsedLine(row) ? {} : errors} rowName={name} onChange={onChange} />
       {(isValid || Boolean(suggestedValue)) && (
-        <Row gap={6} isWrapping style={styles.footer}>
+        <ChipRow>
           {isResolved && (
             <>
               <Icon name="checkmark-circle" color="normal" size={18} />
@@ -87,8 +89,8 @@ export function WarningCard({ reportId, row, onChange, onEdit }: WarningCardProp
               onPress={() => onChange({ ...row, isVerified: true })}
             />
           )}
-        </Row>
-      )}
+        </ChipRow>
+      )}{' '}
     </Card>
   );
 }
@@ -98,5 +100,4 @@ const styles = StyleSheet.create({
   card: { gap: 10, marginBottom: spacing.md },
   header: { marginTop: -spacing.md, marginBottom: -spacing.sm, marginRight: -spacing.md },
   name: { flex: 1, paddingVertical: spacing.sm },
-  footer: { minHeight: MIN_TARGET_SIZE, rowGap: 0, marginTop: -2, marginBottom: -spacing.sm },
 });

@@ -1,4 +1,6 @@
-import { hasWarning, type ReviewRow } from '@/domain/review/row';
+import type { ReviewRow } from '@/domain/review/row';
+import { hasWarning } from '@/domain/review/rowStatus';
+import { countResults } from '@/domain/review/rowParsing';
 import { formatCount } from '@/format/text';
 
 export type ReviewItem = { key: string } & (
@@ -30,7 +32,7 @@ export function buildReviewItems(rows: ReviewRow[]): ReviewItem[] {
     items.push(...warningRows.map((row): ReviewItem => ({ key: row.id, type: 'warning', row })));
   }
   if (rows.length > 0) {
-    const title = formatCount(otherRows.length, warningRows.length > 0 ? 'other' : 'result');
+    const title = formatCount(countResults(otherRows), warningRows.length > 0 ? 'other' : 'result');
     items.push({ key: 'results', type: 'heading', title, hasAddButton: true }, ...createSegments('result', otherRows));
   }
   if (deletedRows.length > 0) {

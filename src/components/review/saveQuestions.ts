@@ -1,6 +1,7 @@
 import { requestConfirmation } from '@/components/ui/confirmation';
 import { findDuplicate, type ComparableReport } from '@/domain/review/duplicates';
-import { isUnparsedLine, isUnverified, listIncludedRows, type ReviewRow } from '@/domain/review/row';
+import type { ReviewRow } from '@/domain/review/row';
+import { isUnparsedLine, isUnverified, listIncludedRows } from '@/domain/review/rowStatus';
 import { getRowName } from '@/domain/review/rowCode';
 import { formatLongDate } from '@/format/dates';
 import { formatList, formatPossessive } from '@/format/text';
@@ -29,6 +30,7 @@ export async function confirmWarnings(rows: ReviewRow[]): Promise<boolean> {
     message: sentences.join('\n\n'),
     confirmLabel: 'Save anyway',
     cancelLabel: 'Check first',
+    isDestructive: true,
   });
 }
 
@@ -42,5 +44,6 @@ export async function confirmDuplicate(database: Database, report: ComparableRep
     message: `${formatPossessive(member.name)} report of ${formatLongDate(duplicate.reportDate)} has the same results.`,
     confirmLabel: 'Save again',
     cancelLabel: 'Don’t save',
+    isDestructive: true,
   });
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { showErrorToast } from '@/components/ui/toast';
-import { isRowChanged } from '@/domain/review/row';
+import { isRowChanged } from '@/domain/review/rowStatus';
 import { buildSavedRows } from '@/domain/review/savedRows';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { ReportCapture } from '@/storage/queries/reportCapture';

@@ -3,7 +3,6 @@ import { router } from 'expo-router';
 import { requestReportExplanations } from '@/ai/explanations';
 import { showToast } from '@/components/ui/toast';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
-import { useGoBack } from '@/components/ui/useGoBack';
 import type { LocalDate } from '@/domain/records';
 import { listMarkerContents } from '@/domain/review/rowParsing';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -25,7 +24,6 @@ export function useSaveReport(
   const { reportId, memberId } = key;
   const { rows } = values;
   const { database } = useRuntime();
-  const goBack = useGoBack(`/report/${reportId}`);
   const allowLeave = useDiscardGuard(isEdit && hasChanges(values), () =>
     database.write((transaction) => deleteDraft(transaction, reportId)),
   );
@@ -37,7 +35,7 @@ export function useSaveReport(
     });
     showToast('Changes saved');
     allowLeave();
-    goBack();
+    router.dismissTo(`/report/${reportId}`);
   }
 
   async function saveReport(reportDate: LocalDate): Promise<void> {

@@ -37,15 +37,12 @@ export function ExtractionProgress({ capture }: { capture: ReportCapture }): Rea
       subtitle={member.name}
       actions={<DiscardReportButton reportId={reportId} isIconOnly />}
       footer={
-        <>
-          <Button
-            label="Enter manually"
-            icon="create-outline"
-            variant="secondary"
-            onPress={() => enterManually(capture)}
-          />
-          <Button label="Change pages" variant="text" onPress={() => changePages(capture)} />
-        </>
+        <Button
+          label="Enter manually"
+          icon="create-outline"
+          variant="secondary"
+          onPress={() => enterManually(capture)}
+        />
       }
     >
       <PageStack pages={pages} isScanning={stage === 'reading'} />
@@ -53,6 +50,7 @@ export function ExtractionProgress({ capture }: { capture: ReportCapture }): Rea
       <Text variant="caption" color="secondary" align="center">
         You can leave this screen. The report will be waiting on {formatPossessive(member.name)} dashboard.
       </Text>
+      <Button label="Change pages" variant="text" onPress={() => changePages(capture)} />
     </StackScreen>
   );
 }

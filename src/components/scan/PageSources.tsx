@@ -33,7 +33,7 @@ export function PageSources({ pageCount, prepareDraft }: PageSourcesProps): Reac
   useForegroundEffect(async () => setIsCameraDenied(await pagePicker.isCameraDenied()));
 
   const {
-    mutate: addPages,
+    mutateAsync,
     data: rejectedPages = [],
     isPending,
     isError,
@@ -44,6 +44,11 @@ export function PageSources({ pageCount, prepareDraft }: PageSourcesProps): Reac
       return reportId ? importPages(runtime, reportId, await pickPages()) : [];
     },
   });
+
+  // The pending promise makes a tile ignore a second tap. A failure is shown through `isError`.
+  async function addPages(pickPages: () => Promise<PickedPage[]>): Promise<void> {
+    await Promise.allSettled([mutateAsync(pickPages)]);
+  }
 
   async function takePhoto(): Promise<PickedPage[]> {
     const isGranted = await pagePicker.requestCameraPermission();

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { Card } from '@/components/ui/Card';
@@ -7,6 +7,7 @@ import { Column } from '@/components/ui/Column';
 import { Text } from '@/components/ui/Text';
 import { MAX_PAGE_COUNT } from '@/domain/review/uploads';
 import { dataColors } from '@/theme/colors';
+import { spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 
 const RESULT_LINES = [
@@ -26,7 +27,7 @@ export function ScanIntro(): ReactElement {
   return (
     <Card>
       <Column gap={6} align="center">
-        <View aria-hidden style={{ paddingVertical: 10 }}>
+        <View aria-hidden style={styles.illustration}>
           <Svg width={136} height={156}>
             <Rect x={18} y={16} width={100} height={124} rx={8} fill={colors.field} stroke={colors.fieldBorder} />
             <Rect x={30} y={29} width={44} height={7} rx={3.5} fill={colors.secondary} />
@@ -50,3 +51,5 @@ export function ScanIntro(): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ illustration: { paddingVertical: spacing.md } });

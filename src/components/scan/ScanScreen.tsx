@@ -68,7 +68,7 @@ export function ScanScreen({ members, initialValues, hasResults, onContinue }: S
   return (
     <StackScreen
       title="Scan report"
-      subtitle={member?.name}
+      subtitle={member?.name ?? 'From photos or a PDF'}
       actions={reportId && hasPages && <DiscardReportButton reportId={reportId} isIconOnly />}
       footer={
         <>
@@ -88,7 +88,7 @@ export function ScanScreen({ members, initialValues, hasResults, onContinue }: S
         <MemberSwitcher members={members} selectedId={memberId} onSelect={(id) => changeValues({ memberId: id })} />
         <FieldMessage error={isMemberMissing ? 'Choose whose report it is first.' : null} />
       </Column>
-      {hasPages ? <SectionHeader title={`Pages · ${pages.length} of ${MAX_PAGE_COUNT}`} /> : <ScanIntro />}
+      <SectionHeader title={hasPages ? `Pages · ${pages.length} of ${MAX_PAGE_COUNT}` : 'Pages'} />
       <PageSources pageCount={pages.length} prepareDraft={async () => (await storeDraft())?.reportId ?? null} />
       {!isOnline && (
         <Banner
@@ -113,7 +113,10 @@ export function ScanScreen({ members, initialValues, hasResults, onContinue }: S
           />
         </>
       ) : (
-        member && onContinue && <UnfinishedReports memberId={member.id} />
+        <>
+          {member && initialValues.reportId === null && <UnfinishedReports memberId={member.id} />}
+          <ScanIntro />
+        </>
       )}
     </StackScreen>
   );

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
+import { requestConfirmation } from '@/components/ui/confirmation';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
@@ -29,6 +30,16 @@ function UploadTile({ upload, pageIndex, previous, next }: UploadTileProps): Rea
   const title = upload.displayName ?? `Page ${pageIndex + 1}`;
   const firstPage = upload.pages[0] ?? upload;
   const isUnreadable = upload.pages.every(({ errorCode }) => errorCode !== null);
+
+  async function removeUpload(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: `Remove ${title}?`,
+      message: 'It is removed from this report, with any results that were read from it.',
+      confirmLabel: 'Remove',
+      isDestructive: true,
+    });
+    if (isConfirmed) await database.write((transaction) => deleteUpload(transaction, upload));
+  }
 
   async function swapWith(other?: Upload): Promise<void> {
     if (other) await database.write((transaction) => swapUploads(transaction, upload, other));
@@ -64,7 +75,7 @@ function UploadTile({ upload, pageIndex, previous, next }: UploadTileProps): Rea
           icon="trash-outline"
           variant="plain"
           iconSize={20}
-          onPress={() => database.write((transaction) => deleteUpload(transaction, upload.fileName))}
+          onPress={removeUpload}
         />
         <IconButton
           label={`Move ${title} later`}
@@ -82,7 +93,7 @@ function UploadTile({ upload, pageIndex, previous, next }: UploadTileProps): Rea
 /** The files of a draft in page order, each with controls to move or remove it. */
 export function UploadGrid({ uploads }: { uploads: Upload[] }): ReactElement {
   return (
-    <Row gap={0} align="stretch" justify="space-between" isWrapping style={styles.grid}>
+    <View style={styles.grid}>
       {uploads.map((upload, index) => (
         <UploadTile
           key={upload.fileName}
@@ -91,13 +102,13 @@ export function UploadGrid({ uploads }: { uploads: Upload[] }): ReactElement {
           previous={uploads[index - 1]}
           next={uploads[index + 1]}
         />
-      ))}
-    </Row>
+      ))}{' '}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { rowGap: spacing.md },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: spacing.md },
   tile: { width: '48.3%' },
   preview: { gap: spacing.sm, paddingHorizontal: spacing.sm, paddingTop: spacing.sm },
   thumbnail: { aspectRatio: 1 },

@@ -1,6 +1,6 @@
 import { requestUploadConsent } from '@/components/coach/consent';
 import { requestConfirmation } from '@/components/ui/confirmation';
-import { isRowChanged } from '@/domain/review/row';
+import { isRowChanged } from '@/domain/review/rowStatus';
 import { useRuntime } from '@/hooks/useRuntime';
 import { getDraft, setDraftStatus, startExtraction, type DraftKey } from '@/storage/repositories/reportDrafts';
 

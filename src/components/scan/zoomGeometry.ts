@@ -23,7 +23,8 @@ export interface ZoomLayout {
 }
 
 const MAX_SCALE = 6;
-const REGION_SCALE = 2;
+const REGION_SCALE = 1.8;
+const REGION_MARGIN = 16;
 
 export function createZoomLayout(frame: Size, aspectRatio: number): ZoomLayout {
   const width = Math.min(frame.width, frame.height * aspectRatio);
@@ -54,11 +55,11 @@ export function scaleImage(zoom: Zoom, factor: number, focus: Point, layout: Zoo
   return panImage({ ...zoom, scale }, { x: (zoom.x - focus.x) * growth, y: (zoom.y - focus.y) * growth }, layout);
 }
 
-/** Returns the zoom that shows the whole image or, with a `region`, magnifies the middle of that region. */
+/** Returns the zoom that shows the whole image or, with a `region`, magnifies the start of that region. */
 export function getInitialZoom(layout: ZoomLayout, region?: ImageRegion): Zoom {
   if (!region) return { x: 0, y: 0, scale: 1 };
   const offset = {
-    x: (0.5 - region.x - region.width / 2) * layout.image.width * REGION_SCALE,
+    x: (0.5 - region.x) * layout.image.width * REGION_SCALE - layout.frame.width / 2 + REGION_MARGIN,
     y: (0.5 - region.y - region.height / 2) * layout.image.height * REGION_SCALE,
   };
   return panImage({ x: 0, y: 0, scale: REGION_SCALE }, offset, layout);

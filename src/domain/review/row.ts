@@ -1,6 +1,7 @@
 import type { Specimen } from '@/domain/catalog/specimen';
+import type { ReferenceRange } from '@/domain/lab/grade';
 import { parseNumber } from '@/domain/numbers';
-import { markerSchema, type Marker } from '@/domain/records';
+import { markerSchema, type Marker, type Sex } from '@/domain/records';
 import { formatForInput } from '@/format/numbers';
 
 /** The fields of a marker that the user can edit. */
@@ -40,6 +41,7 @@ export interface RowExtraction {
   specimen: Specimen | null;
   warnings: string[];
   suggestedValue: string | null;
+  rangesBySex: Record<Sex, ReferenceRange> | null;
 }
 
 export interface ReviewRow {
@@ -104,43 +106,13 @@ export function convertToFields(marker: Omit<MarkerContent, 'code'>): RowFields 
   };
 }
 
-export function hasWarning(row: ReviewRow): boolean {
-  return row.extraction !== null && row.extraction.warnings.length > 0;
-}
-
-export function isMeasurementEdited({ fields, initialFields }: ReviewRow): boolean {
-  const keys = ['kind', 'value', 'unit', 'low', 'high', 'expectedText'] as const;
-  return keys.some((key) => fields[key] !== initialFields[key]);
-}
-
-export function isRowEdited(row: ReviewRow): boolean {
-  const { fields, initialFields } = row;
-  return (
-    isMeasurementEdited(row) ||
-    fields.name !== initialFields.name ||
-    fields.codeOverride?.code !== initialFields.codeOverride?.code
-  );
-}
-
-/** Returns whether the user has added, deleted or edited the row. */
-export function isRowChanged(row: ReviewRow): boolean {
-  const isAdded = !row.isSaved && row.extraction === null;
-  return row.isDeleted ? !isAdded : isRowEdited(row);
-}
-
-/** Returns whether the row has a warning that the user has answered neither by correcting nor by verifying it. */
-export function isUnverified(row: ReviewRow): boolean {
-  return hasWarning(row) && !row.isVerified && !isMeasurementEdited(row);
-}
-
-/** Returns whether the row is a line that could not be parsed, and for which the user has typed no value. */
-export function isUnparsedLine({ extraction, fields, initialFields }: ReviewRow): boolean {
-  return extraction !== null && initialFields.value === '' && fields.value.trim() === '';
-}
-
-/** Returns the rows that the report will contain. */
-export function listIncludedRows(rows: ReviewRow[]): ReviewRow[] {
-  return rows.filter((row) => !row.isDeleted && !isUnparsedLine(row));
+/** Sets the range that the report prints for `sex`, unless the user has typed a range. */
+export function applyRangeForSex(row: ReviewRow, sex: Sex): ReviewRow {
+  const { fields, initialFields, extraction } = row;
+  const range = extraction?.rangesBySex?.[sex];
+  if (!range || fields.low !== initialFields.low || fields.high !== initialFields.high) return row;
+  const bounds = { low: formatFieldNumber(range.low), high: formatFieldNumber(range.high) };
+  return { ...updateFields(row, bounds), initialFields: { ...initialFields, ...bounds } };
 }
 
 /** Replaces the row that has the id of `row`, or appends `row`. */

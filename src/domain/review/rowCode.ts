@@ -20,18 +20,26 @@ function convertToPrintedRow({ fields, extraction }: ReviewRow): PrintedRow {
   };
 }
 
+// Name matching is most of the cost of parsing a row, and Review parses every row on each keystroke.
+const resolvedCodeCache = new WeakMap<ReviewRow, string>();
+
+function resolveRowCode(row: ReviewRow): string {
+  const code = resolvedCodeCache.get(row) ?? resolveMarkerCode(convertToPrintedRow(row));
+  resolvedCodeCache.set(row, code);
+  return code;
+}
+
 /** Returns the code under which the row is saved: a catalog code, or a `custom:` code. */
 export function getRowCode(row: ReviewRow): string {
-  const resolvedCode = resolveMarkerCode(convertToPrintedRow(row));
+  const resolvedCode = resolveRowCode(row);
   const { codeOverride } = row.fields;
   return codeOverride?.resolvedCode === resolvedCode ? codeOverride.code : resolvedCode;
 }
 
 /** Fixes the row's code until its name or unit becomes that of another test. Null means "not in the catalog". */
 export function overrideRowCode(row: ReviewRow, code: string | null): ReviewRow {
-  const printedRow = convertToPrintedRow(row);
   return updateFields(row, {
-    codeOverride: { code: code ?? createCustomCode(printedRow), resolvedCode: resolveMarkerCode(printedRow) },
+    codeOverride: { code: code ?? createCustomCode(convertToPrintedRow(row)), resolvedCode: resolveRowCode(row) },
   });
 }
 

@@ -2,7 +2,8 @@ import { getMarkerName } from '@/domain/catalog/catalog';
 import { findMentions } from '@/domain/catalog/mentions';
 import { parseMarkerValue, parseNumber, type ParsedNumber } from '@/domain/numbers';
 
-import { listIncludedRows, MAX_LENGTHS, type MarkerContent, type ReviewRow, type RowFields } from './row';
+import { MAX_LENGTHS, type MarkerContent, type ReviewRow, type RowFields } from './row';
+import { listIncludedRows } from './rowStatus';
 import { getRowCode } from './rowCode';
 
 /** The message to show beside each invalid field. */

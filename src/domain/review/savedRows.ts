@@ -1,14 +1,7 @@
 import type { Marker } from '@/domain/records';
 
-import {
-  convertToFields,
-  createRow,
-  isMeasurementEdited,
-  isRowChanged,
-  upsertRow,
-  type MarkerContent,
-  type ReviewRow,
-} from './row';
+import { convertToFields, createRow, upsertRow, type MarkerContent, type ReviewRow } from './row';
+import { isMeasurementEdited, isRowChanged } from './rowStatus';
 import { overrideRowCode } from './rowCode';
 
 function createSavedRow(marker: Marker): ReviewRow {

@@ -5,7 +5,7 @@ import { buildTypedRow } from '@test/review';
 
 import { deleteRecords, updateRecord } from '../records/changes';
 import { selectRows } from '../records/rows';
-import { saveReportEdits } from './reportConfirmation';
+import { saveNewReport, saveReportEdits } from './reportConfirmation';
 import { getReport } from './reports';
 
 const KEY = { reportId: '7d1c1b0e-51a8-4c57-9a36-0c6f4e1f7a11', memberId: '0b6f0f5e-2d0c-4a43-8b0a-6a1d2b7c9e22' };
@@ -33,6 +33,14 @@ async function startEditing() {
       database.write((transaction) => saveReportEdits(transaction, KEY, reportDate, rows)),
   };
 }
+
+test('confirming a new report twice saves its markers once', async () => {
+  const database = await createTestDatabase([{ ...OWNER, id: KEY.memberId }]);
+  const saveReport = () =>
+    database.write((transaction) => saveNewReport(transaction, KEY, '2026-04-03', [buildTypedRow({})]));
+  await Promise.all([saveReport(), saveReport()]);
+  expect(await database.read((session) => selectRows(session, 'marker'))).toHaveLength(1);
+});
 
 test('an edited value keeps the id and the code of its marker', async () => {
   const { glucose, hdl, saveEdits, listMarkers } = await startEditing();

@@ -2,7 +2,8 @@ import { eq } from 'drizzle-orm';
 
 import type { LocalDate, Marker, Report } from '@/domain/records';
 import type { ComparableReport } from '@/domain/review/duplicates';
-import { isRowChanged, listIncludedRows, type MarkerContent, type ReviewRow } from '@/domain/review/row';
+import type { MarkerContent, ReviewRow } from '@/domain/review/row';
+import { isRowChanged, listIncludedRows } from '@/domain/review/rowStatus';
 import { parseRow } from '@/domain/review/rowParsing';
 import { selectChangedContent } from '@/domain/review/savedRows';
 
@@ -12,7 +13,7 @@ import { selectRows } from '../records/rows';
 import { markers, reports } from '../schema/records';
 import { deleteDraft, type DraftKey } from './reportDrafts';
 import { finalizePages } from './reportPages';
-import { createReport } from './reports';
+import { createReport, getReport } from './reports';
 
 /** A saved row keeps its marker's id. Only a blood pressure pair has a second marker. */
 function convertToMarkers(transaction: Transaction, row: ReviewRow): { id: string; content: MarkerContent }[] {
@@ -24,13 +25,14 @@ function convertToMarkers(transaction: Transaction, row: ReviewRow): { id: strin
   }));
 }
 
-/** Turns a draft into a saved report with the same id. */
+/** Turns a draft into a saved report with the same id. Repeating the call changes nothing. */
 export async function saveNewReport(
   transaction: Transaction,
   { reportId, memberId }: DraftKey,
   reportDate: LocalDate,
   rows: ReviewRow[],
 ): Promise<void> {
+  if (await getReport(transaction, reportId)) return;
   const newMarkers = listIncludedRows(rows)
     .flatMap((row) => convertToMarkers(transaction, row))
     .map(({ id, content }) => ({ ...content, id }));

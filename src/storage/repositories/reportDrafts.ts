@@ -1,6 +1,7 @@
 import { and, desc, eq, isNotNull, not, sql } from 'drizzle-orm';
 
 import type { LocalDate } from '@/domain/records';
+import { applyRangeForSex } from '@/domain/review/row';
 
 import type { Session, Transaction } from '../database';
 import { DeletedRecordError } from '../records/changes';
@@ -77,7 +78,12 @@ export async function updateDraft(transaction: Transaction, reportId: string, fi
   await transaction.update(reportDrafts).set(fields).where(eq(reportDrafts.reportId, reportId));
 }
 
+/** Gives the draft to the member `memberId`, and selects the printed ranges for that member's sex. */
 export async function assignDraft(transaction: Transaction, { reportId, memberId }: DraftKey): Promise<void> {
+  const draft = await getDraft(transaction, reportId);
+  const member = await getMember(transaction, memberId);
+  if (!draft || !member || draft.memberId === memberId) return;
+  await updateDraft(transaction, reportId, { rows: draft.rows.map((row) => applyRangeForSex(row, member.sex)) });
   for (const table of [reportDrafts, reportPages]) {
     await transaction.update(table).set({ memberId }).where(eq(table.reportId, reportId));
   }

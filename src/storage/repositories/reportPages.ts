@@ -1,8 +1,9 @@
-import { and, asc, eq, isNotNull, not, or } from 'drizzle-orm';
+import { and, asc, eq, isNotNull, not } from 'drizzle-orm';
 
 import type { Session, Transaction } from '../database';
 import { matchAny } from '../records/rows';
 import { reportPages } from '../schema/reportDrafts';
+import { getDraft, updateDraft } from './reportDrafts';
 
 export type ReportPage = typeof reportPages.$inferSelect;
 
@@ -48,10 +49,15 @@ export async function swapUploads(transaction: Transaction, first: Upload, secon
   await updatePage(transaction, second.fileName, { sortIndex: first.sortIndex });
 }
 
-export async function deleteUpload(transaction: Transaction, fileName: string): Promise<void> {
-  await transaction
-    .delete(reportPages)
-    .where(or(eq(reportPages.fileName, fileName), eq(reportPages.uploadFileName, fileName)));
+/** Removes an upload with its pages, and the draft's rows that were read from them. */
+export async function deleteUpload(transaction: Transaction, upload: Upload): Promise<void> {
+  const fileNames = [upload, ...upload.pages].map(({ fileName }) => fileName);
+  await transaction.delete(reportPages).where(matchAny(reportPages.fileName, fileNames));
+  const draft = await getDraft(transaction, upload.reportId);
+  if (!draft) return;
+  const rows = draft.rows.filter(({ extraction }) => !fileNames.includes(extraction?.pageFileName ?? ''));
+  // The date may have been read from the same pages as the rows.
+  if (rows.length < draft.rows.length) await updateDraft(transaction, upload.reportId, { rows, dateCandidates: [] });
 }
 
 /** Removes the rendered pages and page errors of an earlier extraction. */
