@@ -1,4 +1,4 @@
-import { shiftDate } from '@/domain/dates';
+import { shiftDate, toLocalDate } from '@/domain/dates';
 import type { BodyUnits } from '@/domain/habits/bodyUnits';
 import type { HabitLog, HabitValues } from '@/domain/habits/habit';
 import type { Member } from '@/domain/records';
@@ -34,4 +34,9 @@ export function buildMember(fields: Partial<Member> = {}): Member {
     createdAt: 0,
     ...fields,
   };
+}
+
+/** Returns the date `dayOffset` days before the system date. */
+export function getPastDate(dayOffset: number) {
+  return shiftDate(toLocalDate(new Date()), -dayOffset);
 }

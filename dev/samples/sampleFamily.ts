@@ -79,7 +79,7 @@ function createDad(today: LocalDate): MemberSeed {
       createLabReport(shiftDate(today, -5), SI_LABORATORY, {
         glucose_fasting: 7, hba1c: 6.4, ldl: 3.9, hdl: 1.3, triglycerides: 1.5, uric_acid: 441, creatinine: 84, egfr: 86,
         sodium: 140, potassium: 4.2, alt: 33, ast: 27, alp: 78, albumin: 42, crp: 2.5, hemoglobin: 146, wbc: 6.8,
-        platelets: 245, mcv: 91, rdw_cv: 13.5, lymphocytes_pct: 27, tsh: 2.1, ferritin: 126,
+        platelets: 245, mcv: 91, rdw_cv: 14.1, lymphocytes_pct: 27, tsh: 2.1, ferritin: 126,
       }, [{ code: 'urine_protein', name: 'Urine protein', textValue: 'Negative', expectedText: 'Negative' }]),
       createHomeReading(shiftDate(today, -61), 131, 84, 74),
       createHomeReading(shiftDate(today, -40), 127, 82, 71),

@@ -4,6 +4,7 @@ import { createSampleFamily } from '../../dev/samples/sampleFamily';
 import { captureScreen } from '../support/capture';
 import { pressButton, test } from '../support/device';
 import { createHighRiskParent, createOwner, getPastDate } from '../support/familySeeds';
+import { readFiles, SCAN_OPTIONS } from '../support/scan';
 
 const LONG_NAME = 'Grandpa Bartholomew Featherstonehaugh Sr';
 
@@ -137,4 +138,14 @@ test('warnings, limits, a long name and an infant', async ({ openDevice }) => {
   await captureWhenVisible(page, /starts at age 1/, 'dashboard-infant');
   await pressButton(page, /^Biological age/);
   await captureWhenVisible(page, /growing body/, 'bio-age-child');
+});
+
+test('a report that waits for a connection', async ({ openDevice }) => {
+  const { page } = await openDevice({ ...SCAN_OPTIONS, isOnline: false });
+  await readFiles(page, 'dev/samples/report.pdf');
+  await expect(page.getByRole('button', { name: 'Read report' })).toBeHidden();
+  await page.goto('/');
+  await captureWhenVisible(page, /Will be read when/, 'family-overview-unsaved-report');
+  await pressButton(page, /^Maya,/);
+  await captureWhenVisible(page, 'Last 30 days', 'dashboard-unsaved-report', 1100);
 });

@@ -64,7 +64,7 @@ export function ContributionRow({ label, detail, years, hasBar = false }: Contri
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { paddingVertical: 10 },
   label: { flex: 1 },
-  plot: { width: '30%', height: 20, justifyContent: 'center' },
+  plot: { width: '28%', flexShrink: 1, height: 20, justifyContent: 'center' },
   bar: { height: 10, borderRadius: 3 },
   axis: { position: 'absolute', left: '50%', width: 1, height: '100%', backgroundColor: colors.secondary },
   years: { minWidth: 40, flexShrink: 0 },

@@ -2,7 +2,8 @@ import { formatFixed, formatSigned } from '@/format/numbers';
 import { dataColors, type Tone } from '@/theme/colors';
 
 export function formatYearsDelta(deltaYears: number): string {
-  return `${formatSigned(deltaYears)}\u00a0yrs`;
+  // Without a sign, zero would read as an age.
+  return `${deltaYears === 0 ? '±' : ''}${formatSigned(deltaYears)}\u00a0yrs`;
 }
 
 export function describeDelta(deltaYears: number): string {

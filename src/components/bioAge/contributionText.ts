@@ -5,7 +5,7 @@ import { formatHabitNumber, formatHabitValue, type BodyUnits } from '@/domain/ha
 import { WINDOW_DAY_COUNT, type VitalityPartName } from '@/domain/habits/vitality';
 import type { AssessedMarker } from '@/domain/lab/assessment';
 import { formatShortDate } from '@/format/dates';
-import { formatMarkerValue } from '@/format/markers';
+import { formatMarkerValue, formatMeasurement } from '@/format/markers';
 import { formatFixed } from '@/format/numbers';
 
 const MISSING_TEXTS: Record<MissingReason, string> = {
@@ -23,15 +23,16 @@ export const LIMIT_TEXTS: Record<LimitAdjustment['limit'], string> = {
 };
 
 function describeMarkers(markers: AssessedMarker[], decisiveMarker: AssessedMarker): string {
-  const { assessment, reportId, reportDate, unit } = decisiveMarker;
-  const values = markers
+  const { assessment, reportId, reportDate } = decisiveMarker;
+  // The two blood pressure values of one report share their unit: "118/76 mmHg".
+  const measurement = markers
     .filter((marker) => marker.reportId === reportId)
-    .map(formatMarkerValue)
+    .map((marker, index, { length }) => (index === length - 1 ? formatMeasurement(marker) : formatMarkerValue(marker)))
     .join('/');
   const grade = assessment.isUsuallyHarmless
     ? 'usually harmless'
     : gradeLabels[assessment.grade ?? 'ungraded'].toLowerCase();
-  return [`${values} ${unit}`.trim(), grade, formatShortDate(reportDate)].join(' · ');
+  return [measurement, grade, formatShortDate(reportDate)].join(' · ');
 }
 
 function describeHabit(name: VitalityPartName, value: number, units: BodyUnits): string {

@@ -4,8 +4,6 @@ import { useState, type ReactElement } from 'react';
 import { NudgeSheet } from '@/components/reminders/NudgeSheet';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ListGroup } from '@/components/ui/ListGroup';
-import { ListRow } from '@/components/ui/ListRow';
 import type { LocalDate } from '@/domain/records';
 import type { FamilyOverview } from '@/storage/queries/familyOverview';
 import type { FamilyMember } from '@/storage/repositories/members';
@@ -29,16 +27,6 @@ export function FamilyList({ statuses, unsavedReports, today }: FamilyOverview &
           onNudge={() => setNudgeRecipient(status.member)}
         />
       ))}
-      {statuses.some(({ vitality }) => vitality !== null) && (
-        <ListGroup>
-          <ListRow
-            icon="sparkles"
-            title="Weekly recap"
-            subtitle="Scores, streaks and one thing to try"
-            onPress={() => router.navigate('/recap')}
-          />
-        </ListGroup>
-      )}
       {statuses.length === 1 && (
         <Card isPadded={false}>
           <EmptyState

@@ -45,7 +45,7 @@ export function MemberDashboard({
   reportItems,
   today,
 }: DashboardData & { today: LocalDate }): ReactElement {
-  const { member, goals, vitality, isLoggedToday, latestMarkers } = status;
+  const { member, goals, vitality, isLoggedToday, latestMarkers, attention } = status;
   const units = useBodyUnits();
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleItems = isExpanded ? reportItems : reportItems.slice(0, COLLAPSED_REPORT_COUNT);
@@ -67,7 +67,9 @@ export function MemberDashboard({
           <VitalityCard memberName={member.name} vitality={vitality} goals={goals} />
           <DashboardActions memberId={member.id} isLoggedToday={isLoggedToday} />
           <DashboardHighlights status={status} />
-          {vitality && <Banner tone="accent" icon="bulb" message={composeAdvice(vitality, latestMarkers, units)} />}
+          {vitality && attention.bannerUrgency !== 'critical' && (
+            <Banner tone="accent" icon="bulb" message={composeAdvice(vitality, latestMarkers, units)} />
+          )}
           <SectionHeader title="Last 30 days" />
           <HabitGrid memberId={member.id} logs={monthLogs} goals={goals} today={today} />
           <SectionHeader title="Reports" />

@@ -15,7 +15,12 @@ import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/toast';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import { useGoBack } from '@/components/ui/useGoBack';
-import { createMemberFormSchema, createMemberFormValues, type MemberFields } from '@/domain/family/memberForm';
+import {
+  createMemberFormSchema,
+  createMemberFormValues,
+  type MemberFields,
+  type MemberFormValues,
+} from '@/domain/family/memberForm';
 import { memberSchema, type MemberColor } from '@/domain/records';
 import { capitalizeFirst } from '@/format/text';
 import { useBodyUnits } from '@/hooks/useBodyUnits';
@@ -50,7 +55,7 @@ export function MemberEditor({ member, defaultColor }: MemberEditorProps): React
   const today = useToday();
   const goBack = useGoBack();
   const [initialFields] = useState(member ?? { color: defaultColor });
-  const form = useForm({
+  const form = useForm<MemberFormValues, unknown, MemberFields>({
     resolver: zodResolver(createMemberFormSchema(initialFields, units, today)),
     defaultValues: createMemberFormValues(initialFields, units),
   });
@@ -76,7 +81,7 @@ export function MemberEditor({ member, defaultColor }: MemberEditorProps): React
     <StackScreen
       title={member ? 'Edit profile' : 'New member'}
       subtitle={member?.name}
-      actions={<Avatar member={{ name: name.trim() || '?', color }} size={44} />}
+      actions={name.trim() !== '' && <Avatar member={{ name, color }} size={44} />}
       footer={
         <>
           <FieldMessage error={Object.keys(formState.errors).length > 0 ? 'Check the highlighted fields.' : null} />

@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { ListRow } from '@/components/ui/ListRow';
 import { summarizeMarkers } from '@/domain/lab/summary';
 import type { Member } from '@/domain/records';
-import { formatLongDate } from '@/format/dates';
+import { formatShortDate } from '@/format/dates';
 import { formatCount } from '@/format/text';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import type { ReportListItem } from '@/storage/queries/reportList';
@@ -22,7 +23,7 @@ function SavedReportRow({ member, item }: { member: Member; item: SavedItem }): 
     ['reportSummary', item.id, member.sex, member.birthDate],
     async (session) => summarizeMarkers(await listReportMarkers(session, member, [item.id])),
   );
-  const title = formatLongDate(item.reportDate);
+  const title = formatShortDate(item.reportDate);
   const contents = summary ? formatCount(summary.totalCount, 'result') : 'Lab report';
   const subtitle = item.hasUnsavedEdits ? `${contents} · unsaved edits` : contents;
   const badge = summary && getReportBadge(summary);
@@ -30,7 +31,7 @@ function SavedReportRow({ member, item }: { member: Member; item: SavedItem }): 
     <ListRow
       title={title}
       subtitle={subtitle}
-      trailing={badge && <Badge {...badge} />}
+      trailing={<View style={styles.badge}>{badge && <Badge {...badge} />}</View>}
       accessibilityLabel={[title, subtitle, badge?.label].filter(Boolean).join(', ')}
       onPress={() => router.navigate(`/report/${item.id}`)}
     />
@@ -45,3 +46,5 @@ export function ReportRow({ member, item }: { member: Member; item: ReportListIt
     <UnsavedReportRow report={item.report} />
   );
 }
+
+const styles = StyleSheet.create({ badge: { maxWidth: '48%' } });

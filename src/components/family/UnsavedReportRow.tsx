@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
-import { formatLongDate } from '@/format/dates';
+import { formatShortDate } from '@/format/dates';
 import type { UnsavedReport } from '@/storage/repositories/reportDrafts';
 import { useIsOnline } from '@/stores/connectivity';
 import type { Tone } from '@/theme/colors';
@@ -24,7 +24,7 @@ export function UnsavedReportRow({ report }: { report: UnsavedReport }): ReactEl
   return (
     <ListRow
       leading={<IconTile icon={icon} tone={tone} />}
-      title={report.reportDate ? formatLongDate(report.reportDate) : 'New report'}
+      title={report.reportDate ? formatShortDate(report.reportDate) : 'New report'}
       subtitle={report.isEdit ? 'Edits not saved yet' : text}
       onPress={() => router.navigate(`/report/${report.reportId}/review`)}
     />

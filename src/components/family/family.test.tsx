@@ -1,8 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { shiftDate, toLocalDate } from '@/domain/dates';
 import { listMembers } from '@/storage/repositories/members';
+import { reportDrafts, reportPages } from '@/storage/schema/reportDrafts';
+import { mockAppState } from '@test/appState';
+import { pressControl } from '@test/controls';
 import { OWNER } from '@test/database';
+import { getPastDate } from '@test/habits';
 import { pickDate, renderApp } from '@test/renderApp';
 
 const DAD = { name: 'Dad', birthDate: '1958-12-28', sex: 'm', relation: 'parent' };
@@ -15,14 +18,6 @@ const SEVERE_GLUCOSE = {
   refHigh: 6.1,
 };
 const NORMAL_LDL = { code: 'ldl', name: 'LDL', value: 2, unit: 'mmol/L', refHigh: 3.4 };
-
-function getPastDate(dayOffset) {
-  return shiftDate(toLocalDate(new Date()), -dayOffset);
-}
-
-async function pressControl(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
 
 function renderOverview(dadFields) {
   return renderApp({ seeds: [OWNER, { ...DAD, ...dadFields }] });
@@ -68,6 +63,17 @@ describe('Family Overview', () => {
     await renderOverview({ reports: [{ reportDate: '2026-06-01', markers }] });
 
     expect(await screen.findByText('1 in range')).toBeOnTheScreen();
+  });
+
+  test('rolls over when the app returns on a later day', async () => {
+    const setAppState = mockAppState();
+    await renderApp({ seeds: [{ ...OWNER, logs: [{ date: getPastDate(0), steps: 8000 }] }] });
+    await screen.findByText('Logged today');
+
+    jest.setSystemTime(new Date(`${getPastDate(-1)}T08:00`));
+    await setAppState('active');
+
+    expect(await screen.findByText('Not logged today')).toBeOnTheScreen();
   });
 
   test('shows a checkup on its due date', async () => {
@@ -147,6 +153,31 @@ describe('Member Dashboard', () => {
     await renderDadScreen('', { reports: [{ kind: 'home_reading', reportDate: '2026-06-01', markers }] });
 
     expect(await screen.findByRole('button', { name: 'Add the first report' })).toBeOnTheScreen();
+  });
+
+  test('leads from an unsaved report to its review', async () => {
+    const { getPathname } = await renderApp({
+      url: ([owner]) => `/member/${owner.id}`,
+      prepareDevice: ({ database, members: [owner] }) =>
+        database.write(async (transaction) => {
+          const ids = { reportId: 'draft', memberId: owner.id };
+          await transaction.insert(reportDrafts).values({ ...ids, status: 'failed', createdAt: 0 });
+          await transaction.insert(reportPages).values({ ...ids, fileName: 'page.jpg', sortIndex: 0 });
+        }),
+    });
+
+    await pressControl(/^New report, Couldn’t be read/);
+
+    expect(getPathname()).toBe('/report/draft/review');
+  });
+
+  test('opens the coach for the displayed member', async () => {
+    await renderOverview({});
+    await pressControl(/^Dad,/);
+
+    await pressControl('Ask coach');
+
+    expect(await screen.findByPlaceholderText('Ask about Dad')).toBeOnTheScreen();
   });
 
   test('explains that a deleted member is gone', async () => {

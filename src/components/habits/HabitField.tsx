@@ -85,7 +85,7 @@ export function HabitField({ habit, control, quantity, goal, ageYears, isPrefill
         <ProgressBar label={`${label} goal`} fraction={value / goal} color={dataColors[habit]} />
       )}
       {habit === 'water' && ageYears >= 1 && (
-        <Row gap={0} justify="center" isWrapping style={styles.presets}>
+        <Row justify="center" isWrapping style={styles.presets}>
           {WATER_PRESETS[units.volumeUnit].map(renderPreset)}
         </Row>
       )}
@@ -95,5 +95,5 @@ export function HabitField({ habit, control, quantity, goal, ageYears, isPrefill
 
 const styles = StyleSheet.create({
   card: { gap: 6, paddingVertical: spacing.md },
-  presets: { columnGap: spacing.sm, marginBottom: -6 },
+  presets: { marginBottom: -6 },
 });

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -13,9 +12,9 @@ interface Headline {
 }
 
 /** Summarises `logs` (oldest first) as the latest weight, or as the average of any other habit. */
-export function getHabitHeadline(habit: Habit, logs: HabitLog[], units: BodyUnits): Headline {
+export function getHabitHeadline(habit: Habit, logs: HabitLog[], units: BodyUnits): Headline | null {
   const value = habit === 'weight' ? (listHabitValues(logs, habit).at(-1) ?? null) : computeHabitAverage(logs, habit);
-  if (value === null) return { number: '—', caption: 'Not logged' };
+  if (value === null) return null;
   const { symbol } = getHabitUnit(habit, units);
   return {
     number: formatHabitNumber(habit, value, units),
@@ -25,7 +24,7 @@ export function getHabitHeadline(habit: Habit, logs: HabitLog[], units: BodyUnit
 
 export function HabitHeadline({ number, caption, variant }: Headline & { variant: 'value' | 'title' }): ReactElement {
   return (
-    <Row gap={0} align="baseline" isWrapping style={styles.row}>
+    <Row gap={spacing.xs} align="baseline" isWrapping>
       <Text variant={variant}>{number}</Text>
       <Text variant="caption" color="secondary">
         {caption}
@@ -33,5 +32,3 @@ export function HabitHeadline({ number, caption, variant }: Headline & { variant
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ row: { columnGap: spacing.xs } });

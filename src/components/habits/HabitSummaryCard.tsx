@@ -22,6 +22,7 @@ export function HabitSummaryCard(props: HabitChartProps): ReactElement {
   const { habit, logs, goal, period } = props;
   const units = useBodyUnits();
   const values = listHabitValues(logs, habit);
+  const headline = getHabitHeadline(habit, logs, units);
   const statistics = [
     { label: 'Logged', text: formatCount(values.length, 'day') },
     { label: 'Lowest', text: formatHabitNumber(habit, Math.min(...values), units) },
@@ -34,7 +35,7 @@ export function HabitSummaryCard(props: HabitChartProps): ReactElement {
         <Text variant="overline" color="secondary">
           {habit === 'weight' ? 'Latest' : `Last ${PERIOD_NAMES[period]}`}
         </Text>
-        <HabitHeadline {...getHabitHeadline(habit, logs, units)} variant="title" />
+        {headline && <HabitHeadline {...headline} variant="title" />}
         <HabitChart key={period} {...props} />
       </Column>
       <Divider />

@@ -53,7 +53,7 @@ export function VitalityCard({ memberName, vitality, goals }: VitalityCardProps)
           <Column isFlexible>
             {parts.map((part) => (
               <Column key={part.name} gap={2}>
-                <Row gap={0} justify="space-between" isWrapping style={styles.partLabels}>
+                <Row gap={spacing.xs} justify="space-between" isWrapping>
                   <Text variant="caption">{formatPartLabel(part)}</Text>
                   <Text variant="caption" color="secondary">
                     {formatPartPoints(part)}
@@ -74,6 +74,5 @@ export function VitalityCard({ memberName, vitality, goals }: VitalityCardProps)
 }
 
 const styles = StyleSheet.create({
-  partLabels: { columnGap: spacing.xs },
   infoIcon: { position: 'absolute', top: spacing.sm, left: spacing.sm },
 });

@@ -20,7 +20,7 @@ export function RecapRow({ member, value, children }: RecapRowProps): ReactEleme
     <Row gap={spacing.md} style={styles.row}>
       <Avatar member={member} size={40} />
       <Column gap={6} isFlexible>
-        <Row gap={0} justify="space-between" isWrapping style={styles.labels}>
+        <Row gap={spacing.xs} justify="space-between" isWrapping>
           <Text variant="bodyStrong">{member.name}</Text>
           <Text variant="subhead" color="secondary">
             {value}
@@ -32,4 +32,4 @@ export function RecapRow({ member, value, children }: RecapRowProps): ReactEleme
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: spacing.md }, labels: { columnGap: spacing.sm } });
+const styles = StyleSheet.create({ row: { paddingVertical: spacing.md } });

@@ -8,7 +8,10 @@ const SEVERE_GLUCOSE = { code: 'glucose_fasting', value: 7, unit: 'mmol/L', refL
 test.each([
   [SEVERE_GLUCOSE, 'Dad’s fasting glucose is well above its range.'],
   [{ code: 'hba1c', value: 6.5, unit: '%', refHigh: 6.4 }, 'Dad’s HbA1c is at a level that a doctor should check.'],
-  [{ code: 'potassium', value: 7, unit: 'mmol/L' }, 'Dad’s potassium is at a critical level.'],
+  [
+    { code: 'potassium', value: 7, unit: 'mmol/L' },
+    'Dad’s potassium is at a critical level. If the number is right and no doctor has seen it, get medical advice now.',
+  ],
 ])('describes %j', (marker, expected) => {
   expect(describeWarning(DAD, buildAssessedMarker(marker), 0)).toBe(expected);
 });

@@ -9,7 +9,9 @@ export function formatInlineName(marker: Pick<AssessedMarker, 'code' | 'name'>):
 }
 
 function describeFinding({ assessment }: AssessedMarker): string {
-  if (assessment.urgency === 'critical') return 'is at a critical level';
+  if (assessment.urgency === 'critical') {
+    return 'is at a critical level. If the number is right and no doctor has seen it, get medical advice now';
+  }
   if (assessment.grade !== 'severe') return 'is at a level that a doctor should check';
   return `is well ${assessment.direction === 'low' ? 'below' : 'above'} its range`;
 }

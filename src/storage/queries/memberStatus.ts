@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and, desc, eq, max } from 'drizzle-orm';
 
 import { computeBioAge, type BioAge } from '@/domain/bioAge/bioAge';
 import type { DatedWeight } from '@/domain/bioAge/contributions';
@@ -8,7 +8,7 @@ import { resolveGoals, type Goals } from '@/domain/habits/goals';
 import { computeVitality, SCORE_INPUT_DAY_COUNT, type Vitality } from '@/domain/habits/vitality';
 import type { AssessedMarker } from '@/domain/lab/assessment';
 import { computeAttention, type Attention } from '@/domain/lab/attention';
-import type { LocalDate, Member, Report } from '@/domain/records';
+import type { LocalDate, Report } from '@/domain/records';
 
 import type { Session } from '../database';
 import { reports } from '../schema/records';
@@ -31,14 +31,18 @@ export interface MemberStatus {
   bioAge: BioAge;
 }
 
-/** Lab reports with the same date count as one. */
-async function listLabMarkersOnDate(session: Session, member: Member, date: LocalDate): Promise<AssessedMarker[]> {
-  const rows = await session
-    .select({ id: reports.id })
+/** Returns every lab report with the member's latest report date, newest first. They count as one report. */
+function listLatestLabReports(session: Session, memberId: string): Promise<Report[]> {
+  const isMemberLabReport = and(eq(reports.memberId, memberId), eq(reports.kind, 'lab'));
+  const latestDate = session
+    .select({ date: max(reports.reportDate) })
     .from(reports)
-    .where(and(eq(reports.memberId, member.id), eq(reports.kind, 'lab'), eq(reports.reportDate, date)));
-  const reportIds = rows.map(({ id }) => id);
-  return listReportMarkers(session, member, reportIds);
+    .where(isMemberLabReport);
+  return session
+    .select()
+    .from(reports)
+    .where(and(isMemberLabReport, eq(reports.reportDate, latestDate)))
+    .orderBy(desc(reports.createdAt));
 }
 
 /** Every query is an index lookup, so the cost does not depend on the length of the member's history. */
@@ -50,10 +54,12 @@ export async function loadMemberStatus(
   const logs = await listLogs(session, member.id, shiftDate(today, 1 - SCORE_INPUT_DAY_COUNT), today);
   const latestWeight = await getLatestWeight(session, member.id, today);
   const latestMarkers = await listLatestMarkers(session, member);
-  const [latestReport = null] = await listReports(session, member.id, 'lab', 1);
-  const [homeReading] = await listReports(session, member.id, 'home_reading', 1);
-  const latestReportMarkers = latestReport ? await listLabMarkersOnDate(session, member, latestReport.reportDate) : [];
-  const homeReadingMarkers = homeReading ? await listReportMarkers(session, member, [homeReading.id]) : [];
+  const labReports = await listLatestLabReports(session, member.id);
+  const homeReadings = await listReports(session, member.id, 'home_reading', 1);
+  const currentReportIds = [...labReports, ...homeReadings].map(({ id }) => id);
+  const currentMarkers = await listReportMarkers(session, member, currentReportIds);
+  const latestReportMarkers = currentMarkers.filter(({ reportKind }) => reportKind === 'lab');
+  const homeReadingMarkers = currentMarkers.filter(({ reportKind }) => reportKind === 'home_reading');
 
   const goals = resolveGoals(member, today);
   const vitality = computeVitality(logs, goals, today);
@@ -64,7 +70,7 @@ export async function loadMemberStatus(
     isLoggedToday: logs.some(({ date }) => date === today),
     latestWeight,
     latestMarkers,
-    latestReport,
+    latestReport: labReports[0] ?? null,
     attention: computeAttention({ latestReportMarkers, homeReadingMarkers, latestMarkers }),
     bioAge: computeBioAge({ member, latestMarkers, latestWeight, goals, vitality }, today),
   };
