@@ -1,7 +1,14 @@
 import { expect } from '@playwright/test';
 
 import { listModelInputs, setAiStandIn } from './support/aiStandIn';
-import { askQuestion, COACH_OPTIONS, CONSENTED_OPTIONS, MODEL_OPTIONS, sendQuestion } from './support/coach';
+import {
+  askQuestion,
+  COACH_OPTIONS,
+  CONSENTED_OPTIONS,
+  MODEL_OPTIONS,
+  openDadsReport,
+  sendQuestion,
+} from './support/coach';
 import { pressButton, test } from './support/device';
 
 const QUESTION = "Is Dad's blood pressure okay?";
@@ -57,6 +64,29 @@ test('no name or birth date reaches the model, in the question or the history', 
   expect(JSON.stringify(inputs)).not.toMatch(
     new RegExp(seeds.flatMap(({ name, birthDate }) => [name, birthDate]).join('|')),
   );
+});
+
+test('an explanation request holds only age, sex, relation and the result', async ({ openDevice }) => {
+  const device = await openDevice(CONSENTED_OPTIONS);
+
+  await openDadsReport(device.page);
+  await pressButton(device.page, /^Fasting glucose, 7/);
+
+  await expect(device.page.getByText('AI-written for this result')).toBeVisible();
+  expect(await listModelInputs(device)).toEqual([
+    {
+      member: { ageYears: expect.any(Number), sex: 'm', relation: 'parent' },
+      marker: {
+        label: 'Fasting glucose',
+        value: '7.0',
+        unit: 'mmol/L',
+        refLow: 3.9,
+        refHigh: 6.1,
+        grade: 'severe',
+        urgency: 'consultation_required',
+      },
+    },
+  ]);
 });
 
 test('nothing reaches the model when consent is declined', async ({ openDevice }) => {

@@ -2,7 +2,14 @@ import { expect } from '@playwright/test';
 
 import { setAiStandIn } from '../support/aiStandIn';
 import { captureScreen } from '../support/capture';
-import { askQuestion, COACH_OPTIONS, MODEL_OPTIONS, sendQuestion } from '../support/coach';
+import {
+  askQuestion,
+  COACH_OPTIONS,
+  CONSENTED_OPTIONS,
+  MODEL_OPTIONS,
+  openDadsReport,
+  sendQuestion,
+} from '../support/coach';
 import { pressButton, test } from '../support/device';
 
 test('coach without a model', async ({ openDevice }) => {
@@ -70,4 +77,30 @@ test('coach for a member with a long name and a critical result', async ({ openD
   await page.getByRole('radio', { name }).click();
   await expect(page.getByText('Check this result now')).toBeVisible();
   await captureScreen(page, 'coach-long-name');
+});
+
+test('explanations and consent settings with a model', async ({ openDevice }) => {
+  const device = await openDevice({ ...CONSENTED_OPTIONS, isOnline: false });
+  const { page } = device;
+  await openDadsReport(page);
+  await pressButton(page, /^Uric acid, 441/);
+  await expect(page.getByText('A personal explanation will follow')).toBeVisible();
+  await captureScreen(page, 'explanation-pending', { height: 1100 });
+
+  await setAiStandIn(device, { failureStatus: 401 });
+  await device.setOnline(true);
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreen(page, 'explanation-failed', { height: 1100 });
+
+  await setAiStandIn(device);
+  await pressButton(page, 'Retry');
+  await expect(page.getByText('AI-written for this result')).toBeVisible();
+  await captureScreen(page, 'explanation-ai-written', { height: 1100 });
+
+  await page.goto('/settings');
+  await page.getByRole('switch', { name: 'Use the AI model' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'settings-model-consent');
+
+  await page.getByRole('switch', { name: 'Send pages to be read' }).click();
+  await captureScreen(page, 'settings-upload-consent');
 });

@@ -27,3 +27,9 @@ export async function askQuestion(page: Page, question: string) {
   await expect(page.getByRole('textbox', { name: 'Question' })).toHaveValue('');
   await expect(page.getByText(question, { exact: true })).toBeVisible();
 }
+
+/** Opens Dad's latest report through the banner on the Coach tab. */
+export async function openDadsReport(page: Page) {
+  await page.getByRole('radio', { name: 'Dad' }).click();
+  await pressButton(page, /^See a doctor promptly/);
+}

@@ -1,5 +1,5 @@
 import { buildExplainRequest, type ExplainRequest } from '@/domain/coach/explainRequest';
-import { isFlagged } from '@/domain/coach/coachData';
+import { isFlagged } from '@/domain/lab/attention';
 import type { AssessedMarker } from '@/domain/lab/assessment';
 import type { Session, Transaction } from '@/storage/database';
 import {

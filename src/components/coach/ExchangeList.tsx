@@ -64,5 +64,5 @@ export function ExchangeList({ exchanges, footer, onOldestReached }: ExchangeLis
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   footer: { flexGrow: 1, justifyContent: 'flex-end' },
-  item: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  item: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
 });

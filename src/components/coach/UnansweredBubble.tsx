@@ -42,7 +42,7 @@ export function UnansweredBubble({ question }: { question: UnansweredQuestion })
           <Text variant="subhead">{FAILURE_MESSAGES[errorCode ?? ''] ?? DEFAULT_FAILURE_MESSAGE}</Text>
         </>
       )}
-      <Row isWrapping>
+      <Row isWrapping rowGap={0}>
         {status === 'failed' && (
           <Chip
             label="Retry"

@@ -19,15 +19,16 @@ const SEEDS = [
   { ...PARENT, name: 'Anita', sex: 'f' },
 ];
 
-function renderCoach({
-  modelConsent = null,
-  handleQuestion = () => createJsonResponse({ text: 'All is fine.' }),
-} = {}) {
+function renderCoach({ modelConsent = null, handleRequest = () => createJsonResponse({ text: 'All is fine.' }) } = {}) {
   const status = { isModelConfigured: modelConsent !== null };
   return renderApp({
     url: '/coach',
     seeds: SEEDS,
-    routes: { 'GET /ai/status': () => createJsonResponse(status), 'POST /ai/coach': handleQuestion },
+    routes: {
+      'GET /ai/status': () => createJsonResponse(status),
+      'POST /ai/coach': handleRequest,
+      'POST /ai/explain': handleRequest,
+    },
     prepareDevice() {
       useModelStatusStore.setState(status);
       updatePreferences({ modelConsent: modelConsent ?? 'undecided' });
@@ -97,7 +98,7 @@ test('keeps the banner beside a reassuring reply', async () => {
 test('names the cause of a failed question', async () => {
   await renderCoach({
     modelConsent: 'granted',
-    handleQuestion: () => createJsonResponse({ code: 'model_refused' }, 422),
+    handleRequest: () => createJsonResponse({ code: 'model_refused' }, 422),
   });
 
   await sendQuestion('How is Dad?');
@@ -136,7 +137,7 @@ test('adds the route’s question after text that is already typed', async () =>
 });
 
 test('copies an answer as plain text', async () => {
-  await renderCoach({ modelConsent: 'granted', handleQuestion: () => createJsonResponse({ text: 'It is **7.0**.' }) });
+  await renderCoach({ modelConsent: 'granted', handleRequest: () => createJsonResponse({ text: 'It is **7.0**.' }) });
   await sendQuestion('How is Dad?');
 
   await pressControl('Copy answer');
@@ -152,4 +153,45 @@ test('clears a conversation after confirmation', async () => {
   await pressControl('Clear');
 
   expect(await screen.findByText('Ask about your results and habits')).toBeOnTheScreen();
+});
+
+describe('the explanation of a marker', () => {
+  const BUILT_IN_TEXT = /The sugar in the blood after a night without food/;
+  const MODEL_PARTS = { meaning: 'Model meaning', causes: 'Causes', lifestyle: 'Lifestyle', seeDoctor: 'This week' };
+
+  async function openGlucose() {
+    await pressControl('Raj', 'radio');
+    await pressControl(/^See a doctor promptly/);
+    await pressControl(/^Fasting glucose, 7/);
+  }
+
+  test('is the built-in text, and sends nothing, without consent', async () => {
+    const handleRequest = jest.fn();
+    await renderCoach({ modelConsent: 'undecided', handleRequest });
+
+    await openGlucose();
+
+    expect(await screen.findByText(BUILT_IN_TEXT)).toBeOnTheScreen();
+    expect(handleRequest).not.toHaveBeenCalled();
+  });
+
+  test('is the built-in text while the model writes', async () => {
+    await renderCoach({ modelConsent: 'granted', handleRequest: () => new Promise(() => {}) });
+
+    await openGlucose();
+
+    expect(await screen.findByText('Writing a personal explanation…')).toBeOnTheScreen();
+    expect(screen.getByText(BUILT_IN_TEXT)).toBeOnTheScreen();
+  });
+
+  test('is the model’s labelled text after a failure and Retry', async () => {
+    const responses = [createJsonResponse({ code: 'model_refused' }, 422), createJsonResponse(MODEL_PARTS)];
+    await renderCoach({ modelConsent: 'granted', handleRequest: () => responses.shift() });
+    await openGlucose();
+
+    await pressControl('Retry');
+
+    expect(await screen.findByText('Model meaning')).toBeOnTheScreen();
+    expect(screen.getByText('AI-written for this result')).toBeOnTheScreen();
+  });
 });

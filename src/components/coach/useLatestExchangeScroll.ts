@@ -20,7 +20,7 @@ interface LatestExchangeScroll {
 
 function computeOffset({ list, footer, question, reply }: Heights): number {
   const visibleQuestionHeight = question <= list * MAX_QUESTION_SHARE ? question : 0;
-  return Math.max(0, footer + reply + visibleQuestionHeight + spacing.md - list);
+  return Math.max(0, footer + reply + visibleQuestionHeight + spacing.xs - list);
 }
 
 /** Keeps the start of the latest exchange in view until the user scrolls. An inverted list would show its end. */

@@ -41,6 +41,7 @@ const CODES_BY_PHRASE: Record<string, string[]> = {
   'sugar level': [...GLUCOSE_CODES, 'hba1c'],
   'fasting sugar': ['glucose_fasting'],
   'white cells': ['wbc'],
+  'white count': ['wbc'],
   'red cells': ['rbc'],
   hb: ['hemoglobin'],
   t3: ['free_t3', 'total_t3'],

@@ -3,7 +3,7 @@ import { createTestDatabase } from '@test/database';
 import { buildAssessedMarker } from '@test/markers';
 
 import { createSampleFamily } from '../../../dev/samples/sampleFamily';
-import { trackMarkers } from './coachData';
+import { trackMarkers } from '../lab/tracking';
 import { buildCoachRequest } from './coachRequest';
 import { summarizeRequest } from './contextSummary';
 import { buildExplainRequest } from './explainRequest';

@@ -1,17 +1,11 @@
 import { countDaysBetween } from '../dates';
 import { GOAL_HABITS, HABIT_FIELDS, HABITS, type HabitValues } from '../habits/habit';
 import type { AssessedMarker } from '../lab/assessment';
-import { needsAttention } from '../lab/attention';
 import { roundToDecimals } from '../numbers';
 import type { ChatMessage } from '../records';
-import {
-  computeHabitTrend,
-  isFlagged,
-  listLatestReportMarkers,
-  type CoachData,
-  type HabitTrend,
-  type TrackedMarker,
-} from './coachData';
+import { isFlagged, needsAttention } from '../lab/attention';
+import { selectLatestReportMarkers, type TrackedMarker } from '../lab/tracking';
+import { computeHabitTrend, type CoachData, type HabitTrend } from './coachData';
 import {
   buildMarkerResult,
   buildMeasurement,
@@ -54,7 +48,7 @@ export interface QuestionContext {
 function listRelevantMarkers(topic: Topic, data: CoachData): AssessedMarker[] {
   if (!hasSubject(topic)) {
     const isAboutReport = topic.intents.includes('overview') || topic.intents.includes('change');
-    return [...data.markers.filter(isFlagged), ...(isAboutReport ? listLatestReportMarkers(data) : [])];
+    return [...data.markers.filter(isFlagged), ...(isAboutReport ? selectLatestReportMarkers(data.markers) : [])];
   }
   const contributions =
     topic.scores.includes('bioAge') && data.bioAge.status === 'ready' ? data.bioAge.contributions : [];

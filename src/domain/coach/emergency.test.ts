@@ -20,6 +20,14 @@ test.each([
   'his throat is swelling',
   'he took too many of his pills',
   'no chest pain but he fainted',
+  'dad is clutching his chest and sweating',
+  'pain down his left arm',
+  'he can’t get air',
+  'he fell and hit his head',
+  'dad is very confused',
+  'he suddenly can’t see',
+  'dad had a stroke',
+  'should I call an ambulance',
 ])('advises calling emergency services for "%s"', (message) => {
   expect(findEmergencyAdvice(message)).toContain('Call your local emergency number now');
 });
@@ -39,6 +47,8 @@ test.each([
   'How do I prevent a heart attack?',
   'Do breathing exercises help sleep?',
   'I want to diet',
+  'Dad had a stroke five years ago. What should he eat?',
+  'I am very confused about LDL',
   'He has no chest pain. Is his LDL okay?',
   'He can’t wake up in the morning',
 ])('finds no emergency in "%s"', (message) => {

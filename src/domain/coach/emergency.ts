@@ -32,6 +32,7 @@ const SELF_HARM_PATTERN = compilePhrases([
   'no (?:reason|point) (?:to|in) liv',
   'wish\\w* \\w+ (?:was|were) dead',
   'not worth living',
+  `${UNABLE} go on(?: any ?more| like this|$)`,
 ]);
 
 const MEDICAL_PATTERN = compilePhrases([
@@ -40,7 +41,13 @@ const MEDICAL_PATTERN = compilePhrases([
   `(?:having|just had|is (?:it|this)|(?:might|could|may) (?:it |this )?be|signs? of|symptoms? of)(?: an?)? (?:heart attack|stroke)`,
   '(?:heart attack|stroke) (?:signs?|symptoms?|now|right now)',
   '^(?:help )?(?:heart attack|stroke)(?: help)?$',
-  'cardiac arrest',
+  'had an? (?:heart attack|stroke)(?: just| today| tonight| this morning| last night| what do|$)',
+  `cardiac arrest|heart (?:hurts|pain|stopped)|(?:clutch|grabb|hold)\\w* \\w+ chest|pain${GAP} (?:left arm|jaw)`,
+  '^emergency|(?:this is|its|it is) an emergency|ambulance|call (?:911|999|112)',
+  `${UNABLE} get(?: enough| any)? air|asthma attack|wheezing badly`,
+  '(?:hit|banged|struck) \\w+ head|head injury',
+  `(?:very|really|seems) (?:confused|drowsy)(?! (?:about|by))|(?:not|isnt) making sense|suddenly ${UNABLE}`,
+  'having a hypo|diabetic coma|(?:black|tarry) (?:stool|poo)',
   `${UNABLE} (?:breath|catch \\w+ breath|speak|talk|swallow|be woken|wake (?:him|her|them)|wake up(?! (?:in|on|early|at|for)))`,
   `${UNABLE} (?:move|lift|raise|feel)${GAP} (?:arm|leg|face|side)`,
   '(?:trouble|difficulty|difficulties|problems?|hard|hard time|difficult|hurts|not|isnt|stopped)(?: to| in| with)? breath',
@@ -52,7 +59,7 @@ const MEDICAL_PATTERN = compilePhrases([
   `(?:one|left|right) (?:side|arm)${GAP} (?:numb\\b|weak|paraly)`,
   'sudden(?:ly)?(?: very)? (?:confus|numb|weak|blind|severe|vision loss|loss of)',
   'worst headache|thunderclap',
-  'unconscious|unresponsive|not (?:responding(?! to)|waking)|pass(?:ed|ing) out|collapsed|fainted|blacked out',
+  'unconscious|unresponsive|not (?:responding(?! to)|waking)|pass(?:ed|es|ing) out|collapsed|fainted|blacked out',
   'seizure|convuls|having a fit\\b',
   `(?:vomit\\w*|cough\\w*|throw\\w*|threw)(?: up)? blood|(?:severe|heavy) bleeding|bleeding (?:heavily|badly|a lot)`,
   `bleeding${GAP} (?:wont|not|doesnt) stop|${UNABLE} stop(?: the)? bleeding`,

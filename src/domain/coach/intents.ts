@@ -46,12 +46,12 @@ const INTENT_PHRASES = {
   improve: [
     'lower|lowering|reduce|raise|increase|improve|fix|boost|control|manage|prevent|reverse|treat|lose|healthier|live longer',
     '(?:bring|get|come|go)\\b.* (?:down|up|better|back)|(?:should|can|could|do|to|must) (?:\\w+ ){0,2}(?:do|change)',
-    '(?:what|whats) (?:next|now)|next steps?|advice|advise|tips?|focus|recommend\\w*|suggest\\w*|priorit\\w+|plan|lifestyle|\\w+ helps?',
+    '(?:what|whats) (?:next|now)|next steps?|advice|advise|tips?|focus|tackle|recommend\\w*|suggest\\w*|priorit\\w+|plan|lifestyle|\\w+ helps?',
   ],
   overview: [
     `(?:how is|hows|how am|how are|what about|how about|tell me about) (?:my )?${PERSON}(?: doing| going)?(?: overall| today| lately| now)?$`,
     `(?:is|am|are) (?:my )?${PERSON} (?:doing )?(?:ok|okay|alright|all right|fine|well|normal|good)`,
-    'summar\\w+|overall|overview|results?|reports?|labs?|blood ?(?:tests?|work)|bloods|numbers|levels|markers|check ?up|health|healthy',
+    'summar\\w+|overall|overview|rundown|recap|results?|reports?|labs?|blood ?(?:tests?|work)|bloods|numbers|levels|markers|check ?up|health|healthy',
     'abnormal|out of range|attention|wrong|worst|stands? out|flagged|(?:anything|whats|what is) (?:high|low|off|bad)$',
   ],
   meaning: [
@@ -70,17 +70,18 @@ const INTENT_PATTERNS = Object.entries(INTENT_PHRASES).map(
 );
 
 const GENERAL_WORDS = createWordSet(`
-  about actually after again all also and any anything are ask bad based been before being best better biggest blood but
-  can change changes coach could current currently daily data day days did does doing dont down each else enough every
-  first for from general get getting give going good got had has have hello help her here hey high him his how hows ideas
-  important into isnt its just keep kind know last lately latest least less let level levels like list look looking looks
-  lot low main make many might month more most much must need needs new newest next normal not now off okay one ones our
-  out over overall plain please pls problem problems quick range really recent recently right say says see she should show
-  simple simply some something soon start stay still sure take tell terms test tests than that thats the their them then
-  there these they thing things think this those time today too top try value values very visit want was way ways week
-  well were what whats when where which who will with words work would year you your alright fine back book bring call
-  check checked come cut discuss due gone gotten helps mention often prepare question questions repeat repeated stand stands
-  step steps talk tested went red flag flags live longer news drink sugar tomorrow find found eye watch`);
+  about actually after again all alright also and any anything are ask back bad based been before being best better
+  biggest blood book bring but call can change changes check checked coach come could current currently cut daily
+  data day days did discuss does doing dont down drink due each else enough evening every eye find fine first flag
+  flags for found from general get getting give going gone good got gotten had has have hello help helps her here
+  hey high him his how hows ideas important into isnt its just keep kind know last lately latest least less let
+  level levels like list live longer look looking looks lot low main make many mention might month more morning most
+  much must need needs new newest news next normal not now off often okay one ones our out over overall plain please
+  pls prepare problem problems question questions quick range really recent recently red repeat repeated right say
+  says see she should show simple simply some something soon stand stands start stay step steps still sugar sure
+  take talk tell terms test tested tests than that thats the their them then there these they thing things think
+  this those time today tomorrow too top try value values very visit want was watch way ways week well went were
+  what whats when where which who will with words work would year you your`);
 const KNOWN_NOUN_PATTERN = new RegExp(`^(?:${PERSON}s?|${DOCTOR})$`);
 
 /** Returns what `text` asks for, the most specific intent first. */

@@ -7,6 +7,8 @@ export interface NameMatch {
 
 // Part of a longer name that identifies nobody on its own.
 const TITLES = createWordSet('mr mrs ms miss dr sir jr sr the of and my our little big old baby law');
+// People name their own profile "Me".
+const PRONOUN_NAMES = createWordSet('me myself i you self');
 const MONTHS = createWordSet('jan mar april may june jun july august summer autumn winter');
 // A question can start with one of these, so an initial capital does not make it a name.
 const FUNCTION_WORDS = createWordSet(
@@ -18,7 +20,7 @@ const CONTENT_WORDS = createWordSet(`
   brown green black day best good small short strong rice lamb bean ham cook park walker miles hale test user self`);
 
 const WORDS_BEFORE_NAME = createWordSet(`
-  is was does did has should can could would will about for with help tell give how hows son daughter wife husband`);
+  is was does did has should can could would will about for with help tell give hows son daughter wife husband`);
 const WORDS_AFTER_NAME = createWordSet(`
   and or is isn was wasn has hasn had does doesn did didn should can needs feels felt seems sleeps slept drinks drank
   eats ate walks weighs takes took wants gets got says said keeps went`);
@@ -30,7 +32,7 @@ function isOrdinaryWord(word: string): boolean {
 }
 
 /** Decides from its neighbours whether an ordinary word, such as "will" or "May", is used as a name. */
-function isUsedAsName(token: Token, previousWord = '', nextWord = ''): boolean {
+function isUsedAsName(token: Token, previousWord: string, nextWord = ''): boolean {
   if (token.isPossessive) return true;
   if (/^\d/.test(token.word)) return false;
   const isBesideNumber = /^(\d+|st|nd|rd|th)$/.test(previousWord) || /^\d/.test(nextWord);
@@ -50,10 +52,12 @@ function listNameVariants(name: string): string[][] {
   const identifyingParts = parts.filter(
     (words) => !/^([a-z]?|\d+)$/.test(words.join('')) && !TITLES.has(words.join('')),
   );
-  return [listWords(name), ...identifyingParts].filter((words) => words.length > 0);
+  return [listWords(name), ...identifyingParts].filter(
+    (words) => words.length > 0 && !PRONOUN_NAMES.has(words.join('')),
+  );
 }
 
-function matchesVariant(tokens: Token[], index: number, variant: string[]): boolean {
+function matchesVariant(tokens: Token[], index: number, variant: string[], isGivenName: boolean): boolean {
   const hasWords = variant.every((expectedWord, offset) => {
     const word = tokens[index + offset]?.word ?? '';
     // People leave out the apostrophe: "Mayas iron".
@@ -62,7 +66,10 @@ function matchesVariant(tokens: Token[], index: number, variant: string[]): bool
   const token = tokens[index];
   if (!hasWords || !token) return false;
   if (variant.length > 1 || !isOrdinaryWord(token.word)) return true;
-  return isUsedAsName(token, token.startsSentence ? '' : tokens[index - 1]?.word, tokens[index + 1]?.word);
+  const previousWord = token.startsSentence ? '' : (tokens[index - 1]?.word ?? '');
+  if (isGivenName) return isUsedAsName(token, previousWord, tokens[index + 1]?.word);
+  // Nobody in a family goes by its surname, so "iron is low" does not mean Mr Low.
+  return token.isPossessive || /^(mrs?|ms|miss)$/.test(previousWord) || (token.isCapitalized && !token.startsSentence);
 }
 
 /** Returns the token ranges in which `name`, or a part of it, is used as a name. */
@@ -70,7 +77,7 @@ export function findNameMatches(tokens: Token[], name: string): NameMatch[] {
   const variants = listNameVariants(name);
   const matches: NameMatch[] = [];
   for (let index = 0; index < tokens.length; index += 1) {
-    const variant = variants.find((candidate) => matchesVariant(tokens, index, candidate));
+    const variant = variants.find((words, variantIndex) => matchesVariant(tokens, index, words, variantIndex <= 1));
     if (!variant) continue;
     matches.push({ firstIndex: index, lastIndex: index + variant.length - 1 });
     index += variant.length - 1;

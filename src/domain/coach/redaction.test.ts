@@ -1,5 +1,5 @@
 import { buildPerson } from '@test/coach';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createRedactor } from './redaction';
 

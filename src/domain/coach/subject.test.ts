@@ -37,6 +37,7 @@ test.each([
   'Will this improve?',
   'Will walking help?',
   'How long will it take?',
+  'How will exercise help?',
   'May I ask about LDL?',
   'It may be the diet',
   'What changed since May?',
@@ -84,4 +85,14 @@ test('prefers a member named Dad to another father', () => {
   const dad = buildPerson('Dad', 'parent', 'm');
 
   expect(resolveSubject('How is Dad?', [maya, raj, dad], maya)).toEqual({ status: 'resolved', memberId: dad.id });
+});
+
+test.each([
+  ['Me', 'Tell me about his LDL'],
+  ['Grace Low', 'His iron is low and his white cells are high'],
+])('does not find a user named %s in "%s"', (name, question) => {
+  expect(resolveSubject(question, [buildPerson(name, 'self', 'f'), raj], raj)).toEqual({
+    status: 'resolved',
+    memberId: raj.id,
+  });
 });

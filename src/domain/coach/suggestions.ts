@@ -1,6 +1,7 @@
 import { formatInlineName } from '../family/warningText';
 import { findWeakestPart } from '../habits/advice';
-import { isActionable, listLatestReportMarkers, type CoachData, type TrackedMarker } from './coachData';
+import { selectLatestReportMarkers, type TrackedMarker } from '../lab/tracking';
+import { isActionable, type CoachData } from './coachData';
 import { BLOOD_PRESSURE_CODES } from './topic';
 
 const MAX_SUGGESTION_COUNT = 4;
@@ -28,7 +29,8 @@ export function suggestQuestions(data: CoachData, askedQuestions: string[]): str
       : markers.length > 0 && `How do ${possessive} results look?`,
     worstMarker && `What should ${subject} eat?`,
     worstMarker && 'What to ask the doctor?',
-    listLatestReportMarkers(data).some(({ change }) => change.previous) && 'What changed since the last report?',
+    selectLatestReportMarkers(data.markers).some(({ change }) => change.previous) &&
+      'What changed since the last report?',
     weakestHabit &&
       weakestHabit !== 'streak' &&
       `How can ${subject} improve ${possessive} ${weakestHabit === 'water' ? 'hydration' : weakestHabit}?`,

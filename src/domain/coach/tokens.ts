@@ -10,11 +10,8 @@ export interface Token {
 }
 
 // Thai, kana, Han and Hangul attach particles to a name without a space, so each of their characters is a token.
-const UNSPACED_CHARACTER = '[\\u0e00-\\u0e7f\\u3040-\\u30ff\\u3400-\\u9fff\\uac00-\\ud7af]';
-const TOKEN_PATTERN = new RegExp(
-  `(${UNSPACED_CHARACTER}|(?:(?!${UNSPACED_CHARACTER})[\\p{L}\\p{M}])+|\\d+)(['’‘\`´][sS](?!\\p{L}))?`,
-  'gu',
-);
+const TOKEN_PATTERN =
+  /((?:(?![\u0e00-\u0e7f\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af])[\p{L}\p{M}])+|[\p{L}\p{M}]|\d+)(['’‘`´][sS](?!\p{L}))?/gu;
 
 export function tokenizeText(text: string): Token[] {
   let previousEnd = 0;

@@ -31,7 +31,8 @@ const SUBJECT_PATTERNS: Record<Habit | Score, RegExp> = {
     /\b(steps|step (count|goal)|walk\w*|exercis\w+|active|activity|workouts?|work out|gym|running|moving|habits)\b/,
   weight:
     /\b(weigh\w*|(over|under)weight|obes\w+|bmi|body mass|too (fat|thin|heavy)|lose (\w+ ){0,2}(fat|kg|kilos|pounds|lbs)|calories)\b/,
-  vitality: /\b(vitality|scores?|streak|(do|done|doing) (this|last) week|how was (\w+ ){1,2}week)\b/,
+  vitality:
+    /\b(vitality|scores?|streak|log|logs|logged|logging|(do|done|doing) (this|last) week|how was (\w+ ){1,2}week)\b/,
   bioAge: /\b((bio|biological|body|real|heart|cardio|metabolic) ?age|aging|ageing|older than|younger|how old)\b/,
 };
 

@@ -1,4 +1,5 @@
-import { trackMarkers, type CoachData } from '@/domain/coach/coachData';
+import type { CoachData } from '@/domain/coach/coachData';
+import { trackMarkers } from '@/domain/lab/tracking';
 import { buildCoachRequest, HISTORY_MESSAGE_COUNT, type QuestionContext } from '@/domain/coach/coachRequest';
 import { summarizeRequest } from '@/domain/coach/contextSummary';
 import { createRedactor } from '@/domain/coach/redaction';

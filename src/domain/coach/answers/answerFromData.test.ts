@@ -1,6 +1,6 @@
 import { getLocalAnswer, loadContext, METRIC_UNITS, TODAY } from '@test/coach';
 import { createTestDatabase } from '@test/database';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createSampleFamily } from '../../../../dev/samples/sampleFamily';
 import { CATALOG } from '../../catalog/catalog';

@@ -5,7 +5,7 @@ import { computeAgeYears } from '../../dates';
 import type { BodyUnits } from '../../habits/bodyUnits';
 import { ADULT_AGE_YEARS } from '../../lab/assessment';
 import type { ChatMessage } from '../../records';
-import { isUrgent } from '../coachData';
+import { isUrgent } from '../../lab/attention';
 import type { QuestionContext } from '../coachRequest';
 import type { Intent } from '../intents';
 import { SAFETY_LINE } from '../messageText';
@@ -83,6 +83,7 @@ function answerWithoutSubject({ intents, hasUnknownSubject }: Topic, data: Answe
   return {
     paragraphs: [
       `That question is beyond me: I can’t match it to a result, habit or score saved for ${getName(data)}. For anything medical, ask a doctor or pharmacist.`,
+      'If someone is suddenly or seriously unwell, call your local emergency number.',
       CAPABILITIES,
     ],
   };

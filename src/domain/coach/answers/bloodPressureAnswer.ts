@@ -4,7 +4,7 @@ import { assessMarker, type Assessment } from '../../lab/assessment';
 import { getBuiltInExplanation, joinSentences } from '../../lab/explanation';
 import { GRADES } from '../../lab/grade';
 import { getHighestUrgency } from '../../lab/urgency';
-import type { TrackedMarker } from '../coachData';
+import type { TrackedMarker } from '../../lab/tracking';
 import { BLOOD_PRESSURE_CODES } from '../topic';
 import type { Answer, AnswerData } from './answer';
 import { describePosition, describePositionWithRange, formatDate, getPossessive } from './wording';
@@ -63,7 +63,7 @@ export function answerTypedBloodPressure(values: number[], data: AnswerData): An
       urgency === 'critical'
         ? 'Call emergency services for chest pain, breathlessness, sudden weakness or trouble speaking.'
         : explanation?.seeDoctor,
-      'A number in a question is not saved. To keep it, add it as a home reading on the Results tab.',
+      'A number in a question is not saved. To keep it, add it as a home reading from the dashboard.',
     ],
     sources: ['The reading in the question'],
   };

@@ -1,6 +1,8 @@
 import type { Direction } from '../../lab/grade';
 import { getBuiltInExplanation } from '../../lab/explanation';
-import { isActionable, isUrgent, type TrackedMarker } from '../coachData';
+import { isUrgent } from '../../lab/attention';
+import type { TrackedMarker } from '../../lab/tracking';
+import { isActionable } from '../coachData';
 import { formatBulletList, joinAnswers, type Answer, type AnswerData } from './answer';
 import { describeNamedFoods } from './foodAnswer';
 import { formatNames, getName } from './wording';

@@ -9,7 +9,8 @@ import type { AssessedMarker } from '../../lab/assessment';
 import type { ChangeKind } from '../../lab/change';
 import { getBuiltInExplanation, joinSentences, type Explanation } from '../../lab/explanation';
 import { UNGRADED_NOTES, USUALLY_HARMLESS_NOTE } from '../../lab/notes';
-import { isFlagged, isUrgent, type TrackedMarker } from '../coachData';
+import { isFlagged, isUrgent } from '../../lab/attention';
+import type { TrackedMarker } from '../../lab/tracking';
 import type { Intent } from '../intents';
 import { BLOOD_PRESSURE_CODES, selectTopicMarkers, type Topic } from '../topic';
 import { formatBulletList, joinAnswers, type Answer, type AnswerData } from './answer';
@@ -120,7 +121,7 @@ function describeMissingResults(topic: Topic, markers: TrackedMarker[], data: An
   return {
     paragraphs: [
       isBloodPressureMissing &&
-        `No blood pressure reading is saved for ${getName(data)}. You can add a home reading on the Results tab.`,
+        `No blood pressure reading is saved for ${getName(data)}. You can add a home reading from the dashboard.`,
       names.length > 0 && `No saved report for ${getName(data)} has measured ${formatList(names, 'or')}.`,
       markers.length === 0 && testCodes.length === 1 && `About this test: ${findMarkerText(testCodes[0] ?? '')?.about}`,
       markers.length === 0 &&

@@ -2,7 +2,8 @@ import { formatCount } from '@/format/text';
 
 import type { ChangeKind } from '../../lab/change';
 import { getBuiltInExplanation, joinSentences } from '../../lab/explanation';
-import { isFlagged, isUrgent, listLatestReportMarkers, type TrackedMarker } from '../coachData';
+import { isFlagged, isUrgent } from '../../lab/attention';
+import { selectLatestReportMarkers, type TrackedMarker } from '../../lab/tracking';
 import { BLOOD_PRESSURE_CODES } from '../topic';
 import { formatBulletList, type Answer, type AnswerData } from './answer';
 import { describeBloodPressure } from './bloodPressureAnswer';
@@ -17,7 +18,7 @@ import {
 } from './wording';
 
 export function answerWithOverview(data: AnswerData): Answer {
-  const reportMarkers = listLatestReportMarkers(data);
+  const reportMarkers = selectLatestReportMarkers(data.markers);
   const reportDate = reportMarkers[0]?.reportDate;
   const bloodPressure = describeBloodPressure(data.markers, data);
   const isBloodPressure = ({ code }: TrackedMarker): boolean =>
@@ -43,7 +44,7 @@ export function answerWithOverview(data: AnswerData): Answer {
 }
 
 export function answerAboutChanges(data: AnswerData): Answer {
-  const markers = listLatestReportMarkers(data);
+  const markers = selectLatestReportMarkers(data.markers);
   const reportDate = markers[0]?.reportDate;
   if (!reportDate) return { paragraphs: [describeMissingReport(data)] };
 

@@ -1,5 +1,5 @@
 import { formatDayMonth, formatLongDate } from '@/format/dates';
-import { formatMeasurement, formatRange } from '@/format/markers';
+import { formatConvertedValue, formatMeasurement, formatRange, formatUnit } from '@/format/markers';
 import { capitalizeFirst, formatCount, formatList, formatPossessive } from '@/format/text';
 
 import { getMarkerName } from '../../catalog/catalog';
@@ -8,7 +8,8 @@ import type { AssessedMarker, Assessment } from '../../lab/assessment';
 import { convertToUnitOf } from '../../lab/history';
 import { summarizeMarkers } from '../../lab/summary';
 import type { LocalDate } from '../../records';
-import type { CoachData, TrackedMarker } from '../coachData';
+import type { TrackedMarker } from '../../lab/tracking';
+import type { CoachData } from '../coachData';
 
 const MAX_INLINE_NAME_COUNT = 3;
 const DISTANCE_WORDS = { mild: 'slightly ', moderate: '', severe: 'well ' };
@@ -64,9 +65,9 @@ export function describeMovement(marker: TrackedMarker): string | null {
   // In the current unit: "38 nmol/L, down from 19 ng/mL" would read as a mistake.
   const value = convertToUnitOf(previous, marker);
   const previousText =
-    value === previous.value
+    value === null || value === previous.value
       ? formatMeasurement({ ...previous, unit: marker.unit })
-      : `about ${formatMeasurement({ ...marker, value })}`;
+      : `about ${formatConvertedValue(previous, value, marker)} ${formatUnit(marker.unit)}`;
   if (difference === 0) return `unchanged from ${previousText}`;
   return `${difference > 0 ? 'up' : 'down'} from ${previousText}`;
 }
