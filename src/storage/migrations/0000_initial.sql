@@ -206,5 +206,6 @@ CREATE TABLE `sync_state` (
 	`sync_epoch` text,
 	`clock_offset_ms` integer DEFAULT 0 NOT NULL,
 	`last_sync_at` integer,
+	`deletion_requested_at` integer,
 	`is_reconciled` integer DEFAULT false NOT NULL
 );

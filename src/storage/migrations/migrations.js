@@ -9,4 +9,4 @@ import m0000 from './0000_initial.sql';
       m0000
     }
   }
-  // 00a7bae08045
+  // 7f9dbcd9b919

@@ -8,6 +8,8 @@ export const syncState = sqliteTable('sync_state', {
   /** Server time minus device time. */
   clockOffsetMs: integer('clock_offset_ms').notNull().default(0),
   lastSyncAt: integer('last_sync_at'),
+  /** When this phone last asked the server to delete the account. */
+  deletionRequestedAt: integer('deletion_requested_at'),
   /** False after a first sign-in: nothing uploads until the phone's members are compared with the account's. */
   isReconciled: integer('is_reconciled', { mode: 'boolean' }).notNull().default(false),
 });
