@@ -2,6 +2,7 @@ import { toLocalDate } from '@/domain/dates';
 import { openExpoDatabase } from '@/platform/sqlite';
 import type { Database } from '@/storage/database';
 import { listMembers } from '@/storage/repositories/members';
+import { INITIAL_SYNC_STATE, updateSyncState } from '@/storage/repositories/syncState';
 import { updatePreferences } from '@/stores/preferences';
 
 import { createSampleFamily } from '../samples/sampleFamily';
@@ -22,6 +23,8 @@ export async function openPreviewDatabase(): Promise<Database> {
   const database = await openExpoDatabase();
   if (seed && (await database.read(listMembers)).length === 0) {
     await database.write((transaction) => seedMembers(transaction, seed));
+    // A seeded phone is past its first launch, which would clear the keychain.
+    await database.write((transaction) => updateSyncState(transaction, INITIAL_SYNC_STATE));
     updatePreferences({ hasAcceptedDisclaimer: true });
   }
   return database;

@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { API_URL } from './environment';
 
 export function createEmailAddress() {
-  return `${randomUUID()}@example.com`;
+  return `maya.${randomUUID().slice(0, 8)}@example.com`;
 }
 
 async function listEmails(address: string): Promise<{ text: string }[]> {

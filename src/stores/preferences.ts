@@ -14,7 +14,10 @@ export interface Preferences {
   hasAcceptedDisclaimer: boolean;
   hasUploadConsent: boolean;
   modelConsent: 'undecided' | 'granted' | 'declined';
-  isAnalyticsEnabled: boolean;
+  /** Null while analytics is off. Only `POST /events` receives it. */
+  analyticsInstallId: string | null;
+  /** The last dismissed nudge of each kind. */
+  dismissedNudgeIds: { log?: string; checkup?: string };
   isAppLockEnabled: boolean;
   lastExportedAt: number | null;
 }
@@ -28,7 +31,8 @@ const defaultPreferences: Preferences = {
   hasAcceptedDisclaimer: false,
   hasUploadConsent: false,
   modelConsent: 'undecided',
-  isAnalyticsEnabled: false,
+  analyticsInstallId: null,
+  dismissedNudgeIds: {},
   isAppLockEnabled: false,
   lastExportedAt: null,
 };

@@ -2,7 +2,7 @@ import type { components } from '@/api/generated/schema';
 import { recordSchemas, type RecordType } from '@/domain/records';
 import { getMemberId, type RecordRow, type SyncFields, type Tombstone } from '@/storage/records/tables';
 
-export type Change = components['schemas']['RecordEnvelope'];
+export type Change = components['schemas']['SyncRequest']['changes'][number];
 export type RemoteRecord = components['schemas']['SyncRecord'];
 export type SyncResponse = components['schemas']['SyncResponse'];
 

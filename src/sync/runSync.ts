@@ -8,6 +8,7 @@ import { listMembers } from '@/storage/repositories/members';
 import { getSyncState, updateSyncState } from '@/storage/repositories/syncState';
 
 import { applyResponse, getCursors } from './applyResponse';
+import { sendQueuedNudges } from './nudges';
 import { listChanges } from './outbox';
 import { findAccountPairs, reconcileMembers } from './reconciliation';
 import { listHeldDeletions, type HeldDeletion } from './restoredRecords';
@@ -20,7 +21,7 @@ export interface SyncContext {
 
 /** A question that the user must answer before anything more is uploaded. */
 export type SyncDecision =
-  | { kind: 'foreign_data' }
+  | { kind: 'foreign_data'; userId: string }
   | { kind: 'held_deletions'; deletions: HeldDeletion[] }
   | { kind: 'member_pairs'; pairs: MemberPair[] };
 
@@ -64,7 +65,8 @@ export async function runSync(
 ): Promise<SyncDecision | null> {
   const userId = account.getState().credentials?.userId;
   if (!userId) return null;
-  if (!(await database.write((transaction) => claimDatabase(transaction, userId)))) return { kind: 'foreign_data' };
+  if (!(await database.write((transaction) => claimDatabase(transaction, userId))))
+    return { kind: 'foreign_data', userId };
 
   // After a sign-out, a wipe or a switch of account, nothing more is sent and the reply is discarded.
   async function assertSameAccount(session: Session): Promise<void> {
@@ -72,6 +74,7 @@ export async function runSync(
     if (userIds.some((id) => id !== userId)) throw new ApiError('signed_out', 401);
   }
 
+  await sendQueuedNudges(database, api);
   let downloadedCount = 0;
   for (let batchIndex = 0; ; batchIndex++) {
     const body = await database.read(async (session) => {

@@ -4,9 +4,12 @@ import { deleteUnreferencedPages } from '@/storage/pageCleanup';
 import { resetPreferences } from '@/stores/preferences';
 import { selectMember } from '@/stores/selectedMember';
 
+import { signOut } from './session';
+
 /** Signs out and removes everything that the app stored on this phone. The reply of a running sync is discarded. */
-export async function wipeDevice({ account, database, services }: Runtime): Promise<void> {
-  await account.getState().clearCredentials();
+export async function wipeDevice(runtime: Runtime): Promise<void> {
+  const { database, services } = runtime;
+  await signOut(runtime);
   await database.write(eraseDatabase);
   resetPreferences();
   selectMember(null);

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { AccountSection } from '@/components/account/AccountSection';
+import { AnalyticsRow } from '@/components/account/AnalyticsRow';
 import { BackupSection } from '@/components/backup/BackupSection';
 import { ConsentSection } from '@/components/coach/ConsentSection';
 import { AppLockRow } from '@/components/lock/AppLockRow';
@@ -15,10 +17,12 @@ export default function SettingsTab(): ReactElement {
   return (
     <TabScreen title="Settings">
       <ProfileSection />
+      <AccountSection />
       <PreferencesSection />
       <SectionHeader title="Privacy" />
       <ListGroup>
         <AppLockRow />
+        <AnalyticsRow />
       </ListGroup>
       <ConsentSection />
       <BackupSection />

@@ -1,6 +1,5 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
@@ -8,14 +7,17 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { toLocalDate } from '@/domain/dates';
 import { formatLongDate } from '@/format/dates';
+import { useAccountEmail } from '@/hooks/useAccount';
+import { useAnalytics } from '@/hooks/useAnalytics';
 import { useRuntime } from '@/hooks/useRuntime';
 import { createBackup } from '@/storage/backup/createBackup';
 import { updatePreferences, usePreferences } from '@/stores/preferences';
 
 export function BackupSection(): ReactElement {
   const router = useRouter();
-  const { account, database, services } = useRuntime();
-  const isSignedIn = useStore(account, (state) => state.credentials !== null);
+  const { database, services } = useRuntime();
+  const trackEvent = useAnalytics();
+  const isSignedIn = useAccountEmail() !== null;
   const lastExportedAt = usePreferences((state) => state.lastExportedAt);
 
   async function exportData(): Promise<void> {
@@ -23,6 +25,7 @@ export function BackupSection(): ReactElement {
     const backup = await database.read((session) => createBackup(session, now));
     await services.fileSharing.shareJson(`labkin-backup-${toLocalDate(now)}.json`, JSON.stringify(backup));
     updatePreferences({ lastExportedAt: now.getTime() });
+    trackEvent('data_exported');
   }
 
   return (

@@ -15,7 +15,7 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { restoreBackup, type RestorePlan } from '@/storage/backup/restoreBackup';
 
 import { BackupContents } from './BackupContents';
-import { MemberPairQuestion, type PairAnswer } from './MemberPairQuestion';
+import { listConfirmedIds, MemberPairQuestions, type PairAnswers } from './MemberPairQuestions';
 
 const PAIR_SOURCES = { existing: 'On this phone', incoming: 'In the backup' };
 
@@ -27,9 +27,9 @@ interface RestorePreviewProps {
 
 export function RestorePreview({ backup, plan, onRestored }: RestorePreviewProps): ReactElement {
   const { database } = useRuntime();
-  const [answers, setAnswers] = useState<Record<string, PairAnswer>>({});
+  const [answers, setAnswers] = useState<PairAnswers>({});
   const [restoresDeleted, setRestoresDeleted] = useState(false);
-  const mergedMemberIds = Object.keys(answers).filter((id) => answers[id] === 'same');
+  const mergedMemberIds = listConfirmedIds(answers);
   const restore = useMutation({
     mutationFn: () =>
       database.write((transaction) => restoreBackup(transaction, backup, { mergedMemberIds, restoresDeleted })),
@@ -63,15 +63,7 @@ export function RestorePreview({ backup, plan, onRestored }: RestorePreviewProps
         </>
       }
     >
-      {questions.map((pair) => (
-        <MemberPairQuestion
-          key={pair.incoming.id}
-          pair={pair}
-          sources={PAIR_SOURCES}
-          answer={answers[pair.incoming.id] ?? null}
-          onAnswer={(answer) => setAnswers({ ...answers, [pair.incoming.id]: answer })}
-        />
-      ))}
+      <MemberPairQuestions pairs={questions} sources={PAIR_SOURCES} answers={answers} onChange={setAnswers} />
       {deletedItems.length > 0 && (
         <ListGroup>
           <SwitchRow

@@ -6,6 +6,7 @@ import { askQuestion } from '@/ai/coach';
 import { MemberSwitcher } from '@/components/ui/MemberSwitcher';
 import { findEmergencyAdvice } from '@/domain/coach/emergency';
 import { resolveSubject } from '@/domain/coach/subject';
+import { useAnalytics } from '@/hooks/useAnalytics';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { FamilyMember } from '@/storage/repositories/members';
 import { selectMember } from '@/stores/selectedMember';
@@ -27,6 +28,7 @@ function getPlaceholder({ isOwn, name }: FamilyMember): string {
 
 export function CoachChat({ members, member }: { members: FamilyMember[]; member: FamilyMember }): ReactElement {
   const { database } = useRuntime();
+  const trackEvent = useAnalytics();
   const isKeyboardOpen = useKeyboardState((state) => state.isVisible);
   const [draft, setDraft] = useQuestionDraft();
   const [candidateIds, setCandidateIds] = useState<string[] | null>(null);
@@ -34,6 +36,7 @@ export function CoachChat({ members, member }: { members: FamilyMember[]; member
   async function askAboutMember(memberId: string, question: string): Promise<void> {
     if (!findEmergencyAdvice(question)) await requestModelConsentOnce();
     await database.write((transaction) => askQuestion(transaction, memberId, question));
+    trackEvent('coach_asked');
     selectMember(memberId);
   }
 

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { LinkRow } from '@/components/linking/LinkRow';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -36,14 +37,7 @@ export function CareSection({ status, today }: { status: MemberStatus; today: Lo
           subtitle="Results, habits and questions as a PDF"
           onPress={() => router.navigate(`/member/${member.id}/summary`)}
         />
-        {!member.isOwn && (
-          <ListRow
-            icon="link"
-            title="Link their phone"
-            subtitle="Let them log from their own account"
-            onPress={() => router.navigate(`/member/${member.id}/link`)}
-          />
-        )}
+        {(!member.isOwn || member.linkedUserId !== null) && <LinkRow member={member} />}
       </ListGroup>
     </>
   );

@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
+import { SyncAttentionBanner } from '@/components/account/SyncAttentionBanner';
+import { ReceivedNudges } from '@/components/linking/ReceivedNudges';
 import { NudgeSheet } from '@/components/reminders/NudgeSheet';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -18,6 +20,8 @@ export function FamilyList({ statuses, unsavedReports, today }: FamilyOverview &
       {statuses.map(({ member, attention }) => (
         <UrgencyBanner key={member.id} member={member} markers={attention.bannerMarkers} />
       ))}
+      <SyncAttentionBanner />
+      <ReceivedNudges isLoggedToday={statuses.some(({ member, isLoggedToday }) => member.isOwn && isLoggedToday)} />
       {statuses.map((status) => (
         <MemberCard
           key={status.member.id}

@@ -23,6 +23,7 @@ import {
 } from '@/domain/family/memberForm';
 import { memberSchema, type MemberColor } from '@/domain/records';
 import { capitalizeFirst } from '@/format/text';
+import { useAnalytics } from '@/hooks/useAnalytics';
 import { useBodyUnits } from '@/hooks/useBodyUnits';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useToday } from '@/hooks/useToday';
@@ -51,6 +52,7 @@ interface MemberEditorProps {
 
 export function MemberEditor({ member, defaultColor }: MemberEditorProps): ReactElement {
   const { database } = useRuntime();
+  const trackEvent = useAnalytics();
   const units = useBodyUnits();
   const today = useToday();
   const goBack = useGoBack();
@@ -66,6 +68,7 @@ export function MemberEditor({ member, defaultColor }: MemberEditorProps): React
   async function saveMember(fields: MemberFields): Promise<void> {
     if (member) await database.write((transaction) => updateRecord(transaction, 'member', member.id, fields));
     else await database.write((transaction) => createMember(transaction, fields));
+    if (!member) trackEvent('member_added');
     showToast(member ? 'Profile saved' : `${fields.name} added`);
     allowLeave();
     goBack();

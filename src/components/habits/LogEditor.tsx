@@ -15,6 +15,7 @@ import { computeVitality } from '@/domain/habits/vitality';
 import type { LocalDate } from '@/domain/records';
 import { formatLongDate, formatRelativeDate } from '@/format/dates';
 import { formatPossessive } from '@/format/text';
+import { useAnalytics } from '@/hooks/useAnalytics';
 import { useBodyUnits } from '@/hooks/useBodyUnits';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { LogEditorData } from '@/storage/queries/logEditor';
@@ -53,6 +54,7 @@ export function LogEditor({
   onDone,
 }: LogEditorProps): ReactElement {
   const { database } = useRuntime();
+  const trackEvent = useAnalytics();
   const units = useBodyUnits();
   const [fields] = useState(() => createLogFields(sourceLog, units));
   const [schema] = useState(() => createLogSchema(fields));
@@ -80,6 +82,7 @@ export function LogEditor({
   async function submitLog(submittedValues: HabitValues): Promise<void> {
     if (!hasAnyValue(submittedValues)) return;
     await database.write((transaction) => saveLog(transaction, member.id, date, submittedValues));
+    trackEvent('log_saved');
     finishEditing('Log saved');
   }
 

@@ -1,10 +1,12 @@
 import { type ReactElement, useState } from 'react';
 
+import { LinkedNudge } from '@/components/linking/LinkedNudge';
 import { Button } from '@/components/ui/Button';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
 import { composeNudgeMessage, type NudgeKind } from '@/domain/reminders/reminder';
+import { useAccountEmail } from '@/hooks/useAccount';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useToday } from '@/hooks/useToday';
 import { useServices } from '@/platform/ServicesContext';
@@ -25,6 +27,7 @@ interface NudgeSheetProps {
 export function NudgeSheet({ member, onClose }: NudgeSheetProps): ReactElement {
   const { fileSharing } = useServices();
   const today = useToday();
+  const isLinked = useAccountEmail() !== null && member.linkedUserId !== null;
   const { data: isLoggedToday = false } = useDatabaseQuery(
     ['isLogged', member.id, today],
     async (session) => (await listLogs(session, member.id, today, today)).length > 0,
@@ -35,6 +38,7 @@ export function NudgeSheet({ member, onClose }: NudgeSheetProps): ReactElement {
   return (
     <Sheet title={`Nudge ${member.name}`} onClose={onClose}>
       <SegmentedControl label="Nudge about" options={kindOptions} value={kind} onChange={setChosenKind} />
+      {isLinked && <LinkedNudge memberId={member.id} kind={kind} />}
       <SectionHeader title="Remind on this phone" />
       <ReminderForm member={member} kind={kind} isLoggedToday={isLoggedToday} onSaved={onClose} />
       <SectionHeader title="Or reach them now" />

@@ -5,6 +5,7 @@ import { showToast } from '@/components/ui/toast';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import type { LocalDate } from '@/domain/records';
 import { listMarkerContents } from '@/domain/review/rowParsing';
+import { useAnalytics } from '@/hooks/useAnalytics';
 import { useRuntime } from '@/hooks/useRuntime';
 import { saveNewReport, saveReportEdits } from '@/storage/repositories/reportConfirmation';
 import { deleteDraft, type DraftKey } from '@/storage/repositories/reportDrafts';
@@ -24,6 +25,7 @@ export function useSaveReport(
   const { reportId, memberId } = key;
   const { rows } = values;
   const { database } = useRuntime();
+  const trackEvent = useAnalytics();
   const allowLeave = useDiscardGuard(isEdit && hasChanges(values), () =>
     database.write((transaction) => deleteDraft(transaction, reportId)),
   );
@@ -46,6 +48,7 @@ export function useSaveReport(
       await requestReportExplanations(transaction, reportId);
     });
     showToast('Report saved');
+    trackEvent('report_saved');
     router.replace(`/report/${reportId}`);
   }
 

@@ -1,6 +1,7 @@
 import { requestUploadConsent } from '@/components/coach/consent';
 import { requestConfirmation } from '@/components/ui/confirmation';
 import { isRowChanged } from '@/domain/review/rowStatus';
+import { useAnalytics } from '@/hooks/useAnalytics';
 import { useRuntime } from '@/hooks/useRuntime';
 import { getDraft, setDraftStatus, startExtraction, type DraftKey } from '@/storage/repositories/reportDrafts';
 
@@ -23,12 +24,14 @@ function confirmLosingCorrections(): Promise<boolean> {
 /** The transitions between the statuses of an unsaved report. */
 export function useDraftActions(): DraftActions {
   const { database } = useRuntime();
+  const trackEvent = useAnalytics();
   return {
     async readPages(key) {
       const draft = await database.read((session) => getDraft(session, key.reportId));
       const hasCorrections = draft?.rows.some((row) => row.extraction !== null && isRowChanged(row));
       if (hasCorrections && !(await confirmLosingCorrections())) return false;
       if (!(await requestUploadConsent())) return false;
+      trackEvent('report_scanned');
       await database.write((transaction) => startExtraction(transaction, key));
       return true;
     },

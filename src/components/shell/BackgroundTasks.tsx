@@ -5,12 +5,15 @@ import { explanationHandler } from '@/ai/explanations';
 import { extractionHandler } from '@/ai/extractionHandler';
 import { startAiWorker } from '@/ai/queue';
 import { useScanRecovery } from '@/components/scan/useScanRecovery';
+import { useAnalytics } from '@/hooks/useAnalytics';
 import { useAutoSync } from '@/hooks/useAutoSync';
 import { useConnectivityMonitor } from '@/hooks/useConnectivityMonitor';
 import { useNotificationSchedule } from '@/hooks/useNotificationSchedule';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { Runtime } from '@/runtime';
 import { deleteUnreferencedPages } from '@/storage/pageCleanup';
+import { watchAccountDeletion } from '@/sync/accountDeletion';
+import { startNudgeDelivery } from '@/sync/nudges';
 
 const AI_HANDLERS = [extractionHandler, explanationHandler, coachHandler];
 
@@ -24,12 +27,19 @@ function startPageCleanup({ database, services }: Runtime): () => void {
 /** Runs the work that continues whichever screen is open. */
 export function BackgroundTasks(): null {
   const runtime = useRuntime();
+  const trackEvent = useAnalytics();
   useConnectivityMonitor();
   useAutoSync();
   useNotificationSchedule();
   useScanRecovery();
+  useEffect(() => trackEvent('app_opened'), [trackEvent]);
   useEffect(() => {
-    const stopFunctions = [startPageCleanup(runtime), ...AI_HANDLERS.map((handler) => startAiWorker(runtime, handler))];
+    const stopFunctions = [
+      startPageCleanup(runtime),
+      startNudgeDelivery(runtime),
+      watchAccountDeletion(runtime),
+      ...AI_HANDLERS.map((handler) => startAiWorker(runtime, handler)),
+    ];
     return () => stopFunctions.forEach((stopTask) => stopTask());
   }, [runtime]);
   return null;

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
 import { getSummaryFileName, type DoctorSummary } from '@/domain/summary/doctorSummary';
+import { useAnalytics } from '@/hooks/useAnalytics';
 import { useBodyUnits } from '@/hooks/useBodyUnits';
 import { useRuntime } from '@/hooks/useRuntime';
 
@@ -18,12 +19,14 @@ import { useDoctorQuestions } from './useDoctorQuestions';
 export function SummaryScreen({ summary }: { summary: DoctorSummary }): ReactElement {
   const { member } = summary;
   const { services } = useRuntime();
+  const trackEvent = useAnalytics();
   const units = useBodyUnits();
   const { text, error, changeText } = useDoctorQuestions(member);
   useDiscardGuard(error !== undefined);
 
   function sharePdf(): Promise<void> {
     Keyboard.dismiss();
+    trackEvent('summary_shared');
     return services.fileSharing.sharePdf(getSummaryFileName(summary), renderSummaryHtml(summary, text, units));
   }
 

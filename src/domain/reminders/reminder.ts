@@ -30,3 +30,8 @@ export function composeNudgeMessage(kind: NudgeKind, name: string): string {
     ? `Hi ${name}, how did you sleep, and how are your water and steps today? Send me the numbers when you have a moment.`
     : `Hi ${name}, it’s time for your next checkup. Could you book it this week?`;
 }
+
+export const RECEIVED_NUDGE_TEXTS: Record<NudgeKind, { title: string; body: string }> = {
+  log: { title: 'A nudge from your family', body: 'Have you logged your sleep, water and steps today?' },
+  checkup: { title: 'A nudge from your family', body: 'It may be time to book your next checkup.' },
+};

@@ -9,6 +9,7 @@ export const INITIAL_SYNC_STATE: SyncState = {
   syncEpoch: null,
   clockOffsetMs: 0,
   lastSyncAt: null,
+  deletionRequestedAt: null,
   isReconciled: false,
 };
 

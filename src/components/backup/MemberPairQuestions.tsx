@@ -10,7 +10,10 @@ import type { MemberPair } from '@/domain/duplicateMembers';
 import type { Member } from '@/domain/records';
 import { formatShortDate } from '@/format/dates';
 
-export type PairAnswer = 'same' | 'different';
+type PairAnswer = 'same' | 'different';
+
+/** Answers by the id of each pair's incoming member. */
+export type PairAnswers = Record<string, PairAnswer>;
 
 const OPTIONS: { value: PairAnswer; label: string }[] = [
   { value: 'same', label: 'One person' },
@@ -30,7 +33,7 @@ function ProfileRow({ member, source }: { member: Member; source: string }): Rea
   return <ListRow leading={<Avatar member={member} size={40} />} title={member.name} subtitle={subtitle} />;
 }
 
-export function MemberPairQuestion({ pair, sources, answer, onAnswer }: MemberPairQuestionProps): ReactElement {
+function MemberPairQuestion({ pair, sources, answer, onAnswer }: MemberPairQuestionProps): ReactElement {
   const { incoming, existing } = pair;
   return (
     <Card>
@@ -52,4 +55,26 @@ export function MemberPairQuestion({ pair, sources, answer, onAnswer }: MemberPa
       </Text>
     </Card>
   );
+}
+
+interface MemberPairQuestionsProps extends Pick<MemberPairQuestionProps, 'sources'> {
+  pairs: MemberPair[];
+  answers: PairAnswers;
+  onChange(answers: PairAnswers): void;
+}
+
+export function MemberPairQuestions({ pairs, sources, answers, onChange }: MemberPairQuestionsProps): ReactElement[] {
+  return pairs.map((pair) => (
+    <MemberPairQuestion
+      key={pair.incoming.id}
+      pair={pair}
+      sources={sources}
+      answer={answers[pair.incoming.id] ?? null}
+      onAnswer={(answer) => onChange({ ...answers, [pair.incoming.id]: answer })}
+    />
+  ));
+}
+
+export function listConfirmedIds(answers: PairAnswers): string[] {
+  return Object.keys(answers).filter((id) => answers[id] === 'same');
 }

@@ -1,0 +1,9 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+
+export function SignInPrompt({ title, message }: { title: string; message: string }): ReactElement {
+  const action = { label: 'Sign in', onPress: () => router.navigate('/account/sign-in') };
+  return <EmptyState icon="cloud-outline" title={title} message={message} action={action} />;
+}
