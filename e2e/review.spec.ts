@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { pressButton, test } from './support/device';
+import { pressButton, test, type Device } from './support/device';
 import { buildReportPdf, MISPRINTED_PDF } from './support/reportFiles';
 import {
   addResult,
@@ -12,10 +12,11 @@ import {
   waitForReview,
 } from './support/scan';
 
-/** The page viewer's query runs after every earlier write, so its image shows that those writes are committed. */
-async function waitForStorage(page: Page) {
-  await pressButton(page, 'View pages');
-  await expect(page.getByRole('img', { name: 'Page 1 of 1' })).toBeVisible();
+/** Waits until Family Overview, under the open screens, lists the stored draft; then restarts and opens that draft. */
+async function resumeAfterRestart({ page, restartApp }: Device, draftName: RegExp) {
+  await expect(page.getByRole('button', { name: draftName, includeHidden: true })).toBeAttached();
+  await restartApp();
+  await pressButton(page, draftName);
 }
 
 async function saveTypedGlucose(page: Page, value: string) {
@@ -58,20 +59,23 @@ test('acceptance check 12: a misread value is saved as edited, with the grade of
 });
 
 test('a correction survives a restart', async ({ openDevice }) => {
-  const { page, restartApp } = await openDevice(SCAN_OPTIONS);
+  const device = await openDevice({ ...SCAN_OPTIONS, url: '/' });
+  const { page } = device;
+  await pressButton(page, 'Scan');
   await readFiles(page, MISPRINTED_PDF);
   await page.getByRole('textbox', { name: 'Value of Potassium' }).fill('4,3');
-  await waitForStorage(page);
+  await chooseReportDate(page, '2025-05-05');
 
-  await restartApp();
-  await pressButton(page, /Ready to review/);
+  await resumeAfterRestart(device, /^5 May 2025, Ready to review/);
   await expect(page.getByRole('textbox', { name: 'Value of Potassium' })).toHaveValue('4,3');
 });
 
 test('an edit of a saved report survives a restart, and regrades the report when it is saved', async ({
   openDevice,
 }) => {
-  const { page, restartApp } = await openDevice(SCAN_OPTIONS);
+  const device = await openDevice({ ...SCAN_OPTIONS, url: '/' });
+  const { page } = device;
+  await pressButton(page, 'Scan');
   await readFiles(page, buildReportPdf());
   await pressButton(page, 'Confirm 3 results');
   await expect(page.getByRole('heading', { name: '14 December 2025' })).toBeVisible();
@@ -80,10 +84,8 @@ test('an edit of a saved report survives a restart, and regrades the report when
   await pressButton(page, /^Edit Sodium/);
   await fillRowFields(page, { Value: '147' });
   await pressButton(page, 'Done');
-  await waitForStorage(page);
 
-  await restartApp();
-  await pressButton(page, /Edits not saved yet/);
+  await resumeAfterRestart(device, /Edits not saved yet/);
   await pressButton(page, 'Save changes');
   await expect(page.getByText('Moderate · 1')).toBeVisible();
 });

@@ -129,9 +129,16 @@ test('reviewing a report with open questions', async ({ openDevice }) => {
   await captureScreen(page, 'pages');
 
   await pressButton(page, 'Back');
+  await pressButton(page, /^Edit Urine protein/);
+  await captureScreen(page, 'review-edit-text-row');
+
+  await pressButton(page, 'Done');
   await pressButton(page, 'Change pages');
   await expect(page.getByRole('button', { name: 'Remove Page 2' })).toBeVisible();
   await captureScreen(page, 'scan-unreadable-page');
+
+  await pressButton(page, 'Remove Page 2');
+  await captureScreen(page, 'scan-remove-page');
 });
 
 test('typing results in', async ({ openDevice }) => {
