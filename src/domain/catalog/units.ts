@@ -71,9 +71,7 @@ function parseTerm(term: string): UnitReading[] {
   });
 }
 
-/** Returns every meaning of a printed unit: none when it is unknown, and two for `G/L` (grams or 10⁹ per litre). */
-export function parseUnit(unit: string): UnitReading[] {
-  const text = normalizeUnit(unit);
+function parseNormalizedUnit(text: string): UnitReading[] {
   for (const [pattern, dimension, scale] of WHOLE_UNITS) {
     if (pattern.test(text)) return [{ dimension, scale }];
   }
@@ -90,6 +88,16 @@ export function parseUnit(unit: string): UnitReading[] {
       scale: numerator.scale / denominator.scale,
     })),
   );
+}
+
+// Assessing one result parses its unit several times, and a family's reports hold only dozens of distinct units.
+const readingsByUnit = new Map<string, readonly UnitReading[]>();
+
+/** Returns every meaning of a printed unit: none when it is unknown, and two for `G/L` (grams or 10⁹ per litre). */
+export function parseUnit(unit: string): readonly UnitReading[] {
+  const readings = readingsByUnit.get(unit) ?? parseNormalizedUnit(normalizeUnit(unit));
+  readingsByUnit.set(unit, readings);
+  return readings;
 }
 
 /** Returns the factor from each meaning of `unit` to the usual meaning of `targetUnit`, where dimensions agree. */
