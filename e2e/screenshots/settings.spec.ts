@@ -13,7 +13,7 @@ test('settings', async ({ openDevice }) => {
     storage: { 'preview.deviceAuthentication': 'unavailable' },
   });
   await expect(page.getByText('Your profile and goals')).toBeVisible();
-  await captureScreen(page, 'settings', { height: 1750 });
+  await captureScreen(page, 'settings', { height: 1600 });
 
   await page.getByRole('switch', { name: 'App lock' }).click();
   await expect(page.getByText(/^First set a passcode/)).toBeVisible();

@@ -19,7 +19,6 @@ export const formatDayMonth = createFormatter({ day: 'numeric', month: 'long' })
 export const formatShortDayMonth = createFormatter({ day: 'numeric', month: 'short' });
 export const formatWeekdayDate = createFormatter({ weekday: 'long', day: 'numeric', month: 'long' });
 export const formatWeekday = createFormatter({ weekday: 'short' });
-export const formatMonth = createFormatter({ month: 'long' });
 export const formatShortMonth = createFormatter({ month: 'short' });
 export const formatMonthYear = createFormatter({ month: 'long', year: 'numeric' });
 export const formatShortMonthYear = createFormatter({ month: 'short', year: 'numeric' });

@@ -6,7 +6,7 @@ import { computeExtent, createScale, type Interval, type Point, type Scale } fro
 const MIN_LINE_SPAN_RATIO = 0.02;
 
 /** One slot of the time axis. A null `value` is a gap. */
-export interface DailyPoint {
+interface DailyPoint {
   date: LocalDate;
   value: number | null;
 }

@@ -18,7 +18,7 @@ interface PlotArea {
   bandOverflow: number;
 }
 
-export interface HistoryLayout<Item> {
+interface HistoryLayout<Item> {
   points: (Item & Point)[];
   band: { y: number; height: number } | null;
 }

@@ -18,7 +18,7 @@ interface Zone {
   interval: Interval;
 }
 
-export type RangeZone = Pick<Zone, 'side' | 'grade' | 'weight'> & {
+type RangeZone = Pick<Zone, 'side' | 'grade' | 'weight'> & {
   /** The position of the value within this zone from 0 to 1, or null if the value is in another zone. */
   markerFraction: number | null;
 };

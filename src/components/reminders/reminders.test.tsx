@@ -116,6 +116,15 @@ test('a tapped notification opens its screen', async () => {
   expect(getPathname()).toBe(`${DASHBOARD_URL}/log`);
 });
 
+test('a tapped notification closes an open sheet', async () => {
+  const { notifications } = await renderFamily();
+  await pressControl('Nudge Dad');
+
+  await act(async () => notifications.tapNotification(`${DASHBOARD_URL}/log`));
+
+  expect(screen.queryByRole('button', { name: 'Set reminder' })).toBeNull();
+});
+
 describe('daily reminder', () => {
   test('is scheduled for the owner at the chosen time', async () => {
     const { notifications } = await renderFamily({ url: '/settings/reminders' });

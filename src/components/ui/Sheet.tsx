@@ -5,7 +5,8 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactElement, type ReactNode, useCallback, useEffect, useRef } from 'react';
+import { useNavigation } from 'expo-router';
+import { type ReactElement, type ReactNode, useCallback, useEffect, useEffectEvent, useRef } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -46,6 +47,11 @@ export function Sheet({ onClose, isDirty = false, ...content }: SheetProps): Rea
   }
 
   const overlayId = useOverlay(requestClose);
+
+  // A notification or a deep link can open another screen, which the sheet would cover.
+  const navigation = useNavigation();
+  const handleBlur = useEffectEvent(requestClose);
+  useEffect(() => navigation.addListener('blur', () => void handleBlur()), [navigation]);
 
   useEffect(() => {
     isMountedRef.current = true;

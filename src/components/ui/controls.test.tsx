@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
 
 import { pressControl } from '@test/controls';
 
@@ -7,6 +8,8 @@ import { Button } from './Button';
 import { requestConfirmation } from './confirmation';
 import { ConfirmationHost } from './ConfirmationHost';
 import { Stepper } from './Stepper';
+
+afterEach(() => jest.restoreAllMocks());
 
 describe('Button', () => {
   test('ignores a second press that arrives before it renders as busy', async () => {
@@ -101,6 +104,17 @@ describe('requestConfirmation', () => {
     await pressControl(label);
 
     expect(await answer).toBe(expected);
+  });
+
+  test('cancels on Android’s back button', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    render(<ConfirmationHost />);
+    const answer = openDialog();
+
+    await act(async () => addListener.mock.lastCall[1]());
+
+    expect(await answer).toBe(false);
   });
 
   test('cancels a request that a newer one replaces', async () => {

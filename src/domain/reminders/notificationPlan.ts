@@ -11,7 +11,7 @@ export const DAILY_HORIZON_DAY_COUNT = 30;
 const CHECKUP_REMINDER_TIME = '09:00';
 
 /** The text never contains a health value, because it is shown on the lock screen. */
-export interface PlannedNotification {
+interface PlannedNotification {
   id: string;
   title: string;
   body: string;
