@@ -17,7 +17,6 @@ import { listMarkerHistory } from '@/storage/repositories/markers';
 import type { FamilyMember } from '@/storage/repositories/members';
 
 import { MarkerSheet } from '../marker/MarkerSheet';
-import { SeriesChart } from '../marker/SeriesChart';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -25,6 +24,7 @@ import { Column } from '../ui/Column';
 import { Row } from '../ui/Row';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { Text } from '../ui/Text';
+import { ReadingChart } from './ReadingChart';
 import { describeReading, getReadingBadge } from './readingText';
 
 interface LatestReadingCardProps {
@@ -77,7 +77,7 @@ export function LatestReadingCard({ member, latestReading, readings }: LatestRea
         value={code}
         onChange={setSelectedCode}
       />
-      {series && series.points.length > 1 && <SeriesChart key={code} label={label} series={series} />}
+      {series && <ReadingChart key={code} label={label} series={series} />}
       {recentReadings.length > 1 && (
         <Text variant="caption" color="secondary">
           Average {formatPressure(computeAveragePressure(recentReadings))} in {recentReadings.length} readings since{' '}

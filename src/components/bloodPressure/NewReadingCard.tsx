@@ -9,6 +9,7 @@ import { createHomeReading } from '@/storage/repositories/homeReadings';
 
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { Text } from '../ui/Text';
 import { showToast } from '../ui/toast';
 import { useDiscardGuard } from '../ui/useDiscardGuard';
 import { ReadingFields } from './ReadingFields';
@@ -28,6 +29,9 @@ export function NewReadingCard({ member }: { member: Member }): ReactElement {
 
   return (
     <Card>
+      <Text role="heading" variant="overline" color="secondary">
+        New reading
+      </Text>
       <ReadingFields form={form} member={member} />
       <Button label="Save reading" onPress={form.handleSubmit(saveReading)} />
     </Card>

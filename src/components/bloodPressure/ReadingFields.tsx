@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Controller, useFormState, useWatch } from 'react-hook-form';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { assessReading, READING_FIELD_NAMES, READING_FIELDS, type ReadingField } from '@/domain/bloodPressure/reading';
 import { applyReadingInput, createReadingSchema } from '@/domain/bloodPressure/readingForm';
@@ -50,7 +50,8 @@ export function ReadingFields({ form, member }: { form: ReadingForm; member: Mem
                 value={field.value}
                 isInvalid={fieldState.invalid}
                 onChangeText={(text) => changeText(name, text)}
-                containerStyle={{ flexGrow: 1, flexBasis: MIN_FIELD_WIDTH * fontScale }}
+                style={styles.input}
+                containerStyle={[styles.field, { flexBasis: MIN_FIELD_WIDTH * fontScale }]}
               />
             )}
           />
@@ -77,3 +78,9 @@ export function ReadingFields({ form, member }: { form: ReadingForm; member: Mem
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  field: { flexGrow: 1, minWidth: 'auto' },
+  // The label, not the input, sets the minimum width of a field.
+  input: { width: 0 },
+});

@@ -16,6 +16,7 @@ import type { FamilyMember } from '@/storage/repositories/members';
 import { MarkerExplanation } from '../coach/MarkerExplanation';
 import { getMarkerHref } from '../family/markerHref';
 import { Button } from '../ui/Button';
+import { Divider } from '../ui/Divider';
 import { QueryContent } from '../ui/QueryContent';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Sheet } from '../ui/Sheet';
@@ -65,6 +66,7 @@ export function MarkerSheet({ member, marker, onClose }: MarkerSheetProps): Reac
         title={historyQuery.data?.length === MAX_HISTORY_COUNT ? `Latest ${MAX_HISTORY_COUNT} results` : 'History'}
       />
       <QueryContent query={historyQuery}>{(history) => <MarkerTrend marker={marker} history={history} />}</QueryContent>
+      <Divider />
       <MarkerExplanation marker={marker} />
       <Button label="Ask coach" icon="chatbubble-ellipses-outline" variant="secondary" onPress={openCoach} />
       {historyQuery.data && <HistoryTable history={historyQuery.data} onSelect={openSource} />}

@@ -4,7 +4,7 @@ import type { AssessedMarker, UngradedReason } from '@/domain/lab/assessment';
 import type { ChangeKind } from '@/domain/lab/change';
 import type { TrackedMarker } from '@/domain/lab/tracking';
 import type { LocalDate } from '@/domain/records';
-import { formatMonth, formatMonthYear, formatShortDayMonth, formatShortMonthYear } from '@/format/dates';
+import { formatMonthYear, formatShortDayMonth, formatShortMonth, formatShortMonthYear } from '@/format/dates';
 import { formatMeasurement } from '@/format/markers';
 import { formatNumber } from '@/format/numbers';
 import type { Tone } from '@/theme/colors';
@@ -60,7 +60,7 @@ export function getWarningBadge({ assessment }: AssessedMarker): StatusBadge | n
 function formatEarlierDate(earlierDate: LocalDate, date: LocalDate): string {
   const dayCount = countDaysBetween(earlierDate, date);
   if (dayCount <= MAX_DAY_PRECISION_DAY_COUNT) return formatShortDayMonth(earlierDate);
-  return dayCount <= MAX_MONTH_PRECISION_DAY_COUNT ? formatMonth(earlierDate) : formatShortMonthYear(earlierDate);
+  return dayCount <= MAX_MONTH_PRECISION_DAY_COUNT ? formatShortMonth(earlierDate) : formatShortMonthYear(earlierDate);
 }
 
 /** Returns a phrase such as "up 0.7 since May" or "first result". */

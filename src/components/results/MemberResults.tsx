@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { selectLatestReportMarkers } from '@/domain/lab/tracking';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import { loadResults } from '@/storage/queries/results';
+import { listReportItems } from '@/storage/queries/reportList';
+import { loadTrends } from '@/storage/queries/results';
 import type { FamilyMember } from '@/storage/repositories/members';
 import { selectMember } from '@/stores/selectedMember';
 import { spacing } from '@/theme/metrics';
@@ -32,21 +33,23 @@ const VIEW_OPTIONS = [
 ] as const;
 
 export function MemberResults({ members, member }: { members: FamilyMember[]; member: FamilyMember }): ReactElement {
-  const query = useDatabaseQuery(['results', member.id, member.sex, member.birthDate], (session) =>
-    loadResults(session, member),
+  const trendsQuery = useDatabaseQuery(['trends', member.id, member.sex, member.birthDate], (session) =>
+    loadTrends(session, member),
   );
+  // A separate query, so that each edit of a draft does not load the trends again.
+  const reportsQuery = useDatabaseQuery(['reportItems', member.id], (session) => listReportItems(session, member.id));
   const [{ view, searchText, changeKind }, setFilter] = useResultsFilter(member.id);
   const [openMarkerId, setOpenMarkerId] = useState<string | null>(null);
 
-  const { markers = [], reportItems = [] } = query.data ?? {};
+  const markers = trendsQuery.data ?? [];
   const latestReportMarkers = selectLatestReportMarkers(markers);
   const openMarker = markers.find(({ id }) => id === openMarkerId);
   const isSearching = searchText !== null;
-  const isFiltered = view === 'trends' && markers.length > 0;
+  const hasTrends = view === 'trends' && markers.length > 0;
   const items =
     view === 'trends'
       ? buildTrendItems(filterMarkers(markers, searchText ?? '', changeKind))
-      : buildReportListItems(reportItems);
+      : buildReportListItems(reportsQuery.data ?? []);
 
   function renderItem({ item, index }: { item: ResultItem; index: number }): ReactElement {
     if (item.type === 'header') {
@@ -137,12 +140,12 @@ export function MemberResults({ members, member }: { members: FamilyMember[]; me
         // The default of 21 screens would keep a sparkline mounted for every result.
         windowSize={7}
         ListEmptyComponent={
-          <QueryContent query={query}>
+          <QueryContent<unknown> query={view === 'trends' ? trendsQuery : reportsQuery}>
             {() => (
               <ResultsEmptyState
                 member={member}
                 view={view}
-                onClearFilter={isFiltered ? () => setFilter({}) : undefined}
+                onClearFilter={hasTrends ? () => setFilter({}) : undefined}
               />
             )}
           </QueryContent>

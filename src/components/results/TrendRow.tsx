@@ -19,6 +19,7 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 const MIN_REGULAR_WINDOW_WIDTH = 360;
+const MAX_UNIT_LINE_LENGTH = 10;
 const SPARKLINE_WIDTHS = { regular: 72, compact: 48 };
 
 interface TrendRowProps {
@@ -28,16 +29,21 @@ interface TrendRowProps {
   onOpen: (markerId: string) => void;
 }
 
+/** Breaks a unit such as "mL/min/1.73m²" before its last slash, so that the sparklines stay in one column. */
+function wrapUnit(unit: string): string {
+  return unit.length > MAX_UNIT_LINE_LENGTH ? unit.replace(/\/(?=[^/]*$)/, '\n/') : unit;
+}
+
 function TrendCaption({ marker, date }: { marker: TrackedMarker; date: string | null }): ReactElement {
   const grade = getDisplayGrade(marker);
   const { kind } = marker.change;
-  const detail = date ?? (CHANGE_TONES[kind] && CHANGE_LABELS[kind]);
+  const detail = date ?? (CHANGE_TONES[kind] && CHANGE_LABELS[kind].toLowerCase());
   return (
     <Row gap={0} isWrapping>
       <Row gap={3} style={styles.grade}>
         <Icon name={gradeIcons[grade]} color={getGradeTone(grade)} size={13} />
         <Text variant="caption" color={getGradeTone(grade)}>
-          {gradeLabels[grade]}
+          {detail ? `${gradeLabels[grade]} ·` : gradeLabels[grade]}
         </Text>
       </Row>
       {detail ? (
@@ -71,13 +77,11 @@ export const TrendRow = memo(function TrendRow({ marker, isDated, onOpen }: Tren
                 width={width < MIN_REGULAR_WINDOW_WIDTH ? SPARKLINE_WIDTHS.compact : SPARKLINE_WIDTHS.regular}
               />
             )}
-            <Column gap={0} style={styles.measurement}>
-              <Text variant="cardTitle" align="right">
-                {formatMarkerValue(marker)}
-              </Text>
+            <Column gap={0} align="flex-end" style={styles.measurement}>
+              <Text variant="cardTitle">{formatMarkerValue(marker)}</Text>
               {marker.unit ? (
                 <Text variant="caption" color="secondary" align="right">
-                  {formatUnit(marker.unit)}
+                  {wrapUnit(formatUnit(marker.unit))}
                 </Text>
               ) : null}
             </Column>
@@ -90,6 +94,6 @@ export const TrendRow = memo(function TrendRow({ marker, isDated, onOpen }: Tren
 
 const styles = StyleSheet.create({
   row: { paddingVertical: 11 },
-  grade: { marginRight: 6 },
+  grade: { marginRight: 4 },
   measurement: { minWidth: 60, flexShrink: 1 },
 });

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { formatPressure } from '@/domain/bloodPressure/reading';
 import { getMarkerName } from '@/domain/catalog/catalog';
 import { isFlagged } from '@/domain/lab/attention';
 import { joinSentences } from '@/domain/lab/explanation';
@@ -48,6 +49,7 @@ export function SummaryPreview({ summary }: { summary: DoctorSummary }): ReactEl
       <PreviewCard
         icon="pulse"
         title="Blood pressure at home"
+        rows={readings.slice(0, 1).map((reading) => ({ label: 'Latest', text: `${formatPressure(reading)} mmHg` }))}
         note={describeReadings(readings)}
         action={
           readings.length === 0 && {

@@ -17,12 +17,12 @@ function hasBuiltInReference({ assessment, expectedText }: TrackedMarker): boole
 }
 
 function renderFlag(marker: TrackedMarker): Markup {
-  const { direction, limitDirection, urgency } = marker.assessment;
+  const { grade, direction, limitDirection, urgency } = marker.assessment;
   const side = limitDirection ?? direction;
   if (side === null) return html`Unexpected`;
   const flag = DIRECTION_FLAGS[side];
   if (urgency === 'critical') return html`<span class="urgent critical">${flag}</span><small>Critical level</small>`;
-  const detail = limitDirection ? 'Guideline limit' : gradeLabels[getDisplayGrade(marker)];
+  const detail = limitDirection && grade !== 'severe' ? 'Alert level' : gradeLabels[getDisplayGrade(marker)];
   return html`<span class="${urgency !== 'none' && 'urgent'}">${flag}</span><small>${detail}</small>`;
 }
 
@@ -52,7 +52,7 @@ function renderTable(markers: TrackedMarker[]): Markup {
     markers.some(hasBuiltInReference) && '* None was printed; this is Labkin’s built-in reference.',
     markers.flatMap(listEarlierValues).some(({ isConverted }) => isConverted) && '† Converted from another unit.',
     markers.some(({ assessment }) => assessment.limitDirection !== null) &&
-      'A guideline limit or critical level applies whatever the range.',
+      'Alert and critical levels are fixed limits that apply whatever the range.',
     'Mild, moderate and severe give the distance from the range, not clinical severity.',
   );
   return html`<table>

@@ -46,7 +46,7 @@ function renderReadingTable(readings: HomeReading[]): Markup {
     html`<td class="${reading.markers.some(isUrgent) && 'urgent'}">${formatPressure(reading)}</td>`;
   return html`<table style="width: ${(100 * (readings.length + 1)) / (LISTED_READING_COUNT + 1)}%">
     <tr>
-      <th>Latest</th>
+      <th>Date</th>
       ${readings.map(({ date }) => html`<th>${formatShortDayMonth(date)}</th>`)}
     </tr>
     <tr>
@@ -63,7 +63,9 @@ function renderReadingTable(readings: HomeReading[]): Markup {
 function renderReadingsSection(readings: HomeReading[]): Markup {
   return html`<section class="unbroken">
     <h2>Blood pressure at home</h2>
-    <p>${describeReadings(readings)}</p>
+    <p>
+      ${describeReadings(readings)} ${readings.length > LISTED_READING_COUNT && `The latest ${LISTED_READING_COUNT}:`}
+    </p>
     ${readings.length > 0 && renderReadingTable(readings.slice(0, LISTED_READING_COUNT))}
   </section>`;
 }
@@ -113,7 +115,10 @@ export function renderSummaryHtml(summary: DoctorSummary, questionsText: string,
       </head>
       <body>
         ${sections} ${questions.length > 0 && renderQuestionsSection(questions)}
-        <footer>${DISCLAIMER} ${SAFETY_LINE}</footer>
+        <footer>
+          <p><strong>${summary.member.name}, ${formatLongDate(summary.today)}</strong></p>
+          ${DISCLAIMER} ${SAFETY_LINE}
+        </footer>
       </body>
     </html>`.source;
 }

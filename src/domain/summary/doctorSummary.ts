@@ -75,7 +75,7 @@ export function describeReadings(readings: HomeReading[]): string {
   if (readings.length === 1) return `One reading: ${formatPressure(newestReading)} mmHg on ${lastDate}.`;
 
   const period = firstDate === lastDate ? `on ${lastDate}` : `from ${firstDate} to ${lastDate}`;
-  const formatExtent = (values: number[]): string => `${Math.min(...values)}–${Math.max(...values)}`;
+  const formatExtent = (values: number[]): string => `${Math.min(...values)} to ${Math.max(...values)}`;
   return joinSentences(
     `Average ${formatPressure(computeAveragePressure(readings))} mmHg in ${readings.length} readings ${period}.`,
     `Systolic ${formatExtent(readings.map(({ systolic }) => systolic))},`,

@@ -10,6 +10,8 @@ import { listHomeReadings } from '../repositories/homeReadings';
 import { listLabMarkers, listLatestMarkers } from '../repositories/markers';
 import { getMember } from '../repositories/members';
 
+// A glucose tolerance test repeats one code up to five times in a report.
+const VALUE_COUNT_PER_CODE = 5 + EARLIER_VALUE_COUNT;
 // Four readings a day for 30 days.
 const MAX_READING_COUNT = 120;
 const READING_CODES = Object.values(READING_FIELDS).map(({ code }) => code);
@@ -23,7 +25,7 @@ export async function loadDoctorSummary(
   if (!member) return null;
 
   // A pressure measured at a clinic is loaded separately, so that later home readings do not replace it.
-  const recentMarkers = await listLatestMarkers(session, member, 1 + EARLIER_VALUE_COUNT);
+  const recentMarkers = await listLatestMarkers(session, member, VALUE_COUNT_PER_CODE);
   const labMarkers = [
     ...recentMarkers.filter(({ code }) => !READING_CODES.includes(code)),
     ...(await listLabMarkers(session, member, READING_CODES)),

@@ -3,20 +3,10 @@ import type { Member } from '@/domain/records';
 
 import type { Session } from '../database';
 import { listLatestMarkers } from '../repositories/markers';
-import { listReportItems, type ReportListItem } from './reportList';
 
 const SPARKLINE_POINT_COUNT = 6;
 
-export interface ResultsData {
-  /** The latest result of every code. */
-  markers: TrackedMarker[];
-  reportItems: ReportListItem[];
-}
-
-/** Reads a fixed number of values for each code, however long the history is. */
-export async function loadResults(session: Session, member: Member): Promise<ResultsData> {
-  return {
-    markers: trackMarkers(await listLatestMarkers(session, member, SPARKLINE_POINT_COUNT)),
-    reportItems: await listReportItems(session, member.id),
-  };
+/** Returns the latest result of every code. Reads a fixed number of values for each, however long the history is. */
+export async function loadTrends(session: Session, member: Member): Promise<TrackedMarker[]> {
+  return trackMarkers(await listLatestMarkers(session, member, SPARKLINE_POINT_COUNT));
 }
