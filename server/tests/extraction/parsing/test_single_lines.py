@@ -214,6 +214,7 @@ def test_splits_blood_pressure(read_line, line, expected_ranges):
         ("Pus cells  2-4  /HPF  0-5", ("2-4", "0-5")),
         ("Antinuclear antibody  1:160  <1:80", ("1:160", "<1:80")),
         ("Prothrombin time  1 min 10 sec", ("1 min 10 sec", None)),
+        ('Blood group  "B" Positive', ("B Positive", None)),
         ("Blood group:  O Positive", ("O Positive", None)),
         ("尿蛋白  阴性(-)  阴性", ("阴性(-)", "阴性")),
     ],

@@ -118,3 +118,13 @@ def test_warns_when_a_number_in_the_name_could_be_the_result():
     """
 
     assert parse_markers(text)[0].warnings
+
+
+def test_surfaces_unnamed_line_with_two_results():
+    text = """
+        Test    Result
+        WBC     5.6      10^9/L   4.0-10.0
+                52.0 %   2.9  10^9/L   2.0-7.5
+    """
+
+    assert [marker.warnings for marker in parse_markers(text)] == [(), ("unparsed_line",)]

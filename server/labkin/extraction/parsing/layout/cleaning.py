@@ -27,7 +27,8 @@ _SYMBOL_VARIANTS = {
     "^": "ˆ∧",
 }
 _CANONICAL_SYMBOLS = {ord(variant): symbol for symbol, variants in _SYMBOL_VARIANTS.items() for variant in variants}
-_FILLER = re.compile(r"(?<!\d)[\"“”]|\.{3,}|_{2,}|-{4,}|={2,}|\*{4,}|[|¦\u2500-\u25a0\ue000-\uf8ff\x00-\x1f]")
+_FILLER = re.compile(r"\.{3,}|_{2,}|-{4,}|={2,}|\*{4,}|[|¦\u2500-\u25a0\ue000-\uf8ff\x00-\x1f]")
+_QUOTATION_MARK = re.compile(r'(?<!\d)["“”]')
 _FRAGMENT = re.compile(r"\S{1,200}")
 _NUMBER_WITH_LETTERS = re.compile(
     r"(?<![^\s(<>~-])(?=[^\s~-]*\d)(?:[\dOoIl]+[.,][\dOoIl]+|L[.,]\d+|\d[\dOo]+)(?![^\s)~-])"
@@ -54,6 +55,7 @@ def clean_words(page: PageWords) -> list[Fragment]:
 
 
 def _normalize_characters(text: str) -> str:
+    text = _QUOTATION_MARK.sub("", text)
     if text.isascii():
         return text
     without_superscripts = _FOOTNOTE_MARK.sub("", _EXPONENT.sub("^", text))

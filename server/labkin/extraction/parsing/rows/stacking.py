@@ -78,7 +78,7 @@ def _join_unnamed_value(entry: Entry, value: Token, above: list[Entry]) -> None:
             return
         is_detail = upper.line[0].kind in RANGE_KINDS or filter_kinds(upper.line, Kind.DATE)
         if is_test_name(upper_row.name) and upper_row.name[0].box.left < value.box.right and not is_detail:
-            if upper_row.value and upper_row.value.kind is Kind.NUMBER:
+            if upper_row.value and upper_row.value.kind is Kind.NUMBER and len(entry.rows) == 1:
                 _name_second_unit(entry.rows[0], value, upper_row)
             elif not upper_row.value and not is_analyte(filter_kinds(upper_row.details, Kind.WORD)):
                 _merge_card(entry, value, above[-count:])
