@@ -25,7 +25,7 @@ def assemble_entries(lines: list[Line]) -> list[Entry]:
         neighbors = list(filter(None, results[max(index - NEIGHBOR_LINE_COUNT, 0) : index + NEIGHBOR_LINE_COUNT + 1]))
         if results[index] or (scores[index] == MIN_RESULT_SCORE - 1 and _is_aligned_with(row, neighbors)):
             results[index] = row
-        elif is_unparsed_result(row, has_neighbors=bool(neighbors)):
+        elif is_unparsed_result(entry, has_neighbors=bool(neighbors)):
             entry.rows = [
                 Row(row.name or entry.line, None, row.unit, row.details, warnings={MarkerWarning.UNPARSED_LINE})
             ]

@@ -2,7 +2,7 @@
 
 import re
 
-from labkin.extraction.parsing.rows.fields import Row, is_prose
+from labkin.extraction.parsing.rows.fields import Entry, Row, is_prose
 from labkin.extraction.parsing.rows.names import is_analyte, is_annotation, is_range_label
 from labkin.extraction.parsing.text import count_letters
 from labkin.extraction.parsing.tokens import (
@@ -57,9 +57,10 @@ def score_row(row: Row) -> int:
     return score + is_aligned - is_bare_bound
 
 
-def is_unparsed_result(row: Row, has_neighbors: bool) -> bool:
-    """Return whether a row that lacks a value or a test name has the other fields of a result."""
-    cell_starts = [token for token in row.details if token.is_cell_start]
+def is_unparsed_result(entry: Entry, has_neighbors: bool) -> bool:
+    """Return whether a line that lacks a value or a test name has the other fields of a result."""
+    row = entry.rows[0]
+    cell_starts = [token for other in entry.rows for token in other.details if token.is_cell_start]
     has_unit = row.unit is not None and row.unit.kind is Kind.UNIT and row.unit not in row.name
     has_range = bool(filter_kinds(cell_starts, *RANGE_KINDS))
     if row.value:

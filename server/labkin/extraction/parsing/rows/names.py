@@ -46,7 +46,8 @@ def find_name(tokens: list[Token], value: Token | None) -> list[Token]:
 def format_name(name: list[Token], unit: Token | None) -> str:
     """Return the printed name, without a trailing unit other than "%", which distinguishes a share from a count."""
     if unit and unit in name[1:] and unit.text != "%" and not filter_kinds(name[name.index(unit) :], Kind.WORD):
-        name = name[: name.index(unit)]
+        before_unit = name[: name.index(unit)]
+        name = before_unit if count_letters(join_text(before_unit)) else name
     return join_text(name).rstrip("([,; ")[:MAX_NAME_LENGTH]
 
 
