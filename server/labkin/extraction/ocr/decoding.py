@@ -4,21 +4,24 @@ import unicodedata
 from collections import defaultdict
 from functools import cache
 from itertools import groupby
+from operator import itemgetter
 from typing import NamedTuple
 
 import numpy as np
 from numpy.typing import NDArray
 
-from labkin.extraction.ocr.engine import FRAME_WIDTH, classify_frames, get_alphabet
-from labkin.extraction.ocr.geometry import GrayImage
+from labkin.extraction.ocr.engine import FRAME_WIDTH, get_alphabet
 
 BLANK = ""
 SPACE = " "
 DECIMAL_SEPARATORS = ".,"
 MIN_CLASS_PROBABILITY = 0.01
 LOOKALIKES = {"—": "-", "─": "-", "〈": "<", "〉": ">", "【": "[", "】": "]", "∶": ":", "∧": "^", "Λ": "^", "Ο": "O"}
+# On blurred print the network omits thin glyphs far more often than it invents them.
+THIN_GLYPHS = frozenset("/li-.,<>")
+MIN_THIN_GLYPH_PROBABILITY = 0.2
 # The network under-reports faint decimal points, so a small probability for one already casts doubt on a number.
-OMITTED_SEPARATOR_WEIGHT = 4
+OMITTED_SEPARATOR_WEIGHT = 8
 
 Frame = dict[str, float]
 """The probability of each likely character in one frame."""
@@ -33,16 +36,22 @@ class Character(NamedTuple):
     """The probability of a space before this character."""
 
 
-def recognize_characters(strip: GrayImage) -> list[Character]:
-    return decode_frames(_merge_lookalikes(classify_frames(strip)))
+def decode_probabilities(probabilities: NDArray[np.float32]) -> list[Character]:
+    return decode_frames(_merge_lookalikes(probabilities))
+
+
+def select_candidate(probabilities: NDArray[np.float32], candidates: str) -> tuple[str, float]:
+    """Returns the character of `candidates` that is likeliest in any frame, and its probability."""
+    frames = _merge_lookalikes(probabilities)
+    return max(((text, _find_max_probability(frames, text)) for text in candidates), key=itemgetter(1))
 
 
 def decode_frames(frames: list[Frame]) -> list[Character]:
-    """Decode CTC frames greedily: consecutive frames with the same best class are one character."""
+    """Decodes CTC frames greedily: consecutive frames with the same best class are one character."""
     characters: list[Character] = []
     gap: list[Frame] = []
     frame_index = 0
-    for text, group in groupby(frames, key=lambda frame: max(frame, key=frame.__getitem__, default=BLANK)):
+    for text, group in groupby(frames, key=_select_character):
         run = list(group)
         if text in (BLANK, SPACE):
             gap += run
@@ -55,7 +64,20 @@ def decode_frames(frames: list[Frame]) -> list[Character]:
             characters.append(Character(text, center, min(confidence, 1), _find_max_probability(gap, SPACE)))
             gap = []
         frame_index += len(run)
-    return characters
+    return [character for index, character in enumerate(characters) if not _is_speck(characters, index)]
+
+
+def _select_character(frame: Frame) -> str:
+    best, runner_up, *_ = [*sorted(frame, key=frame.__getitem__, reverse=True), BLANK, BLANK]
+    is_omitted = best == BLANK and runner_up in THIN_GLYPHS and frame[runner_up] >= MIN_THIN_GLYPH_PROBABILITY
+    return runner_up if is_omitted else best
+
+
+def _is_speck(characters: list[Character], index: int) -> bool:
+    """An unlikely point or comma counts only between two digits."""
+    if characters[index].text not in DECIMAL_SEPARATORS or characters[index].confidence >= 0.5:
+        return False
+    return not (0 < index < len(characters) - 1 and (characters[index - 1].text + characters[index + 1].text).isdigit())
 
 
 def _find_max_probability(frames: list[Frame], texts: str) -> float:
@@ -63,10 +85,11 @@ def _find_max_probability(frames: list[Frame], texts: str) -> float:
 
 
 def _merge_lookalikes(probabilities: NDArray[np.float32]) -> list[Frame]:
-    """Add up the classes that print alike, such as the ASCII and the full-width parenthesis."""
+    """Adds up the classes that print alike, such as the ASCII and the full-width parenthesis."""
     alphabet = _get_folded_alphabet()
     frames: list[Frame] = [defaultdict(float) for _ in probabilities]
-    for frame_index, class_index in np.argwhere(probabilities > MIN_CLASS_PROBABILITY):
+    for flat_index in np.flatnonzero(probabilities > MIN_CLASS_PROBABILITY).tolist():
+        frame_index, class_index = divmod(flat_index, len(alphabet))
         frames[frame_index][alphabet[class_index]] += float(probabilities[frame_index, class_index])
     return frames
 

@@ -2,9 +2,9 @@
 
 import numpy as np
 
-from labkin.extraction.ocr.geometry import FloatArray, GrayImage, measure_heights
+from labkin.extraction.ocr.geometry import FloatArray, GrayImage, measure_line_height
 from labkin.extraction.ocr.row_field import RowField, fit_row_field
-from labkin.extraction.ocr.slopes import measure_rule_chords, measure_text_chords
+from labkin.extraction.ocr.slopes import measure_chords
 
 # Lengths are fractions of the line height.
 TEXT_CHORD_DEVIATION = 0.04
@@ -20,35 +20,32 @@ COLUMN_TOLERANCES = (0.6, 0.4, 0.25, 0.15, 0.1, 0.1)
 
 
 def flatten_points(canvas: GrayImage, quads: FloatArray, points: FloatArray) -> FloatArray:
-    """Return `points` (n, 2) on the flat page, whose shape is estimated from the text regions `quads`."""
-    line_height = float(np.median(measure_heights(quads)))
+    """Returns `points` (n, 2) on the flat page, whose shape is estimated from the text regions `quads`."""
+    line_height = measure_line_height(quads)
     field = _estimate_row_field(canvas, quads, line_height)
     return np.column_stack([_straighten_columns(quads, points, line_height), field.flatten(points)])
 
 
 def _estimate_row_field(canvas: GrayImage, quads: FloatArray, line_height: float) -> RowField:
-    """Start from local slopes, then add links between neighbouring cells, the most certain ones first.
+    """Starts from local slopes, then add links between neighbouring cells, the most certain ones first.
 
     Each link narrows the estimate, so a wide gap between columns is bridged only once its slope is known.
     """
     size = (canvas.shape[1], canvas.shape[0])
-    text_chords = measure_text_chords(canvas, quads)
-    rule_chords = measure_rule_chords(canvas, line_height)
-    chords = np.concatenate([text_chords, rule_chords])
-    deviations = np.repeat([TEXT_CHORD_DEVIATION, RULE_CHORD_DEVIATION], [len(text_chords), len(rule_chords)])
-    field = fit_row_field(chords, deviations * line_height, size)
+    chords, deviations = measure_chords(canvas, quads)
+    field = fit_row_field(chords, deviations, size)
     for uncertainty_limit in LINK_UNCERTAINTY_LIMITS:
         links = _link_neighbors(quads, field, line_height)
         offsets, uncertainties = np.array(field.predict_offsets(links)) / line_height
         is_consistent = np.abs(offsets) < LINK_GATE_DEVIATION_COUNT * np.hypot(uncertainties, LINK_DEVIATION)
         links = links[is_consistent & (uncertainties < uncertainty_limit)]
-        all_deviations = np.concatenate([deviations, np.full(len(links), LINK_DEVIATION)])
-        field = fit_row_field(np.concatenate([chords, links]), all_deviations * line_height, size)
+        all_deviations = np.concatenate([deviations, np.full(len(links), LINK_DEVIATION * line_height)])
+        field = fit_row_field(np.concatenate([chords, links]), all_deviations, size)
     return field
 
 
 def _link_neighbors(quads: FloatArray, field: RowField, line_height: float) -> FloatArray:
-    """Return a chord from the centre of each region to the nearest region on its right at about the same height."""
+    """Returns a chord from the centre of each region to the nearest region on its right at about the same height."""
     centers = quads.mean(axis=1)
     flat_heights = field.flatten(centers)
     offsets = np.abs(flat_heights[None, :] - flat_heights[:, None]) / line_height
@@ -59,7 +56,7 @@ def _link_neighbors(quads: FloatArray, field: RowField, line_height: float) -> F
 
 
 def _straighten_columns(quads: FloatArray, points: FloatArray, line_height: float) -> FloatArray:
-    """Return the flat x of `points`. Under perspective, the lean of a column changes linearly across the page."""
+    """Returns the flat x of `points`. Under perspective, the lean of a column changes linearly across the page."""
     origin = quads.mean(axis=(0, 1))
     left_edges = ((quads[:, 0] + quads[:, 3]) / 2 - origin) / line_height
     shifts, distances = np.moveaxis(left_edges[None, :] - left_edges[:, None], 2, 0)

@@ -19,12 +19,16 @@ def measure_heights(quads: FloatArray) -> FloatArray:
     return np.asarray(np.linalg.norm(quads[..., 3, :] - quads[..., 0, :], axis=-1))
 
 
+def measure_line_height(quads: FloatArray) -> float:
+    return float(np.median(measure_heights(quads)))
+
+
 def build_quad(left: float, top: float, right: float, bottom: float) -> FloatArray:
     return np.array([[left, top], [right, top], [right, bottom], [left, bottom]], dtype=np.float64)
 
 
 def locate_in_quad(quad: FloatArray, fractions: FloatArray) -> FloatArray:
-    """Return the points at `fractions` (n, 2) of the quad's width and height."""
+    """Returns the points at `fractions` (n, 2) of the quad's width and height."""
     return np.asarray(quad[0] + fractions @ np.array([quad[1] - quad[0], quad[3] - quad[0]]))
 
 
@@ -37,7 +41,7 @@ def transform_points(points: FloatArray, affine_matrix: FloatArray) -> FloatArra
 
 
 def crop_quad(image: GrayImage, quad: FloatArray, height: int, stretch: float = 1) -> GrayImage:
-    """Return the quad's content as an upright strip of `height` pixels, widened by the factor `stretch`."""
+    """Returns the quad's content as an upright strip of `height` pixels, widened by the factor `stretch`."""
     width = max(round(height * stretch * float(measure_widths(quad) / measure_heights(quad))), 1)
     matrix = np.column_stack([(quad[1] - quad[0]) / width, (quad[3] - quad[0]) / height, quad[0]])
     flags = cv2.INTER_LINEAR | cv2.WARP_INVERSE_MAP

@@ -11,7 +11,7 @@ MIN_CONTRAST = 40
 
 
 def flatten_lighting(image: GrayImage, line_height: float) -> GrayImage:
-    """Return dark text on an even white ground. `line_height` must exceed the width of a stroke."""
+    """Returns dark text on an even white ground. `line_height` must exceed the width of a stroke."""
     kernel_size = round(line_height) | 1
     kernel = cv2.getStructuringElement(cv2.MORPH_RECT, (kernel_size, kernel_size))
     background = cv2.morphologyEx(cv2.blur(image, (3, 3)), cv2.MORPH_CLOSE, kernel)
@@ -20,13 +20,13 @@ def flatten_lighting(image: GrayImage, line_height: float) -> GrayImage:
 
 
 def stretch_contrast(image: GrayImage, ink_level: float, paper_level: float) -> GrayImage:
-    """Map `paper_level` to white and `ink_level` to black. The gain is capped, so noise does not become ink."""
+    """Maps `paper_level` to white and `ink_level` to black. The gain is capped, so noise does not become ink."""
     gain = 255 / max(paper_level - ink_level, MIN_CONTRAST)
     levels = np.clip(255 - (paper_level - np.arange(256)) * gain, 0, 255)
     return cv2.LUT(image, levels.astype(np.uint8))
 
 
 def has_light_text(strip: GrayImage) -> bool:
-    """Return whether a line of text is lighter than its ground, which covers most of the strip."""
+    """Returns whether a line of text is lighter than its ground, which covers most of the strip."""
     darkest, ground, lightest = np.percentile(strip, [3, 50, 97])
     return bool(lightest - ground > 2 * (ground - darkest))

@@ -1,6 +1,10 @@
 """The OCR pipeline: orient the photo, find the text, recognise it, and flatten its positions."""
 
+import math
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
+from functools import partial
+from itertools import chain, compress
 
 import numpy as np
 
@@ -12,15 +16,17 @@ from labkin.extraction.ocr.geometry import (
     measure_heights,
     transform_points,
 )
-from labkin.extraction.ocr.orientation import build_canvas
+from labkin.extraction.ocr.canvas import build_canvas
+from labkin.extraction.ocr.survey import survey_photo
 from labkin.extraction.ocr.recognition import RecognizedWord, recognize_words
 from labkin.extraction.ocr.regions import find_missed_regions, find_regions
 from labkin.extraction.parsing.results import BoundingBox
 from labkin.extraction.words import PageWords, Word
 
+RECOGNITION_THREAD_COUNT = 4
 # Logos, signatures and specks are read with less confidence than this.
-MIN_REGION_CONFIDENCE = 0.25
-MIN_MISSED_REGION_CONFIDENCE = 0.7
+MIN_REGION_CONFIDENCE = 0.3
+MIN_MISSED_REGION_CONFIDENCE = 0.6
 # A detected region is taller than its font size.
 FONT_SIZE_RATIO = 0.8
 
@@ -34,7 +40,7 @@ class RecognizedPage:
     """The clockwise turn, a multiple of 90 degrees, that makes the photo upright."""
 
     def locate_in_photo(self, box: BoundingBox) -> BoundingBox:
-        """Return the part of the upright photo that shows the words inside `box`, a rectangle on the flat page."""
+        """Returns the part of the upright photo that shows the words inside `box`, a rectangle on the flat page."""
         page = self.page_words
         is_inside = [
             box.x <= (word.left + word.right) / 2 / page.width <= box.x + box.width
@@ -46,34 +52,32 @@ class RecognizedPage:
 
 
 def recognize_page(photo: GrayImage) -> RecognizedPage | None:
-    """Return None when the photo shows no legible text."""
-    canvas = build_canvas(photo)
-    if canvas is None:
+    """Returns None when the photo shows no legible text."""
+    survey = survey_photo(photo)
+    if survey is None:
         return None
+    canvas = build_canvas(photo, survey)
     quads, words = _read_regions(canvas.image, list(find_regions(canvas.image)), MIN_REGION_CONFIDENCE)
-    if not words:
+    if not any(len(word.text) > 2 and word.confidence > MIN_MISSED_REGION_CONFIDENCE for word in words):
         return None
     missed_quads = find_missed_regions(canvas.image, np.array(quads))
     words += _read_regions(canvas.image, missed_quads, MIN_MISSED_REGION_CONFIDENCE)[1]
-    photo_quads = transform_points(np.array([word.quad for word in words]), canvas.to_photo) / photo.shape[::-1]
+    corners = canvas.locate_in_photo(np.concatenate([word.quad for word in words])) / photo.shape[::-1]
+    rotation = -round(math.degrees(survey.angle) / 90) % 4 * 90
     return RecognizedPage(
         page_words=_flatten_words(canvas.image, np.array(quads), words),
-        photo_quads=transform_points(photo_quads, build_rotation_matrix(-canvas.rotation, center=(0.5, 0.5))),
-        rotation=canvas.rotation,
+        photo_quads=transform_points(corners, build_rotation_matrix(-rotation, center=(0.5, 0.5))).reshape(-1, 4, 2),
+        rotation=rotation,
     )
 
 
 def _read_regions(
     canvas: GrayImage, quads: list[FloatArray], min_confidence: float
 ) -> tuple[list[FloatArray], list[RecognizedWord]]:
-    """Return the legible regions and their words."""
-    legible_quads, words = [], []
-    for quad in quads:
-        region_words = recognize_words(canvas, quad)
-        if any(word.confidence >= min_confidence or len(word.text) > 2 for word in region_words):
-            legible_quads.append(quad)
-            words += region_words
-    return legible_quads, words
+    """Returns the legible regions and their words."""
+    with ThreadPoolExecutor(RECOGNITION_THREAD_COUNT) as executor:
+        words_by_region = list(executor.map(partial(recognize_words, canvas, min_confidence=min_confidence), quads))
+    return list(compress(quads, words_by_region)), list(chain.from_iterable(words_by_region))
 
 
 def _flatten_words(canvas: GrayImage, region_quads: FloatArray, words: list[RecognizedWord]) -> PageWords:

@@ -4,11 +4,20 @@ import cv2
 import numpy as np
 
 from labkin.extraction.ocr.engine import detect_text
-from labkin.extraction.ocr.geometry import FloatArray, GrayImage, build_quad, measure_heights, measure_widths
+from labkin.extraction.ocr.geometry import (
+    FloatArray,
+    GrayImage,
+    build_quad,
+    measure_heights,
+    measure_widths,
+    measure_line_height,
+    scale_image,
+)
 
 # The detector is most reliable on lines of about 20 pixels.
 DETECTION_SCALE = 0.55
 MIN_ORIENTED_ASPECT_RATIO = 2
+MAX_JOINT_OFFSET = 0.25
 INK_THRESHOLD = 150
 
 # Lengths are fractions of the median region height.
@@ -22,16 +31,16 @@ MAX_MISSED_REGION_COUNT = 60
 
 
 def find_regions(canvas: GrayImage) -> FloatArray:
-    """Return the quads that the detection network finds."""
-    quads = detect_text(canvas, DETECTION_SCALE)
+    """Returns the quads that the detection network finds."""
+    quads = detect_text(scale_image(canvas, DETECTION_SCALE)) / DETECTION_SCALE
     for index in np.flatnonzero(measure_widths(quads) < MIN_ORIENTED_ASPECT_RATIO * measure_heights(quads)):
         quads[index] = _level_quad(quads[index])
-    return quads
+    return _merge_overlaps(quads)
 
 
 def find_missed_regions(canvas: GrayImage, quads: FloatArray) -> list[FloatArray]:
-    """Return text-sized ink outside `quads`. The network often overlooks a cell with one digit, flag or percent sign."""
-    line_height = float(np.median(measure_heights(quads)))
+    """Returns text-sized ink outside `quads`. The network often overlooks a cell with one digit, flag or percent sign."""
+    line_height = measure_line_height(quads)
     ink = cv2.threshold(canvas, INK_THRESHOLD, 1, cv2.THRESH_BINARY_INV)[1]
     letter_kernel = np.ones((1, round(LETTER_GAP * line_height) | 1), dtype=np.uint8)
     contours = cv2.findContours(
@@ -58,7 +67,22 @@ def find_missed_regions(canvas: GrayImage, quads: FloatArray) -> list[FloatArray
     return missed_quads[:MAX_MISSED_REGION_COUNT]
 
 
+def _merge_overlaps(quads: FloatArray) -> FloatArray:
+    """Joins regions that overlap on one line. Otherwise both would read the glyph that they share."""
+    merged: list[FloatArray] = []
+    for quad in sorted(quads, key=lambda quad: quad[0, 0]):
+        max_offset = MAX_JOINT_OFFSET * measure_heights(quad)
+        for previous in merged:
+            is_overlapping = quad[0, 0] < previous[1, 0] < quad[1, 0]
+            if is_overlapping and max(abs(previous[1, 1] - quad[0, 1]), abs(previous[2, 1] - quad[3, 1])) < max_offset:
+                previous[1:3] = quad[1:3]
+                break
+        else:
+            merged.append(quad.copy())
+    return np.array(merged).reshape(-1, 4, 2)
+
+
 def _level_quad(quad: FloatArray) -> FloatArray:
-    """Remove the tilt of a nearly square quad, which follows the shape of its glyphs and not the line."""
+    """Removes the tilt of a nearly square quad, which follows the shape of its glyphs and not the line."""
     edge_midpoints = (quad + np.roll(quad, 1, axis=0)) / 2
     return build_quad(*edge_midpoints.min(axis=0), *edge_midpoints.max(axis=0))

@@ -15,6 +15,7 @@ SLOPE_COMPONENTS = (
     (0.02, 0.25, 0.5),  # Curl.
     (0.012, 0.07, 0.2),  # Folds and creases.
 )
+INVERSION_ROUND_COUNT = 2
 REWEIGHTING_ROUND_COUNT = 4
 OUTLIER_DEVIATION_COUNT = 2
 
@@ -28,18 +29,27 @@ class RowField:
     covariance: FloatArray
 
     def flatten(self, points: FloatArray) -> FloatArray:
-        """Return the height of each point (n, 2) on the flat page."""
-        return points[:, 1] - _build_design_matrix(points, self.size) @ self.slopes
+        """Returns the height of each point (n, 2) on the flat page."""
+        row_weights, crossed_widths = _compute_cell_weights(points, self.size)
+        slopes = row_weights @ self.slopes.reshape(ROW_COUNT, COLUMN_COUNT)
+        return np.asarray(points[:, 1] - (slopes * crossed_widths).sum(axis=1))
+
+    def bend(self, points: FloatArray) -> FloatArray:
+        """Returns where `points` (n, 2) of the flat page lie on the displaced page."""
+        bent = points.copy()
+        for _ in range(INVERSION_ROUND_COUNT):
+            bent[:, 1] += points[:, 1] - self.flatten(bent)
+        return bent
 
     def predict_offsets(self, chords: FloatArray) -> tuple[FloatArray, FloatArray]:
-        """Return the difference in flat height between the ends of each chord, and its standard deviation."""
+        """Returns the difference in flat height between the ends of each chord, and its standard deviation."""
         design = _build_chord_matrix(chords, self.size)
         offsets = chords[:, 1, 1] - chords[:, 0, 1] - design @ self.slopes
         return offsets, np.sqrt(np.maximum(((design @ self.covariance) * design).sum(axis=1), 0))
 
 
 def fit_row_field(chords: FloatArray, deviations: FloatArray, size: tuple[float, float]) -> RowField:
-    """Fit the field that levels `chords` (n, 2, 2), each within its standard deviation. Outliers lose their weight."""
+    """Fits the field that levels `chords` (n, 2, 2), each within its standard deviation. Outliers lose their weight."""
     design = _build_chord_matrix(chords, size) / deviations[:, None]
     rises = (chords[:, 1, 1] - chords[:, 0, 1]) / deviations
     weights = np.ones(len(chords))
@@ -55,13 +65,20 @@ def _build_chord_matrix(chords: FloatArray, size: tuple[float, float]) -> FloatA
 
 
 def _build_design_matrix(points: FloatArray, size: tuple[float, float]) -> FloatArray:
-    """Return the matrix that integrates the slopes from the page's vertical centre line to each point."""
+    row_weights, crossed_widths = _compute_cell_weights(points, size)
+    return (row_weights[:, :, None] * crossed_widths[:, None, :]).reshape(len(points), ROW_COUNT * COLUMN_COUNT)
+
+
+def _compute_cell_weights(points: FloatArray, size: tuple[float, float]) -> tuple[FloatArray, FloatArray]:
+    """A point's displacement is the integral of the slope from the page's vertical centre line to the point.
+
+    Returns the point's interpolation weight for each grid row, and the signed width that it crosses in each column.
+    """
     width, height = size
     columns, rows = np.arange(COLUMN_COUNT), np.arange(ROW_COUNT)
     crossed_fractions = np.clip(points[:, :1] / width * COLUMN_COUNT - columns, 0, 1) - (columns < COLUMN_COUNT / 2)
     row_weights = np.maximum(1 - np.abs(np.clip(points[:, 1:] / height, 0, 1) * (ROW_COUNT - 1) - rows), 0)
-    design = row_weights[:, :, None] * crossed_fractions[:, None, :] * (width / COLUMN_COUNT)
-    return np.asarray(design.reshape(len(points), ROW_COUNT * COLUMN_COUNT))
+    return row_weights, crossed_fractions * (width / COLUMN_COUNT)
 
 
 def _build_correlation(count: int, length: float) -> FloatArray:

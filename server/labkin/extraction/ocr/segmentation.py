@@ -1,5 +1,6 @@
 """Splits a recognised line into words. The network omits many spaces, so the gaps in the ink decide as well."""
 
+import statistics
 from itertools import groupby, pairwise
 from typing import NamedTuple
 
@@ -13,7 +14,8 @@ from labkin.extraction.ocr.geometry import GrayImage
 # Gaps are fractions of the height of the ink.
 MIN_CERTAIN_GAP = 0.8
 MIN_GAP_AT_SEPARATOR = 1.2
-MIN_GAP_BETWEEN_DIGITS = 0.35
+MAX_DIGIT_PITCH = 1.8
+MIN_DIGIT_SPACE_EXCESS = 0.3
 MIN_RECOGNIZED_SPACE_GAP = 0.12
 MIN_SPACE_EXCESS = 0.22
 MIN_SPACE_PROBABILITY = 0.3
@@ -35,26 +37,29 @@ class Gap(NamedTuple):
     right: float
 
 
+class Spacing(NamedTuple):
+    ink_height: float
+    letter_gap_ratio: float
+
+
 def split_words(strip: GrayImage, characters: list[Character]) -> list[Segment]:
-    if not characters:
-        return []
     has_ink, ink_height = _project_ink(strip)
     gaps = [_find_widest_gap(has_ink, before.center, after.center) for before, after in pairwise(characters)]
     gap_ratios = [(gap.right - gap.left) / ink_height for gap in gaps]
-    letter_gap_ratio = float(np.percentile(gap_ratios, 40)) if gaps else 0
+    spacing = Spacing(ink_height, letter_gap_ratio=statistics.median_low(gap_ratios or [0]))
 
     segments = []
     left = max(characters[0].center - ink_height / 2, 0)
     run = characters[:1]
     for character, gap, gap_ratio in zip(characters[1:], gaps, gap_ratios, strict=True):
-        if _is_word_boundary(run[-1], character, gap_ratio, letter_gap_ratio):
+        if _is_word_boundary(run[-1], character, gap_ratio, spacing):
             segments.append(_build_segment(run, left, gap.left))
             run, left = [], gap.right
         run.append(character)
     return [*segments, _build_segment(run, left, min(run[-1].center + ink_height / 2, strip.shape[1]))]
 
 
-def _is_word_boundary(before: Character, after: Character, gap_ratio: float, letter_gap_ratio: float) -> bool:
+def _is_word_boundary(before: Character, after: Character, gap_ratio: float, spacing: Spacing) -> bool:
     # In monospaced and Chinese fonts, a decimal point stands in a gap as wide as a space.
     if after.text in DECIMAL_SEPARATORS or (before.text in DECIMAL_SEPARATORS and after.text.isdigit()):
         return gap_ratio > MIN_GAP_AT_SEPARATOR
@@ -62,15 +67,18 @@ def _is_word_boundary(before: Character, after: Character, gap_ratio: float, let
         return True
     has_space = after.space_probability > MIN_SPACE_PROBABILITY
     if before.text.isdigit() and after.text.isdigit():
-        return has_space and gap_ratio > MIN_GAP_BETWEEN_DIGITS
+        # Digits that stand far apart without a gap enclose a glyph that the network omitted.
+        is_distant = after.center - before.center > MAX_DIGIT_PITCH * spacing.ink_height
+        is_unambiguous = has_space or "1" not in (before.text, after.text)
+        return is_distant or (is_unambiguous and gap_ratio > spacing.letter_gap_ratio + MIN_DIGIT_SPACE_EXCESS)
     if has_space:
         return gap_ratio > MIN_RECOGNIZED_SPACE_GAP
     has_wide_bearings = before.text in NARROW_CHARACTERS or after.text in NARROW_CHARACTERS
-    return gap_ratio > letter_gap_ratio * (2 if has_wide_bearings else 1) + MIN_SPACE_EXCESS
+    return gap_ratio > spacing.letter_gap_ratio * (2 if has_wide_bearings else 1) + MIN_SPACE_EXCESS
 
 
 def _project_ink(strip: GrayImage) -> tuple[NDArray[np.bool_], float]:
-    """Return which columns hold ink, and the height of the text. Underlines and table rules do not count."""
+    """Returns which columns hold ink, and the height of the text. Underlines and table rules do not count."""
     ink = np.asarray(cv2.threshold(strip, 0, 1, cv2.THRESH_BINARY_INV | cv2.THRESH_OTSU)[1])
     margin = len(ink) // 6
     inner = ink[:, margin:-margin] if ink.shape[1] > 2 * len(ink) else ink

@@ -1,15 +1,15 @@
-"""Groups the glyphs of a PDF page into words."""
+"""Groups the spans of a PDF page into words."""
 
 import statistics
 import unicodedata
 from collections import defaultdict
 
-from labkin.extraction.pdf.glyphs import REPLACEMENT_CHARACTER, Glyph, PageGlyphs
+from labkin.extraction.pdf.spans import Span, PageSpans
 from labkin.extraction.words import PageWords, Word
 
 # Distances are fractions of the font size. The narrowest common space is 0.22.
 MAX_LETTER_GAP = 0.17
-MAX_LETTER_OVERLAP = 0.5
+MAX_LETTER_OVERLAP = 0.8
 MAX_BASELINE_SHIFT = 0.6
 MIN_SUPERSCRIPT_RISE = 0.2
 MAX_SUPERSCRIPT_SIZE = 0.9
@@ -24,97 +24,100 @@ MAX_PALE_SIZE_RATIO = 2
 
 MAX_UNMAPPED_CHARACTER_SHARE = 0.1
 
+REPLACEMENT_CHARACTER = "\ufffd"
 SUPERSCRIPTS = str.maketrans("0123456789+-", "⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻")
 
 
-def group_words(page: PageGlyphs) -> PageWords:
-    """Return the page's words. Raised digits become Unicode superscripts, so that 10⁹ never reads as 109."""
-    runs: list[list[Glyph]] = []
-    glyphs = [glyph for glyph in page.glyphs if not _is_unmapped(glyph)]
-    for glyph in _mark_superscripts(_remove_overprints(_remove_watermarks(glyphs))):
-        if runs and _continues_run(runs[-1], glyph):
-            runs[-1].append(glyph)
+def group_words(page: PageSpans) -> PageWords:
+    """Returns the page's words. Raised digits become Unicode superscripts, so that 10⁹ never reads as 109."""
+    runs: list[list[Span]] = []
+    spans = _remove_icons(page.spans)
+    for span in _mark_superscripts(_remove_overprints(_remove_watermarks(spans))):
+        if runs and _continues_run(runs[-1], span):
+            runs[-1].append(span)
         else:
-            runs.append([glyph])
+            runs.append([span])
     return PageWords([_build_word(run) for run in runs], page.width, page.height, is_ocr=False)
 
 
-def is_garbled(glyphs: list[Glyph]) -> bool:
-    """Return whether the fonts lack a Unicode mapping. A few unmapped glyphs are only icons or bullets."""
-    return sum(map(_is_unmapped, glyphs)) > MAX_UNMAPPED_CHARACTER_SHARE * len(glyphs)
+def is_garbled(spans: list[Span]) -> bool:
+    """Returns whether the fonts lack a Unicode mapping. A few unmapped characters are only icons or bullets."""
+    text = "".join(span.text for span in spans)
+    return len(text) - len(_remove_unmapped(text)) > MAX_UNMAPPED_CHARACTER_SHARE * len(text)
 
 
-def _is_unmapped(glyph: Glyph) -> bool:
-    return glyph.text == REPLACEMENT_CHARACTER or not glyph.text.isprintable()
+def _remove_unmapped(text: str) -> str:
+    return "".join(filter(str.isprintable, text.replace(REPLACEMENT_CHARACTER, "")))
 
 
-def _remove_watermarks(glyphs: list[Glyph]) -> list[Glyph]:
-    if not glyphs:
+def _remove_icons(spans: list[Span]) -> list[Span]:
+    cleaned = (span if span.text.isprintable() else span._replace(text=_remove_unmapped(span.text)) for span in spans)
+    return [span for span in cleaned if span.text]
+
+
+def _remove_watermarks(spans: list[Span]) -> list[Span]:
+    if not spans:
         return []
-    body_size = statistics.median(glyph.font_size for glyph in glyphs)
+    body_size = statistics.median(span.font_size for span in spans)
     return [
-        glyph
-        for glyph in glyphs
-        if 0 < glyph.font_size < body_size * (MAX_PALE_SIZE_RATIO if glyph.is_pale else MAX_SIZE_RATIO)
+        span
+        for span in spans
+        if 0 < span.font_size < body_size * (MAX_PALE_SIZE_RATIO if span.is_pale else MAX_SIZE_RATIO)
     ]
 
 
-def _remove_overprints(glyphs: list[Glyph]) -> list[Glyph]:
-    """Drop the copies that simulate bold type by printing a glyph again at a tiny offset."""
-    kept: list[Glyph] = []
-    kept_by_position: defaultdict[tuple[str, int], list[Glyph]] = defaultdict(list)
-    for glyph in glyphs:
-        tolerance = MAX_OVERPRINT_OFFSET * glyph.font_size
-        # The letters of a ligature such as "ff" share one box, and are not copies.
-        is_ligature = glyph.text in "ft" and bool(kept) and kept[-1].left == glyph.left
-        if not is_ligature and any(
-            abs(other.left - glyph.left) < tolerance and abs(other.baseline - glyph.baseline) < tolerance
-            for other in kept_by_position[glyph.text, round(glyph.baseline)]
-        ):
-            continue
-        kept.append(glyph)
-        for offset in (-1, 0, 1):
-            kept_by_position[glyph.text, round(glyph.baseline) + offset].append(glyph)
+def _remove_overprints(spans: list[Span]) -> list[Span]:
+    """Drops the copies that simulate bold type by printing a span again at a tiny offset."""
+    kept: list[Span] = []
+    kept_by_text: defaultdict[str, list[Span]] = defaultdict(list)
+    for span in spans:
+        tolerance = MAX_OVERPRINT_OFFSET * span.font_size
+        for other in kept_by_text[span.text]:
+            if abs(other.baseline - span.baseline) < tolerance and abs(other.left - span.left) < tolerance:
+                break
+        else:
+            kept.append(span)
+            kept_by_text[span.text].append(span)
     return kept
 
 
-def _continues_run(run: list[Glyph], glyph: Glyph) -> bool:
+def _continues_run(run: list[Span], span: Span) -> bool:
     first, last = run[0], run[-1]
-    font_size = max(first.font_size, glyph.font_size)
+    font_size = max(first.font_size, span.font_size)
     return (
-        not glyph.follows_space
-        and last.left - MAX_LETTER_OVERLAP * font_size <= glyph.left <= last.right + MAX_LETTER_GAP * font_size
-        and abs(glyph.baseline - first.baseline) <= MAX_BASELINE_SHIFT * font_size
+        not span.follows_space
+        and -MAX_LETTER_OVERLAP <= (span.left - last.right) / font_size <= MAX_LETTER_GAP
+        and abs(span.baseline - first.baseline) <= MAX_BASELINE_SHIFT * font_size
     )
 
 
-def _mark_superscripts(glyphs: list[Glyph]) -> list[Glyph]:
-    """Give each superscript its Unicode form, and the baseline and size of the text that it follows."""
-    marked = glyphs[:1]
-    for glyph in glyphs[1:]:
+def _mark_superscripts(spans: list[Span]) -> list[Span]:
+    """Gives each superscript its Unicode form, and the baseline and size of the text that it follows."""
+    marked = spans[:1]
+    for span in spans[1:]:
         base = marked[-1]
-        if _is_superscript(glyph, base):
-            text = glyph.text.translate(SUPERSCRIPTS)
-            marked.append(glyph._replace(text=text, baseline=base.baseline, font_size=base.font_size))
+        if _is_superscript(span, base):
+            text = span.text.translate(SUPERSCRIPTS)
+            marked.append(span._replace(text=text, baseline=base.baseline, font_size=base.font_size))
         else:
-            marked.append(glyph)
+            marked.append(span)
     return marked
 
 
-def _is_superscript(glyph: Glyph, base: Glyph) -> bool:
+def _is_superscript(span: Span, base: Span) -> bool:
     return (
-        glyph.font_size < MAX_SUPERSCRIPT_SIZE * base.font_size
-        and abs(glyph.left - base.right) < MAX_SUPERSCRIPT_GAP * base.font_size
-        and MIN_SUPERSCRIPT_RISE < (base.baseline - glyph.baseline) / base.font_size < MAX_BASELINE_SHIFT
+        span.font_size < MAX_SUPERSCRIPT_SIZE * base.font_size
+        and abs(span.left - base.right) < MAX_SUPERSCRIPT_GAP * base.font_size
+        and MIN_SUPERSCRIPT_RISE < (base.baseline - span.baseline) / base.font_size < MAX_BASELINE_SHIFT
     )
 
 
-def _build_word(run: list[Glyph]) -> Word:
-    base = max(run, key=lambda glyph: glyph.font_size)
+def _build_word(run: list[Span]) -> Word:
+    base = max(run, key=lambda span: span.font_size)
     return Word(
-        text=unicodedata.normalize("NFC", "".join(glyph.text for glyph in run)),
+        text=unicodedata.normalize("NFC", "".join(span.text for span in run)),
         left=run[0].left,
         top=base.baseline - ASCENT * base.font_size,
-        right=max(glyph.right for glyph in run),
+        right=max(span.right for span in run),
         bottom=base.baseline + DESCENT * base.font_size,
     )

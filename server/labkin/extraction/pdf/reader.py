@@ -5,7 +5,7 @@ from dataclasses import dataclass
 import pypdfium2 as pdfium
 import pypdfium2.raw as pdfium_c
 
-from labkin.extraction.pdf.glyphs import read_glyphs
+from labkin.extraction.pdf.spans import read_spans
 from labkin.extraction.pdf.grouping import group_words, is_garbled
 from labkin.extraction.words import PageWords
 
@@ -25,13 +25,13 @@ class TextLayer:
 
 def read_text_layer(page: pdfium.PdfPage) -> TextLayer | None:
     """Returns None for a page that needs OCR, because its text layer is missing or garbled."""
-    page_glyphs = read_glyphs(page)
-    page_words = group_words(page_glyphs)
-    if not page_words.words or is_garbled(page_glyphs.glyphs):
+    page_spans = read_spans(page)
+    page_words = group_words(page_spans)
+    if not page_words.words or is_garbled(page_spans.spans):
         return None
     return TextLayer(
         page_words,
-        rotation=(page_glyphs.rotation - page.get_rotation()) % 360,
+        rotation=page_spans.rotation,
         may_be_incomplete=len(page_words.words) < MIN_BODY_WORD_COUNT or _has_large_images(page),
     )
 
