@@ -43,6 +43,12 @@ def test_follows_rows_across_a_fold(row_fraction):
         ("10~9/L", "10^9/L"),
         ("1012/L", "10^12/L"),
         ("103/mm3", "10^3/mm3"),
+        ("mgldL", "mg/dL"),
+        ("mmol/", "mmol/L"),
+        ("UA", "U/L"),
+        ("10^9/", "10^9/L"),
+        ("x10E3/u", "x10E3/ul"),
+        ("uL", "/uL"),
         ("f1", "fl"),
         ("f", "fL"),
         ("8/L", "g/L"),
@@ -58,7 +64,7 @@ def test_restores_lookalike_characters_in_unit(recognised_unit, expected_unit):
     assert read_text(text, is_ocr=True)[-1] == f"Assay X | 6.1 | {expected_unit} | 4..9"
 
 
-@pytest.mark.parametrize("recognised_unit", ["mol/L", "/L", "10°/L", "xq/dL"])
+@pytest.mark.parametrize("recognised_unit", ["mol/L", "/L", "10°/L", "xq/dL", "mg/", "x10^3/L"])
 def test_warns_on_unusual_unit(recognised_unit):
     assert read_text(f"Sodium  139  {recognised_unit}  135-145", is_ocr=True)[0].endswith("uncertain_unit")
 

@@ -69,6 +69,8 @@ def test_warns_on_low_confidence_in_a_number(faint_text):
         "Platelets  250  K/uL  150-4B0",
         "Potassium  4.2  mmol/L  3.5-51",
         "MCHC  33.4  g/dL  32:0-36.0",
+        "MCV  92.  fL  80-100",
+        "Triglycerides  00  mg/dL  <150.00",
         "MPV  9.5  fL  78-110",
         "Bilirubin  0.6  mg/dL  02-1.2",
         "Creatinine  0.9  mg/dL  0.6-12",
@@ -128,3 +130,19 @@ def test_surfaces_unnamed_line_with_two_results():
     """
 
     assert [marker.warnings for marker in parse_markers(text)] == [(), ("unparsed_line",)]
+
+
+def test_warns_on_every_row_of_a_mostly_illegible_page():
+    page = build_page("Sodium  139  mmol/L  135-145\n" + "Urea    5.1  mmol/L  2.5-7.8\n" * 4, is_ocr=True)
+    page = map_words(page, lambda word: replace(word, confidence=0.4) if word.text == "5.1" else word)
+
+    assert read_pages(page)[0].endswith("low_confidence")
+
+
+def test_reads_lone_letter_o_as_a_doubtful_zero():
+    text = """
+        Test        Result   Unit   Range
+        Basophils   o        %      0-2
+    """
+
+    assert read_text(text, is_ocr=True) == ["Basophils | 0 | % | 0..2 | low_confidence"]

@@ -3,8 +3,8 @@
 from labkin.extraction.parsing.markers.pressure import split_blood_pressure
 from labkin.extraction.parsing.markers.readings import Reading, build_reading
 from labkin.extraction.parsing.markers.references import Reference
-from labkin.extraction.parsing.markers.warnings import are_abnormal_rows_flagged, list_warnings, suggest_value
-from labkin.extraction.parsing.results import BoundingBox, Bounds, ParsedMarker, RangesBySex
+from labkin.extraction.parsing.markers.warnings import list_page_warnings, suggest_value
+from labkin.extraction.parsing.results import BoundingBox, Bounds, MarkerWarning, ParsedMarker, RangesBySex
 from labkin.extraction.parsing.rows.fields import Row
 from labkin.extraction.parsing.rows.names import format_name
 from labkin.extraction.parsing.syntax.ranges import PrintedRange
@@ -28,10 +28,9 @@ def build_markers(
 ) -> list[ParsedMarker]:
     """Return one marker a row, or two for a blood pressure."""
     readings = [build_reading(row, page.is_ocr, report_separator) for row in rows]
-    expects_flags = are_abnormal_rows_flagged(readings)
     markers = []
-    for reading in readings:
-        marker = _build_marker(reading, page, page_index, expects_flags)
+    for reading, warnings in zip(readings, list_page_warnings(readings), strict=True):
+        marker = _build_marker(reading, page, page_index, warnings)
         value = reading.row.value
         if value and value.kind is Kind.PRESSURE:
             markers += split_blood_pressure(marker, value, reading.row.details)
@@ -40,7 +39,9 @@ def build_markers(
     return markers
 
 
-def _build_marker(reading: Reading, page: PageWords, page_index: int, expects_flags: bool) -> ParsedMarker:
+def _build_marker(
+    reading: Reading, page: PageWords, page_index: int, warnings: tuple[MarkerWarning, ...]
+) -> ParsedMarker:
     row, number, reference = reading.row, reading.number, reading.reference
     text_value = _format_text([row.value]) if row.value and row.value.kind in TEXT_KINDS else None
     has_bounds = not text_value and not any(limits.is_reversed for limits in reference.ranges)
@@ -58,7 +59,7 @@ def _build_marker(reading: Reading, page: PageWords, page_index: int, expects_fl
         ref_high=bounds.high,
         range_text=_find_expected_text(row, reference) if text_value else _format_text(reference.tokens),
         ranges_by_sex=RangesBySex(*map(_convert_range, ranges_by_sex)) if ranges_by_sex else None,
-        warnings=list_warnings(reading, expects_flags),
+        warnings=warnings,
         suggested_value=suggest_value(reading),
         section=row.section,
         specimen=row.specimen,

@@ -12,22 +12,29 @@ MIN_UNIT_SIMILARITY = 0.74
 _LOOKALIKES = [
     (re.compile(pattern), replacement)
     for pattern, replacement in (
-        (r" ?([/^]) ?|(?<=μ) ", r"\1"),
+        (r" ?([/^]) ?|(?<=μ) |\.$", r"\1"),
         (r"r[nm]|^rr ?", "m"),
         (r"(?<=m)[o0][1Iil]?(?=/|$)", "ol"),
         (r"(?<=[Mm]i)[1Il]{2}", "ll"),
-        (r"(?<=[/dmuμnfp])[1Ii!\]](?=$|/\D)", "l"),
-        (r"(?<![A-Z])[1l](?=U)", "I"),
+        (r"(?<=[/dmuμnfp])[1Ii!\]](?=$|/\D)|(?<=/)/$", "l"),
+        (r"(?<![A-Z])[1lt](?=U)", "I"),
         (r"(?<=10) ?[~'\"°-]? ?(?=(?:3|6|9|12)(?:/|$))|(?<=m)[~'\"°](?=[23])", "^"),
         (r"(?<=/)[pj](?=[lL]$)|^p(?=IU)", "μ"),
-        (r"^[89qB](?=/)|(?<=^[mnpu])[9q](?=/|$)", "g"),
-        (r"(?<=[gG]/d)$", "l"),
+        (r"^[89qB](?=/)|(?<=^[mnpPu])[9q](?=/|$)", "g"),
         (r"^f[t!]?$", "fL"),
+        # The slash and a final "l" are thin strokes, so they are dropped or merged into one letter.
+        (r"(?<=[gU])[/'lIi]?(?=[dm][lLt]$)|^(?=[uμ][lL]$)", "/"),
+        (r"(?<=g/)a(?=[lL]$)", "d"),
+        (r"(?:(?<=[gGU]/[dm])|(?<=/[uμ]))t?$", "l"),
+        (r"(?:(?<=U)|(?<=mol)|(?<=kat)|(?<=Eq))(?:[ANn]|[Ii1l]?[Ll]|(?<!U)[i1/])$", "/L"),
+        (r"(?:(?<=\^9/)|(?<=\^12/))$", "L"),
     )
 ]
 _GRAMMAR = re.compile(f"{POWER_UNIT}|{UNIT}")
-_COUNT_OR_RATE = re.compile(
-    r"(?:[x×*]? ?10\D{0,2}\d+\)?|[a-z]{3,}(?<!mol)\.?|[km个])/\w.*|mm ?(?:/|in|at).+|ml/min.*|/100.+|[^/]+"
+_USUAL_POWER = r"[x×*]? ?10\D{0,2}(?:[36]\)?/(?!l$).+|(?:9|12)\)?/l)"
+_USUAL_FORM = re.compile(
+    rf"{_USUAL_POWER}|(?:[a-z]{{3,}}(?<!mol)\.?|[km个])/\w.+"
+    r"|mm ?(?:/h|/[1il] ?st|/1|in|at).*|ml/min(?:/1.73.*)?|/100.+|(?!.?10)[^/]+"
 )
 _COMMON_UNITS_BY_FOLDED_TEXT = {fold_text(unit): unit for unit in COMMON_UNITS.split()}
 
@@ -43,11 +50,17 @@ def repair_unit(text: str) -> RepairedUnit:
         text = pattern.sub(replacement, text)
     folded = fold_text(text)
     if folded.removesuffix("(%)").replace(" ", "") in _COMMON_UNITS_BY_FOLDED_TEXT:
-        return RepairedUnit(text, True)
+        return RepairedUnit(text, is_certain=True)
     if _GRAMMAR.fullmatch(folded):
         # A rare unit such as "mol/L" or "/L" is more often a common one that lost a character.
-        return RepairedUnit(text, bool(_COUNT_OR_RATE.fullmatch(folded)))
-    matches = get_close_matches(folded, _COMMON_UNITS_BY_FOLDED_TEXT, cutoff=MIN_UNIT_SIMILARITY)
-    same_length_matches = [match for match in matches if len(match) == len(folded) and match[-1] == folded[-1]]
-    best_matches = same_length_matches or matches
-    return RepairedUnit(_COMMON_UNITS_BY_FOLDED_TEXT[best_matches[0]] if len(best_matches) == 1 else text, False)
+        return RepairedUnit(text, is_certain=bool(_USUAL_FORM.fullmatch(folded)))
+    return RepairedUnit(_COMMON_UNITS_BY_FOLDED_TEXT.get(_guess_unit(folded), text), is_certain=False)
+
+
+def _guess_unit(folded_text: str) -> str:
+    if folded_text.endswith("/"):
+        return f"{folded_text}l"
+    matches = get_close_matches(folded_text, _COMMON_UNITS_BY_FOLDED_TEXT, cutoff=MIN_UNIT_SIMILARITY)
+    matches = [match for match in matches if (match[0], match[-1]) == (folded_text[0], folded_text[-1])]
+    best_matches = [match for match in matches if len(match) == len(folded_text)] or matches
+    return best_matches[0] if len(best_matches) == 1 else folded_text

@@ -19,18 +19,31 @@ from labkin.extraction.parsing.vocabulary.columns import ColumnRole
 MIN_CONFIDENCE = 0.6
 MIN_FLAGGED_ROW_COUNT = 3
 MIN_FLAGGED_SHARE = 0.75
+MIN_FAINT_ROW_COUNT = 4
+MIN_FAINT_SHARE = 0.3
+"""When this share of a page has low confidence, its confident numbers are often wrong too."""
 
 _STRAY_SYMBOLS = frozenset("?#@&$^~_\\\ufffd")
 
 
-def list_warnings(reading: Reading, expects_flags: bool) -> tuple[MarkerWarning, ...]:
-    warnings = reading.row.warnings | {warning for warning, predicate in _PREDICATES.items() if predicate(reading)}
-    if expects_flags and _is_out_of_range(reading) and not _has_mark(reading):
-        warnings.add(MarkerWarning.FLAG_MISMATCH)
-    return tuple(warning for warning in MarkerWarning if warning in warnings)
+def list_page_warnings(readings: list[Reading]) -> list[tuple[MarkerWarning, ...]]:
+    """Return the warnings of each reading, including those that follow from the other rows of its page."""
+    warning_sets = [
+        reading.row.warnings | {warning for warning, predicate in _PREDICATES.items() if predicate(reading)}
+        for reading in readings
+    ]
+    expects_flags = _are_abnormal_rows_flagged(readings)
+    faint_count = sum(MarkerWarning.LOW_CONFIDENCE in warnings for warnings in warning_sets)
+    is_illegible = faint_count >= max(MIN_FAINT_ROW_COUNT, MIN_FAINT_SHARE * len(readings))
+    for reading, warnings in zip(readings, warning_sets, strict=True):
+        if expects_flags and _is_out_of_range(reading) and not _has_mark(reading):
+            warnings.add(MarkerWarning.FLAG_MISMATCH)
+        if is_illegible and reading.is_ocr and reading.number:
+            warnings.add(MarkerWarning.LOW_CONFIDENCE)
+    return [tuple(warning for warning in MarkerWarning if warning in warnings) for warnings in warning_sets]
 
 
-def are_abnormal_rows_flagged(readings: list[Reading]) -> bool:
+def _are_abnormal_rows_flagged(readings: list[Reading]) -> bool:
     """On such a page, a recognised value that is out of range and has no flag is probably misread."""
     abnormal_readings = [reading for reading in readings if reading.is_ocr and _is_out_of_range(reading)]
     flagged_count = sum(map(_has_mark, abnormal_readings))
@@ -90,9 +103,19 @@ def _has_ambiguous_value(reading: Reading) -> bool:
     if not number:
         # Recognised free text beside a numeric range is usually a misread number.
         return reading.is_ocr and value.kind is Kind.WORD and any(reading.reference.limits)
+    if reading.is_ocr and (value.column is ColumnRole.UNIT or _is_truncated(reading, value)):
+        return True
     if reading.is_ocr and not _has_mark(reading) and ends_with_misread_arrow(number, reading.reference.limits):
         return True
     return any(_is_competing_value(cell, value) for cell in split_cells(reading.unused_tokens))
+
+
+def _is_truncated(reading: Reading, value: Token) -> bool:
+    """Recognise `92.` without its decimals, and `00` beside a range that has decimals."""
+    if value.text == "00":
+        return any(limit.fraction_digit_count for limit in reading.reference.limits if limit)
+    next_tokens = [token for token in reading.unused_tokens if token.box.left >= value.box.center_x][:1]
+    return value.text.isdigit() and any(token.text in ".," and not token.separator for token in next_tokens)
 
 
 def _is_competing_value(cell: list[Token], value: Token) -> bool:

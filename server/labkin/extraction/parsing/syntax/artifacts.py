@@ -12,6 +12,7 @@ from labkin.extraction.parsing.tokens import (
     Line,
     Token,
     filter_kinds,
+    join_text,
     split_cells,
     start_cell,
 )
@@ -39,14 +40,16 @@ def remove_row_numbers(lines: list[Line]) -> list[Line]:
 
 
 def restore_symbols(line: Line) -> Line:
-    """Restore a percent sign or an arrow that OCR read as a digit or a letter in a cell after the value."""
+    """Restore a zero value, and a percent sign or an arrow after the value, that OCR read as other characters."""
     restored: Line = []
     value: Token | None = None
     has_range = bool(filter_kinds(line, *RANGE_KINDS))
     has_other_unit = any(token.text != "%" for token in filter_kinds(line, Kind.UNIT))
     for cell in split_cells(line):
         first = cell[0]
-        if value and first.column not in OTHER_NUMBER_ROLES:
+        if restored and not value and has_range and first.column is ColumnRole.RESULT and join_text(cell) in ("o", "O"):
+            cell = [replace(first, kind=Kind.NUMBER, text="0", folded="0", confidence=DOUBTFUL_CONFIDENCE)]
+        elif value and first.column not in OTHER_NUMBER_ROLES:
             is_lookalike = _PERCENT_LOOKALIKE.fullmatch("".join(token.text for token in cell))
             is_spare = has_range or first.column is ColumnRole.UNIT or first.kind is Kind.WORD
             if is_lookalike and is_spare and not has_other_unit:
