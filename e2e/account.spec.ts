@@ -107,10 +107,14 @@ test('signs another phone out of a deleted account and keeps its data', async ({
 });
 
 test('uploads an offline change on reconnecting, and another phone shows it live', async ({ openDevice }) => {
-  const options = { seeds: [createOwner()], storage: createSignedInStorage(await createAccount()) };
-  const { page: watcher } = await openDevice({ ...options, url: '/account?from=sign-in' });
+  const email = createEmailAddress();
+  const createOptions = async () => ({
+    seeds: [createOwner()],
+    storage: createSignedInStorage(await createAccount(email)),
+  });
+  const { page: watcher } = await openDevice({ ...(await createOptions()), url: '/account?from=sign-in' });
   await openFamilyAfterSignIn(watcher);
-  const { page, setOnline } = await openDevice({ ...options, isOnline: false });
+  const { page, setOnline } = await openDevice({ ...(await createOptions()), isOnline: false });
   await logOwnSteps(page);
 
   await setOnline(true);

@@ -19,10 +19,10 @@ export async function createSyncClient(credentials: Credentials | null, seeds: M
   return { device, database, account, api };
 }
 
-export async function createAccount() {
+/** Signs in with a new session. An unused `email` creates an account. */
+export async function createAccount(email = createEmailAddress()) {
   const { api } = await createSyncClient(null);
   const options = { timeoutMs: TIMEOUTS_MS.sync, authentication: 'none' } as const;
-  const email = createEmailAddress();
   const code = await receiveSignInCode(email, () =>
     api.sendRequest(options, (client) => client.POST('/auth/code', { body: { email } })),
   );

@@ -53,7 +53,7 @@ test('brings a deleted member back when asked to', async () => {
   });
 
   fireEvent.press(screen.getByRole('button', { name: 'Choose file' }));
-  fireEvent(await screen.findByRole('switch', { name: /Bring back/ }), 'valueChange', true);
+  fireEvent.press(await screen.findByRole('switch', { name: /Bring back/ }));
   fireEvent.press(screen.getByRole('button', { name: 'Restore' }));
 
   await screen.findByText('Backup restored');

@@ -51,9 +51,7 @@ export function LinkedNudge({ memberId, kind }: { memberId: string; kind: NudgeK
           }
         />
       )}
-      {!isCoolingDown && (
-        <Button label="Nudge in Labkin" icon="notifications" isDisabled={!nudges} onPress={sendNudge} />
-      )}
+      {nudges && !isCoolingDown && <Button label="Nudge in Labkin" icon="notifications" onPress={sendNudge} />}
     </>
   );
 }
