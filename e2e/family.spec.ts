@@ -1,7 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 
 import { createSampleFamily } from '../dev/samples/sampleFamily';
-import { pickDate, pressButton, readSharedText, test, type Device } from './support/device';
+import { exportBackup } from './support/backup';
+import { pickDate, pressButton, test, type Device } from './support/device';
 import { createHighRiskParent, createLogs, createOwner, getPastDate } from './support/familySeeds';
 import { completeOnboarding } from './support/onboarding';
 
@@ -61,7 +62,7 @@ test('acceptance check 3: deleting a member removes the card, the logs and the r
   await expect(getCard(page, 'Maya')).toBeVisible();
   await expect(getCard(page, 'Dad')).toHaveCount(0);
   await page.getByRole('tab', { name: 'Settings' }).click();
-  const backup = await readSharedText(page, () => pressButton(page, /^Export/));
+  const backup = await exportBackup(page);
   expect(backup).toContain('Maya');
   expect(backup).not.toMatch(/"Dad"|"sleepHours"|"reportDate"|"uric_acid"/);
 });

@@ -56,6 +56,7 @@ export function LogEditor({
   const { database } = useRuntime();
   const trackEvent = useAnalytics();
   const units = useBodyUnits();
+  const [sourceDate] = useState(sourceLog?.date);
   const [fields] = useState(() => createLogFields(sourceLog, units));
   const [schema] = useState(() => createLogSchema(fields));
   const { control, formState, handleSubmit } = useForm({
@@ -65,7 +66,7 @@ export function LogEditor({
   });
   const allowLeave = useDiscardGuard(formState.isDirty);
 
-  const isSaved = sourceLog?.date === date;
+  const isSaved = sourceDate === date;
   const goals = resolveGoals(member, today);
   const { data: values } = schema.safeParse(useWatch({ control }));
   const formError = getFormError(values);
@@ -105,7 +106,7 @@ export function LogEditor({
   return (
     <StackScreen
       title="Daily log"
-      subtitle={`${member.name} · ${describeSource(sourceLog?.date, date, today)}`}
+      subtitle={`${member.name} · ${describeSource(sourceDate, date, today)}`}
       fallbackHref={`/member/${member.id}`}
       actions={isSaved && <IconButton label="Delete log" icon="trash-outline" onPress={confirmDeletion} />}
       footer={

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildLogs, buildMember, TODAY } from '@test/habits';
 import { buildAssessedMarker } from '@test/markers';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildMember, IMPERIAL_UNITS, METRIC_UNITS, TODAY } from '@test/habits';
 
