@@ -12,6 +12,7 @@ from labkin.ai.router import router as ai_router
 from labkin.analytics.router import router as analytics_router
 from labkin.auth.router import router as auth_router
 from labkin.body_limit import BodyLimitMiddleware
+from labkin.cache_control import NoStoreMiddleware
 from labkin.database import create_database_engine
 from labkin.errors import ErrorResponse, register_error_handler
 from labkin.extraction.router import router as extraction_router
@@ -69,6 +70,7 @@ def create_app(settings: Settings, overrides: Mapping[Dependency, Dependency] | 
     app.state.settings = settings
     app.dependency_overrides.update(overrides or {})
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     register_error_handler(app)
     for router in ROUTERS:
         app.include_router(router)

@@ -42,7 +42,8 @@ def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
         # Replaces connections that a PostgreSQL restart has closed.
         pool_pre_ping=True,
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        # No prepared statements: a plan cached while a table was small scans it sequentially after a large upload.
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "prepare_threshold": None},
     )
 
 

@@ -4,7 +4,7 @@ from typing import Annotated, Literal, Self
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from pydantic import NonNegativeInt, PositiveInt, SecretStr, ValidationError, field_validator, model_validator
+from pydantic import Field, NonNegativeInt, PositiveInt, SecretStr, ValidationError, field_validator, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_SECRET_LENGTH = 32
@@ -32,7 +32,7 @@ class Settings(DatabaseSettings):
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
-    smtp_sender: str
+    smtp_sender: str = Field(pattern=".@.")
 
     model_base_url: str | None = None
     model_name: str | None = None

@@ -31,6 +31,14 @@ def test_job_argument_is_only_the_request_id(client, app):
     assert ([type(argument) for argument in job.args], job.kwargs) == ([UUID], {})
 
 
+def test_internationalized_domain_is_sent_as_punycode(client, mailbox):
+    client.post("/auth/code", json={"email": "alex@müller.example.com"})
+
+    [received] = wait_until(lambda: list(mailbox.emails))
+
+    assert received.to == "alex@xn--mller-kva.example.com"
+
+
 def test_temporary_smtp_failure_is_retried(client, settings):
     with run_mail_delivery(client, settings, FailingOnceMailbox("451 Try again later")) as mailbox:
         code = request_code(client, mailbox, EMAIL)

@@ -7,7 +7,6 @@ from labkin.schemas import Schema
 
 EventName = Literal[
     "app_opened",
-    "onboarding_completed",
     "member_added",
     "log_saved",
     "report_scanned",

@@ -72,7 +72,8 @@ async def consume_attempt(session: AsyncSession, email: str, now: datetime) -> S
 
 
 async def check_code(sign_in_code: SignInCode, code: str) -> None:
-    if sign_in_code.code_hash and await run_in_threadpool(code_hasher.verify, code, sign_in_code.code_hash):
+    # A null hash, which means that the worker has not generated the code yet, matches nothing.
+    if await run_in_threadpool(code_hasher.verify, code, sign_in_code.code_hash):
         return
     remaining_attempt_count = MAX_ATTEMPT_COUNT - sign_in_code.attempt_count
     error_class = WrongCodeError if remaining_attempt_count else CodeExpiredError

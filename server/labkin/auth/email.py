@@ -5,6 +5,7 @@ from email.message import EmailMessage
 from email.utils import formatdate, make_msgid
 
 import aiosmtplib
+from email_validator import validate_email
 
 from labkin.auth.codes import CODE_LIFETIME
 from labkin.settings import Settings
@@ -15,7 +16,8 @@ SMTP_TIMEOUT_SECONDS = 15
 def compose_code_email(sender: str, recipient: str, code: str) -> EmailMessage:
     message = EmailMessage()
     message["From"] = sender
-    message["To"] = recipient
+    # Punycode lets a server without SMTPUTF8 deliver to an internationalized domain.
+    message["To"] = validate_email(recipient, check_deliverability=False).ascii_email or recipient
     message["Subject"] = f"{code} is your Labkin sign-in code"
     message["Date"] = formatdate()
     message["Message-ID"] = make_msgid(domain=message["From"].addresses[0].domain)
@@ -30,8 +32,6 @@ def compose_code_email(sender: str, recipient: str, code: str) -> EmailMessage:
 async def send_code_email(settings: Settings, recipient: str, code: str) -> None:
     await aiosmtplib.send(
         compose_code_email(settings.smtp_sender, recipient, code),
-        # The envelope takes the address verbatim. The To header would decode an encoded word in it to another address.
-        recipients=[recipient],
         hostname=settings.smtp_host,
         port=settings.smtp_port,
         username=settings.smtp_username,

@@ -9,6 +9,8 @@ CODE_DIGIT_COUNT = 6
 
 
 def normalize_email(email: str) -> str:
+    if "=?" in email:
+        raise ValueError("address contains an encoded word, which a mail header would decode to other text")
     # Not str.casefold: it maps "ß" to "ss", which would turn one registered domain into another.
     return email.lower()
 

@@ -14,6 +14,9 @@ from labkin.sync.writer import RecordWriter
 def merge_profiles(invited: MemberPayload, own: MemberPayload) -> MemberPayload:
     """Keeps the invited profile's fields, fills its empty ones from `own`, and joins the questions for the doctor."""
     filled_fields = {name: getattr(own, name) for name, value in invited if value is None}
+    # A goal can be off for a medical reason, such as a fluid restriction.
+    filled_fields["has_water_goal"] = invited.has_water_goal and own.has_water_goal
+    filled_fields["has_steps_goal"] = invited.has_steps_goal and own.has_steps_goal
     questions = invited.doctor_questions.splitlines()
     questions += [line for line in own.doctor_questions.splitlines() if line not in questions]
     doctor_questions = "\n".join(questions)[:MAX_DOCTOR_QUESTIONS_LENGTH]

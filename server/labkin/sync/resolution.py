@@ -16,7 +16,7 @@ def has_verified_id(record: RecordState) -> bool:
 
 
 def trace_merge_path(tombstone: RecordState, records: dict[RecordKey, RecordState]) -> list[UUID]:
-    """Returns the members that a deleted member's records move to in turn, or [] if that ends in a deletion or cycle."""
+    """Returns the members that a deleted member's records move to in turn, or [] for a deletion or a cycle."""
     path: list[UUID] = []
     current: RecordState | None = tombstone
     while current is not None and current.is_deleted:
@@ -26,6 +26,13 @@ def trace_merge_path(tombstone: RecordState, records: dict[RecordKey, RecordStat
         path.append(destination_id)
         current = records.get((destination_id, destination_id))
     return path
+
+
+def keep_relation(change: RecordState, current: RecordState | None) -> RecordState:
+    """Returns a linked relative's edit of the profile with the stored relation, which is relative to the organizer."""
+    if change.payload is None or current is None or current.payload is None:
+        return change
+    return replace(change, payload=change.payload | {"relation": current.payload["relation"]})
 
 
 class BatchResolver:
@@ -50,6 +57,10 @@ class BatchResolver:
         self._check_report(change)
         if change.type is RecordType.NUDGE and not change.is_deleted:
             change = self._restrict_nudge(change, current)
+        if change.type is RecordType.MEMBER and self.members[change.id].organizer_id != self.account_id:
+            change = keep_relation(change, current)
+        if change.type is RecordType.MEMBER:
+            change = self._restrict_profile(change, current)
         if not change.supersedes(current):
             return
         if change.type is RecordType.MEMBER and change.is_deleted and not self._can_delete_member(change):
@@ -108,6 +119,13 @@ class BatchResolver:
         if self.members[change.member_id].linked_account_id != self.account_id:
             raise ForbiddenChangeError("only the recipient can update a nudge")
         return replace(change, payload=current.payload | {"deliveredAt": change.payload["deliveredAt"]})
+
+    def _restrict_profile(self, change: RecordState, current: RecordState | None) -> RecordState:
+        """`relation` describes the member from the organizer's side, so the linked account cannot change it."""
+        is_organizer = self.members[change.id].organizer_id == self.account_id
+        if is_organizer or current is None or current.payload is None or change.payload is None:
+            return change
+        return replace(change, payload=change.payload | {"relation": current.payload["relation"]})
 
     def _can_delete_member(self, tombstone: RecordState) -> bool:
         if self.members[tombstone.id].organizer_id != self.account_id:

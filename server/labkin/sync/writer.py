@@ -67,7 +67,7 @@ class RecordWriter:
         self._add_members(result.scalars().all())
 
     async def save_records(self, records: Collection[RecordState]) -> None:
-        """Stores the records, each at its member's next version, and their members. A final tombstone erases its children."""
+        """Stores the records with new versions, and their members. A final tombstone erases its children."""
         if not records:
             return
         for record in records:

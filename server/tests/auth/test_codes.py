@@ -43,7 +43,15 @@ def test_code_request_is_answered_alike_for_known_and_unknown_addresses(client, 
 
 
 @pytest.mark.parametrize(
-    "email", ["", "alex", "alex@example", "a@example.com\r\nBcc: b@example.com", "a\x00@example.com"]
+    "email",
+    [
+        "",
+        "alex",
+        "alex@example",
+        "a@example.com\r\nBcc: b@example.com",
+        "a\x00@example.com",
+        "=?utf-8?q?b?=@example.com",
+    ],
 )
 def test_malformed_address_is_refused(client, email):
     assert get_error(client.post("/auth/code", json={"email": email})) == (422, "invalid_request")

@@ -74,6 +74,14 @@ def test_own_profile_fills_only_the_members_empty_fields(organizer, relative, me
     assert organizer.download_payloads("member") == [member["payload"] | {"heightCm": 178}]
 
 
+def test_goal_that_the_relative_turned_off_stays_off(organizer, relative, own_member, join_family):
+    relative.sync(build_edit(own_member, hasWaterGoal=False))
+
+    join_family()
+
+    assert organizer.download_payloads("member")[0]["hasWaterGoal"] is False
+
+
 def test_both_profiles_questions_for_the_doctor_are_kept(organizer, relative, member, own_member, join_family):
     organizer.sync(build_edit(member, doctorQuestions="Statin?\nDiet?"))
     relative.sync(build_edit(own_member, doctorQuestions="Diet?\nKnee pain"))
@@ -153,3 +161,9 @@ def test_phone_cannot_set_the_linked_account(organizer, relative, member):
     organizer.sync(build_edit(member) | {"linkedUserId": relative.account.id})
 
     assert relative.download_all() == {}
+
+
+def test_relative_can_edit_the_profile_except_its_relation(relative, linked_member):
+    result = relative.upload_change(build_edit(linked_member, heightCm=178, relation="self"))
+
+    assert result["record"]["payload"] == linked_member["payload"] | {"heightCm": 178}
