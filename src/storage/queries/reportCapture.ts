@@ -1,7 +1,7 @@
 import type { Marker, Report } from '@/domain/records';
 
 import type { Session } from '../database';
-import { listReportMarkers } from '../repositories/markers';
+import { listEditableMarkers } from '../repositories/markers';
 import { getMember, type FamilyMember } from '../repositories/members';
 import { getDraft, type DraftKey, type ReportDraft } from '../repositories/reportDrafts';
 import { listPages, type ReportPage } from '../repositories/reportPages';
@@ -22,7 +22,7 @@ export async function findReportCapture(session: Session, reportId: string): Pro
   const memberId = (savedReport ?? draft)?.memberId;
   const member = memberId ? await getMember(session, memberId) : null;
   if (!member) return null;
-  const savedMarkers = await listReportMarkers(session, member, [reportId]);
+  const savedMarkers = await listEditableMarkers(session, member, reportId);
   const pages = await listPages(session, reportId);
   return { reportId, memberId: member.id, member, draft, savedReport, savedMarkers, pages };
 }

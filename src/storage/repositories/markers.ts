@@ -1,6 +1,7 @@
 import { and, asc, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 
 import { assessMarker, type AssessedMarker } from '@/domain/lab/assessment';
+import { removeRepeatedResults } from '@/domain/lab/repeatedResults';
 import type { Member, Report } from '@/domain/records';
 
 import type { Session } from '../database';
@@ -18,7 +19,12 @@ const datedMarkerColumns = {
 };
 
 /** Returns the matching markers, newest report first and in printed order within a report. */
-async function selectMarkers(session: Session, member: Member, condition?: SQL, limit = -1): Promise<AssessedMarker[]> {
+async function selectMarkerRows(
+  session: Session,
+  member: Member,
+  condition?: SQL,
+  limit = -1,
+): Promise<AssessedMarker[]> {
   const rows = await session
     .select(datedMarkerColumns)
     .from(markers)
@@ -27,6 +33,21 @@ async function selectMarkers(session: Session, member: Member, condition?: SQL, 
     .orderBy(desc(recencyKey), asc(markers.sortIndex))
     .limit(limit);
   return rows.map((row) => ({ ...row, assessment: assessMarker(row, member, row.reportDate) }));
+}
+
+/** Like `selectMarkerRows`, but a result that its report prints twice is returned once. */
+async function selectMarkers(
+  session: Session,
+  member: Member,
+  condition?: SQL,
+  limit?: number,
+): Promise<AssessedMarker[]> {
+  return removeRepeatedResults(await selectMarkerRows(session, member, condition, limit));
+}
+
+/** Returns every saved row of a report, including one that repeats another. */
+export function listEditableMarkers(session: Session, member: Member, reportId: string): Promise<AssessedMarker[]> {
+  return selectMarkerRows(session, member, eq(markers.reportId, reportId));
 }
 
 export function listReportMarkers(session: Session, member: Member, reportIds: string[]): Promise<AssessedMarker[]> {
@@ -43,7 +64,10 @@ export function listMarkerHistory(
   return selectMarkers(session, member, and(eq(markers.memberId, member.id), eq(markers.code, code)), limit);
 }
 
-/** Returns the newest `countPerCode` values of every code. The cost does not depend on the length of the history. */
+/**
+ * Returns every code's values in the newest `countPerCode` reports that hold it.
+ * The cost does not depend on the length of the history.
+ */
 export function listLatestMarkers(session: Session, member: Member, countPerCode = 1): Promise<AssessedMarker[]> {
   // The recursive query steps from one code to the next in the index; SELECT DISTINCT would read every row.
   const latestRowIds = sql`
@@ -53,9 +77,9 @@ export function listLatestMarkers(session: Session, member: Member, countPerCode
       select (select min(code) from markers where member_id = ${member.id} and code > codes.code)
       from codes where code is not null
     )
-    select latest.rowid from codes, markers as latest
-    where latest.rowid in (
-      select rowid from markers
+    select latest.rowid from codes cross join markers as latest
+    where latest.member_id = ${member.id} and latest.code = codes.code and latest.recency_key in (
+      select distinct recency_key from markers
       where member_id = ${member.id} and code = codes.code and recency_key is not null
       order by recency_key desc limit ${countPerCode}
     )`;
