@@ -69,6 +69,12 @@ test.each([
   });
 });
 
+test('lists an input as missing when its value and range contradict its unit', () => {
+  const markers = buildPanel({ albumin: { value: 4.6, unit: 'g/L', refLow: 3.5, refHigh: 5.2 } });
+
+  expect(computePhenoAge(markers, BIRTH_DATE, TODAY).missingLabels).toEqual(['Albumin']);
+});
+
 test('lists all nine inputs without a report', () => {
   expect(computePhenoAge([], BIRTH_DATE, TODAY).missingLabels).toHaveLength(9);
 });

@@ -1,4 +1,5 @@
 import { convertValue } from '../catalog/conversion';
+import { getEffectiveUnit } from '../catalog/effectiveUnit';
 import { computeExactAge } from '../dates';
 import type { DatedMarker } from '../lab/assessment';
 import type { LocalDate } from '../records';
@@ -45,7 +46,7 @@ function computeTerm(
 ): number | null {
   for (const marker of codes.flatMap((code) => markers.filter((candidate) => candidate.code === code))) {
     if (marker.value === null || marker.comparator !== null) continue;
-    const value = convertValue(marker.code, marker.value, marker.unit, unit);
+    const value = convertValue(marker.code, marker.value, getEffectiveUnit(marker), unit);
     if (value !== null && value > 0) return coefficient * (isLogarithmic ? Math.log(value) : value);
   }
   return null;

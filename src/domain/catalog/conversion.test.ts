@@ -15,11 +15,26 @@ test.each([
   'G/L',
   'Gpt/l',
   'thou/mm3',
+  'xE9/L',
+  'bil/L',
 ])('reads %j as 10⁹/L for a cell count', (unit) => {
   expect(convertValue('wbc', 6.5, unit, '10⁹/L')).toBe(6.5);
 });
 
+test.each(['meq/lt', 'mEq/Ltr', 'm.mol/Lit', 'mmols/L', 'mmol per litre', 'millimoles/liter'])(
+  'reads %j as mmol/L',
+  (unit) => {
+    expect(convertValue('potassium', 6.2, unit, 'mmol/L')).toBe(6.2);
+  },
+);
+
 test.each([
+  ['hba1c', 50, 'mmol/mol Hb', 'mmol/mol', 50],
+  ['alt', 700, 'U/l 37°C', 'U/L', 700],
+  ['tsh', 12, 'mE/L', 'mIU/L', 12],
+  ['mch', 30, 'picogram/cell', 'pg', 30],
+  ['mcv', 88, 'femtolitres', 'fL', 88],
+  ['platelets', 0.4, 'Lakhs', '10^9/L', 40],
   ['hemoglobin', 13.5, 'gm%', 'g/L', 135],
   ['hemoglobin', 135, 'G/L', 'g/dL', 13.5],
   ['platelets', 2.45, 'Lakhs/cumm', '10^9/L', 245],

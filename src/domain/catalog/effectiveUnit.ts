@@ -1,17 +1,27 @@
 import { findBuiltInRange } from '@/domain/catalog/builtInRange';
+import { getMarkerPanel } from '@/domain/catalog/catalog';
+import type { ReferenceRange } from '@/domain/lab/grade';
 import type { Marker } from '@/domain/records';
 
-/** No laboratory's upper bound is this far from the built-in one, so it belongs to another test or unit. */
-export const CONTRADICTING_BOUND_FACTOR = 50;
+/** No laboratory's range, for any age, is separated from the usual one by this factor. */
+const CONTRADICTING_GAP_FACTOR = 3;
 
-function computeFactor(first: number, second: number): number {
-  return Math.max(first / second, second / first);
+/** Returns a range that shows the marker's usual magnitude in `unit`. It is not for grading. */
+function findUsualRange(code: string, unit: string): ReferenceRange | null {
+  // Hormone ranges differ a hundredfold with sex and age.
+  if (getMarkerPanel(code) === 'hormones') return null;
+  return findBuiltInRange(code.startsWith('glucose_') ? 'glucose_fasting' : code, unit, 'm');
 }
 
-/** Returns the factor (1 or more) between `value` and the built-in upper bound, or null when either is missing. */
+/** Returns the factor between two ranges, or 1 when they overlap. */
+function computeGapFactor(first: ReferenceRange, second: ReferenceRange): number {
+  return Math.max(1, (first.low ?? 0) / (second.high ?? Infinity), (second.low ?? 0) / (first.high ?? Infinity));
+}
+
+/** Returns the factor (1 or more) between `value` and the usual upper bound, or null when either is missing. */
 export function computeBoundFactor(code: string, unit: string, value: number | null | undefined): number | null {
-  const builtInHigh = findBuiltInRange(code, unit, 'm')?.high;
-  return value && builtInHigh ? computeFactor(value, builtInHigh) : null;
+  const usualHigh = findUsualRange(code, unit)?.high;
+  return value && usualHigh ? Math.max(value / usualHigh, usualHigh / value) : null;
 }
 
 /** Returns the unit in which a result is compared and charted: the printed one, with two exceptions. */
@@ -25,10 +35,14 @@ export function getEffectiveUnit({
   // A specific gravity printed without its point (1015) is a density in g/L.
   if (code === 'urine_specific_gravity' && value !== null && value >= 1000) return 'g/L';
   if (!value || !refLow || !refHigh) return unit;
+  const usualRange = findUsualRange(code, unit);
+  if (usualRange === null) return unit;
 
-  // In "Platelets 370 /µL, 150–450", value and range agree with each other but not with the unit, which lacks its 10³.
+  // In "Haemoglobin 13.5 g/L, 12–16", value and range agree with each other but not with the unit.
+  const printedRange = { low: refLow, high: refHigh };
+  const valueRange = { low: value, high: value };
   const isContradicted =
-    (computeBoundFactor(code, unit, refHigh) ?? 1) >= CONTRADICTING_BOUND_FACTOR &&
-    computeFactor(value, refHigh) < (computeBoundFactor(code, unit, value) ?? 1);
+    computeGapFactor(printedRange, usualRange) >= CONTRADICTING_GAP_FACTOR &&
+    computeGapFactor(valueRange, printedRange) < computeGapFactor(valueRange, usualRange);
   return isContradicted ? '' : unit;
 }

@@ -32,6 +32,16 @@ describe('names', () => {
     ['Blood urea', 'mg/dL', 'urea'],
     ['Blood urea nitrogen', 'mg/dL', 'bun'],
     ['TSH w/reflex to FT4', 'mIU/L', 'tsh'],
+    ['fP-Glucose', 'mmol/L', 'glucose_fasting'],
+    ['Creatinine, Random Urine', 'mg/dL', 'urine_creatinine'],
+    ['Creatinine (Ur)', 'mg/dL', 'urine_creatinine'],
+    ['Creatinine (spot)', 'mg/dL', 'urine_creatinine'],
+    ['GFR calculated abbreviated MDRD', 'mL/min', 'egfr'],
+    ['eGFR result (EPI)', 'mL/min', 'egfr'],
+    ['Serum adjusted calcium conc', 'mmol/L', 'calcium_adjusted'],
+    ['Serum non high density lipoprotein cholesterol level', 'mmol/L', 'non_hdl'],
+    ['血钾', 'mmol/L', 'potassium'],
+    ['血肌酐', 'µmol/L', 'creatinine'],
   ])('tells %j from similar names', (name, unit, expected) => {
     expect(resolveMarkerCode({ name, unit })).toBe(expected);
   });
@@ -66,6 +76,8 @@ describe('names', () => {
     ['Hemoglobin A2', '%'],
     ['Prothrombin time (control)', 's'],
     ['Albumin', 'mg/L'],
+    ['Vitamin D (D2)', 'ng/mL'],
+    ['LDL (size)', 'nm'],
     ['Ca++', 'mmol/L'],
     ['前白蛋白', 'g/L'],
   ])('gives %j in %j no catalog code', (name, unit) => {
@@ -99,6 +111,26 @@ describe('units and ranges', () => {
 
   test('recognises ionised calcium by its range', () => {
     expect(resolveMarkerCode({ name: 'Ca++', unit: 'mmol/L', refLow: 1.12, refHigh: 1.32 })).toBe('calcium_ionized');
+  });
+
+  test.each([
+    ['Glucose', 'mg/dL', 0, 15],
+    ['GLU', 'mmol/L', null, 2.8],
+    ['Creatinine', 'mg/dL', 20, 320],
+    ['Sodium', 'mmol/L', 40, 220],
+    ['Kalium (Vollblut)', 'mmol/L', 41, 50],
+    ['O2 saturation (venous)', '%', 60, 80],
+    ['WBC', '', 0, 5],
+  ])('takes %j in %j with the range %s to %s for another specimen’s test', (name, unit, refLow, refHigh) => {
+    expect(resolveMarkerCode({ name, unit, refLow, refHigh })).toMatch(/^custom:/);
+  });
+
+  test.each([
+    ['Hemoglobin', 'g/L', 12, 16, 'hemoglobin'],
+    ['Platelets', '/cumm', 1.5, 4.5, 'platelets'],
+    ['Glucose', 'mmol/L', 70, 100, 'glucose_random'],
+  ])('keeps the code of %j when only its unit %j is misprinted', (name, unit, refLow, refHigh, expected) => {
+    expect(resolveMarkerCode({ name, unit, refLow, refHigh })).toBe(expected);
   });
 
   test('does not take a urine cell count for a blood count', () => {

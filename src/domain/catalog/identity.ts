@@ -1,11 +1,13 @@
-import { isPlausibleScaleFactor } from '@/domain/catalog/conversion';
+import { listUnits } from '@/domain/catalog/catalog';
+import { convertValue, isPlausibleScaleFactor } from '@/domain/catalog/conversion';
 import type { MarkerDefinition } from '@/domain/catalog/definition';
-import { computeBoundFactor, CONTRADICTING_BOUND_FACTOR } from '@/domain/catalog/effectiveUnit';
+import { computeBoundFactor } from '@/domain/catalog/effectiveUnit';
 import { matchName } from '@/domain/catalog/nameMatching';
 import { detectSectionSpecimen, detectSpecimen, removeUrineWords, type Specimen } from '@/domain/catalog/specimen';
 import { foldText, splitNameWords, stemWord } from '@/domain/catalog/tokens';
 import { listScaleFactors, parseUnit } from '@/domain/catalog/units';
 import { classifyTextResult } from '@/domain/lab/textResult';
+import { findCriticalDirection } from '@/domain/lab/urgency';
 
 export interface PrintedRow {
   name: string;
@@ -25,6 +27,10 @@ const MISREAD_MICRO_FACTORS = [1e-6, 1e6];
 /** Laboratories' upper bounds for one marker lie within this factor of the built-in one. */
 const SIMILAR_BOUND_FACTOR = 3;
 const SAME_BOUND_FACTOR = 1.2;
+const MISPRINTED_UNIT_BOUND_FACTOR = 2.5;
+/** No laboratory's upper bound is this far from the built-in one, so it belongs to another test. */
+const CONTRADICTING_BOUND_FACTOR = 50;
+const BLOOD_CELL_CODES = ['wbc', 'rbc'];
 
 const PERCENT_NAME_PATTERN = /%|percent|百分|比率/;
 const COUNT_NAME_PATTERN = /#|\babs|\bcount|绝对|计数/;
@@ -112,9 +118,24 @@ function resolveCalciumCode(row: PrintedRow): string {
   return row.name.includes('++') ? createCustomCode(row) : 'calcium';
 }
 
+/** No laboratory calls a critical value normal: "Creatinine 20–320 mg/dL" is a urine test under no heading. */
+function isRangeImpossible(code: string, { unit, refLow, refHigh }: PrintedRow): boolean {
+  if (refLow === 0 && BLOOD_CELL_CODES.includes(code)) return true;
+  const [lowDirection, highDirection] = [refLow, refHigh].map((bound) =>
+    bound ? findCriticalDirection(code, bound, unit) : null,
+  );
+  const hasCriticalBounds = highDirection === 'low' || Boolean(lowDirection && highDirection);
+  // A range that fits another unit of the marker shows a misprinted unit, not another test.
+  const fitsOtherUnit = (listedUnit: string): boolean =>
+    convertValue(code, 1, unit, listedUnit) !== 1 &&
+    (computeBoundFactor(code, listedUnit, refHigh) ?? Infinity) <= MISPRINTED_UNIT_BOUND_FACTOR;
+  return hasCriticalBounds && !listUnits(code).some(fitsOtherUnit);
+}
+
 /** Returns the catalog code of a row. An unknown or ambiguous row gets a stable `custom:` code, never a guess. */
 export function resolveMarkerCode(row: PrintedRow): string {
   const [candidate, ...otherCandidates] = listCandidates(row);
   if (candidate === undefined || otherCandidates.length > 0) return createCustomCode(row);
-  return candidate.code === 'calcium' ? resolveCalciumCode(row) : candidate.code;
+  const code = candidate.code === 'calcium' ? resolveCalciumCode(row) : candidate.code;
+  return isRangeImpossible(code, row) ? createCustomCode(row) : code;
 }

@@ -5,7 +5,7 @@ export type Specimen = 'blood' | 'urine' | 'stool' | 'other';
 
 // 尿 means urine, except in the words for diabetes (糖尿病), urea (尿素) and uric acid (尿酸, but 尿酸碱度 is urine pH).
 const URINE_PATTERN =
-  /\b(urin[a-z]*|orina|harn|harn(status|sediment|befund)|moci?)\b|^u[-_]|尿(?!病|素|酸(?!碱))(液|常规|沉渣|干化学?)?/g;
+  /\b(urin[a-z]*|ur(?=\))|(?<=\()spot|orina|harn|harn(status|sediment|befund)|moci?)\b|^u[-_]|尿(?!病|素|酸(?!碱))(液|常规|沉渣|干化学?)?/g;
 
 const SPECIMEN_PATTERNS: [Specimen, RegExp][] = [
   ['urine', URINE_PATTERN],

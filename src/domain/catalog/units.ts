@@ -16,6 +16,8 @@ const WHOLE_UNITS: Spelling[] = [
   [/^(%|percent|vol%|%cv|%ngsp|%(of)?(total)?hg?b)$/, 'percent', 1],
   [/^‰$/, 'percent', 0.1],
   [/^f\/l$/, 'volume', 1e-15],
+  // A count in lakhs is always per µL.
+  [/^(lakh|lac)s?$/, 'count/volume', 1e11],
   [/^m[il1]\/min/, 'filtration', 1],
   [/^m[il1]\/s/, 'filtration', 60],
   [/^mm(\/|in|at)?([il1](st)?)?h(rs?|our)?$/, 'sedimentation', 1],
@@ -31,32 +33,33 @@ const WHOLE_UNITS: Spelling[] = [
 
 /** Numerators and denominators. The first capture group, if any, is a metric prefix. */
 const TERMS: Spelling[] = [
-  [/^([munp]?)g(?:ms?|r)?$/, 'mass', 1],
-  [/^([munpf]?)m[o0][il1]$/, 'substance', 1],
+  [/^([munp]?)g(?:ms?|r|rams?)?$/, 'mass', 1],
+  [/^([munpf]?)m[o0][il1]e?s?$/, 'substance', 1],
   [/^(m)(?:eq|val)$/, 'charge', 1],
-  [/^([kmu]?)(?:[il1]?u|ui|ie|units?)$/, 'activity', 1],
+  [/^([kmu]?)(?:[il1]?u|ui|i?e|units?)$/, 'activity', 1],
   [/^([un])kat$/, 'activity', 6e7],
-  [/^([dmunpf]?)[il1]$/, 'volume', 1],
+  [/^([dmunpf]?)(?:[il1]|li?tr?s?|lit(?:re|er)s?)$/, 'volume', 1],
   [/^100ml$/, 'volume', 0.1],
   [/^(?:um3|u3|cuum)$/, 'volume', 1e-15],
   [/^$/, 'count', 1],
   [/^(?:k|th|thou|thous|thousands?|tsd|mil|mila|miles|bin|x?1000)$/, 'count', 1e3],
   [/^(?:lakhs?|lacs?)$/, 'count', 1e5],
   [/^(?:m|mil|mill|millions?|mio|millones|milioni|milyon)$/, 'count', 1e6],
-  [/^(?:g|giga|gpt)$/, 'count', 1e9],
+  [/^(?:g|giga|gpt|bil|billions?)$/, 'count', 1e9],
   [/^(?:t|tera|tpt)$/, 'count', 1e12],
 ];
 
-/** Matches `x10^9`, `10E9`, `10*9`, `10⁹` and the `109` that OCR makes of it, after `normalizeUnit`. */
-const POWER_OF_TEN_PATTERN = /^[x×*]?10[e*~]*(3|4|5|6|9|12)$/;
+/** Matches `x10^9`, `10E9`, `E9`, `10*9`, `10⁹` and the `109` that OCR makes of it, after `normalizeUnit`. */
+const POWER_OF_TEN_PATTERN = /^[x×*]?(?:10[e*~]*|e)(3|4|5|6|9|12)$/;
 
 export function normalizeUnit(unit: string): string {
   return unit
     .normalize('NFKC')
     .toLowerCase()
     .replace(/\bper\b/, '/')
-    .replace(/[\s.,()[\]^]|calc|cells?|个|alb(umin)?|crea(t(inine?)?)?/g, '')
+    .replace(/[\s.,()[\]^]|calc|(?<=mol ?)hg?b|37 ?° ?c?|\/?cells?|个|alb(umin)?|crea(t(inine?)?)?/g, '')
     .replace(/μ|micro|mc(?=[gliu])/g, 'u')
+    .replace(/deci|milli(?!on)|nano|pico|femto/g, (prefix) => prefix.charAt(0))
     .replace(/\/?(cumm|cmm|mm3|mmc)$/, '/ul')
     .replace(/(gm?s?)%$/, '$1/dl');
 }

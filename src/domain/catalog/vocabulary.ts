@@ -1,11 +1,11 @@
 /** Words that never tell one marker from another: specimens, fillers, kinds of quantity and methods. */
 export const IGNORED_WORDS = `
   serum plasma blood whole venous edta fluoride serique sanguin sang suero serico serica sangre siero sierico sangue blut
-  total totale totales totali totaux gesamt level value test count number quantitative quant estimation assay
+  total totale totales totali totaux gesamt level result value test count number quantitative quant estimation assay
   calculated calc cal estimated est measured automated auto berechnet calcule calculado calcolato estime estimado
   absolute abs absolut absolu absoluto assoluti percent percentage relative recuento numeration conta wert
   of in the to by if using de del des du la di della en im
-  method ifcc ngsp dcct hplc ia ise clia eclia cmia ckd epi mdrd 2009 2021 nih friedewald westergren wintrobe modified
+  method ifcc ngsp dcct hplc ia ise clia eclia cmia ckd epi mdrd abbreviated 2009 2021 nih friedewald westergren wintrobe modified
   jaffe enzymatic kinetic hexokinase photometry impedance standardised standardized aligned electrical flow cytometry
   spectrophotometry photometric colorimetric colorimetry turbidimetry immunoturbidimetry immunoturbidimetric
   nephelometry chemiluminescence immunoassay elisa microscopy microscopic dipstick diazo reaction biuret bcg urease
@@ -56,7 +56,7 @@ export const QUALIFIER_PATTERN = new RegExp(
     /\b(free|frei|lib[er]|non|un[a-z]+ed|(in)?dire[ckt]t|conjug|ioni|[ck]orr|adj|bioavail|reverse|uptake)/,
     /\b(fast|nuchtern|jeun|ayun|digiun|post|pre\b|pp|after|o?gtt|gct|load|evening|pm\b|peak|mean|average|glyc)/,
     /\b(fo?etal|neonat|cord|nucleated|immature|atypical|reactive|band|large|small|oxidi[sz]|particle|remnant|micro(?!sc))/,
-    /\b(control|random|idl\b|ester|intracell|heat|peg\b|macro|monomer|cystatin)/,
+    /\b(control|random|idl\b|ester|intracell|heat|peg\b|macro|monomer|cystatin|size|d2\b)/,
     /\b(bone|pancrea|placent|arterial|mb\b|a[12]|alpha|beta|gamma|cd ?\d|hs\b|sensitiv|retic|african|black)/,
     /\d\s*(st|nd|rd)?\s*-?(h|hrs?|hours?|mins?|minutes?)\b|1[.,] ?25|^\W*[a-z]\W*$/,
     /游[离離]|比值|抗[体體]|小[时時]|空腹|[餐饭飯][前后後]|直接|[间間]接|同工酶/,

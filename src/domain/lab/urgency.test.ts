@@ -90,8 +90,15 @@ test('applies no limit without a unit', () => {
   expect(getUrgency('glucose_fasting', 90, '')).toBe('none');
 });
 
-test('applies no limit when value and range both contradict the unit', () => {
-  const marker = buildAssessedMarker({ code: 'platelets', value: 260, unit: '/uL', refLow: 150, refHigh: 400 });
+test.each([
+  ['platelets', 260, '/uL', 150, 400],
+  ['hemoglobin', 13.5, 'g/L', 12, 16],
+  ['hemoglobin', 135, 'g/dL', 120, 160],
+  ['glucose_random', 95, 'mmol/L', 70, 140],
+  ['calcium', 9.4, 'mmol/L', 8.6, 10.2],
+  ['hba1c', 36, '%', 20, 42],
+])('applies no limit to %s %d %s, whose range %d–%d contradicts the unit too', (code, value, unit, refLow, refHigh) => {
+  const marker = buildAssessedMarker({ code, value, unit, refLow, refHigh });
 
   expect(marker.assessment).toMatchObject({ grade: 'normal', urgency: 'none' });
 });
@@ -100,4 +107,10 @@ test('applies the limit when only the range contradicts the unit', () => {
   const marker = buildAssessedMarker({ code: 'potassium', value: 6.5, unit: 'mmol/L', refLow: 350, refHigh: 510 });
 
   expect(marker.assessment.urgency).toBe('critical');
+});
+
+test('applies the limit with a range that is only unusually low', () => {
+  const marker = buildAssessedMarker({ code: 'ferritin', value: 8, unit: 'ng/mL', refLow: 6, refHigh: 24 });
+
+  expect(marker.assessment.urgency).toBe('consultation_required');
 });

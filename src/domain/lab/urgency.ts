@@ -5,12 +5,15 @@ import { compareMeasurement, type Direction, type Grade, type Measurement } from
 
 export type Urgency = 'none' | 'consultation_required' | 'critical';
 
-interface UrgencyInput extends Measurement {
+interface LimitInput extends Measurement {
   code: string;
   unit: string;
+  isChild: boolean;
+}
+
+interface UrgencyInput extends LimitInput {
   grade: Grade | null;
   direction: Direction | null;
-  isChild: boolean;
   isInfant: boolean;
 }
 
@@ -22,7 +25,7 @@ export function getHighestUrgency(urgencies: Urgency[]): Urgency {
   return urgencies.includes('consultation_required') ? 'consultation_required' : 'none';
 }
 
-function isLimitReached(limit: Limit, { code, value, comparator, unit, isChild }: UrgencyInput): boolean {
+function isLimitReached(limit: Limit, { code, value, comparator, unit, isChild }: LimitInput): boolean {
   if (limit.ageGroup === (isChild ? 'adult' : 'child')) return false;
 
   const threshold = selectUnitEntry(code, limit.threshold, unit);
@@ -36,6 +39,13 @@ function isLimitReached(limit: Limit, { code, value, comparator, unit, isChild }
 
 function getLimitDirection(limit: Limit): Direction {
   return limit.operator === '>=' ? 'high' : 'low';
+}
+
+/** Returns the side on which `value` is critical for an adult, or null when it is not. */
+export function findCriticalDirection(code: string, value: number, unit: string): Direction | null {
+  const input = { code, value, unit, comparator: null, isChild: false };
+  const limit = findDefinition(code)?.criticalLimits?.find((candidate) => isLimitReached(candidate, input));
+  return limit ? getLimitDirection(limit) : null;
 }
 
 /** Returns how soon a numeric result needs a doctor. An in-range or ungraded value can reach a limit too. */

@@ -48,7 +48,7 @@ export const CBC_MARKERS: MarkerFacts[] = [
       fr: ['hémoglobine'],
       es: ['hemoglobina'],
       it: ['emoglobina'],
-      zh: ['血红蛋白', '血红蛋白浓度', '血色素'],
+      zh: ['血红蛋白', '血红蛋白浓度', '血色素', '血红蛋白量'],
     },
     units: { 'g/L': 1, 'g/dL': 10, 'mmol/L': 16.11 },
     ranges: { 'g/L': { f: [120, 160], m: [130, 180] } },

@@ -7,7 +7,7 @@ export const GLUCOSE_MARKERS: MarkerFacts[] = [
     name: 'Fasting glucose',
     loinc: '1558-6',
     aliases: {
-      en: ['fasting blood sugar', 'FBS', 'FBG', 'FPG', 'glucose F', 'fasting glucose F'],
+      en: ['fasting blood sugar', 'FBS', 'FBG', 'FPG', 'glucose F', 'fasting glucose F', 'fP-glucose', 'fS-glucose'],
       de: ['Nüchternglukose', 'Nüchternblutzucker', 'Glukose nüchtern'],
       fr: ['glycémie à jeun'],
       es: ['glucosa en ayunas', 'glucosa basal'],

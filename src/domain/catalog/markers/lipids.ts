@@ -97,7 +97,7 @@ export const LIPIDS_MARKERS: MarkerFacts[] = [
     name: 'Non-HDL cholesterol',
     loinc: '43396-1',
     aliases: {
-      en: ['non-HDL', 'non-HDL-C'],
+      en: ['non-HDL', 'non-HDL-C', 'non high-density lipoprotein cholesterol'],
       de: ['Nicht-HDL-Cholesterin'],
       fr: ['cholestérol non-HDL'],
       es: ['colesterol no HDL'],

@@ -59,7 +59,7 @@ export const LIVER_MARKERS: MarkerFacts[] = [
     name: 'GGT',
     loinc: '2324-2',
     aliases: {
-      en: ['GGTP', 'gamma GT', 'gamma GTP', 'gamma-glutamyl transpeptidase', 'gamma-glutamyl transferase'],
+      en: ['GGTP', 'gamma GT', 'gamma GTP', 'gamma-glutamyl transpeptidase', 'gamma-glutamyl transferase', 'r-GT'],
       es: ['gamma glutamil transferasa'],
       it: ['gamma glutamil transferasi'],
       zh: ['谷氨酰转肽酶', 'γ-谷氨酰转肽酶', '谷氨酰转移酶', 'γ-谷氨酰转移酶', 'γ-谷氨酰基转移酶'],

@@ -52,7 +52,7 @@ export const URINE_MARKERS: MarkerFacts[] = [
     code: 'urine_albumin',
     name: 'Urine albumin',
     aliases: {
-      en: ['microalbumin', 'microalbuminuria', 'mALB'],
+      en: ['microalbumin', 'microalbuminuria', 'mALB', 'random urine albumin', 'random urine microalbumin'],
       de: ['Mikroalbumin'],
       fr: ['microalbuminurie'],
       es: ['microalbúmina'],
@@ -66,6 +66,7 @@ export const URINE_MARKERS: MarkerFacts[] = [
     code: 'urine_creatinine',
     name: 'Urine creatinine',
     aliases: {
+      en: ['random urine creatinine', 'spot urine creatinine'],
       de: ['Kreatinin im Urin'],
       fr: ['créatininurie'],
       es: ['creatinina en orina'],
@@ -87,6 +88,7 @@ export const URINE_MARKERS: MarkerFacts[] = [
         'microalbumin/creatinine ratio',
         'ALB/creatinine ratio',
         'urine albumin / creatinine ratio',
+        'albumin/creatinine ratio, random urine',
       ],
       de: ['Albumin/Kreatinin-Quotient'],
       fr: ['rapport albumine/créatinine'],

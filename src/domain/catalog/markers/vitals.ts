@@ -66,7 +66,7 @@ export const VITALS_MARKERS: MarkerFacts[] = [
     name: 'Oxygen saturation',
     loinc: '59408-5',
     aliases: {
-      en: ['SpO2', 'O2 saturation', 'pulse oximetry', 'blood oxygen'],
+      en: ['SpO2', 'O2 saturation', 'pulse oximetry', 'blood oxygen', 'O2 sat'],
       de: ['Sauerstoffsättigung'],
       fr: ['saturation en oxygène'],
       es: ['saturación de oxígeno'],

@@ -158,7 +158,8 @@ export const URINE_TEXTS: Record<string, MarkerText> = {
       causes:
         'High blood sugar is the main reason, and some diabetes medicines cause it on purpose. A blood test tells more.',
       adultCauses: 'It is also common in pregnancy.',
-      lifestyle: 'Swap sweet drinks for water until blood sugar has been checked.',
+      lifestyle:
+        'Swap sweet drinks for water until blood sugar has been checked. For a child, that check should be the same day.',
       warningSigns: 'strong thirst, frequent urination, or getting thinner without trying',
       emergencySigns: 'vomiting with drowsiness or deep, fast breathing',
     },
