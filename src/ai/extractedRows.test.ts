@@ -1,6 +1,7 @@
 import type { Sex } from '@/domain/records';
 import { isUnparsedLine } from '@/domain/review/rowStatus';
 import { getRowCode } from '@/domain/review/rowCode';
+import { listMarkerContents } from '@/domain/review/rowParsing';
 import { buildExtractedMarker, MISREAD_POTASSIUM } from '@test/review';
 
 import { convertToRows } from './extractedRows';
@@ -23,6 +24,13 @@ test('keeps the printed value, with the suggested one beside it', () => {
   expect(convertMarkers([MISREAD_POTASSIUM])).toMatchObject([
     { fields: { value: '42' }, extraction: { suggestedValue: '4.2' } },
   ]);
+});
+
+test('saves the expected "Negative" of a dipstick result that is printed as a number', () => {
+  const rows = convertMarkers([
+    { name: 'Urine glucose', value: 500, refLow: null, refHigh: null, rangeText: 'Negative' },
+  ]);
+  expect(listMarkerContents(rows)).toMatchObject([{ value: 500, expectedText: 'Negative' }]);
 });
 
 test('keeps a comparator and the printed precision', () => {

@@ -1,4 +1,5 @@
 import type { components } from '@/api/generated/schema';
+import { classifyTextResult } from '@/domain/lab/textResult';
 import type { Sex } from '@/domain/records';
 import {
   applyRangeForSex,
@@ -18,7 +19,9 @@ interface RowContext {
 }
 
 function convertToRow(marker: ExtractedMarker, index: number, { sex, pageFileNames }: RowContext): ReviewRow {
-  const expectedText = marker.textValue === null ? null : marker.rangeText;
+  // A dipstick can report a number where "Negative" is expected.
+  const expectsText = marker.textValue !== null || classifyTextResult(marker.rangeText ?? '') === 'negative';
+  const expectedText = expectsText ? marker.rangeText : null;
   const fields = convertToFields({
     ...marker,
     name: marker.name.slice(0, MAX_LENGTHS.name),

@@ -45,6 +45,12 @@ test('does not advise more water with reduced kidney function', () => {
   expect(getAdvice({ waterMl: 800, steps: 7000 }, { markers })).toContain('Steps average');
 });
 
+test('does not advise more water with low sodium that has no urgency', () => {
+  const markers = [buildAssessedMarker({ code: 'sodium', value: 132, unit: 'mmol/L' })];
+
+  expect(getAdvice({ waterMl: 800, steps: 7000 }, { markers })).toContain('Steps average');
+});
+
 test('puts medical advice before habits with a critical result', () => {
   const markers = [buildAssessedMarker({ code: 'potassium', value: 7, unit: 'mmol/L' })];
 

@@ -9,8 +9,13 @@ const STEPS_PER_MINUTE = 100;
 /** With an urgent result for one of these codes, drinking more can be harmful. */
 const FLUID_SENSITIVE_CODES = new Set(['egfr', 'creatinine', 'sodium']);
 
+/** Water lowers sodium further, so any low sodium counts. */
 export function isFluidSensitive(latestMarkers: AssessedMarker[]): boolean {
-  return latestMarkers.some(({ code, assessment }) => FLUID_SENSITIVE_CODES.has(code) && assessment.urgency !== 'none');
+  return latestMarkers.some(
+    ({ code, assessment }) =>
+      (FLUID_SENSITIVE_CODES.has(code) && assessment.urgency !== 'none') ||
+      (code === 'sodium' && assessment.direction === 'low'),
+  );
 }
 
 export function countMissingPoints(part: VitalityPart): number {

@@ -27,6 +27,8 @@ export interface Assessment {
   differsFromExpected: boolean;
   /** Whether the member was under 18 on the report date. */
   isChild: boolean;
+  /** Whether the member was under 1 on the report date. */
+  isInfant: boolean;
 }
 
 export type DatedMarker = Marker & {
@@ -43,6 +45,7 @@ type MarkerResult = Pick<
   'code' | 'value' | 'comparator' | 'textValue' | 'unit' | 'refLow' | 'refHigh' | 'expectedText'
 >;
 type Demographics = Pick<Member, 'sex' | 'birthDate'>;
+type AgeGroup = Pick<Assessment, 'isChild' | 'isInfant'>;
 type RangeSelection = Pick<Assessment, 'range' | 'rangeSource' | 'ungradedReason'>;
 
 export const ADULT_AGE_YEARS = 18;
@@ -60,7 +63,7 @@ function selectRange(marker: MarkerResult, sex: Sex, isChild: boolean): RangeSel
   return { range, rangeSource: 'built_in', ungradedReason: null };
 }
 
-function assessTextResult(marker: MarkerResult, isChild: boolean): Assessment {
+function assessTextResult(marker: MarkerResult, ageGroup: AgeGroup): Assessment {
   // The catalog's "Negative" would be misleading beside a count such as "0-2".
   const isClassified = classifyTextResult(marker.textValue ?? '') !== null;
   const builtInText = isClassified ? findDefinition(marker.code)?.expectedText : undefined;
@@ -76,7 +79,7 @@ function assessTextResult(marker: MarkerResult, isChild: boolean): Assessment {
     isUsuallyHarmless: false,
     expectedText,
     differsFromExpected: isUnexpectedText(marker.textValue ?? '', expectedText ?? ''),
-    isChild,
+    ...ageGroup,
   };
 }
 
@@ -90,12 +93,12 @@ function isUnexpectedDipstickValue({ code, value, comparator, expectedText }: Ma
 export function assessMarker(marker: MarkerResult, member: Demographics, reportDate: LocalDate): Assessment {
   const { code, value, comparator } = marker;
   const ageYears = computeAgeYears(member.birthDate, reportDate);
-  const isChild = ageYears < ADULT_AGE_YEARS;
-  if (value === null) return assessTextResult(marker, isChild);
+  const ageGroup = { isChild: ageYears < ADULT_AGE_YEARS, isInfant: ageYears < 1 };
+  if (value === null) return assessTextResult(marker, ageGroup);
 
   const definition = findDefinition(code);
   const unit = getEffectiveUnit(marker);
-  const { range, rangeSource, ungradedReason } = selectRange(marker, member.sex, isChild);
+  const { range, rangeSource, ungradedReason } = selectRange(marker, member.sex, ageGroup.isChild);
   const digitCount = rangeSource === 'built_in' ? definition?.rangeFractionDigitCount : undefined;
   const gradedValue = digitCount === undefined ? value : roundToDecimals(value, digitCount);
   const grading = range && gradeMeasurement({ value: gradedValue, comparator }, range);
@@ -107,10 +110,10 @@ export function assessMarker(marker: MarkerResult, member: Demographics, reportD
     range,
     rangeSource,
     ungradedReason: range !== null && grade === null ? 'inconclusive_comparator' : ungradedReason,
-    ...computeUrgency({ code, value, comparator, unit, grade, direction, isChild, isInfant: ageYears < 1 }),
+    ...computeUrgency({ code, value, comparator, unit, grade, direction, ...ageGroup }),
     isUsuallyHarmless: direction === definition?.harmlessDirection,
     expectedText: marker.expectedText,
     differsFromExpected: range === null && isUnexpectedDipstickValue(marker),
-    isChild,
+    ...ageGroup,
   };
 }

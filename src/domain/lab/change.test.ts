@@ -22,6 +22,21 @@ test.each([
   expect(getChange({ ...GLUCOSE, value: previousValue }, { ...GLUCOSE, value }).kind).toBe(expected);
 });
 
+test.each([
+  [150, 80, 'further_out'],
+  [115, 80, 'further_out'],
+  [85, 80, 'not_comparable'],
+  [80, 115, 'improved'],
+])('classifies systolic %d then %d, where the range has no lower bound, as %s', (previousValue, value, expected) => {
+  const systolic = { code: 'systolic_bp', unit: 'mmHg' };
+
+  expect(getChange({ ...systolic, value: previousValue }, { ...systolic, value }).kind).toBe(expected);
+});
+
+test('does not call a fall from high to critically low glucose an improvement', () => {
+  expect(getChange({ ...GLUCOSE, value: 9 }, { ...GLUCOSE, value: 2.5 }).kind).toBe('further_out');
+});
+
 test('detects a large relative fall below a wide range', () => {
   const ferritin = { code: 'ferritin', unit: 'ng/mL', refLow: 24, refHigh: 307 };
 

@@ -1,4 +1,4 @@
-import type { AssessedMarker } from '@/domain/lab/assessment';
+import type { AssessedMarker, Assessment } from '@/domain/lab/assessment';
 import { computeDistance, computeRangeWidth, gradeMeasurement } from '@/domain/lab/grade';
 import { compareByDate, convertToUnitOf } from '@/domain/lab/history';
 import { classifyTextResult } from '@/domain/lab/textResult';
@@ -30,11 +30,23 @@ function classifyTextChange(marker: AssessedMarker, previous: AssessedMarker): C
   return isSameText || (isNegative && wasNegative) ? 'steady' : 'not_comparable';
 }
 
+/** A limit outranks the distance: systolic 150 then 80 enters the range (up to 120), but is no improvement. */
+function classifyLimitChange(current: Assessment, previous: Assessment): ChangeKind | null {
+  if (current.limitDirection === null) {
+    return current.grade === 'normal' && previous.limitDirection !== null ? 'improved' : null;
+  }
+  if (current.limitDirection === previous.limitDirection) return current.grade === 'normal' ? 'not_comparable' : null;
+  return current.limitDirection === previous.direction ? null : 'further_out';
+}
+
 /** Measures both values against the current range, so that a change of laboratory alone is not a change. */
 function classifyNumericChange(marker: AssessedMarker, previous: AssessedMarker): ChangeKind {
   const { grade, range } = marker.assessment;
   const previousValue = convertToUnitOf(previous, marker);
   if (marker.value === null || previousValue === null || grade === null || range === null) return 'not_comparable';
+
+  const limitChange = classifyLimitChange(marker.assessment, previous.assessment);
+  if (limitChange !== null) return limitChange;
 
   const previousGrading = gradeMeasurement({ value: previousValue, comparator: previous.comparator }, range);
   if (previousGrading === null) return 'not_comparable';

@@ -23,6 +23,28 @@ test('gives a child no advice about alcohol, smoking, weight loss or pregnancy',
   expect(listAllParts({ birthDate: '2018-01-01' }).filter((part) => adultTopicPattern.test(part))).toEqual([]);
 });
 
+describe('an infant', () => {
+  const INFANT = { birthDate: '2026-05-20' };
+
+  test('gets no advice about solid food, drinks or exercise', () => {
+    const advice = CATALOG.flatMap(({ code }) =>
+      [9, 15, 21].map((value) => getExplanation({ code, value, refLow: 10, refHigh: 20 }, INFANT).lifestyle),
+    );
+
+    expect(advice.filter((text) => /beans|nuts|drink|exercise/i.test(text))).toEqual([]);
+  });
+
+  test('with high bilirubin is not told that it is often harmless', () => {
+    const explanation = getExplanation({ code: 'bilirubin_total', value: 19, unit: 'mg/dL', refHigh: 12 }, INFANT);
+
+    expect(Object.values(explanation).join(' ')).not.toContain('harmless');
+  });
+});
+
+test('does not let a value just short of critical wait for days', () => {
+  expect(getExplanation({ code: 'sodium', value: 121, unit: 'mmol/L' }).seeDoctor).toContain('call today');
+});
+
 test('never addresses the reader as the patient', () => {
   expect(listAllParts().filter((part) => /\byour?\b/i.test(part))).toEqual([]);
 });
@@ -60,6 +82,8 @@ test.each([
   ['2+', 'Sugar is spilling'],
   ['Negative', 'as expected'],
   ['See note', 'does not judge'],
+  ['Not done', 'does not judge'],
+  ['No sample received', 'does not judge'],
 ])('explains urine glucose %j', (textValue, expected) => {
   expect(getExplanation({ code: 'urine_glucose', textValue }).meaning).toContain(expected);
 });

@@ -1,7 +1,8 @@
 import type { DirectionText, MarkerText } from '@/domain/catalog/definition';
 import { findMarkerText } from '@/domain/catalog/markerTexts';
 import type { AssessedMarker, Assessment } from '@/domain/lab/assessment';
-import { UNEXPECTED_RESULT_TEXT, UNGRADED_TEXT, UNKNOWN_MARKER_TEXT } from '@/domain/lab/generalTexts';
+import { INFANT_TEXT, UNEXPECTED_RESULT_TEXT, UNGRADED_TEXT, UNKNOWN_MARKER_TEXT } from '@/domain/lab/generalTexts';
+import { CRITICAL_NOTES } from '@/domain/lab/notes';
 import { classifyTextResult } from '@/domain/lab/textResult';
 
 export interface Explanation {
@@ -11,19 +12,19 @@ export interface Explanation {
   seeDoctor: string;
 }
 
+type ExplainedMarker = Pick<AssessedMarker, 'code' | 'textValue' | 'assessment'>;
+
 export function joinSentences(...sentences: (string | false | null | undefined)[]): string {
   return sentences.filter(Boolean).join(' ');
 }
 
 /** The timing comes from the assessment and never from the marker's text, so it always agrees with the banner. */
 function describeTiming({ urgency, grade, isUsuallyHarmless }: Assessment, warningSigns: string): string {
-  if (urgency === 'critical') {
-    return 'Check the number against the report. If it is right and no doctor has seen it, get medical advice now.';
-  }
+  if (urgency === 'critical') return CRITICAL_NOTES.lab;
   if (urgency === 'consultation_required') {
     return isUsuallyHarmless
       ? 'This is far enough from the range to show a doctor promptly, even though it is usually harmless.'
-      : `See a doctor promptly: book a visit this week. Go sooner with ${warningSigns}.`;
+      : `See a doctor promptly: if none has seen this result, call today and ask how soon to come. Go sooner with ${warningSigns}.`;
   }
   if (grade === 'mild' || isUsuallyHarmless) return `Mention it at the next visit. Go sooner with ${warningSigns}.`;
   if (grade === 'moderate') return `Book a visit in the next few weeks. Go sooner with ${warningSigns}.`;
@@ -60,8 +61,7 @@ function explainExpectedResult(text: MarkerText, verdict: string): Explanation {
   };
 }
 
-/** Returns the four-part explanation that is available offline, for any result. */
-export function getBuiltInExplanation(marker: Pick<AssessedMarker, 'code' | 'textValue' | 'assessment'>): Explanation {
+function explainResult(marker: ExplainedMarker): Explanation {
   const { assessment } = marker;
   const catalogText = findMarkerText(marker.code);
   const text = catalogText ?? UNKNOWN_MARKER_TEXT;
@@ -79,4 +79,9 @@ export function getBuiltInExplanation(marker: Pick<AssessedMarker, 'code' | 'tex
   const { numericMeaning, textMeaning, ...generalParts } = UNGRADED_TEXT;
   const verdict = assessment.ungradedReason === 'text_result' ? textMeaning : numericMeaning;
   return { ...generalParts, meaning: joinSentences(text.about, verdict) };
+}
+
+/** Returns the four-part explanation that is available offline, for any result. */
+export function getBuiltInExplanation(marker: ExplainedMarker): Explanation {
+  return { ...explainResult(marker), ...(marker.assessment.isInfant && INFANT_TEXT) };
 }

@@ -22,6 +22,13 @@ export const UNEXPECTED_RESULT_TEXT: DirectionText = {
   meaning: 'The result differs from the one that the report expects.',
 };
 
+/** Replaces the catalog's causes and advice, which assume solid food and drinks. Extra water can harm an infant. */
+export const INFANT_TEXT = {
+  causes:
+    'A baby’s results change quickly in the first year, and for other reasons than an older child’s. The baby’s doctor can say what applies.',
+  lifestyle: 'Keep to the usual feeds. Give a baby no extra water, salt or supplements unless a doctor says so.',
+};
+
 /** For a result that is neither known to be in range nor out of it. */
 export const UNGRADED_TEXT = {
   numericMeaning: 'Labkin cannot tell whether this result is low, in range or high.',

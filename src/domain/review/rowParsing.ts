@@ -61,7 +61,8 @@ function parseNumberFields(fields: RowFields, code: string): ParsedRow {
   if (value.status !== 'valid') return createResult([], errors);
 
   const { fractionDigitCount, comparator } = value;
-  const measurement = { value: value.value, fractionDigitCount, comparator, refLow, refHigh };
+  const expectedText = refLow === null && refHigh === null ? fields.expectedText.trim() || null : null;
+  const measurement = { value: value.value, fractionDigitCount, comparator, refLow, refHigh, expectedText };
   return createResult([{ ...createBlankMarker(fields, code), ...measurement }], errors);
 }
 

@@ -44,7 +44,7 @@ function describeMarker(marker: TrackedMarker, topic: Topic, data: AnswerData): 
   const name = formatInlineName(marker);
   const verb = /[a-z]s( %| \(.*)?$/.test(name) ? 'were' : 'was';
   const result = `${name} ${verb} **${formatMeasurement(marker)}** on ${formatDate(marker.reportDate, data)}`;
-  const hasExpectedText = assessment.expectedText !== null && !assessment.differsFromExpected;
+  const hasExpectedText = marker.value === null && assessment.expectedText !== null && !assessment.differsFromExpected;
   return joinSentences(
     hasExpectedText
       ? `${getPossessive(data)} ${result}. The expected result is “${assessment.expectedText}”.`
