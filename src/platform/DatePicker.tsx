@@ -6,6 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { parseLocalDate } from '@/domain/dates';
+import { MIN_BIRTH_DATE } from '@/domain/family/profileForm';
 import { radius, spacing } from '@/theme/metrics';
 import { createThemedStyles, useTheme } from '@/theme/useTheme';
 
@@ -26,7 +28,8 @@ function AndroidDatePicker({ mode, value, minimumDate, maximumDate, onConfirm, o
     DateTimePickerAndroid.open({
       mode,
       value,
-      minimumDate,
+      // With only a maximumDate, the dialog moves every selection before 1970 to 1 January 1970.
+      minimumDate: minimumDate ?? parseLocalDate(MIN_BIRTH_DATE),
       maximumDate,
       onValueChange: (_event, date) => onConfirm(date),
       onDismiss: onCancel,
@@ -34,7 +37,8 @@ function AndroidDatePicker({ mode, value, minimumDate, maximumDate, onConfirm, o
   );
   useEffect(() => {
     openDialog();
-  }, []);
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
   return null;
 }
 
@@ -45,7 +49,7 @@ function IosDatePicker({ label, value, onConfirm, onCancel, ...pickerProps }: Da
   const [selectedDate, setSelectedDate] = useState(value);
   return (
     <Modal transparent animationType="fade" onRequestClose={onCancel}>
-      <View style={styles.backdrop}>
+      <View onAccessibilityEscape={onCancel} style={styles.backdrop}>
         <View style={[styles.panel, { paddingBottom: insets.bottom + spacing.lg }]}>
           <Row justify="space-between">
             <Button label="Cancel" variant="text" size="small" onPress={onCancel} />
