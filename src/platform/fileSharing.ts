@@ -1,8 +1,10 @@
-import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
+
+import { pickDocuments } from './documentPicker';
+import { deleteTemporaryFiles, getTemporaryFile } from './temporaryFiles';
 
 export interface PickedFile {
   byteCount: number;
@@ -16,49 +18,37 @@ export interface FileSharing {
   sharePdf(fileName: string, html: string): Promise<void>;
   /** Returns null when the user cancels. */
   pickFile(): Promise<PickedFile | null>;
-  /** Deletes the copies that exports and pickers left in the cache directory. */
-  deleteTemporaryFiles(): Promise<void>;
+  /** Deletes the copies that exports and pickers left in the cache directory, or only those older than a timestamp. */
+  deleteTemporaryFiles(modifiedBefore?: number): Promise<void>;
 }
-
-const EXPORT_DIRECTORY_NAME = 'exports';
-const TEMPORARY_DIRECTORY_NAMES = [EXPORT_DIRECTORY_NAME, 'DocumentPicker', 'ImagePicker', 'ImageManipulator', 'Print'];
 
 // iOS ignores the CSS page margin, and Android ignores this option.
 const PDF_MARGINS = { top: 36, right: 36, bottom: 36, left: 36 };
 
-// The file outlives the share sheet, because on Android the receiving app reads it later.
-function getExportFile(fileName: string): File {
-  const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
-  directory.create({ idempotent: true });
-  return new File(directory, fileName);
-}
-
+// A shared file outlives the share sheet, because on Android the receiving app reads it later.
 export const expoFileSharing: FileSharing = {
   async shareMessage(message) {
     await Share.share({ message });
   },
   async shareJson(fileName, json) {
-    const file = getExportFile(fileName);
+    const file = getTemporaryFile(fileName);
     file.write(json);
     await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
   },
   async sharePdf(fileName, html) {
-    const { uri } = await printToFileAsync({ html, margins: PDF_MARGINS });
-    const file = getExportFile(fileName);
-    await new File(uri).move(file, { overwrite: true });
+    // Expo Go on Android does not let the app move or share the file that expo-print writes.
+    const { base64 } = await printToFileAsync({ html, margins: PDF_MARGINS, base64: true });
+    if (!base64) throw new Error('printToFileAsync returned no content with base64=true');
+    const file = getTemporaryFile(fileName);
+    file.write(base64, { encoding: 'base64' });
     await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
   },
   async pickFile() {
     // No type filter: mail and chat apps store a JSON attachment under arbitrary MIME types.
-    const asset = (await getDocumentAsync({ copyToCacheDirectory: true })).assets?.[0];
+    const [asset] = await pickDocuments();
     if (!asset) return null;
     const file = new File(asset.uri);
     return { byteCount: file.size, readText: () => file.text() };
   },
-  async deleteTemporaryFiles() {
-    for (const name of TEMPORARY_DIRECTORY_NAMES) {
-      const directory = new Directory(Paths.cache, name);
-      if (directory.exists) directory.delete();
-    }
-  },
+  deleteTemporaryFiles,
 };

@@ -1,4 +1,3 @@
-import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import {
   getCameraPermissionsAsync,
@@ -13,6 +12,7 @@ import { Linking } from 'react-native';
 
 import type { PickedPage } from '@/domain/review/uploads';
 
+import { pickDocuments } from './documentPicker';
 import { encodeJpeg } from './jpegEncoding';
 
 /** The camera, photo library and file picker. Each returns no pages when the user cancels. */
@@ -33,7 +33,7 @@ export interface PagePicker {
   deleteTemporaryFile(uri: string): void;
 }
 
-// Both pickers copy a content:// or ph:// selection into the cache directory and return its file:// URI.
+// The image picker copies a content:// or ph:// selection into the cache directory and returns its file:// URI.
 function convertPhotos({ assets }: ImagePickerResult): PickedPage[] {
   return (assets ?? []).map(({ uri, mimeType, width, height }) => ({
     uri,
@@ -55,9 +55,8 @@ export const expoPagePicker: PagePicker = {
     return convertPhotos(await launchImageLibraryAsync({ mediaTypes: 'images', ...options }));
   },
   async pickFiles() {
-    const type = ['application/pdf', 'image/*'];
-    const { assets } = await getDocumentAsync({ type, multiple: true, copyToCacheDirectory: true });
-    return (assets ?? []).map(({ uri, name, mimeType }) => ({
+    const assets = await pickDocuments({ type: ['application/pdf', 'image/*'], multiple: true });
+    return assets.map(({ uri, name, mimeType }) => ({
       uri,
       name,
       mimeType: mimeType ?? '',

@@ -16,6 +16,8 @@ import { watchAccountDeletion } from '@/sync/accountDeletion';
 import { startNudgeDelivery } from '@/sync/nudges';
 
 const AI_HANDLERS = [extractionHandler, explanationHandler, coachHandler];
+// A younger file can be a photo that awaits recovery, or an export that another app is still reading.
+const TEMPORARY_FILE_LIFETIME_MS = 24 * 60 * 60_000;
 
 function startPageCleanup({ database, services }: Runtime): () => void {
   void deleteUnreferencedPages(database, services.pageFiles);
@@ -33,6 +35,9 @@ export function BackgroundTasks(): null {
   useNotificationSchedule();
   useScanRecovery();
   useEffect(() => trackEvent('app_opened'), [trackEvent]);
+  useEffect(() => {
+    void runtime.services.fileSharing.deleteTemporaryFiles(Date.now() - TEMPORARY_FILE_LIFETIME_MS);
+  }, [runtime]);
   useEffect(() => {
     const stopFunctions = [
       startPageCleanup(runtime),
