@@ -14,7 +14,7 @@ export interface PageFiles {
 
 function getPageDirectory(): Directory {
   const directory = new Directory(Paths.document, 'pages');
-  directory.create({ idempotent: true });
+  directory.create({ idempotent: true, intermediates: true });
   return directory;
 }
 
