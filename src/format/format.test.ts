@@ -20,6 +20,15 @@ describe('numbers', () => {
     expect(loadFormatters(locale).formatNumber(1750.5)).toBe(expected);
   });
 
+  test('rounds a half up although Intl rounds it to even, as Hermes does on iOS', () => {
+    const { formatNumber } = loadFormatters('en-GB');
+    jest
+      .mocked(Intl.NumberFormat)
+      .mockImplementation((_, options) => new NumberFormat('en-GB', { ...options, roundingMode: 'halfEven' }));
+
+    expect(formatNumber(6.25, 1)).toBe('6.3');
+  });
+
   test('keeps a trailing zero in a fixed format', () => {
     expect(loadFormatters('en-GB').formatFixed(7, 1)).toBe('7.0');
   });

@@ -1,3 +1,5 @@
+import { roundToDecimals } from '@/domain/numbers';
+
 const MINUS_SIGN = '\u2212';
 
 // Constructing an Intl.NumberFormat crosses into native code on Hermes, so instances are reused.
@@ -11,14 +13,19 @@ function getFormatter(minimumFractionDigits: number, maximumFractionDigits: numb
   return formatter;
 }
 
+// Hermes on iOS rounds a half to even, so 6.25 would read 6.2 there and 6.3 on Android.
+function formatRounded(value: number, minFractionDigits: number, maxFractionDigits: number): string {
+  return getFormatter(minFractionDigits, maxFractionDigits).format(roundToDecimals(value, maxFractionDigits));
+}
+
 /** Formats `value` with digit grouping and without trailing zeros. */
 export function formatNumber(value: number, maxFractionDigits = 2): string {
-  return getFormatter(0, maxFractionDigits).format(value);
+  return formatRounded(value, 0, maxFractionDigits);
 }
 
 /** Formats `value` with exactly `fractionDigitCount` digits after the decimal separator. */
 export function formatFixed(value: number, fractionDigitCount: number): string {
-  return getFormatter(fractionDigitCount, fractionDigitCount).format(value);
+  return formatRounded(value, fractionDigitCount, fractionDigitCount);
 }
 
 /** Formats `value` with a plus or minus sign. A value that rounds to zero has no sign. */
