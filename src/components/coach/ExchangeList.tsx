@@ -44,6 +44,8 @@ export function ExchangeList({ exchanges, footer, onOldestReached }: ExchangeLis
     <FlatList
       ref={listRef}
       inverted
+      // Android cannot select the text of a row that clipping has detached.
+      removeClippedSubviews={false}
       data={exchanges}
       renderItem={renderExchange}
       ListHeaderComponent={

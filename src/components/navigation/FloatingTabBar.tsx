@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useRouter } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -21,6 +21,9 @@ const tabs: { routeName: string; label: string; icon: IconName; selectedIcon: Ic
   { routeName: 'settings', label: 'Settings', icon: 'settings-outline', selectedIcon: 'settings' },
 ];
 
+// VoiceOver announces tabs only inside a `tabbar`, a role that Android rejects.
+const tabListProps: ViewProps = Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
+
 export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
@@ -36,7 +39,7 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactE
       />
       {/* The shadow is on its own view because the pill clips its blur. */}
       <View style={styles.pillShadow}>
-        <View role="tablist" style={styles.pill}>
+        <View {...tabListProps} style={styles.pill}>
           <TranslucentFill color="tabBar" />
           {tabs.map(({ routeName, label, icon, selectedIcon }) => {
             const isSelected = routeName === selectedRouteName;

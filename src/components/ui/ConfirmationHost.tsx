@@ -11,21 +11,31 @@ import { type ConfirmationRequest, resolveConfirmation, useConfirmationRequest }
 import { useOverlay } from './overlayStack';
 import { Text } from './Text';
 
+function cancelConfirmation(): void {
+  resolveConfirmation(false);
+}
+
 /** Renders the dialog for `requestConfirmation`. */
 export function ConfirmationHost(): ReactElement | null {
   const request = useConfirmationRequest();
-  useEffect(() => () => resolveConfirmation(false), []);
+  useEffect(() => cancelConfirmation, []);
   return request && <ConfirmationDialog request={request} />;
 }
 
 function ConfirmationDialog({ request }: { request: ConfirmationRequest }): ReactElement {
   const { title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive } = request;
   const styles = useStyles();
-  useOverlay(() => resolveConfirmation(false));
+  useOverlay(cancelConfirmation);
 
   return (
     <Animated.View entering={FadeIn.duration(150)} style={[StyleSheet.absoluteFill, styles.scrim]}>
-      <View role="alertdialog" aria-modal aria-label={title} style={styles.dialog}>
+      <View
+        role="alertdialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={cancelConfirmation}
+        style={styles.dialog}
+      >
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.text}>
           <Text role="heading" variant="heading">
             {title}
@@ -38,7 +48,7 @@ function ConfirmationDialog({ request }: { request: ConfirmationRequest }): Reac
             variant={isDestructive ? 'destructive' : 'primary'}
             onPress={() => resolveConfirmation(true)}
           />
-          <Button label={cancelLabel} variant="neutral" onPress={() => resolveConfirmation(false)} />
+          <Button label={cancelLabel} variant="neutral" onPress={cancelConfirmation} />
         </Column>
       </View>
     </Animated.View>

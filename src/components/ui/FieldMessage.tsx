@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Text } from './Text';
+import { useIosAnnouncement } from './useIosAnnouncement';
 
 export interface FieldMessageProps {
   error?: string | null;
@@ -9,6 +10,7 @@ export interface FieldMessageProps {
 
 /** The line under a field: its error if it has one, otherwise its hint. */
 export function FieldMessage({ error, hint }: FieldMessageProps): ReactElement | null {
+  useIosAnnouncement(error);
   if (error) {
     return (
       <Text role="alert" aria-live="polite" variant="caption" color="severe">

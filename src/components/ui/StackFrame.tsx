@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 
+import { BackInterceptor } from './BackInterceptor';
 import { HeaderTitle } from './HeaderTitle';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
@@ -21,7 +22,7 @@ export interface StackFrameOptions {
   footer?: ReactNode;
   /** Where the back button leads when the screen was opened by a deep link. */
   fallbackHref?: Href;
-  /** Replaces the back button's navigation. */
+  /** Replaces going back, whether by the back button, a swipe or Android's back button. */
   onBack?: () => unknown;
 }
 
@@ -44,6 +45,7 @@ export function StackFrame({
 
   return (
     <View style={[styles.screen, { paddingTop: safeArea.top }]}>
+      {onBack && <BackInterceptor onBack={onBack} />}
       <Row gap={0} style={styles.header}>
         <IconButton
           label="Back"

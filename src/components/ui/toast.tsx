@@ -1,6 +1,7 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import type { ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Toast from 'react-native-root-toast';
 
 import { radius, spacing } from '@/theme/metrics';
@@ -46,6 +47,8 @@ function replaceToast(message: string, icon: IconName, duration: number): void {
     position: POSITION,
     opacity: 1,
     shadow: false,
+    // The library misses a keyboard that is already open, so ToastContent follows the keyboard itself.
+    keyboardAvoiding: false,
     containerStyle: { padding: 0, backgroundColor: 'transparent' },
   });
   AccessibilityInfo.announceForAccessibility(message);
@@ -54,12 +57,14 @@ function replaceToast(message: string, icon: IconName, duration: number): void {
 function ToastContent({ message, icon }: { message: string; icon: IconName }): ReactElement {
   const styles = useStyles();
   return (
-    <Row style={styles.toast}>
-      <Icon name={icon} color="onInverse" size={18} />
-      <Text variant="subheadStrong" color="onInverse">
-        {message}
-      </Text>
-    </Row>
+    <KeyboardStickyView>
+      <Row style={styles.toast}>
+        <Icon name={icon} color="onInverse" size={18} />
+        <Text variant="subheadStrong" color="onInverse">
+          {message}
+        </Text>
+      </Row>
+    </KeyboardStickyView>
   );
 }
 

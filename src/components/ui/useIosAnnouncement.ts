@@ -1,0 +1,9 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
+
+/** Has VoiceOver read `text` whenever it changes. `aria-live` does that only on Android. */
+export function useIosAnnouncement(text: string | null | undefined): void {
+  useEffect(() => {
+    if (text && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
+  }, [text]);
+}
