@@ -163,7 +163,7 @@ test('pages through the weekly recap and returns to the overview', async ({ open
   const { page } = await openDevice({ seeds: [createOwner({ logs })], isOnline: false });
 
   await pressButton(page, 'Weekly recap');
-  for (const title of ['Up 15 points', 'Water', '3 days in a row', 'Maya’s steps']) {
+  for (const title of ['Up 15 points', 'Water', '3 days in a row', 'For Maya']) {
     await expect(page.getByRole('heading', { name: title })).toBeVisible();
     await pressButton(page, /^(Next|Done)$/);
   }

@@ -42,6 +42,6 @@ export function RecapPage({ overline, title, message, icon, color, body }: Recap
 }
 
 const styles = StyleSheet.create({
-  halo: { padding: 14, borderRadius: radius.pill },
-  illustration: { marginBottom: spacing.sm },
+  halo: { width: 72, height: 72, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
+  illustration: { width: 100, height: 100, marginBottom: spacing.sm },
 });

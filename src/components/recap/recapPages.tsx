@@ -109,11 +109,11 @@ function buildSuggestionPage(suggestion: Recap['suggestion'], units: BodyUnits):
   const { week, part } = suggestion;
   return {
     ...header,
-    title: `${formatPossessive(week.member.name)} ${part.name}`,
+    title: `For ${week.member.name}`,
     message: composeAdvice(week.vitality, week.latestMarkers, units),
     body: (
       <ListGroup>
-        <RecapRow member={week.member} value={`${formatPartPoints(part)} points`}>
+        <RecapRow member={week.member} value={`${HABIT_LABELS[part.name]}, ${formatPartPoints(part)} points`}>
           <ProgressBar label={formatPartLabel(part)} fraction={part.goalRatio} color={dataColors[part.name]} />
         </RecapRow>
       </ListGroup>

@@ -23,10 +23,10 @@ export async function loadLogEditor(
 ): Promise<LogEditorData | null> {
   const member = await getMember(session, memberId);
   if (!member) return null;
-  return {
-    member,
-    date,
-    sourceLog: (await getLatestLog(session, memberId, date)) ?? (await getLatestLog(session, memberId, today)),
-    scoreLogs: await listLogs(session, memberId, shiftDate(today, 1 - SCORE_INPUT_DAY_COUNT), today),
-  };
+  const scoreLogs = await listLogs(session, memberId, shiftDate(today, 1 - SCORE_INPUT_DAY_COUNT), today);
+  const sourceLog =
+    scoreLogs.filter((log) => log.date <= date).at(-1) ??
+    (await getLatestLog(session, memberId, date)) ??
+    (await getLatestLog(session, memberId, today));
+  return { member, date, sourceLog, scoreLogs };
 }
