@@ -5,14 +5,16 @@ import { listMembers } from '@/storage/repositories/members';
 import { openTestConnection, OWNER } from '@test/database';
 
 import { seedMembers } from '../../dev/samples/seed';
-import { openExpoDatabase } from './sqlite';
+import { createDatabaseOpener } from './sqlite';
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
 
 const finalizeAsync = jest.fn();
+const openInNewProcess = () => createDatabaseOpener()();
 
 beforeEach(async () => {
+  jest.clearAllMocks();
   const connection = await openTestConnection();
   jest.mocked(openDatabaseAsync).mockResolvedValue({
     execAsync: connection.executeScript,
@@ -27,21 +29,28 @@ beforeEach(async () => {
 });
 
 test('keeps a member when the migrated database is opened again', async () => {
-  await (await openExpoDatabase()).write((transaction) => seedMembers(transaction, [OWNER]));
+  await (await openInNewProcess()).write((transaction) => seedMembers(transaction, [OWNER]));
 
-  const reopenedDatabase = await openExpoDatabase();
+  const reopenedDatabase = await openInNewProcess();
 
   expect(await reopenedDatabase.read(listMembers)).toMatchObject([{ name: OWNER.name }]);
 });
 
+test('returns the same database when the app mounts again', async () => {
+  const openDatabase = createDatabaseOpener();
+
+  expect(await openDatabase()).toBe(await openDatabase());
+  expect(openDatabaseAsync).toHaveBeenCalledTimes(1);
+});
+
 test('overwrites deleted rows', async () => {
-  const database = await openExpoDatabase();
+  const database = await openInNewProcess();
 
   expect(await database.read((session) => session.values(sql`PRAGMA secure_delete`))).toEqual([[1]]);
 });
 
 test('reports a statement’s own error when finalizing it fails too', async () => {
-  const database = await openExpoDatabase();
+  const database = await openInNewProcess();
   finalizeAsync.mockRejectedValueOnce(new Error('finalizeAsync has been rejected'));
 
   const query = database.read((session) => session.values(sql`select * from missing`));

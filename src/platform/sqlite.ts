@@ -21,10 +21,22 @@ function createConnection(sqlite: SQLiteDatabase): SqlConnection {
   };
 }
 
-export async function openExpoDatabase(): Promise<Database> {
-  const connection = createConnection(await openDatabaseAsync('labkin.db'));
-  // Overwrites deleted rows, so that deleted health data does not stay readable in the file.
-  await connection.executeScript('PRAGMA secure_delete = ON');
-  await migrateDatabase(connection, Object.values(migrationBundle.migrations));
-  return createDatabase(connection, { getTime: () => Date.now(), createId: randomUUID });
+/**
+ * Returns a function that opens and migrates the database once. The app mounts again when Android recreates its
+ * activity, and expo-sqlite closes the native connection when any one of its handles is garbage collected.
+ */
+export function createDatabaseOpener(): () => Promise<Database> {
+  let connection: SqlConnection | undefined;
+  let database: Database | undefined;
+  return async function openDatabase() {
+    if (database) return database;
+    connection ??= createConnection(await openDatabaseAsync('labkin.db'));
+    // Overwrites deleted rows, so that deleted health data does not stay readable in the file.
+    await connection.executeScript('PRAGMA secure_delete = ON');
+    await migrateDatabase(connection, Object.values(migrationBundle.migrations));
+    database = createDatabase(connection, { getTime: () => Date.now(), createId: randomUUID });
+    return database;
+  };
 }
+
+export const openExpoDatabase = createDatabaseOpener();
