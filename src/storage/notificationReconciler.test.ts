@@ -14,8 +14,8 @@ async function createDevice() {
   const database = await createTestDatabase([{ ...OWNER, id: MEMBER_ID }]);
   await database.write((transaction) => saveSingleReminder(transaction, REMINDER));
   const notifications = createFakeNotifications();
-  async function reconcileAt(time: string) {
-    await reconcileNotifications(database, notifications, () => new Date(`${TODAY}T${time}`).getTime());
+  async function reconcileAt(time: string, options?) {
+    await reconcileNotifications(database, notifications, () => new Date(`${TODAY}T${time}`).getTime(), options);
     return notifications.listScheduled();
   }
   return { database, notifications, reconcileAt };
@@ -36,6 +36,15 @@ test('schedules an unchanged reminder once', async () => {
   await reconcileAt('12:01');
 
   expect(notifications.scheduleNotification).toHaveBeenCalledTimes(1);
+});
+
+test('schedules an unchanged reminder again with reschedulesAll', async () => {
+  const { notifications, reconcileAt } = await createDevice();
+
+  await reconcileAt('12:00');
+  await reconcileAt('12:01', { reschedulesAll: true });
+
+  expect(notifications.scheduleNotification).toHaveBeenCalledTimes(2);
 });
 
 test('does not schedule a time that has passed', async () => {

@@ -19,6 +19,7 @@ export async function reconcileNotifications(
   database: Database,
   notifications: Notifications,
   getTime: () => number,
+  { reschedulesAll = false } = {},
 ): Promise<void> {
   const today = toLocalDate(new Date(getTime()));
   const planned = planNotifications(await database.read((session) => loadPlanInput(session, today)), today);
@@ -32,7 +33,7 @@ export async function reconcileNotifications(
 
   if (!(await notifications.hasPermission())) return;
   for (const notification of planned) {
-    const isUpToDate = scheduledTitles.get(notification.id) === notification.title;
+    const isUpToDate = !reschedulesAll && scheduledTitles.get(notification.id) === notification.title;
     if (!isUpToDate && notification.triggerTime >= getTime() + MIN_LEAD_TIME_MS) {
       await notifications.scheduleNotification(notification);
     }
