@@ -39,6 +39,12 @@ beforeEach(() => {
   render(<BirthDatePicker />);
 });
 
+test('passes dates at noon, so that a different UTC offset cannot change the day', () => {
+  const options = Platform.OS === 'android' ? getDialogOptions() : screen.getByLabelText('Birth date').props;
+
+  expect([options.value.getHours(), options.maximumDate.getHours()]).toEqual([12, 12]);
+});
+
 if (Platform.OS === 'android') {
   test('confirms the date that the dialog reports', () => {
     getDialogOptions().onValueChange({}, BIRTH_DATE);

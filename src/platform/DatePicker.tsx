@@ -1,4 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { setHours } from 'date-fns';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Modal, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -73,7 +74,25 @@ function IosDatePicker({ label, value, onConfirm, onCancel, ...pickerProps }: Da
   );
 }
 
-export const DatePicker = Platform.OS === 'android' ? AndroidDatePicker : IosDatePicker;
+const NativeDatePicker = Platform.OS === 'android' ? AndroidDatePicker : IosDatePicker;
+
+// Before 1970 Hermes and the system can differ on the UTC offset, which would move a midnight to another date.
+function moveToNoon(date: Date): Date {
+  return setHours(date, 12);
+}
+
+export function DatePicker(props: DatePickerProps): ReactNode {
+  const { mode, value, minimumDate, maximumDate } = props;
+  if (mode === 'time') return <NativeDatePicker {...props} />;
+  return (
+    <NativeDatePicker
+      {...props}
+      value={moveToNoon(value)}
+      minimumDate={minimumDate && moveToNoon(minimumDate)}
+      maximumDate={maximumDate && moveToNoon(maximumDate)}
+    />
+  );
+}
 
 const useStyles = createThemedStyles(({ colors }) => ({
   backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
