@@ -59,8 +59,6 @@ class BatchResolver:
             change = self._restrict_nudge(change, current)
         if change.type is RecordType.MEMBER and self.members[change.id].organizer_id != self.account_id:
             change = keep_relation(change, current)
-        if change.type is RecordType.MEMBER:
-            change = self._restrict_profile(change, current)
         if not change.supersedes(current):
             return
         if change.type is RecordType.MEMBER and change.is_deleted and not self._can_delete_member(change):
@@ -119,13 +117,6 @@ class BatchResolver:
         if self.members[change.member_id].linked_account_id != self.account_id:
             raise ForbiddenChangeError("only the recipient can update a nudge")
         return replace(change, payload=current.payload | {"deliveredAt": change.payload["deliveredAt"]})
-
-    def _restrict_profile(self, change: RecordState, current: RecordState | None) -> RecordState:
-        """`relation` describes the member from the organizer's side, so the linked account cannot change it."""
-        is_organizer = self.members[change.id].organizer_id == self.account_id
-        if is_organizer or current is None or current.payload is None or change.payload is None:
-            return change
-        return replace(change, payload=change.payload | {"relation": current.payload["relation"]})
 
     def _can_delete_member(self, tombstone: RecordState) -> bool:
         if self.members[tombstone.id].organizer_id != self.account_id:
