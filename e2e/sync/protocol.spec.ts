@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { eq } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
 
 import { shiftDate } from '@/domain/dates';
 import { eraseDatabase } from '@/storage/eraseDatabase';
@@ -85,17 +86,49 @@ test('completes a download whose pages separate markers from their later-edited 
   expect(await newPhone.database.read((session) => listLatestMarkers(session, records[ldl.memberId]))).toHaveLength(3);
 });
 
-test('keeps the page images of a report that another phone moved', async () => {
-  const { first, second, ldl } = await createSyncedPhones();
-  const [, mum] = await readRows(first.database, 'member');
-  const page = { fileName: 'page.jpg', reportId: ldl.reportId, memberId: ldl.memberId, sortIndex: 0 };
-  await second.database.write((transaction) => transaction.insert(reportPages).values(page));
-  const reportId = await first.database.write((transaction) => moveReport(transaction, ldl.reportId, mum.id));
+test.describe('the page images of a report', () => {
+  /** Members download in id order, so the second phone receives Maya's records before Mum's. */
+  async function scanMumsReportOnSecondPhone() {
+    const [mayaId, mumId] = [randomUUID(), randomUUID()].sort();
+    const { first, second, ldl } = await createSyncedPhones([
+      { ...OWNER, id: mayaId },
+      { ...MUM, id: mumId, reports: MAYA.reports },
+    ]);
+    const page = { fileName: 'page.jpg', reportId: ldl.reportId, memberId: mumId, sortIndex: 0 };
+    await second.database.write((transaction) => transaction.insert(reportPages).values(page));
+    const readPages = () => second.database.read((session) => session.select().from(reportPages));
+    return { first, second, mayaId, mumId, reportId: ldl.reportId, readPages };
+  }
 
-  for (const client of [first, second]) await runSync(client);
+  test('follow a move on another phone', async () => {
+    const { first, second, mayaId, reportId, readPages } = await scanMumsReportOnSecondPhone();
+    const movedId = await first.database.write((transaction) => moveReport(transaction, reportId, mayaId));
 
-  const pages = await second.database.read((session) => session.select().from(reportPages));
-  expect(pages).toMatchObject([{ reportId, memberId: mum.id }]);
+    for (const client of [first, second]) await runSync(client);
+
+    expect(await readPages()).toMatchObject([{ reportId: movedId, memberId: mayaId }]);
+  });
+
+  test('follow two moves on another phone', async () => {
+    const { first, second, mayaId, mumId, reportId, readPages } = await scanMumsReportOnSecondPhone();
+    const movedId = await first.database.write((transaction) => moveReport(transaction, reportId, mayaId));
+    first.device.clockErrorMs = 60_000;
+    const returnedId = await first.database.write((transaction) => moveReport(transaction, movedId, mumId));
+
+    for (const client of [first, second]) await runSync(client);
+
+    expect(await readPages()).toMatchObject([{ reportId: returnedId, memberId: mumId }]);
+  });
+
+  test('follow a move on another phone that then deletes the former member', async () => {
+    const { first, second, mayaId, mumId, reportId, readPages } = await scanMumsReportOnSecondPhone();
+    const movedId = await first.database.write((transaction) => moveReport(transaction, reportId, mayaId));
+    await first.database.write((transaction) => deleteRecords(transaction, 'member', [mumId]));
+
+    for (const client of [first, second]) await runSync(client);
+
+    expect(await readPages()).toMatchObject([{ reportId: movedId, memberId: mayaId }]);
+  });
 });
 
 test('uploads clean records again when the sync epoch changes', async () => {

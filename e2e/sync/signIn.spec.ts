@@ -126,3 +126,29 @@ for (const [keepsRecords, expected] of [
     expect(await describeAccount(credentials)).toEqual(expected);
   });
 }
+
+test('keeps a member of the account that was restored and deleted on a phone before its first sign-in', async () => {
+  const { credentials, client: oldPhone } = await createSyncedPhone([MAYA, DAD]);
+  const newPhone = await createSyncClient(credentials);
+  await transferBackup(oldPhone, newPhone);
+  const [, dad] = await readRows(newPhone.database, 'member');
+  await newPhone.database.write((transaction) => deleteRecords(transaction, 'member', [dad.id]));
+
+  await runSync(newPhone);
+
+  expect(await describeAccount(credentials)).toEqual(['Dad parent 1', 'Maya self 1']);
+  expect(await readRecords(newPhone.database)).toEqual(await readRecords(oldPhone.database));
+});
+
+test('duplicates nothing when data that was added to a second account returns to the first', async () => {
+  const { credentials, client } = await createSyncedPhone([MAYA]);
+  const expected = await readRecords(client.database);
+
+  for (const nextCredentials of [await createAccount(), credentials]) {
+    await client.account.getState().saveCredentials(nextCredentials);
+    await client.database.write((transaction) => adoptForeignData(transaction, nextCredentials.userId));
+    await runSync(client);
+  }
+
+  expect(await readRecords(client.database)).toEqual(expected);
+});

@@ -1,4 +1,4 @@
-import type { Member } from './records';
+import { memberSchema, type Member } from './records';
 
 type Profile = Member & { isOwn: boolean; linkedUserId?: string | null };
 
@@ -39,4 +39,25 @@ export function findMemberPairs(incomingMembers: Profile[], existingMembers: Pro
 /** Returns the pairs to merge, given the ids of the incoming members that the user confirmed. */
 export function selectMergedPairs(pairs: MemberPair[], confirmedIds: readonly string[]): MemberPair[] {
   return pairs.filter(({ incoming, isCertain }) => isCertain || confirmedIds.includes(incoming.id));
+}
+
+function joinQuestions(source: string, destination: string): string {
+  const lines = destination ? destination.split('\n') : [];
+  const newLines = source.split('\n').filter((line) => line && !lines.includes(line));
+  return [...lines, ...newLines].join('\n').slice(0, memberSchema.shape.doctorQuestions.maxLength ?? undefined);
+}
+
+/** Returns the optional details of two profiles of one person. `destination` wins where both have a value. */
+export function mergeProfileDetails(source: Member, destination: Member): Partial<Member> {
+  return {
+    heightCm: destination.heightCm ?? source.heightCm,
+    sleepGoalHours: destination.sleepGoalHours ?? source.sleepGoalHours,
+    waterGoalMl: destination.waterGoalMl ?? source.waterGoalMl,
+    stepsGoal: destination.stepsGoal ?? source.stepsGoal,
+    // A goal can be off for a medical reason, such as a fluid restriction.
+    hasWaterGoal: destination.hasWaterGoal && source.hasWaterGoal,
+    hasStepsGoal: destination.hasStepsGoal && source.hasStepsGoal,
+    nextCheckupDate: destination.nextCheckupDate ?? source.nextCheckupDate,
+    doctorQuestions: joinQuestions(source.doctorQuestions, destination.doctorQuestions),
+  };
 }

@@ -1,6 +1,6 @@
 import type { RecordType } from '@/domain/records';
 import type { Transaction } from '@/storage/database';
-import { moveReportPages } from '@/storage/records/copy';
+import { movePagesToCopies, moveReportPages } from '@/storage/records/copy';
 import { moveMemberData } from '@/storage/records/moveMember';
 import { getRowsById, getTombstonesById, matchAny, putRows, putTombstones } from '@/storage/records/rows';
 import {
@@ -10,7 +10,7 @@ import {
   type RecordRow,
   type Tombstone,
 } from '@/storage/records/tables';
-import { memberAccess, restoredRecords } from '@/storage/schema/sync';
+import { memberAccess, restoredRecords, syncCursors } from '@/storage/schema/sync';
 
 import { createCleanFields, type RemoteRecord } from './protocol';
 import { holdDeletion } from './restoredRecords';
@@ -44,9 +44,19 @@ async function prepareFinalDeletion(
   type: 'member' | 'report',
   record: RemoteRecord,
 ): Promise<boolean> {
-  if (!record.movedToMemberId) return !(await holdDeletion(transaction, type, record));
-  if (type === 'member') await moveMemberData(transaction, record.id, record.movedToMemberId, 'dirty');
-  else await moveReportPages(transaction, record.id, record.movedToMemberId);
+  const { id, movedToMemberId } = record;
+  if (!movedToMemberId) {
+    // The server erases the tombstones of the reports that were moved away before their member was deleted.
+    if (type === 'member') await movePagesToCopies(transaction, id);
+    return !(await holdDeletion(transaction, type, record));
+  }
+  if (type === 'report') {
+    await moveReportPages(transaction, id, movedToMemberId);
+    return true;
+  }
+  await moveMemberData(transaction, id, movedToMemberId, 'dirty');
+  // If the destination has been unlinked since, its cursor makes the server name the copy.
+  await transaction.insert(syncCursors).values({ memberId: movedToMemberId, version: 0 }).onConflictDoNothing();
   return true;
 }
 
@@ -56,7 +66,8 @@ async function applyTombstones(transaction: Transaction, type: RecordType, recor
   const rows = await getRowsById(transaction, type, ids);
   const tombstones = await getTombstonesById(transaction, ids);
   const appliedTombstones: Tombstone[] = [];
-  for (const record of records) {
+  // Oldest first, so that unsynced data follows a record that was moved twice.
+  for (const record of [...records].sort((left, right) => left.updatedAt - right.updatedAt)) {
     const { id, memberId, movedToMemberId } = record;
     const isApplicable = hasFinalTombstone(type)
       ? await prepareFinalDeletion(transaction, type, record)

@@ -1,11 +1,13 @@
 import { eq, gt, sql } from 'drizzle-orm';
 
+import { deriveCopyId } from '@/domain/ids';
 import type { Session, Transaction } from '@/storage/database';
 import { moveMemberData, redirectMember, replaceMemberId } from '@/storage/records/moveMember';
 import { COPIED_TYPES } from '@/storage/records/copy';
 import { mergeRecords } from '@/storage/records/merge';
-import { eraseRows, getRowsById } from '@/storage/records/rows';
+import { getRowsById, getTombstonesById } from '@/storage/records/rows';
 import { recordTables } from '@/storage/records/tables';
+import { getOwnMember } from '@/storage/repositories/members';
 import { getSyncState, updateSyncState } from '@/storage/repositories/syncState';
 import { tombstones } from '@/storage/schema/records';
 import { syncCursors } from '@/storage/schema/sync';
@@ -42,10 +44,13 @@ async function moveLostMember(transaction: Transaction, userId: string, entry: L
   const rows = await getRowsById(transaction, 'member', [memberId, movedToMemberId]);
   const [member, copy] = [rows.get(memberId), rows.get(movedToMemberId)];
   await transaction.delete(syncCursors).where(eq(syncCursors.memberId, memberId));
-  if (!member) return eraseRows(transaction, 'member', [memberId]);
-  // A backup restored before signing in can hold a member whose id belongs to another account.
-  if (member.remoteVersion === 0) return replaceMemberId(transaction, member, userId);
-  if (member.isDirty && copy) {
+  if ((await getTombstonesById(transaction, [memberId])).has(memberId)) return;
+  // The server has no copy when the member came from a backup, or its link was lost in a database restore.
+  if (member && (member.remoteVersion === 0 || movedToMemberId === deriveCopyId(userId, memberId))) {
+    const isOwn = (await getOwnMember(transaction))?.id === memberId;
+    return replaceMemberId(transaction, { ...member, relation: isOwn ? 'self' : member.relation }, userId);
+  }
+  if (member?.isDirty && copy) {
     await mergeRecords(transaction, 'member', [{ ...member, id: copy.id, relation: copy.relation }]);
   }
   await moveMemberData(transaction, memberId, movedToMemberId, 'dirty');

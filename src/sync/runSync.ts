@@ -1,3 +1,5 @@
+import { eq } from 'drizzle-orm';
+
 import type { AccountStore } from '@/api/accountStore';
 import { TIMEOUTS_MS, type Api } from '@/api/client';
 import { ApiError } from '@/api/errors';
@@ -6,6 +8,7 @@ import type { Database, Session, Transaction } from '@/storage/database';
 import { eraseDatabase } from '@/storage/eraseDatabase';
 import { listMembers } from '@/storage/repositories/members';
 import { getSyncState, updateSyncState } from '@/storage/repositories/syncState';
+import { tombstones } from '@/storage/schema/records';
 
 import { applyResponse, getCursors } from './applyResponse';
 import { sendQueuedNudges } from './nudges';
@@ -39,6 +42,8 @@ async function claimDatabase(transaction: Transaction, userId: string): Promise<
     if ((await listMembers(transaction)).length > 0) return false;
     await eraseDatabase(transaction);
   }
+  // Deleting a restored member on a phone without an account must not erase that member from the account.
+  await transaction.update(tombstones).set({ isDirty: false }).where(eq(tombstones.type, 'member'));
   await updateSyncState(transaction, { userId });
   return true;
 }

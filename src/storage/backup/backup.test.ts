@@ -9,7 +9,7 @@ import { createSampleFamily } from '../../../dev/samples/sampleFamily';
 import { eraseDatabase } from '../eraseDatabase';
 import { deleteRecords, updateRecord } from '../records/changes';
 import { moveReport } from '../records/copy';
-import { listMembers } from '../repositories/members';
+import { createMember, listMembers } from '../repositories/members';
 import { createReport } from '../repositories/reports';
 import { updateSyncState } from '../repositories/syncState';
 import { createBackup } from './createBackup';
@@ -160,6 +160,46 @@ describe('restore', () => {
 
     expect(await readRows(database, 'member')).toHaveLength(2);
     expect(await readRecords(database)).toEqual(expected);
+  });
+
+  test.each([
+    ['signed out', null],
+    ['signed in', randomUUID()],
+  ])('keeps the details of both owner profiles on a phone that is %s', async (_description, userId) => {
+    const fileDetails = { heightCm: 168, sleepGoalHours: 8, hasWaterGoal: false };
+    const phoneDetails = { stepsGoal: 6000, nextCheckupDate: '2026-09-01' };
+    const text = await exportFile(await createTestDatabase([{ ...OWNER, ...fileDetails, doctorQuestions: 'Iron?' }]));
+    const database = await createTestDatabase([{ ...OWNER, ...phoneDetails, doctorQuestions: 'Statins?' }]);
+    await database.write((transaction) => updateSyncState(transaction, { userId }));
+
+    await restoreFile(database, text);
+
+    const [owner] = await readRows(database, 'member');
+    expect(owner).toMatchObject({ ...fileDetails, ...phoneDetails });
+    expect(owner.doctorQuestions.split('\n').sort()).toEqual(['Iron?', 'Statins?']);
+  });
+
+  test('duplicates nothing when a backup returns from a phone that merged one of its members', async () => {
+    const { database, dad, text } = await createExportedFamily();
+    const otherPhone = await createTestDatabase([{ ...DAD, relation: 'self', reports: [] }]);
+    const [otherOwner] = await readRows(otherPhone, 'member');
+    await restoreFile(otherPhone, text, { mergedMemberIds: [dad.id] });
+    const expected = await readRecords(database);
+
+    await restoreFile(database, await exportFile(otherPhone), { mergedMemberIds: [otherOwner.id] });
+
+    expect(await readRecords(database)).toEqual(expected);
+  });
+
+  test('brings back the reports of a deleted member that is merged with the profile that replaced it', async () => {
+    const { database, dad, text } = await createExportedFamily();
+    await database.write((transaction) => deleteRecords(transaction, 'member', [dad.id]));
+    const newDad = await database.write((transaction) => createMember(transaction, DAD));
+    const [{ incoming }] = (await planFile(database, text)).memberPairs;
+
+    await restoreFile(database, text, { mergedMemberIds: [incoming.id] });
+
+    expect((await readRows(database, 'report')).filter(({ memberId }) => memberId === newDad.id)).toHaveLength(1);
   });
 
   test('lists a deleted member and a deleted report', async () => {

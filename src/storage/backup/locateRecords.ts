@@ -39,7 +39,9 @@ function followTombstones(tombstonesById: Map<string, Tombstone>, memberId: stri
     memberId = tombstone.movedToMemberId ?? replacementMemberId;
     reportId &&= deriveCopyId(memberId, reportId);
     path.memberIds.push(memberId);
-    path[tombstone.movedToMemberId ? 'wasMoved' : 'wasDeleted'] = true;
+    // A merge or move after a deletion shows that the user has already chosen to bring the record back.
+    path.wasDeleted = !tombstone.movedToMemberId;
+    path.wasMoved ||= !path.wasDeleted;
   }
   return path;
 }

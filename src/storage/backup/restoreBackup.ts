@@ -1,9 +1,11 @@
 import type { Backup } from '@/domain/backupFile';
-import { findMemberPairs, selectMergedPairs, type MemberPair } from '@/domain/duplicateMembers';
+import { findMemberPairs, mergeProfileDetails, selectMergedPairs, type MemberPair } from '@/domain/duplicateMembers';
 import type { Member, Relation, Report } from '@/domain/records';
 
 import type { Session, Transaction } from '../database';
+import { updateRecord } from '../records/changes';
 import { COPIED_TYPES } from '../records/copy';
+import { reuseExistingIds } from '../records/existingCopies';
 import { mergeRecords } from '../records/merge';
 import { mergeMembers, redirectMember } from '../records/moveMember';
 import { selectRows } from '../records/rows';
@@ -51,6 +53,7 @@ async function mergePair(transaction: Transaction, backup: Backup, { incoming, e
   const wasRestored = (await transaction.select().from(restoredRecords)).some(({ id }) => id === existing.id);
   const fileOwner = backup.records.member.find(({ id }) => id === incoming.id && id === backup.ownMemberId);
   if (!fileOwner || !existing.isOwn || userId !== null || wasRestored) {
+    await updateRecord(transaction, 'member', existing.id, mergeProfileDetails(incoming, existing));
     await redirectMember(transaction, incoming.id, existing.id);
     return;
   }
@@ -82,10 +85,9 @@ export async function restoreBackup(transaction: Transaction, backup: Backup, ch
   await mergeRecords(transaction, 'member', members);
 
   const memberIds = new Set((await listMembers(transaction)).map(({ id }) => id));
+  const copies = await reuseExistingIds<{ updatedAt: number }>(transaction, records);
   for (const type of COPIED_TYPES) {
-    const rows = records[type].filter(
-      (row) => memberIds.has(row.memberId) && !listFinalIds(type, row).some(isDeclined),
-    );
+    const rows = copies[type].filter((row) => memberIds.has(row.memberId) && !listFinalIds(type, row).some(isDeclined));
     await mergeRecords(transaction, type, rows);
   }
 

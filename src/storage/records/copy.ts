@@ -1,4 +1,4 @@
-import { and, eq, type SQL } from 'drizzle-orm';
+import { eq, type SQL } from 'drizzle-orm';
 
 import { deriveCopyId, deriveDailyLogId } from '@/domain/ids';
 
@@ -8,7 +8,6 @@ import { reportPages } from '../schema/reportDrafts';
 import { DeletedRecordError, deleteRecords } from './changes';
 import { mergeRecords, type TimestampedRecord } from './merge';
 import { getRowsById, selectRows } from './rows';
-import { recordTables } from './tables';
 
 // Moving a report, merging members, restoring and unlinking all copy records, since a record's member never changes.
 
@@ -17,9 +16,6 @@ export const COPIED_TYPES = ['dailyLog', 'report', 'marker', 'chatMessage'] as c
 
 export type CopiedType = (typeof COPIED_TYPES)[number];
 
-/** `dirty` applies when the server or another phone has already copied the synced records. */
-export type CopyScope = 'all' | 'dirty';
-
 /** Returns `record` as it is stored under the member `memberId`. */
 export function reassignRecord<Record extends TimestampedRecord<CopiedType>>(record: Record, memberId: string): Record {
   if ('date' in record) return { ...record, memberId, id: deriveDailyLogId(memberId, record.date) };
@@ -27,15 +23,13 @@ export function reassignRecord<Record extends TimestampedRecord<CopiedType>>(rec
   return 'reportId' in record ? { ...copy, reportId: deriveCopyId(memberId, record.reportId) } : copy;
 }
 
-export async function copyRecords(
+async function copyRecords(
   transaction: Transaction,
   type: CopiedType,
   condition: SQL,
-  { memberId, scope }: { memberId: string; scope: CopyScope },
+  memberId: string,
 ): Promise<void> {
-  const scopeCondition = scope === 'dirty' ? eq(recordTables[type].isDirty, true) : undefined;
-  const rows = await selectRows(transaction, type, and(condition, scopeCondition));
-  const copies = rows.map((row) => reassignRecord(row, memberId));
+  const copies = (await selectRows(transaction, type, condition)).map((row) => reassignRecord(row, memberId));
   await mergeRecords(transaction, type, copies);
 }
 
@@ -48,11 +42,22 @@ export async function moveReportPages(
   await transaction.update(reportPages).set({ memberId, reportId: copyId }).where(eq(reportPages.reportId, reportId));
 }
 
+/** Moves each page image of the member `sourceId` to the copy of its report, where another member has one. */
+export async function movePagesToCopies(transaction: Transaction, sourceId: string): Promise<void> {
+  const members = await selectRows(transaction, 'member');
+  const pages = await transaction.select().from(reportPages).where(eq(reportPages.memberId, sourceId));
+  for (const reportId of new Set(pages.map((page) => page.reportId))) {
+    const copyIds = members.map(({ id }) => deriveCopyId(id, reportId));
+    const [copy] = (await getRowsById(transaction, 'report', copyIds)).values();
+    if (copy) await moveReportPages(transaction, reportId, copy.memberId);
+  }
+}
+
 /** Moves a saved report to the member `memberId`, and returns its new id. */
 export async function moveReport(transaction: Transaction, reportId: string, memberId: string): Promise<string> {
   const copyId = deriveCopyId(memberId, reportId);
-  await copyRecords(transaction, 'report', eq(reports.id, reportId), { memberId, scope: 'all' });
-  await copyRecords(transaction, 'marker', eq(markers.reportId, reportId), { memberId, scope: 'all' });
+  await copyRecords(transaction, 'report', eq(reports.id, reportId), memberId);
+  await copyRecords(transaction, 'marker', eq(markers.reportId, reportId), memberId);
   if (!(await getRowsById(transaction, 'report', [copyId])).has(copyId)) {
     throw new DeletedRecordError(`cannot move report_id=${reportId} to member_id=${memberId}: one of them is deleted`);
   }

@@ -1,15 +1,17 @@
 import { and, eq } from 'drizzle-orm';
 
+import { mergeProfileDetails } from '@/domain/duplicateMembers';
 import { deriveCopyId, deriveDailyLogId } from '@/domain/ids';
 import type { Member } from '@/domain/records';
 
 import type { Transaction } from '../database';
-import { dailyLogs, reports, tombstones } from '../schema/records';
+import { dailyLogs, tombstones } from '../schema/records';
 import { updateRecord } from './changes';
-import { COPIED_TYPES, copyRecords, moveReportPages, type CopiedType, type CopyScope } from './copy';
+import { COPIED_TYPES, movePagesToCopies, moveReportPages, reassignRecord, type CopiedType } from './copy';
+import { reuseExistingIds } from './existingCopies';
 import { mergeRecords } from './merge';
 import { eraseRows, getRowsById, getTombstonesById, putTombstones, selectRows } from './rows';
-import { hasFinalTombstone, memberLocalTables, recordTables, type RecordRow } from './tables';
+import { hasFinalTombstone, memberLocalTables, recordTables, type RecordRow, type SyncFields } from './tables';
 
 /** Repeats unsynced deletions on the copies, which would otherwise bring the deleted records back. */
 async function copyDirtyTombstones(
@@ -43,27 +45,37 @@ async function copyDirtyTombstones(
   await putTombstones(transaction, type, winningCopies);
 }
 
-async function listReportIds(transaction: Transaction, memberId: string): Promise<string[]> {
-  return (await selectRows(transaction, 'report', eq(reports.memberId, memberId))).map(({ id }) => id);
-}
-
-/** Copies the records of the member `sourceId` to the member `memberId`, and moves its unsynced data there. */
+/**
+ * Copies the records of the member `sourceId` to the member `memberId`, and moves its unsynced data there.
+ * The scope `dirty` applies when the server or another phone has already copied the synced records.
+ */
 export async function moveMemberData(
   transaction: Transaction,
   sourceId: string,
   memberId: string,
-  scope: CopyScope,
+  scope: 'all' | 'dirty',
 ): Promise<void> {
+  const listSourceRows = <Type extends CopiedType>(type: Type): Promise<RecordRow<Type>[]> =>
+    selectRows(transaction, type, eq(recordTables[type].memberId, sourceId));
+  const sourceReports = await listSourceRows('report');
+  const copies = await reuseExistingIds<SyncFields>(transaction, {
+    dailyLog: (await listSourceRows('dailyLog')).map((row) => reassignRecord(row, memberId)),
+    report: sourceReports.map((row) => reassignRecord(row, memberId)),
+    marker: (await listSourceRows('marker')).map((row) => reassignRecord(row, memberId)),
+    chatMessage: (await listSourceRows('chatMessage')).map((row) => reassignRecord(row, memberId)),
+  });
   for (const type of COPIED_TYPES) {
     await copyDirtyTombstones(transaction, type, sourceId, memberId);
-    await copyRecords(transaction, type, eq(recordTables[type].memberId, sourceId), { memberId, scope });
+    const copiesInScope = copies[type].filter(({ isDirty }) => isDirty || scope === 'all');
+    await mergeRecords(transaction, type, copiesInScope);
   }
-  const reportIds = await listReportIds(transaction, sourceId);
-  // When a relative links again, the server maps the copies that they kept back to the originals.
-  const originalIds = new Map(
-    (await listReportIds(transaction, memberId)).map((id) => [deriveCopyId(sourceId, id), id]),
-  );
-  for (const reportId of reportIds) await moveReportPages(transaction, reportId, memberId, originalIds.get(reportId));
+
+  const reportIds = sourceReports.map(({ id }) => id);
+  for (const [index, reportId] of reportIds.entries()) {
+    await moveReportPages(transaction, reportId, memberId, copies.report[index]?.id);
+  }
+  // A phone that missed an earlier move of the source has pages there, but not their reports.
+  await movePagesToCopies(transaction, sourceId);
   // What remains under the saved reports, such as explanations, refers to the old marker ids.
   await eraseRows(transaction, 'report', reportIds);
   for (const table of memberLocalTables) {
@@ -79,11 +91,7 @@ export async function redirectMember(transaction: Transaction, id: string, moved
 
 /** Moves `source` into another profile of the same person, which takes the details that it lacks from `source`. */
 export async function mergeMembers(transaction: Transaction, source: Member, destination: Member): Promise<void> {
-  await updateRecord(transaction, 'member', destination.id, {
-    heightCm: destination.heightCm ?? source.heightCm,
-    nextCheckupDate: destination.nextCheckupDate ?? source.nextCheckupDate,
-    doctorQuestions: destination.doctorQuestions || source.doctorQuestions,
-  });
+  await updateRecord(transaction, 'member', destination.id, mergeProfileDetails(source, destination));
   await moveMemberData(transaction, source.id, destination.id, 'all');
 }
 
