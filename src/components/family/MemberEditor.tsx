@@ -15,6 +15,7 @@ import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/toast';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import { useGoBack } from '@/components/ui/useGoBack';
+import { selectChangedFields } from '@/domain/changedFields';
 import {
   createMemberFormSchema,
   createMemberFormValues,
@@ -66,7 +67,8 @@ export function MemberEditor({ member, defaultColor }: MemberEditorProps): React
   const allowLeave = useDiscardGuard(formState.isDirty);
 
   async function saveMember(fields: MemberFields): Promise<void> {
-    if (member) await database.write((transaction) => updateRecord(transaction, 'member', member.id, fields));
+    const changes = selectChangedFields<MemberFields>(initialFields, fields);
+    if (member) await database.write((transaction) => updateRecord(transaction, 'member', member.id, changes));
     else await database.write((transaction) => createMember(transaction, fields));
     if (!member) trackEvent('member_added');
     showToast(member ? 'Profile saved' : `${fields.name} added`);

@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { updateRecord } from '@/storage/records/changes';
 import { listMembers } from '@/storage/repositories/members';
 import { reportDrafts, reportPages } from '@/storage/schema/reportDrafts';
 import { mockAppState } from '@test/appState';
@@ -120,6 +121,20 @@ describe('Member Editor', () => {
 
     await waitFor(async () =>
       expect((await database.read(listMembers))[1]).toMatchObject({ stepsGoal: 4000, hasWaterGoal: false }),
+    );
+  });
+
+  test('keeps a field that synced while the form was open', async () => {
+    const { database, members } = await renderDadScreen('/edit');
+    fireEvent.changeText(await screen.findByLabelText('Name'), 'Papa');
+    await act(() =>
+      database.write((transaction) => updateRecord(transaction, 'member', members[1].id, { hasWaterGoal: false })),
+    );
+
+    await pressControl('Save changes');
+
+    await waitFor(async () =>
+      expect((await database.read(listMembers))[1]).toMatchObject({ name: 'Papa', hasWaterGoal: false }),
     );
   });
 

@@ -7,6 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { showToast } from '@/components/ui/toast';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
+import { selectChangedFields } from '@/domain/changedFields';
 import { computeAgeYears, countDaysBetween } from '@/domain/dates';
 import { getHabitGoal, hasAnyGoal, resolveGoals } from '@/domain/habits/goals';
 import { HABITS, type HabitValues } from '@/domain/habits/habit';
@@ -19,7 +20,7 @@ import { useAnalytics } from '@/hooks/useAnalytics';
 import { useBodyUnits } from '@/hooks/useBodyUnits';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { LogEditorData } from '@/storage/queries/logEditor';
-import { deleteLog, saveLog } from '@/storage/repositories/dailyLogs';
+import { deleteLog, getLatestLog, saveLog } from '@/storage/repositories/dailyLogs';
 
 import { DateStrip } from './DateStrip';
 import { HabitField } from './HabitField';
@@ -56,7 +57,7 @@ export function LogEditor({
   const { database } = useRuntime();
   const trackEvent = useAnalytics();
   const units = useBodyUnits();
-  const [sourceDate] = useState(sourceLog?.date);
+  const [initialLog] = useState(sourceLog);
   const [fields] = useState(() => createLogFields(sourceLog, units));
   const [schema] = useState(() => createLogSchema(fields));
   const { control, formState, handleSubmit } = useForm({
@@ -66,7 +67,7 @@ export function LogEditor({
   });
   const allowLeave = useDiscardGuard(formState.isDirty);
 
-  const isSaved = sourceDate === date;
+  const isSaved = initialLog?.date === date;
   const goals = resolveGoals(member, today);
   const { data: values } = schema.safeParse(useWatch({ control }));
   const formError = getFormError(values);
@@ -82,7 +83,12 @@ export function LogEditor({
 
   async function submitLog(submittedValues: HabitValues): Promise<void> {
     if (!hasAnyValue(submittedValues)) return;
-    await database.write((transaction) => saveLog(transaction, member.id, date, submittedValues));
+    const changes = selectChangedFields<HabitValues>(initialLog ?? {}, submittedValues);
+    await database.write(async (transaction) => {
+      const latestLog = await getLatestLog(transaction, member.id, date);
+      const baseValues = latestLog?.date === date ? latestLog : submittedValues;
+      await saveLog(transaction, member.id, date, { ...baseValues, ...changes });
+    });
     trackEvent('log_saved');
     finishEditing('Log saved');
   }
@@ -106,7 +112,7 @@ export function LogEditor({
   return (
     <StackScreen
       title="Daily log"
-      subtitle={`${member.name} · ${describeSource(sourceDate, date, today)}`}
+      subtitle={`${member.name} · ${describeSource(initialLog?.date, date, today)}`}
       fallbackHref={`/member/${member.id}`}
       actions={isSaved && <IconButton label="Delete log" icon="trash-outline" onPress={confirmDeletion} />}
       footer={

@@ -6,7 +6,10 @@ import { mockAppState } from '@test/appState';
 import { pressControl } from '@test/controls';
 import { OWNER } from '@test/database';
 import { getPastDate } from '@test/habits';
+import { readRows } from '@test/records';
 import { renderApp } from '@test/renderApp';
+
+import { seedLogs } from '../../../dev/samples/seed';
 
 const VALUES = { sleepHours: 7.5, waterMl: 1750, steps: 8000, weightKg: 61.4 };
 
@@ -50,6 +53,21 @@ test('fills in from the latest log when yesterday has none', async () => {
   await renderLog([20]);
 
   expect(screen.getByLabelText('Water')).toHaveDisplayValue('1,750');
+});
+
+test.each([
+  ['a saved log', 0],
+  ['a log filled in from yesterday', 1],
+])('keeps a value that synced while %s was open', async (_description, dayOffset) => {
+  const database = await renderLog([dayOffset]);
+  const [owner] = await readRows(database, 'member');
+  const syncedLog = { ...VALUES, date: getPastDate(0), waterMl: 500 };
+  await act(() => database.write((transaction) => seedLogs(transaction, owner.id, [syncedLog])));
+
+  await typeValue('Steps', '9000');
+  await pressControl('Save log');
+
+  expect((await readStoredLogs(database)).at(-1)).toMatchObject({ waterMl: 500, steps: 9000 });
 });
 
 test('replaces yesterday’s water with the first preset and adds the second', async () => {
