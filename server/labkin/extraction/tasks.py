@@ -4,7 +4,6 @@ import re
 from dataclasses import dataclass
 
 import numpy as np
-from PIL import Image
 
 from labkin.extraction.errors import FileError, PageErrorCode
 from labkin.extraction.images import PREVIEW_SIDE, decode_photo, encode_preview, open_image

@@ -8,6 +8,7 @@ from dev.sample_photo import encode_image, photograph_page, render_first_page
 from dev.sample_report import CHECKUP, build_report_pdf
 from labkin.extraction.parsing.pipeline import parse_report
 from labkin.extraction.tasks import open_file, scan_page
+from tests.extraction.files import draw_pdf
 
 PDF = build_report_pdf([{"Metabolic Panel": CHECKUP["Metabolic Panel"]}])
 
@@ -45,6 +46,21 @@ def test_a_row_of_a_sideways_photo_is_located_in_the_upright_image():
     assert (box.x, box.y, box.width, box.height) == pytest.approx(
         (expected.x, expected.y, expected.width, expected.height), abs=0.01
     )
+
+
+@pytest.mark.parametrize("font_name", ["Helvetica", "Times-Roman"])
+def test_short_cells_keep_every_character(font_name):
+    cells = [">90", "<5", ">1", "≤5", "-1", "00", "88", "0", "6", "9", "1.1", "%"]
+
+    def draw(canvas):
+        canvas.setFont(font_name, 10)
+        for index, cell in enumerate(cells):
+            canvas.drawString(40, 800 - 20 * index, "Sodium")
+            canvas.drawString(140, 800 - 20 * index, cell)
+
+    words = scan_page(draw_pdf(draw), 0).recognized_page.page_words.words
+
+    assert [word.text for word in sorted(words, key=lambda word: word.top) if word.text != "Sodium"] == cells
 
 
 def test_noise_yields_no_text():

@@ -1,8 +1,8 @@
 import pytest
 from reportlab.lib.pagesizes import A4
 
-from labkin.extraction.pdf.spans import Span
 from labkin.extraction.pdf.grouping import is_garbled
+from labkin.extraction.pdf.spans import Span
 from labkin.extraction.tasks import open_file
 from tests.extraction.files import LIPID_PDF, draw_pdf, join_pdfs
 

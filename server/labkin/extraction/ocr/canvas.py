@@ -22,6 +22,8 @@ from labkin.extraction.ocr.slopes import measure_chords
 from labkin.extraction.ocr.survey import Survey
 
 LINE_HEIGHT = 44
+# The survey may have seen only the headings of a page, so a photo is never reduced below this.
+MIN_PIXEL_COUNT = 3_000_000
 MAX_PIXEL_COUNT = 10_000_000
 GRID_STEP = 16
 WHITE = (255,)
@@ -47,11 +49,7 @@ def build_canvas(photo: GrayImage, survey: Survey) -> Canvas:
     # The detector needs a margin around text that touches the edge of a screenshot.
     top_left = corners.min(axis=0) - line_height
     width, height = corners.max(axis=0) + line_height - top_left
-    scale = min(
-        LINE_HEIGHT / line_height,
-        math.sqrt(MAX_PIXEL_COUNT / (width * height)),
-        MAX_IMAGE_SIDE_PIXELS / max(width, height),
-    )
+    scale = _choose_scale(line_height, width, height)
     size = (math.ceil(width * scale), math.ceil(height * scale))
     to_canvas = scale * np.column_stack([rotation_matrix[:, :2], -top_left])
     to_photo = np.asarray(cv2.invertAffineTransform(to_canvas), dtype=np.float64)
@@ -64,6 +62,12 @@ def build_canvas(photo: GrayImage, survey: Survey) -> Canvas:
     upright = cv2.warpAffine(source, to_canvas / [reduction, reduction, 1], size, borderValue=WHITE)
     row_field = fit_row_field(*measure_chords(upright, transform_points(survey.quads, to_canvas)), size)
     return Canvas(_redraw(source, row_field, to_photo * reduction, size), row_field, to_photo)
+
+
+def _choose_scale(line_height: float, width: float, height: float) -> float:
+    min_scale = min(math.sqrt(MIN_PIXEL_COUNT / (width * height)), 1)
+    max_scale = min(math.sqrt(MAX_PIXEL_COUNT / (width * height)), MAX_IMAGE_SIDE_PIXELS / max(width, height))
+    return min(max(LINE_HEIGHT / line_height, min_scale), max_scale)
 
 
 def _redraw(source: GrayImage, row_field: RowField, to_source: FloatArray, size: tuple[int, int]) -> GrayImage:

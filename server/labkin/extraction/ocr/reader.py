@@ -8,6 +8,7 @@ from itertools import chain, compress
 
 import numpy as np
 
+from labkin.extraction.ocr.canvas import build_canvas
 from labkin.extraction.ocr.dewarping import flatten_points
 from labkin.extraction.ocr.geometry import (
     FloatArray,
@@ -16,10 +17,9 @@ from labkin.extraction.ocr.geometry import (
     measure_heights,
     transform_points,
 )
-from labkin.extraction.ocr.canvas import build_canvas
-from labkin.extraction.ocr.survey import survey_photo
 from labkin.extraction.ocr.recognition import RecognizedWord, recognize_words
 from labkin.extraction.ocr.regions import find_missed_regions, find_regions
+from labkin.extraction.ocr.survey import survey_photo
 from labkin.extraction.parsing.results import BoundingBox
 from labkin.extraction.words import PageWords, Word
 

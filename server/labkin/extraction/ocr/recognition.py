@@ -6,23 +6,23 @@ from typing import NamedTuple
 import cv2
 import numpy as np
 
-from labkin.extraction.ocr.decoding import Character, decode_probabilities, select_candidate
-from labkin.extraction.ocr.engine import FRAME_WIDTH, STRIP_HEIGHT, TRAINING_STRIP_WIDTH, classify_frames
+from labkin.extraction.ocr.decoding import Character, decode_probabilities
+from labkin.extraction.ocr.engine import STRIP_HEIGHT, TRAINING_STRIP_WIDTH, classify_frames
 from labkin.extraction.ocr.geometry import FloatArray, GrayImage, build_quad, crop_quad, locate_in_quad
-from labkin.extraction.ocr.segmentation import split_words
+from labkin.extraction.ocr.glyphs import LONE_GLYPHS, read_after_number, restore_comparator
+from labkin.extraction.ocr.segmentation import has_unread_ink, split_words
 
 # Narrow glyphs such as "/l" get a frame each when the strip is slightly widened.
 STRETCH = 1.1
+MIN_TEXT_CONFIDENCE = 0.42
 MIN_SINGLE_READING_CONFIDENCE = 0.97
 # Only values, ranges and short units get a second reading. A misread letter in a name does less harm.
-MAX_CELL_LETTER_COUNT = 2
+MAX_CELL_LETTER_COUNT = 3
 # Lightening the mid-tones separates a decimal point that blur has joined to its neighbours.
 THIN_STROKE_LEVELS = (255 * np.linspace(0, 1, 256) ** 0.7).astype(np.uint8)
 LOW_CONTRAST_LEVELS = np.linspace(50, 215, 256).astype(np.uint8)
 
-LONE_GLYPHS = "0123456789%:<>"
 MAX_LONE_GLYPH_WIDTH = 64
-CONTEXT_WIDTH = 56
 
 
 class RecognizedWord(NamedTuple):
@@ -34,8 +34,8 @@ class RecognizedWord(NamedTuple):
 def recognize_words(canvas: GrayImage, quad: FloatArray, min_confidence: float) -> list[RecognizedWord]:
     """Returns no words when the characters' mean confidence is below `min_confidence`."""
     strip = crop_quad(canvas, quad, STRIP_HEIGHT, STRETCH)
-    characters = _read_strip(strip)
-    if not characters or statistics.fmean(character.confidence for character in characters) < min_confidence:
+    characters = restore_comparator(strip, _read_strip(strip))
+    if not _is_legible(characters, min_confidence):
         return []
     width = strip.shape[1]
     return [
@@ -44,19 +44,31 @@ def recognize_words(canvas: GrayImage, quad: FloatArray, min_confidence: float) 
     ]
 
 
+def _is_legible(characters: list[Character], min_confidence: float) -> bool:
+    # A doubtful number is kept, so that its row reaches the user with a warning.
+    if not any(character.text in f"{LONE_GLYPHS}/" for character in characters):
+        min_confidence = max(min_confidence, MIN_TEXT_CONFIDENCE)
+    return bool(characters) and statistics.fmean(character.confidence for character in characters) >= min_confidence
+
+
 def _read_strip(strip: GrayImage) -> list[Character]:
     characters = decode_probabilities(classify_frames(cv2.LUT(strip, THIN_STROKE_LEVELS)))
-    confidence = _get_lowest_confidence(characters)
-    if confidence >= MIN_SINGLE_READING_CONFIDENCE or strip.shape[1] > TRAINING_STRIP_WIDTH:
+    letter_count = sum(character.text.isalpha() for character in characters)
+    if strip.shape[1] > TRAINING_STRIP_WIDTH or letter_count > MAX_CELL_LETTER_COUNT:
         return characters
-    if len(characters) <= 1 and strip.shape[1] <= MAX_LONE_GLYPH_WIDTH:
-        glyph = _read_lone_glyph(strip)
-        if glyph.confidence > confidence:
-            return [glyph]
-    if sum(character.text.isalpha() for character in characters) > MAX_CELL_LETTER_COUNT:
+    if _get_lowest_confidence(characters) >= MIN_SINGLE_READING_CONFIDENCE and not has_unread_ink(strip, characters):
         return characters
+    characters = _reread_cell(strip, characters)
+    return _scale_confidences(characters, 0.5) if has_unread_ink(strip, characters) else characters
+
+
+def _reread_cell(strip: GrayImage, first_reading: list[Character]) -> list[Character]:
     probabilities = classify_frames(cv2.LUT(strip, LOW_CONTRAST_LEVELS), min_width=TRAINING_STRIP_WIDTH)
-    return reconcile_readings(characters, decode_probabilities(probabilities))
+    characters = reconcile_readings(first_reading, decode_probabilities(probabilities))
+    is_lone_glyph = len(characters) <= 1 and strip.shape[1] <= MAX_LONE_GLYPH_WIDTH
+    if is_lone_glyph and _get_lowest_confidence(characters) < MIN_SINGLE_READING_CONFIDENCE:
+        return max(characters, read_after_number(strip), key=_get_lowest_confidence)
+    return characters
 
 
 def reconcile_readings(first: list[Character], second: list[Character]) -> list[Character]:
@@ -64,8 +76,11 @@ def reconcile_readings(first: list[Character], second: list[Character]) -> list[
     rival, best = sorted([first, second], key=lambda reading: sum(character.confidence for character in reading))
     if _join_text(rival) == _join_text(best):
         return best
-    factor = 1 - _get_lowest_confidence(rival) / 2
-    return [character._replace(confidence=character.confidence * factor) for character in best]
+    return _scale_confidences(best, 1 - _get_lowest_confidence(rival) / 2)
+
+
+def _scale_confidences(characters: list[Character], factor: float) -> list[Character]:
+    return [character._replace(confidence=character.confidence * factor) for character in characters]
 
 
 def _join_text(characters: list[Character]) -> str:
@@ -74,12 +89,3 @@ def _join_text(characters: list[Character]) -> str:
 
 def _get_lowest_confidence(characters: list[Character]) -> float:
     return min((character.confidence for character in characters), default=0)
-
-
-def _read_lone_glyph(strip: GrayImage) -> Character:
-    """Reads a cell with one digit or percent sign. The network needs context for these, so a number is drawn first."""
-    context = np.full((STRIP_HEIGHT, CONTEXT_WIDTH), np.median(strip), dtype=np.uint8)
-    cv2.putText(context, "50", (8, 36), cv2.FONT_HERSHEY_SIMPLEX, fontScale=1.1, color=(0,), thickness=2)
-    probabilities = classify_frames(np.hstack([context, strip]))[CONTEXT_WIDTH // FRAME_WIDTH :]
-    text, confidence = select_candidate(probabilities, LONE_GLYPHS)
-    return Character(text, strip.shape[1] / 2, confidence, space_probability=0)

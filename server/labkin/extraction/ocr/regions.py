@@ -9,8 +9,8 @@ from labkin.extraction.ocr.geometry import (
     GrayImage,
     build_quad,
     measure_heights,
-    measure_widths,
     measure_line_height,
+    measure_widths,
     scale_image,
 )
 
@@ -39,7 +39,7 @@ def find_regions(canvas: GrayImage) -> FloatArray:
 
 
 def find_missed_regions(canvas: GrayImage, quads: FloatArray) -> list[FloatArray]:
-    """Returns text-sized ink outside `quads`. The network often overlooks a cell with one digit, flag or percent sign."""
+    """Returns text-sized ink outside `quads`. The network often overlooks a cell with a single glyph."""
     line_height = measure_line_height(quads)
     ink = cv2.threshold(canvas, INK_THRESHOLD, 1, cv2.THRESH_BINARY_INV)[1]
     letter_kernel = np.ones((1, round(LETTER_GAP * line_height) | 1), dtype=np.uint8)

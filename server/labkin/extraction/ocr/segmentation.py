@@ -18,8 +18,10 @@ MAX_DIGIT_PITCH = 1.8
 MIN_DIGIT_SPACE_EXCESS = 0.3
 MIN_RECOGNIZED_SPACE_GAP = 0.12
 MIN_SPACE_EXCESS = 0.22
-MIN_SPACE_PROBABILITY = 0.3
+MIN_SPACE_PROBABILITY = 0.25
 MAX_TEXT_ROW_COVERAGE = 0.92
+MIN_MARK_WIDTH = 4
+NUMBER_CHARACTERS = "0123456789.,-<>≤≥"
 NARROW_CHARACTERS = "1iIl.,:;'()[]/|^-"
 
 
@@ -59,6 +61,16 @@ def split_words(strip: GrayImage, characters: list[Character]) -> list[Segment]:
     return [*segments, _build_segment(run, left, min(run[-1].center + ink_height / 2, strip.shape[1]))]
 
 
+def has_unread_ink(strip: GrayImage, characters: list[Character]) -> bool:
+    """Returns whether a number has fewer characters than the strip has separate marks, as when "-1" is read as "1"."""
+    if not all(character.text in NUMBER_CHARACTERS for character in characters):
+        return False
+    has_ink = _project_ink(strip)[0].tolist()
+    # The first and last runs are margins, or a table rule or neighbour that the strip's edge cuts.
+    inner_runs = [(is_ink, len(list(columns))) for is_ink, columns in groupby(has_ink)][1:-1]
+    return sum(is_ink and width >= MIN_MARK_WIDTH for is_ink, width in inner_runs) > len(characters)
+
+
 def _is_word_boundary(before: Character, after: Character, gap_ratio: float, spacing: Spacing) -> bool:
     # In monospaced and Chinese fonts, a decimal point stands in a gap as wide as a space.
     if after.text in DECIMAL_SEPARATORS or (before.text in DECIMAL_SEPARATORS and after.text.isdigit()):
@@ -72,7 +84,7 @@ def _is_word_boundary(before: Character, after: Character, gap_ratio: float, spa
         is_unambiguous = has_space or "1" not in (before.text, after.text)
         return is_distant or (is_unambiguous and gap_ratio > spacing.letter_gap_ratio + MIN_DIGIT_SPACE_EXCESS)
     if has_space:
-        return gap_ratio > MIN_RECOGNIZED_SPACE_GAP
+        return gap_ratio > MIN_RECOGNIZED_SPACE_GAP or (before.text + after.text).isalpha()
     has_wide_bearings = before.text in NARROW_CHARACTERS or after.text in NARROW_CHARACTERS
     return gap_ratio > spacing.letter_gap_ratio * (2 if has_wide_bearings else 1) + MIN_SPACE_EXCESS
 

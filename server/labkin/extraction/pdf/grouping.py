@@ -4,7 +4,7 @@ import statistics
 import unicodedata
 from collections import defaultdict
 
-from labkin.extraction.pdf.spans import Span, PageSpans
+from labkin.extraction.pdf.spans import PageSpans, Span
 from labkin.extraction.words import PageWords, Word
 
 # Distances are fractions of the font size. The narrowest common space is 0.22.
@@ -69,15 +69,16 @@ def _remove_watermarks(spans: list[Span]) -> list[Span]:
 def _remove_overprints(spans: list[Span]) -> list[Span]:
     """Drops the copies that simulate bold type by printing a span again at a tiny offset."""
     kept: list[Span] = []
-    kept_by_text: defaultdict[str, list[Span]] = defaultdict(list)
+    kept_by_line: defaultdict[tuple[str, int], list[Span]] = defaultdict(list)
     for span in spans:
         tolerance = MAX_OVERPRINT_OFFSET * span.font_size
-        for other in kept_by_text[span.text]:
+        for other in kept_by_line[span.text, round(span.baseline)]:
             if abs(other.baseline - span.baseline) < tolerance and abs(other.left - span.left) < tolerance:
                 break
         else:
             kept.append(span)
-            kept_by_text[span.text].append(span)
+            for offset in (-1, 0, 1):
+                kept_by_line[span.text, round(span.baseline) + offset].append(span)
     return kept
 
 

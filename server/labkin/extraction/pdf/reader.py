@@ -5,8 +5,8 @@ from dataclasses import dataclass
 import pypdfium2 as pdfium
 import pypdfium2.raw as pdfium_c
 
-from labkin.extraction.pdf.spans import read_spans
 from labkin.extraction.pdf.grouping import group_words, is_garbled
+from labkin.extraction.pdf.spans import read_spans
 from labkin.extraction.words import PageWords
 
 # A scanner's stamp, or a typed letterhead above a scan or above text drawn as outlines, has fewer words than this.
