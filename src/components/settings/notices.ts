@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import type { IconParagraphProps } from '@/components/ui/IconParagraph';
 
 export const disclaimerParagraphs: IconParagraphProps[] = [
@@ -45,7 +47,10 @@ export const privacySummaryParagraphs: IconParagraphProps[] = [
   {
     icon: 'phone-portrait-outline',
     title: 'Stored on this phone',
-    text: 'It is stored only here, unless you sign in to sync it.',
+    text:
+      Platform.OS === 'ios'
+        ? 'It is stored only here and in this iPhone’s backups, unless you sign in to sync it.'
+        : 'It is stored only here, unless you sign in to sync it.',
   },
   {
     icon: 'hand-left-outline',
@@ -68,7 +73,7 @@ export const privacyDetailParagraphs: IconParagraphProps[] = [
   {
     icon: 'sync-outline',
     title: 'If you sign in',
-    text: 'The server stores your email address, profiles, logs, results, chats and nudges, sent encrypted over HTTPS. Page images stay on this phone. Someone you link sees only their own profile and its records. Deleting your account removes your data from the server for good.',
+    text: 'The server stores your email address, profiles, logs, results, chats and nudges, sent encrypted over HTTPS. Page images are not synced. Someone you link sees only their own profile and its records, and keeps a copy when the link ends. Deleting your account removes your data from the server for good.',
   },
   {
     icon: 'stats-chart-outline',
@@ -79,5 +84,13 @@ export const privacyDetailParagraphs: IconParagraphProps[] = [
     icon: 'share-outline',
     title: 'If you export or share',
     text: 'A backup or a summary for the doctor is an ordinary file that anyone who has it can read.',
+  },
+  {
+    icon: 'cloud-outline',
+    title: 'If you back up this phone',
+    text:
+      Platform.OS === 'ios'
+        ? 'An iPhone backup includes Labkin’s data and page images, so they move to a new phone. You can switch Labkin off in your iCloud Backup settings.'
+        : 'Labkin’s data is left out of Android’s cloud backup. A direct transfer to a new phone includes it.',
   },
 ];
