@@ -21,6 +21,8 @@ export function SegmentedControl<Value extends string | number>({
   ...field
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  // The segments are equally wide until a label outgrows its share; then the row wraps.
+  const minWidth = `${Math.floor(99 / options.length)}%` as const;
   return (
     <Field {...field} isLabelHidden={!isLabelVisible}>
       <View role="radiogroup" aria-label={field.label} style={styles.track}>
@@ -33,7 +35,7 @@ export function SegmentedControl<Value extends string | number>({
               label={option.label}
               aria-checked={isSelected}
               onPress={() => onChange(option.value)}
-              style={styles.target}
+              style={[styles.target, { minWidth }]}
             >
               <View style={[styles.segment, isSelected && styles.selected]}>
                 <Text
@@ -54,8 +56,13 @@ export function SegmentedControl<Value extends string | number>({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  track: { flexDirection: 'row', borderRadius: radius.field + TRACK_PADDING, backgroundColor: colors.track },
-  target: { flex: 1, minHeight: MIN_TARGET_SIZE, padding: TRACK_PADDING },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radius.field + TRACK_PADDING,
+    backgroundColor: colors.track,
+  },
+  target: { flexGrow: 1, maxWidth: '100%', minHeight: MIN_TARGET_SIZE, padding: TRACK_PADDING },
   segment: { flexGrow: 1, justifyContent: 'center', padding: spacing.xs, borderRadius: radius.field },
   selected: { backgroundColor: colors.raised, boxShadow: colors.cardShadow },
 }));
