@@ -88,6 +88,13 @@ function buildPhrases(): [phrase: string, mentions: Mentions][] {
 /** Longest first, so that "LDL cholesterol" is consumed before "cholesterol" can match. */
 const PHRASES = buildPhrases();
 
+const PHRASE_WORDS = new Set(PHRASES.flatMap(([phrase]) => phrase.split(' ')));
+
+/** Returns whether `word` is part of any name of a marker or panel. */
+export function isCatalogWord(word: string): boolean {
+  return PHRASE_WORDS.has(normalizePhrase(word));
+}
+
 /** Finds the markers and panels that a free-text question names. */
 export function findMentions(question: string): Mentions {
   let remainingText = ` ${normalizePhrase(question)} `;

@@ -81,7 +81,8 @@ const GENERAL_WORDS = createWordSet(`
   says see she should show simple simply some something soon stand stands start stay step steps still sugar sure
   take talk tell terms test tested tests than that thats the their them then there these they thing things think
   this those time today tomorrow too top try value values very visit want was watch way ways week well went were
-  what whats when where which who will with words work would year you your`);
+  what whats when where which who will with words work would year you your
+  although bit borderline chance elevated even helpful higher little quite raised said seem seems slightly though told`);
 const KNOWN_NOUN_PATTERN = new RegExp(`^(?:${PERSON}s?|${DOCTOR})$`);
 
 /** Returns what `text` asks for, the most specific intent first. */

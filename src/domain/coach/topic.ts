@@ -1,5 +1,5 @@
 import { findDefinition, getMarkerPanel } from '../catalog/catalog';
-import { findMentions } from '../catalog/mentions';
+import { findMentions, isCatalogWord } from '../catalog/mentions';
 import type { Panel } from '../catalog/panels';
 import { isOneEditApart, splitWords } from '../catalog/tokens';
 import { HABITS, type Habit } from '../habits/habit';
@@ -22,6 +22,7 @@ export interface Topic {
 }
 
 export const BLOOD_PRESSURE_CODES = ['systolic_bp', 'diastolic_bp'];
+export const NUMBER_PAIR_PATTERN = /\b(\d{2,3}) ?(?:\/|over) ?(\d{2,3})\b/i;
 
 const SUBJECT_PATTERNS: Record<Habit | Score, RegExp> = {
   sleep: /\b(sleep\w*|slept|insomnia|bed|bedtime|naps?|habits)\b/,
@@ -40,6 +41,7 @@ const OFTEN_MISSPELLED_WORDS = [
   ...['cholesterol', 'triglycerides', 'glucose', 'hemoglobin', 'creatinine', 'ferritin', 'thyroid', 'potassium'],
   ...['pressure', 'diabetes', 'platelets', 'bilirubin', 'magnesium', 'biological', 'vitality', 'exercise'],
 ];
+const QUESTION_START_PATTERN = /^(how|what|why|when|which|is|are|am|was|do|does|did|has|can|could|should|will)s? /;
 const FOLLOW_UP_PATTERN =
   /\b(it|its|this(?! week| report| month)|that|thats|these|those|they|them)\b|^(and |but |so )?(why|how|how come|how so)$/;
 
@@ -53,7 +55,14 @@ export function selectTopicMarkers<Item extends AssessedMarker>({ codes, panels 
 
 /** Returns the systolic and diastolic value of a reading typed as "150/95" or "150 over 95". */
 export function findTypedBloodPressure(question: string): number[] | null {
-  const [, systolic = 0, diastolic = 0] = /\b(\d{2,3}) ?(?:\/|over) ?(\d{2,3})\b/i.exec(question)?.map(Number) ?? [];
+  const match = NUMBER_PAIR_PATTERN.exec(question);
+  if (!match) return null;
+  // In "sugar 190/120" and "LDL/HDL 130/45" the pair belongs to the test named before it.
+  const precedingText = question.slice(0, match.index);
+  const { codes } = findMentions(precedingText.replace(/\bsugars?\b/gi, 'glucose'));
+  if (codes.some((code) => getMarkerPanel(code) !== 'vitals') && !/\b(bp|pressure)\b/i.test(question)) return null;
+
+  const [, systolic = 0, diastolic = 0] = match.map(Number);
   return systolic >= 60 && systolic <= 300 && diastolic >= 30 && diastolic < systolic ? [systolic, diastolic] : null;
 }
 
@@ -61,6 +70,15 @@ export function normalizeQuestion(question: string): string {
   return splitWords(question.replace(/['’[\]]/g, ''))
     .map((word) => OFTEN_MISSPELLED_WORDS.find((spelling) => isOneEditApart(word, spelling)) ?? word)
     .join(' ');
+}
+
+/** Returns whether `text` says more than the coach can follow. A statement is more likely to report a symptom. */
+export function isPartlyUnderstood(text: string): boolean {
+  const unknownWords = Object.values(SUBJECT_PATTERNS)
+    .reduce((remainingText, pattern) => remainingText.replace(pattern, ''), text)
+    .split(' ')
+    .filter((word) => !/\d/.test(word) && !isCatalogWord(word) && hasSpecificWord(word));
+  return unknownWords.length >= (QUESTION_START_PATTERN.test(text) ? 2 : 1);
 }
 
 function parseQuestion(question: string, markers: AssessedMarker[]): Topic {

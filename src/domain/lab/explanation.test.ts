@@ -45,6 +45,12 @@ test('does not let a value just short of critical wait for days', () => {
   expect(getExplanation({ code: 'sodium', value: 121, unit: 'mmol/L' }).seeDoctor).toContain('call today');
 });
 
+test('asks for a critical home reading to be measured again', () => {
+  const reading = { code: 'systolic_bp', value: 190, unit: 'mmHg', reportKind: 'home_reading' };
+
+  expect(getExplanation(reading).seeDoctor).toContain('measure again');
+});
+
 test('never addresses the reader as the patient', () => {
   expect(listAllParts().filter((part) => /\byour?\b/i.test(part))).toEqual([]);
 });

@@ -1,6 +1,6 @@
 import type { DirectionText, MarkerText } from '@/domain/catalog/definition';
 import { findMarkerText } from '@/domain/catalog/markerTexts';
-import type { AssessedMarker, Assessment } from '@/domain/lab/assessment';
+import type { AssessedMarker } from '@/domain/lab/assessment';
 import { INFANT_TEXT, UNEXPECTED_RESULT_TEXT, UNGRADED_TEXT, UNKNOWN_MARKER_TEXT } from '@/domain/lab/generalTexts';
 import { CRITICAL_NOTES } from '@/domain/lab/notes';
 import { classifyTextResult } from '@/domain/lab/textResult';
@@ -12,15 +12,16 @@ export interface Explanation {
   seeDoctor: string;
 }
 
-type ExplainedMarker = Pick<AssessedMarker, 'code' | 'textValue' | 'assessment'>;
+type ExplainedMarker = Pick<AssessedMarker, 'code' | 'textValue' | 'assessment' | 'reportKind'>;
 
 export function joinSentences(...sentences: (string | false | null | undefined)[]): string {
   return sentences.filter(Boolean).join(' ');
 }
 
 /** The timing comes from the assessment and never from the marker's text, so it always agrees with the banner. */
-function describeTiming({ urgency, grade, isUsuallyHarmless }: Assessment, warningSigns: string): string {
-  if (urgency === 'critical') return CRITICAL_NOTES.lab;
+function describeTiming({ assessment, reportKind }: ExplainedMarker, warningSigns: string): string {
+  const { urgency, grade, isUsuallyHarmless } = assessment;
+  if (urgency === 'critical') return CRITICAL_NOTES[reportKind];
   if (urgency === 'consultation_required') {
     return isUsuallyHarmless
       ? 'This is far enough from the range to show a doctor promptly, even though it is usually harmless.'
@@ -31,7 +32,8 @@ function describeTiming({ urgency, grade, isUsuallyHarmless }: Assessment, warni
   return `Ask a doctor about it in the next few days. Go sooner with ${warningSigns}.`;
 }
 
-function explainFinding(about: string, text: DirectionText, assessment: Assessment): Explanation {
+function explainFinding(about: string, text: DirectionText, marker: ExplainedMarker): Explanation {
+  const { assessment } = marker;
   const isAdult = !assessment.isChild;
   return {
     meaning: joinSentences(
@@ -47,7 +49,7 @@ function explainFinding(about: string, text: DirectionText, assessment: Assessme
       isAdult && text.adultLifestyle,
     ),
     seeDoctor: joinSentences(
-      describeTiming(assessment, text.warningSigns),
+      describeTiming(marker, text.warningSigns),
       text.emergencySigns && `Get emergency help for ${text.emergencySigns}.`,
     ),
   };
@@ -67,10 +69,10 @@ function explainResult(marker: ExplainedMarker): Explanation {
   const text = catalogText ?? UNKNOWN_MARKER_TEXT;
 
   const direction = assessment.limitDirection ?? assessment.direction;
-  if (direction !== null) return explainFinding(text.about, text[direction], assessment);
+  if (direction !== null) return explainFinding(text.about, text[direction], marker);
   if (assessment.grade === 'normal') return explainExpectedResult(text, 'This result is in range.');
   if (assessment.differsFromExpected) {
-    return explainFinding(text.about, catalogText?.high ?? UNEXPECTED_RESULT_TEXT, assessment);
+    return explainFinding(text.about, catalogText?.high ?? UNEXPECTED_RESULT_TEXT, marker);
   }
   if ([marker.textValue, assessment.expectedText].every((result) => classifyTextResult(result ?? '') === 'negative')) {
     return explainExpectedResult(text, 'None was found, as expected.');

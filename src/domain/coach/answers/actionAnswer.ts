@@ -2,8 +2,10 @@ import { formatMeasurement } from '@/format/markers';
 
 import { getMarkerName, getMarkerPanel } from '../../catalog/catalog';
 import { composeAdvice } from '../../habits/advice';
+import type { AssessedMarker } from '../../lab/assessment';
 import { getBuiltInExplanation } from '../../lab/explanation';
 import { isUrgent } from '../../lab/attention';
+import { sortBySeverity } from '../../lab/summary';
 import type { TrackedMarker } from '../../lab/tracking';
 import { isActionable } from '../coachData';
 import { formatBulletList, type Answer, type AnswerData } from './answer';
@@ -14,7 +16,7 @@ const MAX_QUESTION_COUNT = 4;
 const MAX_LIFESTYLE_STEP_COUNT = 2;
 
 /** Returns the results to raise with a doctor, worst first. */
-function listFindings(markers: TrackedMarker[]): TrackedMarker[] {
+function listFindings<Item extends AssessedMarker>(markers: Item[]): Item[] {
   return markers.filter((marker) => isActionable(marker) || isUrgent(marker));
 }
 
@@ -60,7 +62,7 @@ export function answerWithDoctorQuestions(markers: TrackedMarker[], data: Answer
 }
 
 export function answerAboutSeeingDoctor(data: AnswerData): Answer {
-  const findings = listFindings(data.markers);
+  const findings = sortBySeverity(listFindings([...data.markers, ...data.supersededMarkers.filter(isUrgent)]));
   const [worstMarker, ...otherMarkers] = findings;
   if (!worstMarker) {
     const hasUngradedNumber = data.markers.some(({ value, assessment }) => value !== null && assessment.grade === null);

@@ -166,6 +166,38 @@ test.each(['Maya', 'Dad', 'Mum', 'Leo', 'Gran', 'Otto', 'Walker', 'Bea'])(
   },
 );
 
+test.each([
+  'his heart is all over the place',
+  'he went to bed and is making gurgling noises',
+  'is it bad that he staggers sideways when walking',
+])('opens with the emergency number when it knows only part of "%s"', async (question) => {
+  expect(await getLocalAnswer(database, 'Dad', question)).toMatch(/^I only understood part.*emergency number/);
+});
+
+test('does not read a pair of lab values as a blood pressure', async () => {
+  expect(await getLocalAnswer(database, 'Dad', 'his sugar was 190/120')).not.toContain('mmHg');
+});
+
+test('does not pass over another number beside a typed blood pressure', async () => {
+  expect(await getLocalAnswer(database, 'Dad', 'bp 118/76 and sugar 450')).toContain('have not checked');
+});
+
+test('sends an infant with a symptom to a doctor the same day', async () => {
+  expect(await getLocalAnswer(database, 'Bea', 'she has a fever')).toContain('today');
+});
+
+test('does not rule out a visit while an earlier urgent result keeps its banner', async () => {
+  const buildReport = (kind, reportDate, value) => ({
+    kind,
+    reportDate,
+    markers: [{ code: 'systolic_bp', name: 'Systolic', value, unit: 'mmHg' }],
+  });
+  const reports = [buildReport('lab', '2027-01-02', 170), buildReport('home_reading', TODAY, 118)];
+  const familyDatabase = await createTestDatabase([{ ...EMPTY_MEMBER, reports }]);
+
+  expect(await getLocalAnswer(familyDatabase, 'Walker', 'Should he see a doctor?')).toContain('promptly');
+});
+
 test('recognizes every catalog marker by its display name', () => {
   const missedNames = CATALOG.filter(
     ({ code, name }) => code !== 'bmi' && !findTopic([`What does his ${name} mean?`], []).codes.includes(code),

@@ -9,7 +9,15 @@ import { isUrgent } from '../../lab/attention';
 import type { QuestionContext } from '../coachRequest';
 import type { Intent } from '../intents';
 import { SAFETY_LINE } from '../messageText';
-import { findTypedBloodPressure, hasSubject, normalizeQuestion, selectTopicMarkers, type Topic } from '../topic';
+import {
+  findTypedBloodPressure,
+  hasSubject,
+  isPartlyUnderstood,
+  normalizeQuestion,
+  NUMBER_PAIR_PATTERN,
+  selectTopicMarkers,
+  type Topic,
+} from '../topic';
 import {
   answerAboutSeeingDoctor,
   answerWithDoctorQuestions,
@@ -37,6 +45,10 @@ const CAPABILITIES = formatBulletList('You can ask me about:', [
   'The Vitality Score or biological age',
   'What changed, what to eat, what to ask the doctor or what to do next',
 ]);
+
+const EMERGENCY_NOTE = 'If someone is suddenly or seriously unwell, or in danger, call your local emergency number.';
+const UNSAVED_VALUE_ADVICE =
+  'If it is a new result, add it with Scan to have it graded. If it seems very high or low, get medical advice without waiting.';
 
 const LIMITATION_NOTES: Partial<Record<Intent, string>> = {
   medicine:
@@ -69,21 +81,28 @@ const GENERAL_ANSWERS: Partial<Record<Intent, (data: AnswerData) => Answer>> = {
 // These still make sense beside a word that the coach does not know. "Is zinc worrying?" does not.
 const SELF_CONTAINED_INTENTS: Intent[] = ['doctorQuestions', 'recheck', 'diagnosis'];
 
-function answerWithoutSubject({ intents, hasUnknownSubject }: Topic, data: AnswerData): Answer | null {
+/** No list of phrases finds every emergency, so "his heart is all over the place" must not just get his cholesterol. */
+function describeUnknownWords({ normalizedQuestion }: AnswerData): Answer {
+  return {
+    paragraphs: [isPartlyUnderstood(normalizedQuestion) && `I only understood part of that. ${EMERGENCY_NOTE}`],
+  };
+}
+
+function answerWithoutSubject({ intents, hasUnknownSubject }: Topic, data: AnswerData): Answer {
   const [buildAnswer] = intents.flatMap((intent) => GENERAL_ANSWERS[intent] ?? []);
   const isUnderstood = !hasUnknownSubject || intents.some((intent) => SELF_CONTAINED_INTENTS.includes(intent));
-  if (buildAnswer && isUnderstood) return buildAnswer(data);
+  if (buildAnswer && isUnderstood) return joinAnswers(describeUnknownWords(data), buildAnswer(data));
   if (buildAnswer && (intents.includes('diet') || intents.includes('overview'))) {
     return joinAnswers(
-      { paragraphs: ['I only understood part of that, so this is a general answer.'] },
+      { paragraphs: [`I only understood part of that, so this is a general answer. ${EMERGENCY_NOTE}`] },
       buildAnswer(data),
     );
   }
-  if (intents.some((intent) => intent in LIMITATION_NOTES)) return null;
+  if (intents.some((intent) => intent in LIMITATION_NOTES)) return describeUnknownWords(data);
   return {
     paragraphs: [
       `That question is beyond me: I can’t match it to a result, habit or score saved for ${getName(data)}. For anything medical, ask a doctor or pharmacist.`,
-      'If someone is suddenly or seriously unwell, call your local emergency number.',
+      EMERGENCY_NOTE,
       CAPABILITIES,
     ],
   };
@@ -98,7 +117,14 @@ function hasUnsavedValue(question: string, markers: AnswerData['markers']): bool
 
 function answerAboutSubject(question: string, topic: Topic, data: AnswerData): Answer {
   const typedBloodPressure = findTypedBloodPressure(question);
-  if (typedBloodPressure) return answerTypedBloodPressure(typedBloodPressure, data);
+  if (typedBloodPressure) {
+    const hasOtherValue = hasUnsavedValue(question.replace(NUMBER_PAIR_PATTERN, ''), []);
+    return joinAnswers(answerTypedBloodPressure(typedBloodPressure, data), {
+      paragraphs: [
+        hasOtherValue && `**I have not checked any other number in your question.** ${UNSAVED_VALUE_ADVICE}`,
+      ],
+    });
+  }
 
   const { intents, habits, scores } = topic;
   const markers = selectTopicMarkers(topic, data.markers);
@@ -107,9 +133,7 @@ function answerAboutSubject(question: string, topic: Topic, data: AnswerData): A
   return joinAnswers(
     isAboutMarkers &&
       hasUnsavedValue(question, markers) && {
-        paragraphs: [
-          '**I have not checked the number in your question.** If it is a new result, add it with Scan to have it graded. If it seems very high or low, get medical advice without waiting.',
-        ],
+        paragraphs: [`**I have not checked the number in your question.** ${UNSAVED_VALUE_ADVICE}`],
       },
     answerAboutMarkers(topic, data),
     ...habits.map((habit) => answerAboutHabit(habit, data)),
@@ -157,7 +181,7 @@ export function answerFromData(
   const symptomAnswer = answerAboutSymptoms(data);
   const mainAnswer = joinAnswers(
     { paragraphs: topic.intents.map((intent) => LIMITATION_NOTES[intent]) },
-    symptomAnswer,
+    symptomAnswer ?? (hasSubject(topic) && describeUnknownWords(data)),
     hasSubject(topic) ? answerAboutSubject(question, topic, data) : !symptomAnswer && answerWithoutSubject(topic, data),
   );
   const answer = joinAnswers(mainAnswer, mentionOtherUrgentResults(mainAnswer, data));

@@ -41,6 +41,7 @@ export function answerTypedBloodPressure(values: number[], data: AnswerData): An
   const results = BLOOD_PRESSURE_CODES.map((code, index) => ({
     code,
     textValue: null,
+    reportKind: 'home_reading' as const,
     assessment: assessMarker({ ...fields, code, value: values[index] ?? null }, data.member, data.today),
   }));
   const urgency = getHighestUrgency(results.map(({ assessment }) => assessment.urgency));

@@ -27,9 +27,13 @@ export function answerAboutSymptoms(data: AnswerData): Answer | null {
   const symptoms = SYMPTOMS.filter(({ pattern }) => pattern.test(data.normalizedQuestion));
   if (symptoms.length === 0) return null;
   const markers = data.markers.filter(({ code }) => symptoms.some(({ codes }) => codes.includes(code)));
+  const advice =
+    data.ageYears < 1
+      ? 'A baby can get worse quickly, so call a doctor today, and at once for a fever under 3 months.'
+      : 'See a doctor if it is new, lasts or gets worse, even with results in range.';
   return {
     paragraphs: [
-      'I can’t tell what is causing a symptom. See a doctor if it is new, lasts or gets worse, even with results in range. Get help at once if it is sudden or severe.',
+      `I can’t tell what is causing a symptom. ${advice} If it is sudden or severe, call your local emergency number.`,
       formatBulletList(
         'Results that a doctor may want to see:',
         markers.map((marker) => describeListedMarker(marker, undefined, data)),
