@@ -14,18 +14,28 @@ const MONTHS = createWordSet('jan mar april may june jun july august summer autu
 const FUNCTION_WORDS = createWordSet(
   'will may can do does an a i me he so in on to no my be is has was his this ok how than the too you we any all per',
 );
+// Only words that are likely in a health question. Any other name, such as Grace or Bill, always counts as one.
 const CONTENT_WORDS = createWordSet(`
-  mark bill pat sue grace hope joy faith max min rose art ray dawn eve chance rich sunny ginger olive honey candy berry
-  cherry basil sage rosemary pepper drew grant long low young sun man guy don ben ed al lily iris amber ruby red white
-  brown green black day best good small short strong rice lamb bean ham cook park walker miles hale test user self`);
+  mark hope max min rose ray chance rich sunny ginger olive honey candy berry cherry basil sage rosemary pepper drew
+  long low young sun man guy don red white brown green black day best good small short strong rice lamb bean ham cook
+  park walker miles test user self`);
 
 const WORDS_BEFORE_NAME = createWordSet(`
-  is was does did has should can could would will about for with help tell give hows son daughter wife husband`);
+  is was does did has should can could would will about for with help tell give hows son daughter wife husband
+  check compare show think than vs ask remind`);
 const WORDS_AFTER_NAME = createWordSet(`
   and or is isn was wasn has hasn had does doesn did didn should can needs feels felt seems sleeps slept drinks drank
   eats ate walks weighs takes took wants gets got says said keeps went`);
 const WORDS_BEFORE_DATE = createWordSet('in since from until till by last next this before after during of early late');
 const WORDS_AFTER_VERB = createWordSet('i it he she we they you this that these the a an my his her');
+// A shorter name is too often another word without its doubled letter: Ann and "an", Anna and "ANA".
+const MIN_RESPELLED_NAME_LENGTH = 4;
+
+/** Returns whether `word` is `name`, or differs from it only in doubled letters, as Phillip does from Philip. */
+function isSpellingOfName(word: string, name: string): boolean {
+  const [wordKey = '', nameKey] = [word, name].map((text) => text.replace(/(.)\1+/g, '$1'));
+  return word === name || (wordKey === nameKey && wordKey.length >= MIN_RESPELLED_NAME_LENGTH);
+}
 
 function isOrdinaryWord(word: string): boolean {
   return FUNCTION_WORDS.has(word) || CONTENT_WORDS.has(word) || MONTHS.has(word) || /^\d+$/.test(word);
@@ -34,10 +44,12 @@ function isOrdinaryWord(word: string): boolean {
 /** Decides from its neighbours whether an ordinary word, such as "will" or "May", is used as a name. */
 function isUsedAsName(token: Token, previousWord: string, nextWord = ''): boolean {
   if (token.isPossessive) return true;
-  if (/^\d/.test(token.word)) return false;
+  // The tokens of "don’t" and "x-ray".
+  if (/^\d/.test(token.word) || nextWord === 't' || previousWord === 'x') return false;
   const isBesideNumber = /^(\d+|st|nd|rd|th)$/.test(previousWord) || /^\d/.test(nextWord);
   if (MONTHS.has(token.word) && (WORDS_BEFORE_DATE.has(previousWord) || isBesideNumber)) return false;
   if (WORDS_AFTER_NAME.has(nextWord) || /[^e]ed$/.test(nextWord)) return true;
+  if (nextWord === '' && /^(to|of|on|and|or)$/.test(previousWord)) return true;
   if (!token.startsSentence) return token.isCapitalized || WORDS_BEFORE_NAME.has(previousWord);
   return nextWord === '' || !(FUNCTION_WORDS.has(token.word) || WORDS_AFTER_VERB.has(nextWord));
 }
@@ -52,7 +64,14 @@ function listNameVariants(name: string): string[][] {
   const identifyingParts = parts.filter(
     (words) => !/^([a-z]?|\d+)$/.test(words.join('')) && !TITLES.has(words.join('')),
   );
-  return [listWords(name), ...identifyingParts].filter(
+  const nameWords = listWords(name);
+  // A Chinese or Korean given name follows a surname of one character, without a space.
+  const givenNames = /^[\u3400-\u9fff\uac00-\ud7af]{3}$/.test(name) ? [nameWords.slice(1)] : [];
+  // "annemarie", or "rajpatel" in an email address.
+  const joinedNames = [nameWords, ...identifyingParts]
+    .filter((words) => words.length > 1)
+    .map((words) => [words.join('')]);
+  return [nameWords, ...identifyingParts, ...givenNames, ...joinedNames].filter(
     (words) => words.length > 0 && !PRONOUN_NAMES.has(words.join('')),
   );
 }
@@ -61,7 +80,9 @@ function matchesVariant(tokens: Token[], index: number, variant: string[], isGiv
   const hasWords = variant.every((expectedWord, offset) => {
     const word = tokens[index + offset]?.word ?? '';
     // People leave out the apostrophe: "Mayas iron".
-    return word === expectedWord || (word === `${expectedWord}s` && word.length > 3 && !isOrdinaryWord(word));
+    return (
+      isSpellingOfName(word, expectedWord) || (word === `${expectedWord}s` && word.length > 3 && !isOrdinaryWord(word))
+    );
   });
   const token = tokens[index];
   if (!hasWords || !token) return false;

@@ -24,12 +24,18 @@ test.each([
   expect(redactText(text)).toBe(expected);
 });
 
-test.each(['1958-04-02', '02/04/1958', '4/2/58', '2.4.1958', '2nd of April 1958', 'Apr 2, 1958'])(
-  'removes the birth date %s',
-  (date) => {
-    expect(redactText(`Born ${date}.`)).toBe('Born [birth date].');
-  },
-);
+test.each([
+  '1958-04-02',
+  '02/04/1958',
+  '4/2/58',
+  '2.4.1958',
+  '2nd of April 1958',
+  'Apr 2, 1958',
+  '02041958',
+  '02Apr1958',
+])('removes the birth date %s', (date) => {
+  expect(redactText(`Born ${date}.`)).toBe('Born [birth date].');
+});
 
 test('applies the length limit after placeholders have lengthened the text', () => {
   expect(redactText('Maya '.repeat(400), 2000)).toHaveLength(2000);
@@ -45,4 +51,27 @@ test('removes any name between any punctuation', () => {
     }),
     { seed: 1 },
   );
+});
+
+test.each([
+  ['Mark', 'compare mark with last year'],
+  ['Ben', 'whats wrong w ben'],
+  ['Grace', 'i think grace looks pale'],
+  ['Will', 'what do I say to will'],
+  ['Will', 'check will bp'],
+  ['Søren', 'is soren ok'],
+  ['Anne-Marie', 'annemarie is tired'],
+  ['Raj Patel', 'send it to rajpatel@example.com'],
+  ['Philip', 'Phillip’s iron'],
+  ['李小明', '小明的血压'],
+])('redacts the name %s in "%s"', (name, text) => {
+  expect(createRedactor([buildPerson(name, 'child', 'm')])(text)).toContain('[child]');
+});
+
+test.each([
+  ['Rose', 'his LDL rose a lot'],
+  ['Ray', 'the x ray was clear'],
+  ['Anna', 'what is an ANA test'],
+])('keeps the ordinary word that resembles the name %s in "%s"', (name, text) => {
+  expect(createRedactor([buildPerson(name, 'child', 'f')])(text)).toBe(text);
 });

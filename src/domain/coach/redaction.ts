@@ -16,6 +16,8 @@ const PLACEHOLDERS: Record<Relation, string> = {
   other: '[relative]',
 };
 
+const COMPACT_DATE_FORMATS = ['yyyyMMdd', 'ddMMyyyy', 'MMddyyyy', 'ddMMMyyyy', 'dMMMyyyy'];
+
 /** Matches `date` with its day and month in either order, as digits or with the month's English name. */
 function createDatePattern(date: LocalDate): RegExp {
   const [year = '', month, monthName, day] = format(parseLocalDate(date), 'yyyy M MMM d').split(' ');
@@ -27,7 +29,9 @@ function createDatePattern(date: LocalDate): RegExp {
     [dayPattern, monthPattern, yearPattern],
     [monthPattern, dayPattern, yearPattern],
   ];
-  return new RegExp(`\\b(?:${orders.map((order) => order.join('(?: of |[\\s.,/-]{1,3})')).join('|')})\\b`, 'gi');
+  const separatedDates = orders.map((order) => order.join('(?: of |[\\s.,/-]{1,3})'));
+  const compactDates = COMPACT_DATE_FORMATS.map((dateFormat) => format(parseLocalDate(date), dateFormat));
+  return new RegExp(`\\b(?:${[...separatedDates, ...compactDates].join('|')})\\b`, 'gi');
 }
 
 function replaceNames(text: string, family: Person[]): string {

@@ -1,6 +1,8 @@
-import type { Relation, Sex } from '../records';
+import { isCatalogWord } from '../catalog/mentions';
+import type { Sex } from '../records';
 import { findNameMatches, type NameMatch } from './nameMatches';
 import { getRelationToUser, type Person } from './person';
+import { findRelationPhrase } from './relationPhrases';
 import { createWordSet, tokenizeText, type Token } from './tokens';
 
 export type Subject =
@@ -14,32 +16,23 @@ interface Mention extends NameMatch {
   isConclusive: boolean;
 }
 
-const RELATION_WORDS: { relation: Relation; sex?: Sex; words: ReadonlySet<string> }[] = [
-  { relation: 'parent', sex: 'm', words: createWordSet('dad daddy father papa') },
-  { relation: 'parent', sex: 'f', words: createWordSet('mum mom mam mummy mommy mother mama') },
-  { relation: 'parent', words: createWordSet('parent') },
-  { relation: 'partner', sex: 'm', words: createWordSet('husband hubby boyfriend fiance') },
-  { relation: 'partner', sex: 'f', words: createWordSet('wife girlfriend fiancee') },
-  { relation: 'partner', words: createWordSet('partner spouse') },
-  { relation: 'child', sex: 'm', words: createWordSet('son boy') },
-  { relation: 'child', sex: 'f', words: createWordSet('daughter girl') },
-  { relation: 'child', words: createWordSet('child children kid baby toddler teen teenager') },
-  { relation: 'other', sex: 'm', words: createWordSet('brother uncle nephew grandpa grandad grandfather grandson') },
-  {
-    relation: 'other',
-    sex: 'f',
-    words: createWordSet('sister aunt niece grandma granny nana grandmother granddaughter'),
-  },
-  { relation: 'other', words: createWordSet('cousin friend') },
-];
-// These also occur in general questions, such as "How much sleep does a child need?", so they need "my" or "our".
-const GENERIC_WORDS = createWordSet('parent partner boy girl child children kid baby toddler teen teenager friend');
-const DETERMINERS = createWordSet('my our the');
 const THIRD_PARTIES = createWordSet('doctor dr doc gp nurse pharmacist');
-const IMPERSONAL_NOUNS = createWordSet('phone family question questions options concern worry god');
+const IMPERSONAL_NOUNS = createWordSet(`
+  phone family question questions options concern worry god what how it he she that there let labkin
+  january february march april may june july august september october november december
+  monday tuesday wednesday thursday friday saturday sunday today yesterday`);
 const PRONOUNS: Record<Sex, ReadonlySet<string>> = { m: createWordSet('he him his'), f: createWordSet('she her hers') };
-const FIRST_PERSON_PATTERN =
-  /\b(am i|mine|myself|about me|(do|could|might) i have|i (sleep|slept|eat|drink|walk|weigh|feel|lose|exercise))\b/i;
+// "I" alone is not enough, because it is also the person who asks about somebody else: "I am worried".
+const FIRST_PERSON_PATTERN = new RegExp(
+  [
+    /\b(am i|did i|mine|myself|(about|(good|bad|safe|ok|okay) for) me)\b/,
+    /\bi (sleep|slept|eat|ate|drink|drank|walk|walked|weigh|feel|lose|lost|gained|exercise|smoke)\b/,
+    /\bi(['’]?m|['’]?ve| am| have)( \w+)? (high|low|tired|dizzy|pregnant|vegan|vegetarian|\w*weight|\w*diabet\w+|ana?emi[ac])\b/,
+  ]
+    .map((pattern) => pattern.source)
+    .join('|'),
+  'i',
+);
 
 function containsMatch(outer: NameMatch, inner: NameMatch): boolean {
   return outer.firstIndex <= inner.firstIndex && inner.lastIndex <= outer.lastIndex;
@@ -58,22 +51,24 @@ function findNameMentions(tokens: Token[], family: Person[]): Mention[] {
 }
 
 function findRelationMention(tokens: Token[], index: number, family: Person[]): Mention | null {
-  const word = tokens[index]?.word.replace(/s$/, '') ?? '';
-  const entry = RELATION_WORDS.find(({ words }) => words.has(word));
-  const hasDeterminer = tokens.slice(Math.max(0, index - 2), index).some((token) => DETERMINERS.has(token.word));
-  if (!entry || (GENERIC_WORDS.has(word) && !hasDeterminer)) return null;
-
-  const isInLaw = tokens[index + 1]?.word === 'in' && tokens[index + 2]?.word.startsWith('law');
-  const relations: Relation[] = isInLaw ? [entry.relation, 'other'] : [entry.relation];
+  const phrase = findRelationPhrase(tokens, index);
+  if (!phrase) return null;
+  const { relations, sex, lastIndex } = phrase;
   const memberIds = family
-    .filter((member) => relations.includes(getRelationToUser(member)) && member.sex === (entry.sex ?? member.sex))
+    .filter((member) => relations.includes(getRelationToUser(member)) && member.sex === (sex ?? member.sex))
     .map((member) => member.id);
-  return {
-    firstIndex: index,
-    lastIndex: isInLaw ? index + 2 : index,
-    memberIds,
-    isConclusive: !relations.includes('other'),
-  };
+  return { firstIndex: index, lastIndex, memberIds, isConclusive: !relations.includes('other') };
+}
+
+/** Finds "Priya’s" and "my neighbour’s", so that a stranger's results are never answered with a member's. */
+function findStrangerMention(tokens: Token[], index: number): Mention | null {
+  const token = tokens[index];
+  if (!token?.isPossessive || THIRD_PARTIES.has(token.word) || IMPERSONAL_NOUNS.has(token.word)) return null;
+  const isPerson = tokens[index - 1]?.word === 'my' || (token.isCapitalized && !token.startsSentence);
+  // A disease is named after a person, and may end the question: "Is it Hashimoto’s?"
+  const isDisease = /^(disease|syndrome|thyroiditis)?$/.test(tokens[index + 1]?.word ?? '');
+  if (!isPerson || isDisease || isCatalogWord(token.word)) return null;
+  return { firstIndex: index, lastIndex: index, memberIds: [], isConclusive: false };
 }
 
 /** Joins adjacent mentions of one person, as in "my son Leo". */
@@ -99,7 +94,7 @@ function findMemberMentions(tokens: Token[], family: Person[]): Mention[] {
   const isInName = (index: number): boolean =>
     nameMentions.some((name) => name.firstIndex <= index && index <= name.lastIndex);
   const relationMentions = tokens.map((_, index) =>
-    isInName(index) ? null : findRelationMention(tokens, index, family),
+    isInName(index) ? null : (findRelationMention(tokens, index, family) ?? findStrangerMention(tokens, index)),
   );
   return mergeAdjacentMentions([...nameMentions, ...relationMentions.filter((mention) => mention !== null)]);
 }
@@ -114,20 +109,25 @@ function hasOwnPossessive(tokens: Token[], mentions: Mention[]): boolean {
   });
 }
 
+/** Returns the sexes of the pronouns in a question, unless they can mean a doctor or nurse. */
+function listPronounSexes(tokens: Token[]): Sex[] {
+  const hasWord = (words: ReadonlySet<string>): boolean => tokens.some(({ word }) => words.has(word));
+  return hasWord(THIRD_PARTIES) ? [] : (['f', 'm'] as const).filter((sex) => hasWord(PRONOUNS[sex]));
+}
+
 /** Returns the members that "he" or "she" can mean when the pronoun does not fit `selected`, and otherwise null. */
 function listPronounCandidates(tokens: Token[], family: Person[], selected: Person): Person[] | null {
-  const hasWord = (words: ReadonlySet<string>): boolean => tokens.some(({ word }) => words.has(word));
-  const otherSex = selected.sex === 'm' ? 'f' : 'm';
-  if (!hasWord(PRONOUNS[otherSex]) || hasWord(PRONOUNS[selected.sex]) || hasWord(THIRD_PARTIES)) return null;
-  return family.filter((member) => member.sex === otherSex && !member.isOwn);
+  const sexes = listPronounSexes(tokens);
+  if (sexes.length === 0 || (sexes.includes(selected.sex) && !selected.isOwn)) return null;
+  return family.filter((member) => sexes.includes(member.sex) && !member.isOwn);
 }
 
 /** Returns whom `question` is about. Without a name, relation word or first-person wording, that is `selected`. */
 export function resolveSubject(question: string, family: Person[], selected: Person): Subject {
   const tokens = tokenizeText(question);
   const mentions = findMemberMentions(tokens, family);
-  const isAboutUser =
-    hasOwnPossessive(tokens, mentions) || (mentions.length === 0 && FIRST_PERSON_PATTERN.test(question));
+  const namesOtherPerson = mentions.length > 0 || listPronounSexes(tokens).length > 0;
+  const isAboutUser = hasOwnPossessive(tokens, mentions) || (!namesOtherPerson && FIRST_PERSON_PATTERN.test(question));
   const candidateIds = family
     .filter(({ id, isOwn }) => (isOwn && isAboutUser) || mentions.some(({ memberIds }) => memberIds.includes(id)))
     .map(({ id }) => id);

@@ -13,6 +13,9 @@ export interface Token {
 const TOKEN_PATTERN =
   /((?:(?![\u0e00-\u0e7f\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af])[\p{L}\p{M}])+|[\p{L}\p{M}]|\d+)(['’‘`´][sS](?!\p{L}))?/gu;
 
+// Letters that have no accent to remove, as they are typed on an English keyboard.
+const LETTER_REPLACEMENTS: Record<string, string> = { ø: 'o', ł: 'l', đ: 'd', ı: 'i', ß: 'ss', æ: 'ae', œ: 'oe' };
+
 export function tokenizeText(text: string): Token[] {
   let previousEnd = 0;
   return Array.from(text.matchAll(TOKEN_PATTERN), (match, index) => {
@@ -23,7 +26,8 @@ export function tokenizeText(text: string): Token[] {
       word: source
         .normalize('NFD')
         .replace(/[\u0300-\u036f]/g, '')
-        .toLowerCase(),
+        .toLowerCase()
+        .replace(/[øłđıßæœ]/g, (letter) => LETTER_REPLACEMENTS[letter] ?? letter),
       start: match.index,
       end: match.index + source.length,
       isPossessive: suffix !== undefined,
