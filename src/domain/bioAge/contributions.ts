@@ -95,6 +95,8 @@ export function computeHabitContribution(
   const part = vitality.parts.find((candidate) => candidate.name === name);
   if (!part || part.value === null) return createMissingContribution(name, label, 'not_logged');
 
-  const years = roundToDecimals(-MAX_HABIT_REDUCTION_YEARS * Math.max(0, 2 * part.goalRatio - 1), 1);
+  // The subtraction magnifies floating-point error, which would round an exact 0.05 years down.
+  const reductionRatio = roundToDecimals(Math.max(0, 2 * part.goalRatio - 1), 10);
+  const years = roundToDecimals(-MAX_HABIT_REDUCTION_YEARS * reductionRatio, 1);
   return { input: name, label, years, source: { kind: 'habit', name, value: part.value } };
 }
