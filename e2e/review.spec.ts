@@ -85,7 +85,7 @@ test('an edit of a saved report survives a restart, and regrades the report when
   await fillRowFields(page, { Value: '147' });
   await pressButton(page, 'Done');
 
-  await resumeAfterRestart(device, /Edits not saved yet/);
+  await resumeAfterRestart(device, /^14 Dec 2025, Edits not saved yet/);
   await pressButton(page, 'Save changes');
   await expect(page.getByText('Moderate · 1')).toBeVisible();
 });

@@ -141,6 +141,36 @@ test('reviewing a report with open questions', async ({ openDevice }) => {
   await captureScreen(page, 'scan-remove-page');
 });
 
+test('a second report waits for the first', async ({ openDevice }) => {
+  const { page } = await openDevice(SCAN_OPTIONS);
+  await page.route('**/ai/extract', () => undefined);
+  await readFiles(page, SAMPLE_PDF);
+  await expect(page.getByText('Sending and reading')).toBeVisible();
+  await page.goto('/scan');
+  await readFiles(page, MISPRINTED_PDF);
+  await expect(page.getByText('Waiting for its turn')).toBeVisible();
+  await captureScreen(page, 'extraction-queued');
+});
+
+test('a report with a locked file and a date that differs', async ({ openDevice }) => {
+  const { page } = await openDevice(SCAN_OPTIONS);
+  await addFiles(page, buildReportPdf({ password: 'secret' }));
+  await chooseReportDate(page, '2027-01-05');
+  await readFiles(page, MISPRINTED_PDF);
+  await pressButton(page, 'Use 4.2 for Potassium');
+  await captureScreen(page, 'review-other-date', { height: 1000 });
+
+  await pressButton(page, 'View pages');
+  await expect(page.getByText('This page can’t be shown')).toBeVisible();
+  await captureScreen(page, 'pages-unavailable');
+
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Change pages');
+  await pressButton(page, 'Read report');
+  await expect(page.getByText('Read all pages again?')).toBeVisible();
+  await captureScreen(page, 'scan-read-again');
+});
+
 test('typing results in', async ({ openDevice }) => {
   const { page } = await openDevice(SCAN_OPTIONS);
   await pressButton(page, 'Enter manually');

@@ -32,12 +32,13 @@ export const ResultRow = memo(function ResultRow({
   const isPair = markers.length > 1;
   const name = isPair ? 'Blood pressure' : getRowName(row);
   const unit = formatUnit(markers[0]?.unit ?? fields.unit);
-  const isRenamed = fields.name !== '' && splitWords(name).join() !== splitWords(fields.name).join();
+  const nameWords = splitWords(name);
+  const isRenamed = splitWords(fields.name).some((word) => !nameWords.includes(word));
   const [error] = Object.values(errors);
   const notes = [
     describeReference(fields),
     isPair && '2 results',
-    markers[0]?.code === 'glucose_random' && 'not fasting',
+    markers[0]?.code === 'glucose_random' && 'not marked fasting',
   ];
   const detail = error ?? notes.filter(Boolean).join(' · ');
 

@@ -27,7 +27,7 @@ export function createNewSelection(rows: ReviewRow[]): RowSelection {
 
 /** Adds or edits one row. Changes reach the draft as they are typed, and closing without Done reverts them. */
 export function RowSheet({ reportId, rows, selection, onSelect, onRevert, ...formProps }: RowSheetProps): ReactNode {
-  // The sheet would otherwise stay above the page viewer.
+  // A mounted sheet closes when the page viewer opens. An unmounted one comes back with its edits.
   const isFocused = useIsFocused();
   if (!isFocused) return null;
 

@@ -3,9 +3,9 @@ import type { ImageRegion } from '@/domain/review/row';
 import { MIN_TARGET_SIZE } from '@/theme/metrics';
 
 // In points. A line that would be illegibly small at the available width is drawn wider, and scrolls.
-const MIN_LINE_HEIGHT = 9;
+const MIN_LINE_HEIGHT = 6;
 const MAX_LINE_HEIGHT = 72;
-const PADDING = 10;
+const PADDING = 6;
 
 interface CropLayout {
   crop: Size;

@@ -113,6 +113,16 @@ describe('editing rows', () => {
     expect(await screen.findByRole('button', { name: /^Edit Sodium, 139/ })).toBeOnTheScreen();
   });
 
+  test('returns to the half-edited row after its page is viewed', async () => {
+    await renderReview();
+    await pressControl(/^Edit Sodium/);
+    await typeText('Value', '14');
+    await pressControl('Show Sodium on the page');
+    await screen.findByText('Report pages');
+    await pressControl('Back');
+    expect(await screen.findByLabelText('Value')).toHaveDisplayValue('14');
+  });
+
   test('Undo restores a deleted row', async () => {
     await renderReview({ markers: [SODIUM, MISREAD_POTASSIUM] });
     await pressControl('Delete Potassium');
