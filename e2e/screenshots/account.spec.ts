@@ -110,6 +110,8 @@ test('sync status', async ({ openDevice }) => {
   await pressButton(page, 'Sign in');
   await enterCode(page, await requestCode(page, createEmailAddress()));
   await captureState(page, 'account-other-data', 'another account');
+  await pressButton(page, 'Delete account');
+  await captureState(page, 'account-delete-other-data', 'stays on this phone');
 });
 
 test('restored member that the account deleted', async ({ openDevice }) => {

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import type { Member } from '@/domain/records';
+import type { FamilyMember } from '@/storage/repositories/members';
 
 const useSelection = create<{ memberId: string | null }>(() => ({ memberId: null }));
 
@@ -10,13 +10,9 @@ export function selectMember(memberId: string | null): void {
 }
 
 /** Returns the selected member if it is in `members`, otherwise the owner, otherwise the first member. */
-export function useSelectedMember<Item extends Pick<Member, 'id' | 'relation'>>(
+export function useSelectedMember<Item extends Pick<FamilyMember, 'id' | 'isOwn'>>(
   members: readonly Item[],
 ): Item | undefined {
   const memberId = useSelection((state) => state.memberId);
-  return (
-    members.find((member) => member.id === memberId) ??
-    members.find((member) => member.relation === 'self') ??
-    members[0]
-  );
+  return members.find((member) => member.id === memberId) ?? members.find((member) => member.isOwn) ?? members[0];
 }

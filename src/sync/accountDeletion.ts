@@ -3,18 +3,34 @@ import { ApiError } from '@/api/errors';
 import type { Runtime } from '@/runtime';
 import { getSyncState, updateSyncState } from '@/storage/repositories/syncState';
 
+import { hasForeignData, signOut } from './session';
 import { wipeDevice } from './wipe';
 
-/** Deletes the account and then wipes the phone. A retry after a lost response finishes the wipe. */
-export async function deleteAccount(runtime: Runtime): Promise<void> {
+/** The server has deleted the account, but its data is still on the phone. */
+export class WipeFailedError extends Error {}
+
+async function requestDeletion({ api }: Runtime): Promise<void> {
   const options = { timeoutMs: TIMEOUTS_MS.account, authentication: 'required' } as const;
-  await runtime.database.write((transaction) => updateSyncState(transaction, { deletionRequestedAt: transaction.now }));
   try {
-    await runtime.api.sendRequest(options, (client) => client.DELETE('/account'));
+    await api.sendRequest(options, (client) => client.DELETE('/account'));
   } catch (error) {
     if (!(error instanceof ApiError && error.code === 'account_deleted')) throw error;
   }
-  await wipeDevice(runtime);
+}
+
+/** Deletes the account and then wipes its data from the phone. A retry after a lost response finishes the wipe. */
+export async function deleteAccount(runtime: Runtime): Promise<void> {
+  if (await hasForeignData(runtime)) {
+    await requestDeletion(runtime);
+    return signOut(runtime);
+  }
+  await runtime.database.write((transaction) => updateSyncState(transaction, { deletionRequestedAt: transaction.now }));
+  await requestDeletion(runtime);
+  try {
+    await wipeDevice(runtime);
+  } catch (error) {
+    throw new WipeFailedError('cannot wipe the phone after the account deletion', { cause: error });
+  }
 }
 
 async function finishRequestedDeletion(runtime: Runtime): Promise<void> {

@@ -1,4 +1,5 @@
 import { TIMEOUTS_MS, type Api } from '@/api/client';
+import { getSyncState } from '@/storage/repositories/syncState';
 
 import type { SyncContext } from './runSync';
 
@@ -21,4 +22,10 @@ export async function signOut({ api, account }: SyncContext): Promise<void> {
   if (!credentials) return;
   const body = { refreshToken: credentials.refreshToken };
   void Promise.allSettled([api.sendRequest(REQUEST_OPTIONS, (client) => client.POST('/auth/sign-out', { body }))]);
+}
+
+/** True when the phone's data was synced with an account that is not the signed-in one. */
+export async function hasForeignData({ database, account }: SyncContext): Promise<boolean> {
+  const { userId } = await database.read(getSyncState);
+  return userId !== null && userId !== account.getState().credentials?.userId;
 }

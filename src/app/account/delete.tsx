@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
 
 import { AccountErrorBanner } from '@/components/account/AccountErrorBanner';
 import { StepIntro } from '@/components/account/StepIntro';
@@ -34,6 +35,7 @@ export default function DeleteAccountScreen(): ReactElement {
   const email = useAccountEmail();
   const isOnline = useIsOnline();
   const { data: members = [] } = useMembers();
+  const hasForeignData = useStore(runtime.sync, (state) => state.decision?.kind === 'foreign_data');
   const [confirmation, setConfirmation] = useState('');
   const deletion = useMutation({
     mutationFn: () => deleteAccount(runtime),
@@ -66,7 +68,11 @@ export default function DeleteAccountScreen(): ReactElement {
         icon="trash"
         tone="severe"
         title="This can’t be undone"
-        message="Every profile, log, report and chat is removed from your account and from this phone. To keep a copy, export your data first."
+        message={
+          hasForeignData
+            ? 'Every profile, log, report and chat is removed from this account. The other account’s data stays on this phone.'
+            : 'Every profile, log, report and chat is removed from your account and from this phone. To keep a copy, export your data first.'
+        }
       />
       <Card style={{ gap: spacing.lg }}>
         <IconParagraph
@@ -74,7 +80,11 @@ export default function DeleteAccountScreen(): ReactElement {
           title="Your other phones"
           text="They are signed out and keep what is on them."
         />
-        <IconParagraph icon="people-outline" title="What relatives keep" text={describeKeptCopies(members)} />
+        <IconParagraph
+          icon="people-outline"
+          title="What relatives keep"
+          text={describeKeptCopies(hasForeignData ? [] : members)}
+        />
       </Card>
       <Card>
         <TextField

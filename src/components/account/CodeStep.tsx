@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FieldMessage } from '@/components/ui/FieldMessage';
 import { StackScreen } from '@/components/ui/StackScreen';
+import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/toast';
 import { useRuntime } from '@/hooks/useRuntime';
 import { requestSignInCode, signIn } from '@/sync/session';
@@ -87,14 +88,19 @@ export function CodeStep({ email, onBack, onSignedIn }: CodeStepProps): ReactEle
         {isRefused && <FieldMessage error={describeAccountError(verification.error)} />}
         <AccountErrorBanner error={resend.error ?? (isRefused ? null : verification.error)} />
       </Card>
-      <Button
-        label={canResend ? 'Send a new code' : `Send a new code in ${remainingSeconds} s`}
-        variant="secondary"
-        size="small"
-        isDisabled={!canResend}
-        isLoading={resend.isPending}
-        onPress={() => resend.mutate()}
-      />
+      {canResend ? (
+        <Button
+          label="Send a new code"
+          variant="secondary"
+          size="small"
+          isLoading={resend.isPending}
+          onPress={() => resend.mutate()}
+        />
+      ) : (
+        <Text variant="subhead" color="secondary" align="center">
+          You can ask for a new code in {remainingSeconds} s
+        </Text>
+      )}
     </StackScreen>
   );
 }

@@ -1,5 +1,6 @@
 import { ApiError } from '@/api/errors';
 import { formatCount } from '@/format/text';
+import { WipeFailedError } from '@/sync/accountDeletion';
 
 const MESSAGES: Record<string, string> = {
   timeout: 'The server is taking too long to answer. Check your connection and try again.',
@@ -23,6 +24,9 @@ export function getErrorCode(error: unknown): string | null {
 }
 
 export function describeAccountError(error: unknown): string {
+  if (error instanceof WipeFailedError) {
+    return 'Your account is deleted, but its data is still on this phone. Free some storage, then use Delete all local data in Settings.';
+  }
   if (!(error instanceof ApiError)) return 'This phone couldn’t save the change. Check its free storage and try again.';
   if (error.status === 429) {
     const minuteCount = Math.ceil((error.retryAfterMs ?? 1) / 60_000);

@@ -51,7 +51,8 @@ export function useSyncSummary(): SyncSummary {
       const message = 'Changes are saved on this phone and will sync when you reconnect.';
       return { icon: 'cloud-offline', tone: 'neutral', title: 'Offline', message };
     }
-    if (isSyncing) return { icon: 'sync', tone: 'accent', title: hasSynced ? 'Syncing…' : 'Downloading your data…' };
+    if (isSyncing)
+      return { icon: 'sync', tone: 'accent', title: progress?.remainingCount ? 'Downloading your data…' : 'Syncing…' };
     if (error)
       return { icon: 'alert-circle', tone: 'severe', title: 'Sync failed', message: describeAccountError(error) };
     if (changeCount > 0)

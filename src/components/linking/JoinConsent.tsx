@@ -8,7 +8,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { showToast } from '@/components/ui/toast';
-import { formatCount } from '@/format/text';
+import { formatCount, formatList } from '@/format/text';
 import { useRuntime } from '@/hooks/useRuntime';
 import { acceptInvite, type InviteClaim, type InvitePreview } from '@/sync/linking';
 
@@ -21,8 +21,10 @@ interface JoinConsentProps {
 }
 
 function describeSharedRecords({ reportCount, logCount }: InvitePreview): string {
-  if (reportCount + logCount === 0) return 'You have no reports or logs yet. They will see the ones you add.';
-  return `They will see your ${formatCount(reportCount, 'report')} and ${formatCount(logCount, 'daily log')}, and any you add.`;
+  const counts = { report: reportCount, 'daily log': logCount };
+  const records = Object.entries(counts).flatMap(([noun, count]) => (count > 0 ? formatCount(count, noun) : []));
+  if (records.length === 0) return 'You have no reports or logs yet. They will see the ones you add.';
+  return `They will see your ${formatList(records, 'and')}, and any report or log you add.`;
 }
 
 export function JoinConsent({ claim, preview, onBack }: JoinConsentProps): ReactElement {

@@ -11,7 +11,7 @@ const TERMS: Record<LinkSide, IconParagraphProps[]> = {
     {
       icon: 'people-outline',
       title: 'What you share',
-      text: 'You can both see and change their profile, logs and results.',
+      text: 'You can both see and change their profile, logs, results and questions for the doctor.',
     },
     {
       icon: 'lock-closed-outline',
@@ -28,7 +28,7 @@ const TERMS: Record<LinkSide, IconParagraphProps[]> = {
     {
       icon: 'people-outline',
       title: 'What you share',
-      text: 'You can both see and change your profile, logs and results.',
+      text: 'You can both see and change your profile, logs, results and questions for the doctor.',
     },
     {
       icon: 'lock-closed-outline',

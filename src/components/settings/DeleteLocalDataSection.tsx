@@ -7,11 +7,13 @@ import { formatCount } from '@/format/text';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { Runtime } from '@/runtime';
 import { countUnsyncedChanges } from '@/sync/outbox';
+import { hasForeignData } from '@/sync/session';
 import { wipeDevice } from '@/sync/wipe';
 
-async function describeLoss({ account, database }: Runtime): Promise<string> {
-  if (!account.getState().credentials) return 'This can’t be undone. To keep a copy, export your data first.';
-  const changeCount = await database.read(countUnsyncedChanges);
+async function describeLoss(runtime: Runtime): Promise<string> {
+  const isSyncEnabled = runtime.account.getState().credentials !== null && !(await hasForeignData(runtime));
+  if (!isSyncEnabled) return 'This can’t be undone. To keep a copy, export your data first.';
+  const changeCount = await runtime.database.read(countUnsyncedChanges);
   const outcome = 'You will be signed out. What has synced stays in your account.';
   return changeCount === 0
     ? outcome
