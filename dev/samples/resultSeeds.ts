@@ -1,7 +1,7 @@
+import { roundToSignificantDigits } from '@/domain/arithmetic';
 import { findBuiltInRange } from '@/domain/catalog/builtInRange';
 import { CATALOG, listUnits } from '@/domain/catalog/catalog';
 import { shiftDate } from '@/domain/dates';
-import { roundToSignificantDigits } from '@/domain/numbers';
 import type { LocalDate } from '@/domain/records';
 import type { NewMarker } from '@/storage/repositories/reports';
 

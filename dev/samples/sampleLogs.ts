@@ -1,5 +1,5 @@
+import { roundToDecimals } from '@/domain/arithmetic';
 import { shiftDate } from '@/domain/dates';
-import { roundToDecimals } from '@/domain/numbers';
 import type { LocalDate } from '@/domain/records';
 
 import type { LogSeed } from './seed';

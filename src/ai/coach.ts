@@ -19,7 +19,7 @@ import { deleteUnfinishedExplanations } from '@/storage/repositories/explanation
 import { canUseModel } from '@/stores/modelStatus';
 import { usePreferences } from '@/stores/preferences';
 
-import { callModel, MODEL_REQUEST_OPTIONS } from './modelRequest';
+import { callModel, AI_REQUEST_OPTIONS } from './modelRequest';
 import type { AiHandler } from './queue';
 
 async function answerOnDevice(transaction: Transaction, question: Question): Promise<void> {
@@ -65,14 +65,14 @@ export const coachHandler: AiHandler = {
     const today = toLocalDate(new Date());
     const body = buildCoachRequest(await database.read((session) => loadQuestionContext(session, question, today)));
     const reply = await callModel(() =>
-      api.sendRequest(MODEL_REQUEST_OPTIONS, (client) => client.POST('/ai/coach', { body })),
+      api.sendRequest(AI_REQUEST_OPTIONS, (client) => client.POST('/ai/coach', { body })),
     );
     if (!reply) return (transaction) => answerOnDevice(transaction, question);
 
     return async (transaction) => {
       const { member, markers } = buildCoachRequest(await loadQuestionContext(transaction, question, today));
-      const wasEditedMeanwhile = JSON.stringify([member, markers]) !== JSON.stringify([body.member, body.markers]);
-      if (wasEditedMeanwhile) await enqueueQuestion(transaction, question);
+      const isReplyStale = JSON.stringify([member, markers]) !== JSON.stringify([body.member, body.markers]);
+      if (isReplyStale) await enqueueQuestion(transaction, question);
       else
         await saveExchange(transaction, question, {
           source: 'model',

@@ -14,7 +14,7 @@ import { listMembers } from '@/storage/repositories/members';
 import { getReport } from '@/storage/repositories/reports';
 import { canUseModel } from '@/stores/modelStatus';
 
-import { callModel, MODEL_REQUEST_OPTIONS } from './modelRequest';
+import { callModel, AI_REQUEST_OPTIONS } from './modelRequest';
 import type { AiHandler } from './queue';
 
 type MarkerReference = Pick<AssessedMarker, 'id' | 'reportId'>;
@@ -78,7 +78,7 @@ export const explanationHandler: AiHandler = {
 
     const { body, requestKey } = target;
     const parts = await callModel(() =>
-      api.sendRequest(MODEL_REQUEST_OPTIONS, (client) => client.POST('/ai/explain', { body })),
+      api.sendRequest(AI_REQUEST_OPTIONS, (client) => client.POST('/ai/explain', { body })),
     );
     return (transaction) =>
       parts

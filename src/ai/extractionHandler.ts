@@ -1,4 +1,3 @@
-import { TIMEOUTS_MS } from '@/api/client';
 import type { components } from '@/api/generated/schema';
 import type { PageFiles } from '@/platform/pageFiles';
 import type { Transaction } from '@/storage/database';
@@ -10,13 +9,14 @@ import { canUseModel } from '@/stores/modelStatus';
 import { usePreferences } from '@/stores/preferences';
 
 import { convertToRows } from './extractedRows';
+import { AI_REQUEST_OPTIONS } from './modelRequest';
 import type { AiContext, AiHandler } from './queue';
 
 type ExtractionResponse = components['schemas']['ExtractionResponse'];
 type ExtractedPage = components['schemas']['ExtractedPage'];
 
 function postUploads({ api, services }: AiContext, uploads: Upload[]): Promise<ExtractionResponse> {
-  return api.sendRequest({ timeoutMs: TIMEOUTS_MS.ai, authentication: 'optional' }, (client) =>
+  return api.sendRequest(AI_REQUEST_OPTIONS, (client) =>
     client.POST('/ai/extract', {
       body: { files: uploads.map(({ fileName }) => fileName), useModel: canUseModel(), includePreviews: true },
       bodySerializer({ files, ...options }) {

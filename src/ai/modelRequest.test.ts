@@ -35,11 +35,11 @@ beforeEach(async () => {
   [ldl] = await database.read((session) => listLatestMarkers(session, member));
 });
 
-/** Runs the next request as the queue does. `writeMeanwhile` commits between the response and its storage. */
-async function runNextRequest(handler, writeMeanwhile = async () => {}) {
+/** Runs the next request as the queue does. `writeConcurrentEdit` commits between the response and its storage. */
+async function runNextRequest(handler, writeConcurrentEdit = async () => {}) {
   const request = await database.read((session) => getNextAiRequest(session, handler.kind));
   const storeResult = await handler.sendRequest(runtime, request);
-  await database.write((transaction) => writeMeanwhile(transaction, request));
+  await database.write((transaction) => writeConcurrentEdit(transaction, request));
   await database.write(
     async (transaction) => (await dequeueAiRequest(transaction, request.id)) && storeResult(transaction),
   );

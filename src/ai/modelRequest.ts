@@ -2,7 +2,7 @@ import { TIMEOUTS_MS } from '@/api/client';
 import { ApiError } from '@/api/errors';
 import { canUseModel, useModelStatusStore } from '@/stores/modelStatus';
 
-export const MODEL_REQUEST_OPTIONS = { timeoutMs: TIMEOUTS_MS.ai, authentication: 'optional' } as const;
+export const AI_REQUEST_OPTIONS = { timeoutMs: TIMEOUTS_MS.ai, authentication: 'optional' } as const;
 
 /** Runs `sendRequest` only with the user's consent. Returns null without it, and when the server has no model. */
 export async function callModel<Response>(sendRequest: () => Promise<Response>): Promise<Response | null> {

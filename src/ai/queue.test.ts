@@ -22,10 +22,10 @@ afterEach(() => {
   jest.useRealTimers();
 });
 
-/** Queues one request before the worker starts, as after a restart. `respond` stands for the API call. */
-async function startWorker(respond = async () => {}, kind = 'coach') {
+/** Queues one request before the worker starts, as after a restart. `callApi` stands for the API call. */
+async function startWorker(callApi = async () => {}, kind = 'coach') {
   const storeResult = jest.fn();
-  const handler = { kind, storeFailure: jest.fn(), sendRequest: jest.fn(() => respond().then(() => storeResult)) };
+  const handler = { kind, storeFailure: jest.fn(), sendRequest: jest.fn(() => callApi().then(() => storeResult)) };
   await database.write((transaction) =>
     enqueueAiRequest(transaction, { kind, subjectId: 'subject', memberId: 'member' }),
   );

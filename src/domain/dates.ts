@@ -25,6 +25,11 @@ export function countDaysBetween(from: LocalDate, to: LocalDate): number {
   return (Date.parse(to) - Date.parse(from)) / MILLISECONDS_PER_DAY;
 }
 
+/** Returns the first of the `dayCount` consecutive dates that end with `lastDate`. */
+export function getWindowStart(lastDate: LocalDate, dayCount: number): LocalDate {
+  return shiftDate(lastDate, 1 - dayCount);
+}
+
 /** Returns `dayCount` consecutive dates in ascending order, ending with `lastDate`. */
 export function listDatesEndingOn(lastDate: LocalDate, dayCount: number): LocalDate[] {
   return Array.from({ length: dayCount }, (_, index) => shiftDate(lastDate, index + 1 - dayCount));

@@ -13,8 +13,8 @@ function normalizeName(name: string): string {
   return name.normalize('NFC').trim().replace(/\s+/g, ' ').toLowerCase();
 }
 
-function hasSameNameAndBirthDate(left: Member, right: Member): boolean {
-  return left.birthDate === right.birthDate && normalizeName(left.name) === normalizeName(right.name);
+function hasSameNameAndBirthDate(first: Member, second: Member): boolean {
+  return first.birthDate === second.birthDate && normalizeName(first.name) === normalizeName(second.name);
 }
 
 /** Pairs the two owners, and members of equal name and birth date. A profile is in one pair at most. */
@@ -22,16 +22,18 @@ export function findMemberPairs(incomingMembers: Profile[], existingMembers: Pro
   const combinations = incomingMembers.flatMap((incoming) =>
     existingMembers.map((existing) => ({ incoming, existing, isCertain: false })),
   );
-  const owners = combinations.filter(({ incoming, existing }) => incoming.isOwn && existing.isOwn);
-  const certainOwners = owners
+  const ownerPairs = combinations.filter(({ incoming, existing }) => incoming.isOwn && existing.isOwn);
+  const matchingOwnerPairs = ownerPairs
     .filter(({ incoming, existing }) => incoming.birthDate === existing.birthDate && incoming.sex === existing.sex)
     .map((pair) => ({ ...pair, isCertain: !pair.incoming.linkedUserId && !pair.existing.linkedUserId }));
-  const namesakes = combinations.filter(({ incoming, existing }) => hasSameNameAndBirthDate(incoming, existing));
+  const sameNamePairs = combinations.filter(({ incoming, existing }) => hasSameNameAndBirthDate(incoming, existing));
 
   const pairs: MemberPair[] = [];
-  for (const candidate of [...certainOwners, ...namesakes, ...owners]) {
-    const isTaken = pairs.some((pair) => pair.incoming === candidate.incoming || pair.existing === candidate.existing);
-    if (!isTaken) pairs.push(candidate);
+  for (const candidate of [...matchingOwnerPairs, ...sameNamePairs, ...ownerPairs]) {
+    const isAlreadyPaired = pairs.some(
+      (pair) => pair.incoming === candidate.incoming || pair.existing === candidate.existing,
+    );
+    if (!isAlreadyPaired) pairs.push(candidate);
   }
   return pairs;
 }

@@ -6,6 +6,8 @@ import { z } from 'zod';
 /** A calendar date without a time zone, formatted `YYYY-MM-DD`. */
 export type LocalDate = string;
 
+export const MAX_PAGE_COUNT = 10;
+
 const idSchema = z.uuid();
 const localDateSchema = z.iso.date();
 const timestampSchema = z.int().nonnegative();
@@ -45,7 +47,7 @@ export const reportSchema = z.object({
   kind: z.enum(['lab', 'home_reading']),
   reportDate: localDateSchema,
   /** The number of page images on the phone that scanned the report; 0 for manual entry. */
-  pageCount: z.int().min(0).max(10),
+  pageCount: z.int().min(0).max(MAX_PAGE_COUNT),
   acknowledgedAt: timestampSchema.nullable(),
   createdAt: timestampSchema,
 });
@@ -69,6 +71,17 @@ export const markerSchema = z.object({
   expectedText: z.string().max(120).nullable(),
   sortIndex: z.int().nonnegative(),
 });
+
+/** The result and range fields of a marker, before any of them is set. */
+export const BLANK_MEASUREMENT = {
+  value: null,
+  fractionDigitCount: 0,
+  comparator: null,
+  textValue: null,
+  refLow: null,
+  refHigh: null,
+  expectedText: null,
+};
 
 export const chatMessageSchema = z.object({
   id: idSchema,

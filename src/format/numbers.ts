@@ -1,4 +1,4 @@
-import { roundToDecimals } from '@/domain/numbers';
+import { roundToDecimals } from '@/domain/arithmetic';
 
 const MINUS_SIGN = '\u2212';
 

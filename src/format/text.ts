@@ -23,3 +23,7 @@ export function getInitial(name: string): string {
   const [initial = ''] = Array.from(name.trim().normalize());
   return initial.toUpperCase();
 }
+
+export function joinSentences(...sentences: (string | false | null | undefined)[]): string {
+  return sentences.filter(Boolean).join(' ');
+}

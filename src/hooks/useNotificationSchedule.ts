@@ -11,7 +11,7 @@ import { useRuntime } from './useRuntime';
 export function useNotificationSchedule(): void {
   const { database, services } = useRuntime();
   const isFirstRunRef = useRef(true);
-  const { mutate: reconcile } = useMutation({
+  const { mutate: reconcileSchedule } = useMutation({
     // Mutations in one scope run one after another.
     scope: { id: 'notifications' },
     async mutationFn() {
@@ -24,12 +24,12 @@ export function useNotificationSchedule(): void {
     gcTime: 0,
   });
 
-  useForegroundEffect(reconcile);
+  useForegroundEffect(reconcileSchedule);
   useEffect(
     () =>
       database.subscribe((tableNames) => {
-        if (NOTIFICATION_SOURCE_TABLES.some((name) => tableNames.has(name))) reconcile();
+        if (NOTIFICATION_SOURCE_TABLES.some((name) => tableNames.has(name))) reconcileSchedule();
       }),
-    [database, reconcile],
+    [database, reconcileSchedule],
   );
 }

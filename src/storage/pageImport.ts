@@ -1,4 +1,5 @@
-import { isPdf, MAX_PAGE_COUNT, validatePickedPage, type PickedPage } from '@/domain/review/uploads';
+import { MAX_PAGE_COUNT } from '@/domain/records';
+import { isPdf, validatePickedPage, type PickedPage } from '@/domain/review/uploads';
 import type { PlatformServices } from '@/platform/services';
 
 import type { Database } from './database';

@@ -2,15 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
+import type { BodyUnits } from '@/domain/habits/bodyUnits';
 import type { AccentName } from '@/theme/colors';
 
 /** Settings of this phone. They are neither synced nor exported. */
-export interface Preferences {
+export interface Preferences extends BodyUnits {
   appearanceMode: 'light' | 'dark' | 'system';
   accent: AccentName;
-  weightUnit: 'kg' | 'lb';
-  volumeUnit: 'ml' | 'floz';
-  heightUnit: 'cm' | 'ftin';
   hasAcceptedDisclaimer: boolean;
   hasUploadConsent: boolean;
   modelConsent: 'undecided' | 'granted' | 'declined';
@@ -22,7 +20,7 @@ export interface Preferences {
   lastExportedAt: number | null;
 }
 
-const defaultPreferences: Preferences = {
+const DEFAULT_PREFERENCES: Preferences = {
   appearanceMode: 'system',
   accent: 'green',
   weightUnit: 'kg',
@@ -41,7 +39,7 @@ const defaultPreferences: Preferences = {
 export const usePreferencesHydration = create<boolean>(() => false);
 
 export const usePreferences = create<Preferences>()(
-  persist(() => defaultPreferences, {
+  persist(() => DEFAULT_PREFERENCES, {
     name: 'preferences',
     storage: createJSONStorage(() => AsyncStorage),
     onRehydrateStorage: () => () => usePreferencesHydration.setState(true),
@@ -53,5 +51,5 @@ export function updatePreferences(changes: Partial<Preferences>): void {
 }
 
 export function resetPreferences(): void {
-  usePreferences.setState(defaultPreferences, true);
+  usePreferences.setState(DEFAULT_PREFERENCES, true);
 }

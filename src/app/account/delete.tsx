@@ -11,7 +11,7 @@ import { IconParagraph } from '@/components/ui/IconParagraph';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { TextField } from '@/components/ui/TextField';
 import { showToast } from '@/components/ui/toast';
-import { useAccountEmail } from '@/hooks/useAccount';
+import { useAccountEmail } from '@/hooks/useAccountEmail';
 import { useMembers } from '@/hooks/useMembers';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { FamilyMember } from '@/storage/repositories/members';

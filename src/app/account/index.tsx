@@ -14,7 +14,7 @@ import { Button } from '@/components/ui/Button';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { useGoBack } from '@/components/ui/useGoBack';
-import { useAccountEmail } from '@/hooks/useAccount';
+import { useAccountEmail } from '@/hooks/useAccountEmail';
 import { useMembers } from '@/hooks/useMembers';
 import { useRuntime } from '@/hooks/useRuntime';
 

@@ -4,7 +4,7 @@ import { SignInPrompt } from '@/components/account/SignInPrompt';
 import { JoinConsent } from '@/components/linking/JoinConsent';
 import { JoinForm } from '@/components/linking/JoinForm';
 import { StackScreen } from '@/components/ui/StackScreen';
-import { useAccountEmail } from '@/hooks/useAccount';
+import { useAccountEmail } from '@/hooks/useAccountEmail';
 import { useMembers } from '@/hooks/useMembers';
 import type { InviteClaim, InvitePreview } from '@/sync/linking';
 

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { useAccountEmail } from '@/hooks/useAccount';
+import { useAccountEmail } from '@/hooks/useAccountEmail';
 
 import { useSyncSummary } from './useSyncSummary';
 

@@ -7,7 +7,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { toLocalDate } from '@/domain/dates';
 import { formatLongDate } from '@/format/dates';
-import { useAccountEmail } from '@/hooks/useAccount';
+import { useAccountEmail } from '@/hooks/useAccountEmail';
 import { useAnalytics } from '@/hooks/useAnalytics';
 import { useRuntime } from '@/hooks/useRuntime';
 import { createBackup } from '@/storage/backup/createBackup';

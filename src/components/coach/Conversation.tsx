@@ -7,7 +7,8 @@ import { suggestQuestions } from '@/domain/coach/suggestions';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useModelStatus } from '@/hooks/useModelStatus';
 import { useToday } from '@/hooks/useToday';
-import { listExchanges, loadCoachData } from '@/storage/queries/coach';
+import { loadCoachData } from '@/storage/queries/coach';
+import { listExchanges } from '@/storage/queries/exchanges';
 import type { FamilyMember } from '@/storage/repositories/members';
 import { spacing } from '@/theme/metrics';
 

@@ -3,7 +3,7 @@ import { View, type LayoutRectangle } from 'react-native';
 
 import { Column } from '@/components/ui/Column';
 import { Text } from '@/components/ui/Text';
-import type { Exchange } from '@/storage/queries/coach';
+import type { Exchange } from '@/storage/queries/exchanges';
 import { radius, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 

@@ -4,7 +4,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { formatRelativeDate } from '@/format/dates';
 import { useToday } from '@/hooks/useToday';
-import type { Exchange } from '@/storage/queries/coach';
+import type { Exchange } from '@/storage/queries/exchanges';
 import { spacing } from '@/theme/metrics';
 
 import { ExchangeItem } from './ExchangeItem';

@@ -6,8 +6,8 @@ import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useRuntime } from '@/hooks/useRuntime';
-import type { UnansweredQuestion } from '@/storage/queries/coach';
 
+import type { UnansweredQuestion } from '@/storage/queries/exchanges';
 import { CoachBubble } from './CoachBubble';
 import { PendingIndicator } from './PendingIndicator';
 

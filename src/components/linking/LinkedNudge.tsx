@@ -8,7 +8,7 @@ import { useAnalytics } from '@/hooks/useAnalytics';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { RecordRow } from '@/storage/records/tables';
-import { listLatestNudges, queueNudge } from '@/storage/repositories/nudges';
+import { listLatestNudges, enqueueNudge } from '@/storage/repositories/nudges';
 import { useIsOnline } from '@/stores/connectivity';
 
 // The server accepts one nudge of a kind per member in this time.
@@ -33,7 +33,7 @@ export function LinkedNudge({ memberId, kind }: { memberId: string; kind: NudgeK
   const isCoolingDown = nextAllowedAt > openedAt;
 
   async function sendNudge(): Promise<void> {
-    await database.write((transaction) => queueNudge(transaction, memberId, kind));
+    await database.write((transaction) => enqueueNudge(transaction, memberId, kind));
     trackEvent('nudge_sent');
   }
 

@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { getMarkerName } from '@/domain/catalog/catalog';
+import { formatInlineName, getMarkerName } from '@/domain/catalog/catalog';
 import { SAFETY_LINE } from '@/domain/coach/messageText';
-import { formatInlineName } from '@/domain/family/warningText';
 import type { AssessedMarker } from '@/domain/lab/assessment';
 import { isFlagged } from '@/domain/lab/attention';
 import type { TrackedMarker } from '@/domain/lab/tracking';

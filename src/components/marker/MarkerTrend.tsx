@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 
 import { getMarkerName } from '@/domain/catalog/catalog';
 import type { AssessedMarker } from '@/domain/lab/assessment';
-import { joinSentences } from '@/domain/lab/explanation';
 import { buildSeries, type MarkerSeries } from '@/domain/lab/history';
 import type { TrackedMarker } from '@/domain/lab/tracking';
 import { formatShortDate } from '@/format/dates';
-import { capitalizeFirst, formatCount } from '@/format/text';
+import { capitalizeFirst, formatCount, joinSentences } from '@/format/text';
 
 import { Badge } from '../ui/Badge';
 import { Column } from '../ui/Column';

@@ -6,7 +6,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
 import { composeNudgeMessage, type NudgeKind } from '@/domain/reminders/reminder';
-import { useAccountEmail } from '@/hooks/useAccount';
+import { useAccountEmail } from '@/hooks/useAccountEmail';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useToday } from '@/hooks/useToday';
 import { useServices } from '@/platform/ServicesContext';

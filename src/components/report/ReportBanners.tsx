@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { formatNames } from '@/domain/coach/answers/wording';
+import { formatMarkerNames } from '@/domain/coach/answers/wording';
 import type { AssessedMarker } from '@/domain/lab/assessment';
 import { CRITICAL_NOTES } from '@/domain/lab/notes';
 import type { ReportDetailData } from '@/storage/queries/reportDetail';
@@ -10,7 +10,7 @@ import { URGENCY_TITLES } from '../marker/markerText';
 import { Banner } from '../ui/Banner';
 
 function describeConsultation(markers: AssessedMarker[]): string {
-  const names = formatNames(markers);
+  const names = formatMarkerNames(markers);
   const areHarmless = markers.every(({ assessment }) => assessment.isUsuallyHarmless);
   return `Ask about the ${names}${areHarmless ? ', although this is usually harmless' : ''}. Take this report with you.`;
 }
@@ -27,7 +27,7 @@ export function ReportBanners({ report, markers, localPageCount, hasUnsavedEdits
           tone="severe"
           isStrong
           title={criticalMarkers.length > 1 ? 'Check these results now' : URGENCY_TITLES.critical}
-          message={`The ${formatNames(criticalMarkers)} reached a critical level. ${CRITICAL_NOTES.lab}`}
+          message={`The ${formatMarkerNames(criticalMarkers)} reached a critical level. ${CRITICAL_NOTES.lab}`}
           actions={[
             ...(localPageCount > 0 ? [{ label: 'See the page', onPress: openPages }] : []),
             { label: 'Correct a number', onPress: openEditor },

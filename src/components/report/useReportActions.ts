@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
 
 import { requestReportExplanations } from '@/ai/explanations';
-import { joinSentences } from '@/domain/lab/explanation';
 import { formatLongDate } from '@/format/dates';
-import { formatCount, formatPossessive } from '@/format/text';
+import { formatCount, formatPossessive, joinSentences } from '@/format/text';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { ReportDetailData } from '@/storage/queries/reportDetail';
 import { deleteRecords } from '@/storage/records/changes';

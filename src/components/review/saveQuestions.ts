@@ -7,7 +7,7 @@ import { formatLongDate } from '@/format/dates';
 import { formatList, formatPossessive } from '@/format/text';
 import type { Database } from '@/storage/database';
 import { getMember } from '@/storage/repositories/members';
-import { listComparableReports } from '@/storage/repositories/reportConfirmation';
+import { listComparableReports } from '@/storage/repositories/reports';
 
 const MAX_LISTED_NAME_COUNT = 3;
 

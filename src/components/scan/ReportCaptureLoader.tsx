@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import { findReportCapture, type ReportCapture } from '@/storage/queries/reportCapture';
+import { loadReportCapture, type ReportCapture } from '@/storage/queries/reportCapture';
 
 interface ReportCaptureLoaderProps {
   /** The header title until the report has loaded. */
@@ -17,7 +17,7 @@ interface ReportCaptureLoaderProps {
 
 /** Renders the loading, error and deleted states of a screen about one saved or unsaved report. */
 export function ReportCaptureLoader({ title, reportId, children }: ReportCaptureLoaderProps): ReactNode {
-  const query = useDatabaseQuery(['reportCapture', reportId], (session) => findReportCapture(session, reportId));
+  const query = useDatabaseQuery(['reportCapture', reportId], (session) => loadReportCapture(session, reportId));
   // A screen that is sliding away after the user discarded its report needs no explanation.
   const isFocused = useIsFocused();
   if (query.data) return children(query.data);

@@ -5,7 +5,7 @@ import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
 import { Text } from '@/components/ui/Text';
-import { MAX_PAGE_COUNT } from '@/domain/review/uploads';
+import { MAX_PAGE_COUNT } from '@/domain/records';
 import { dataColors } from '@/theme/colors';
 import { spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';

@@ -10,7 +10,7 @@ import { MemberSwitcher } from '@/components/ui/MemberSwitcher';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { showErrorToast } from '@/components/ui/toast';
-import { MAX_PAGE_COUNT } from '@/domain/review/uploads';
+import { MAX_PAGE_COUNT } from '@/domain/records';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useModelStatus } from '@/hooks/useModelStatus';
 import { useToday } from '@/hooks/useToday';

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { formatPressure } from '@/domain/bloodPressure/reading';
 import { getMarkerName } from '@/domain/catalog/catalog';
 import { isFlagged } from '@/domain/lab/attention';
-import { joinSentences } from '@/domain/lab/explanation';
 import {
   describeReadings,
   describeUnlistedResults,
@@ -13,7 +12,7 @@ import {
   type DoctorSummary,
 } from '@/domain/summary/doctorSummary';
 import { formatMeasurement } from '@/format/markers';
-import { formatCount } from '@/format/text';
+import { formatCount, joinSentences } from '@/format/text';
 import { useBodyUnits } from '@/hooks/useBodyUnits';
 
 import { PreviewCard } from './PreviewCard';

@@ -1,12 +1,12 @@
 import { getMarkerName } from '@/domain/catalog/catalog';
 import { isFlagged } from '@/domain/lab/attention';
-import { joinSentences } from '@/domain/lab/explanation';
 import type { TrackedMarker } from '@/domain/lab/tracking';
 import { describeUnlistedResults, EARLIER_VALUE_COUNT, listEarlierValues } from '@/domain/summary/doctorSummary';
 import { formatShortDate, formatShortMonthYear } from '@/format/dates';
 import { html, type Markup } from '@/format/html';
 import { formatMeasurement, formatRange } from '@/format/markers';
 
+import { joinSentences } from '@/format/text';
 import { getDisplayGrade } from '../marker/markerText';
 import { gradeLabels } from '../ui/grades';
 

@@ -1,8 +1,9 @@
+import { computeSum, roundToDecimals } from '@/domain/arithmetic';
+import { BLOOD_PRESSURE_CODES } from '@/domain/catalog/catalog';
 import { computeExactAge } from '../dates';
 import type { Goals } from '../habits/goals';
 import type { Vitality } from '../habits/vitality';
-import type { AssessedMarker } from '../lab/assessment';
-import { roundToDecimals } from '../numbers';
+import { ADULT_AGE_YEARS, type AssessedMarker } from '../lab/assessment';
 import type { LocalDate, Member } from '../records';
 import {
   computeBmiContribution,
@@ -16,7 +17,7 @@ import {
 } from './contributions';
 
 export const MAX_DELTA_YEARS = 12;
-export const MIN_AGE_YEARS = 18;
+export const MIN_AGE_YEARS = ADULT_AGE_YEARS;
 
 export interface BioAgeInput {
   member: Pick<Member, 'birthDate' | 'heightCm'>;
@@ -58,7 +59,7 @@ function groupContributions(input: BioAgeInput): Record<SubAgeName, Contribution
     codes.flatMap((code) => latestMarkers.find((marker) => marker.code === code) ?? []);
   return {
     cardio: [
-      computeLabContribution('blood_pressure', 'Blood pressure', selectMarkers('systolic_bp', 'diastolic_bp')),
+      computeLabContribution('blood_pressure', 'Blood pressure', selectMarkers(...BLOOD_PRESSURE_CODES)),
       computeLabContribution('ldl', 'LDL cholesterol', selectMarkers('ldl')),
       computeHabitContribution('steps', goals.steps !== null, vitality),
     ],
@@ -74,7 +75,7 @@ function groupContributions(input: BioAgeInput): Record<SubAgeName, Contribution
 }
 
 function sumYears(contributions: Contribution[]): number {
-  return contributions.reduce((total, { years }) => total + years, 0);
+  return computeSum(contributions.map(({ years }) => years));
 }
 
 function applyDelta(chronoAge: number, deltaYears: number): SubAge {

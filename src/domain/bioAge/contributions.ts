@@ -1,10 +1,10 @@
+import { roundToDecimals } from '@/domain/arithmetic';
 import { getMarkerName } from '../catalog/catalog';
 import { HABIT_LABELS } from '../habits/habit';
 import type { Vitality, VitalityPartName } from '../habits/vitality';
 import type { AssessedMarker } from '../lab/assessment';
 import type { Grade } from '../lab/grade';
 import { compareByDate } from '../lab/history';
-import { roundToDecimals } from '../numbers';
 import type { LocalDate } from '../records';
 
 export const MIN_LOGGED_DAY_COUNT = 3;

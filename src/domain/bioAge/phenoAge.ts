@@ -1,3 +1,4 @@
+import { computeSum } from '@/domain/arithmetic';
 import { convertValue } from '../catalog/conversion';
 import { getEffectiveUnit } from '../catalog/effectiveUnit';
 import { computeExactAge } from '../dates';
@@ -60,7 +61,7 @@ function evaluateDate(
   const terms = INPUTS.map((input) => computeTerm(input, dateMarkers));
   return {
     date,
-    termSum: terms.reduce<number>((total, term) => total + (term ?? 0), 0),
+    termSum: computeSum(terms.filter((term) => term !== null)),
     missingLabels: INPUTS.filter((_, index) => terms[index] === null).map(({ label }) => label),
   };
 }
@@ -69,7 +70,7 @@ function evaluateDate(
 export function computePhenoAge(markers: DatedMarker[], birthDate: LocalDate, today: LocalDate): PhenoAge {
   if (computeExactAge(birthDate, today) < MIN_PHENO_AGE_YEARS) return { status: 'too_young' };
 
-  const [best] = [...new Set(markers.map(({ reportDate }) => reportDate))]
+  const [mostComplete] = [...new Set(markers.map(({ reportDate }) => reportDate))]
     .filter((date) => computeExactAge(birthDate, date) >= MIN_PHENO_AGE_YEARS)
     .map((date) => evaluateDate(markers, date))
     .filter(({ missingLabels }) => missingLabels.length < INPUTS.length)
@@ -77,8 +78,8 @@ export function computePhenoAge(markers: DatedMarker[], birthDate: LocalDate, to
       (first, second) =>
         first.missingLabels.length - second.missingLabels.length || second.date.localeCompare(first.date),
     );
-  if (!best) return { status: 'incomplete', missingLabels: INPUTS.map(({ label }) => label), date: null };
-  const { date, termSum, missingLabels } = best;
+  if (!mostComplete) return { status: 'incomplete', missingLabels: INPUTS.map(({ label }) => label), date: null };
+  const { date, termSum, missingLabels } = mostComplete;
   if (missingLabels.length > 0) return { status: 'incomplete', missingLabels, date };
 
   const chronoAge = computeExactAge(birthDate, date);

@@ -1,7 +1,8 @@
+import { computeMean } from '@/domain/arithmetic';
 import { getMarkerName } from '../catalog/catalog';
-import { shiftDate } from '../dates';
+import { getWindowStart } from '../dates';
 import { assessMarker, type AssessedMarker } from '../lab/assessment';
-import type { LocalDate, Marker, Member, Report } from '../records';
+import { BLANK_MEASUREMENT, type LocalDate, type Marker, type Member, type Report } from '../records';
 
 export const READING_FIELDS = {
   systolic: { code: 'systolic_bp', label: 'Systolic', unit: 'mmHg', min: 50, max: 300 },
@@ -29,7 +30,7 @@ export interface HomeReading extends ReadingValues {
 }
 
 type Pressure = Pick<ReadingValues, 'systolic' | 'diastolic'>;
-type MarkerContent = Omit<Marker, 'id' | 'memberId' | 'reportId'>;
+type ReadingMarker = Omit<Marker, 'id' | 'memberId' | 'reportId'>;
 export type AssessedValue = Pick<AssessedMarker, 'code' | 'assessment'>;
 
 export function formatPressure({ systolic, diastolic }: Pressure): string {
@@ -37,22 +38,11 @@ export function formatPressure({ systolic, diastolic }: Pressure): string {
 }
 
 /** Returns the markers that store `values`. They have no printed range, so the built-in one grades them. */
-export function createReadingMarkers(values: ReadingValues): MarkerContent[] {
+export function createReadingMarkers(values: ReadingValues): ReadingMarker[] {
   return READING_FIELD_NAMES.filter((field) => values[field] !== null).map((field, sortIndex) => {
     const { code, label, unit } = READING_FIELDS[field];
-    return {
-      code,
-      name: getMarkerName({ code, name: label }),
-      value: values[field],
-      fractionDigitCount: 0,
-      comparator: null,
-      textValue: null,
-      unit,
-      refLow: null,
-      refHigh: null,
-      expectedText: null,
-      sortIndex,
-    };
+    const name = getMarkerName({ code, name: label });
+    return { ...BLANK_MEASUREMENT, code, name, value: values[field], unit, sortIndex };
   });
 }
 
@@ -76,13 +66,13 @@ export function buildHomeReading(report: Report, markers: AssessedMarker[]): Hom
 export function selectRecentReadings(readings: HomeReading[]): HomeReading[] {
   const [newestReading] = readings;
   if (!newestReading) return [];
-  const firstDate = shiftDate(newestReading.date, 1 - RECENT_DAY_COUNT);
+  const firstDate = getWindowStart(newestReading.date, RECENT_DAY_COUNT);
   return readings.filter(({ date }) => date >= firstDate);
 }
 
 /** `readings` must not be empty. */
 export function computeAveragePressure(readings: Pressure[]): Pressure {
   const computeAverage = (field: keyof Pressure): number =>
-    Math.round(readings.reduce((total, reading) => total + reading[field], 0) / readings.length);
+    Math.round(computeMean(readings.map((reading) => reading[field])));
   return { systolic: computeAverage('systolic'), diastolic: computeAverage('diastolic') };
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { parseInteger } from '../numbers';
+import { parseInteger } from '@/domain/numberParsing';
 import type { LocalDate } from '../records';
 import { READING_FIELD_NAMES, READING_FIELDS, type ReadingField, type ReadingValues } from './reading';
 

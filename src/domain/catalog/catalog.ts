@@ -45,7 +45,11 @@ export const CATALOG: MarkerDefinition[] = PANELS.flatMap((panel) =>
   FACTS_BY_PANEL[panel].map((facts) => ({ ...facts, panel })),
 );
 
+/** In the order of a printed reading. */
+export const BLOOD_PRESSURE_CODES = ['systolic_bp', 'diastolic_bp'];
+
 const DEFINITIONS_BY_CODE = new Map(CATALOG.map((definition) => [definition.code, definition]));
+const CAPITALIZED_FIRST_WORD_PATTERN = /^[A-Z][a-z]+(?=[\s,]|$)/;
 
 export function findDefinition(code: string): MarkerDefinition | undefined {
   return DEFINITIONS_BY_CODE.get(code);
@@ -68,4 +72,9 @@ export function listUnits(code: string): string[] {
 /** Returns the display name and the aliases in every language. */
 export function listNames(definition: MarkerDefinition): string[] {
   return [definition.name, ...Object.values(definition.aliases).flat()];
+}
+
+/** Lower-cases "Fasting glucose", and leaves "LDL cholesterol" and "HbA1c" unchanged. */
+export function formatInlineName(marker: Pick<Marker, 'code' | 'name'>): string {
+  return getMarkerName(marker).replace(CAPITALIZED_FIRST_WORD_PATTERN, (word) => word.toLowerCase());
 }

@@ -1,14 +1,12 @@
+import { roundToSignificantDigits } from '@/domain/arithmetic';
 import { findDefinition } from '@/domain/catalog/catalog';
 import type { UnitConversion } from '@/domain/catalog/definition';
-import { listScaleFactors, normalizeUnit } from '@/domain/catalog/units';
-import { roundToSignificantDigits } from '@/domain/numbers';
+import { EXACT_DIGIT_COUNT, listScaleFactors, normalizeUnit } from '@/domain/catalog/units';
 
 // A unit further than this from every unit listed for the marker is a misreading (pmol for µmol) or another test
 // (albumin in mg/L is a urine test), and converting it would produce a wrong number.
 const MAX_SCALE_FACTOR = 10;
 
-/** Enough digits to keep any printed value, and few enough to drop floating-point error. */
-const EXACT_DIGIT_COUNT = 12;
 const COMPARISON_DIGIT_COUNT = 3;
 
 /** Returns the conversion from `unit` to the marker's canonical unit, or null when there is none. */

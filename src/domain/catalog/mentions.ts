@@ -1,4 +1,4 @@
-import { CATALOG, listNames } from '@/domain/catalog/catalog';
+import { BLOOD_PRESSURE_CODES, CATALOG, listNames } from '@/domain/catalog/catalog';
 import { PANELS, type Panel } from '@/domain/catalog/panels';
 import { splitWords, stemWord } from '@/domain/catalog/tokens';
 
@@ -28,7 +28,6 @@ const PANEL_PHRASES: Record<Panel, string[]> = {
   other: [],
 };
 
-const BLOOD_PRESSURE_CODES = ['systolic_bp', 'diastolic_bp'];
 const GLUCOSE_CODES = ['glucose_fasting', 'glucose_random', 'glucose_postprandial', 'glucose_2h'];
 
 /** Everyday phrases that are not the name of exactly one marker. */

@@ -4,7 +4,7 @@ import { PANEL_LABELS } from '@/domain/catalog/panels';
 import { splitWords } from '@/domain/catalog/tokens';
 import type { Marker } from '@/domain/records';
 
-const SCORES = { exact: 6, prefix: 4, wordPrefixes: 2, none: 0 };
+const MATCH_SCORES = { exact: 6, prefix: 4, wordPrefixes: 2, none: 0 };
 const DISPLAY_NAME_BONUS = 1;
 
 /** The words of each name of each marker, the display name first. */
@@ -15,15 +15,15 @@ const NAME_WORDS_BY_CODE = new Map(
 function scoreName(nameWords: string[], queryWords: string[]): number {
   const name = nameWords.join('');
   const query = queryWords.join('');
-  if (name === query) return SCORES.exact;
+  if (name === query) return MATCH_SCORES.exact;
   // The fraction ranks "hemoglobin" above "hemoglobin A1c" for the query "hemog".
-  if (name.startsWith(query)) return SCORES.prefix + query.length / name.length;
+  if (name.startsWith(query)) return MATCH_SCORES.prefix + query.length / name.length;
 
   const hasEveryWord = queryWords.every((queryWord) =>
     // Chinese has no spaces, so its words match anywhere.
     /^\w/.test(queryWord) ? nameWords.some((word) => word.startsWith(queryWord)) : name.includes(queryWord),
   );
-  return hasEveryWord ? SCORES.wordPrefixes : SCORES.none;
+  return hasEveryWord ? MATCH_SCORES.wordPrefixes : MATCH_SCORES.none;
 }
 
 function scoreCode(code: string, queryWords: string[]): number {

@@ -56,3 +56,8 @@ export function isOneEditApart(first: string, second: string): boolean {
     (isSwap && first.slice(index + 2) === second.slice(index + 2))
   );
 }
+
+/** Returns the first of `spellings` that is one edit away from `word`, or else `word`. */
+export function correctSpelling(word: string, spellings: string[]): string {
+  return spellings.find((spelling) => isOneEditApart(word, spelling)) ?? word;
+}

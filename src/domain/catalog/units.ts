@@ -1,3 +1,5 @@
+import { roundToSignificantDigits } from '@/domain/arithmetic';
+
 /** One meaning of a unit's spelling. Units of one `dimension` differ only by `scale`. */
 export interface UnitReading {
   dimension: string;
@@ -5,6 +7,9 @@ export interface UnitReading {
 }
 
 type Spelling = [pattern: RegExp, dimension: string, scale: number];
+
+/** Enough digits to keep any printed value, and few enough to drop floating-point error. */
+export const EXACT_DIGIT_COUNT = 12;
 
 const PREFIX_SCALES: Record<string, number> = { k: 1e3, d: 0.1, m: 1e-3, u: 1e-6, n: 1e-9, p: 1e-12, f: 1e-15 };
 
@@ -109,5 +114,5 @@ export function listScaleFactors(unit: string, targetUnit: string): number[] {
   if (target === undefined) return [];
   return parseUnit(unit)
     .filter((reading) => reading.dimension === target.dimension)
-    .map((reading) => Number((reading.scale / target.scale).toPrecision(12)));
+    .map((reading) => roundToSignificantDigits(reading.scale / target.scale, EXACT_DIGIT_COUNT));
 }

@@ -1,7 +1,7 @@
 import type { BioAge } from '../bioAge/bioAge';
 import type { DatedWeight } from '../bioAge/contributions';
 import { shiftDate } from '../dates';
-import type { Goals } from '../habits/goals';
+import { getHabitGoal, type Goals } from '../habits/goals';
 import { computeHabitAverage, selectLogsInWindow, type Habit, type HabitLog } from '../habits/habit';
 import { WINDOW_DAY_COUNT, type Vitality } from '../habits/vitality';
 import type { AssessedMarker } from '../lab/assessment';
@@ -42,6 +42,6 @@ export function computeHabitTrend({ logs, goals, today }: CoachData, habit: Habi
   return {
     average: computeAverage(today),
     previousAverage: computeAverage(shiftDate(today, -WINDOW_DAY_COUNT)),
-    goal: habit === 'weight' ? null : goals[habit],
+    goal: getHabitGoal(goals, habit),
   };
 }

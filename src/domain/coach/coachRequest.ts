@@ -1,17 +1,17 @@
+import { roundToDecimals } from '@/domain/arithmetic';
 import { countDaysBetween } from '../dates';
 import { GOAL_HABITS, HABIT_FIELDS, HABITS, type HabitValues } from '../habits/habit';
 import type { AssessedMarker } from '../lab/assessment';
-import { roundToDecimals } from '../numbers';
 import type { ChatMessage } from '../records';
 import { isFlagged, needsAttention } from '../lab/attention';
 import { selectLatestReportMarkers, type TrackedMarker } from '../lab/tracking';
 import { computeHabitTrend, type CoachData, type HabitTrend } from './coachData';
 import {
   buildMarkerResult,
-  buildMeasurement,
+  buildMeasurementText,
   buildMemberProfile,
   type MarkerResult,
-  type Measurement,
+  type MeasurementText,
   type MemberProfile,
 } from './explainRequest';
 import { removeSafetyLine } from './messageText';
@@ -24,7 +24,7 @@ export const HISTORY_MESSAGE_COUNT = 6;
 const MAX_MARKER_COUNT = 60;
 
 type Dated<Fields> = Fields & { daysAgo: number };
-type CoachMarker = Dated<MarkerResult> & { previous: Dated<Measurement> | null };
+type CoachMarker = Dated<MarkerResult> & { previous: Dated<MeasurementText> | null };
 
 export interface CoachRequest {
   member: MemberProfile;
@@ -63,7 +63,7 @@ function buildCoachMarker(marker: TrackedMarker, { today }: CoachData, redactTex
   return {
     ...buildMarkerResult(marker, redactText),
     daysAgo: countDaysAgo(marker),
-    previous: previous && { ...buildMeasurement(previous, redactText), daysAgo: countDaysAgo(previous) },
+    previous: previous && { ...buildMeasurementText(previous, redactText), daysAgo: countDaysAgo(previous) },
   };
 }
 

@@ -1,4 +1,4 @@
-import { isOneEditApart, splitWords } from '../catalog/tokens';
+import { correctSpelling, splitWords } from '../catalog/tokens';
 import { MEDICAL_PATTERNS, SELF_HARM_PATTERNS } from './emergencyPatterns';
 
 const MEDICAL_ADVICE = [
@@ -14,10 +14,21 @@ const SELF_HARM_ADVICE = [
 ].join('\n\n');
 
 // None of these is one edit away from an everyday word, as "choking" is from "cooking".
-const OFTEN_MISSPELLED_WORDS =
-  'breathing unconscious conscious unresponsive collapsed seizure suicide suicidal overdose vomiting swallowed ambulance emergency'.split(
-    ' ',
-  );
+const OFTEN_MISSPELLED_WORDS = [
+  'breathing',
+  'unconscious',
+  'conscious',
+  'unresponsive',
+  'collapsed',
+  'seizure',
+  'suicide',
+  'suicidal',
+  'overdose',
+  'vomiting',
+  'swallowed',
+  'ambulance',
+  'emergency',
+];
 
 // Only a denial that directly precedes the symptom is ignored: a false alarm costs less than a missed emergency.
 const DENIED_SYMPTOM_PATTERN = /\b(?:no|without)(?: any)? (?:chest pains?|shortness of breath|trouble breathing)/gi;
@@ -25,7 +36,7 @@ const DENIED_SYMPTOM_PATTERN = /\b(?:no|without)(?: any)? (?:chest pains?|shortn
 function normalizeMessage(message: string): string {
   return splitWords(message.replace(DENIED_SYMPTOM_PATTERN, '').replace(/['’‘`´]/g, ''))
     .map((word) => word.replace(/([a-z])\1{2,}/g, '$1'))
-    .map((word) => OFTEN_MISSPELLED_WORDS.find((spelling) => isOneEditApart(word, spelling)) ?? word)
+    .map((word) => correctSpelling(word, OFTEN_MISSPELLED_WORDS))
     .join(' ')
     .replace(/\b(?:cheast|chets|chst)\b/g, 'chest')
     .replace(/\b(?:pian|pane)\b/g, 'pain')

@@ -15,12 +15,12 @@ export interface MemberProfile {
   relation: Relation;
 }
 
-export interface Measurement {
+export interface MeasurementText {
   value: string;
   unit: string;
 }
 
-export interface MarkerResult extends Measurement {
+export interface MarkerResult extends MeasurementText {
   label: string;
   refLow: number | null;
   refHigh: number | null;
@@ -40,7 +40,7 @@ export function buildMemberProfile(member: Person, date: LocalDate): MemberProfi
 
 // Text from a page is redacted too, because a misread row can hold the patient's name.
 
-export function buildMeasurement(marker: AssessedMarker, redactText: Redactor): Measurement {
+export function buildMeasurementText(marker: AssessedMarker, redactText: Redactor): MeasurementText {
   const value =
     marker.value === null
       ? redactText(marker.textValue ?? '', MAX_PRINTED_TEXT_LENGTH)
@@ -52,7 +52,7 @@ export function buildMarkerResult(marker: AssessedMarker, redactText: Redactor):
   const { range, grade, urgency } = marker.assessment;
   return {
     label: getMarkerName({ code: marker.code, name: redactText(marker.name, MAX_PRINTED_TEXT_LENGTH) }),
-    ...buildMeasurement(marker, redactText),
+    ...buildMeasurementText(marker, redactText),
     refLow: range?.low ?? null,
     refHigh: range?.high ?? null,
     grade: grade ?? 'ungraded',

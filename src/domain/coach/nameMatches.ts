@@ -1,6 +1,6 @@
 import { createWordSet, tokenizeText, type Token } from './tokens';
 
-export interface NameMatch {
+export interface TokenRange {
   firstIndex: number;
   lastIndex: number;
 }
@@ -94,9 +94,9 @@ function matchesVariant(tokens: Token[], index: number, variant: string[], isGiv
 }
 
 /** Returns the token ranges in which `name`, or a part of it, is used as a name. */
-export function findNameMatches(tokens: Token[], name: string): NameMatch[] {
+export function findNameMatches(tokens: Token[], name: string): TokenRange[] {
   const variants = listNameVariants(name);
-  const matches: NameMatch[] = [];
+  const matches: TokenRange[] = [];
   for (let index = 0; index < tokens.length; index += 1) {
     const variant = variants.find((words, variantIndex) => matchesVariant(tokens, index, words, variantIndex <= 1));
     if (!variant) continue;

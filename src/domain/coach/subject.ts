@@ -1,6 +1,6 @@
 import { isCatalogWord } from '../catalog/mentions';
 import type { Sex } from '../records';
-import { findNameMatches, type NameMatch } from './nameMatches';
+import { findNameMatches, type TokenRange } from './nameMatches';
 import { getRelationToUser, type Person } from './person';
 import { findRelationPhrase } from './relationPhrases';
 import { createWordSet, tokenizeText, type Token } from './tokens';
@@ -10,7 +10,7 @@ export type Subject =
   /** The user has to choose. `candidateIds` is empty when the question names a relative who is not a member. */
   | { status: 'unclear'; candidateIds: string[] };
 
-interface Mention extends NameMatch {
+interface Mention extends TokenRange {
   memberIds: string[];
   /** False for a word such as "sister": the relation `other` does not say which relative a member is. */
   isConclusive: boolean;
@@ -34,7 +34,7 @@ const FIRST_PERSON_PATTERN = new RegExp(
   'i',
 );
 
-function containsMatch(outer: NameMatch, inner: NameMatch): boolean {
+function containsMatch(outer: TokenRange, inner: TokenRange): boolean {
   return outer.firstIndex <= inner.firstIndex && inner.lastIndex <= outer.lastIndex;
 }
 

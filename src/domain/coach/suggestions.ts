@@ -1,8 +1,7 @@
-import { formatInlineName } from '../family/warningText';
+import { BLOOD_PRESSURE_CODES, formatInlineName } from '@/domain/catalog/catalog';
 import { findWeakestPart } from '../habits/advice';
 import { selectLatestReportMarkers, type TrackedMarker } from '../lab/tracking';
 import { isActionable, type CoachData } from './coachData';
-import { BLOOD_PRESSURE_CODES } from './topic';
 
 const MAX_SUGGESTION_COUNT = 4;
 const PRONOUNS = {

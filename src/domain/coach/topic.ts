@@ -1,10 +1,11 @@
-import { findDefinition, getMarkerPanel } from '../catalog/catalog';
+import { BLOOD_PRESSURE_CODES, findDefinition, getMarkerPanel } from '../catalog/catalog';
 import { findMentions, isCatalogWord } from '../catalog/mentions';
 import type { Panel } from '../catalog/panels';
-import { isOneEditApart, splitWords } from '../catalog/tokens';
+import { correctSpelling, splitWords } from '../catalog/tokens';
 import { HABITS, type Habit } from '../habits/habit';
 import type { AssessedMarker } from '../lab/assessment';
 import { findIntents, hasSpecificWord, type Intent } from './intents';
+import { findTypedBloodPressure } from './typedBloodPressure';
 
 const SCORES = ['vitality', 'bioAge'] as const;
 
@@ -21,9 +22,6 @@ export interface Topic {
   hasUnknownSubject: boolean;
 }
 
-export const BLOOD_PRESSURE_CODES = ['systolic_bp', 'diastolic_bp'];
-export const NUMBER_PAIR_PATTERN = /\b(\d{2,3}) ?(?:\/|over) ?(\d{2,3})\b/i;
-
 const SUBJECT_PATTERNS: Record<Habit | Score, RegExp> = {
   sleep: /\b(sleep\w*|slept|insomnia|bed|bedtime|naps?|habits)\b/,
   water:
@@ -38,8 +36,22 @@ const SUBJECT_PATTERNS: Record<Habit | Score, RegExp> = {
 };
 
 const OFTEN_MISSPELLED_WORDS = [
-  ...['cholesterol', 'triglycerides', 'glucose', 'hemoglobin', 'creatinine', 'ferritin', 'thyroid', 'potassium'],
-  ...['pressure', 'diabetes', 'platelets', 'bilirubin', 'magnesium', 'biological', 'vitality', 'exercise'],
+  'cholesterol',
+  'triglycerides',
+  'glucose',
+  'hemoglobin',
+  'creatinine',
+  'ferritin',
+  'thyroid',
+  'potassium',
+  'pressure',
+  'diabetes',
+  'platelets',
+  'bilirubin',
+  'magnesium',
+  'biological',
+  'vitality',
+  'exercise',
 ];
 const QUESTION_START_PATTERN = /^(how|what|why|when|which|is|are|am|was|do|does|did|has|can|could|should|will)s? /;
 const FOLLOW_UP_PATTERN =
@@ -53,22 +65,9 @@ export function selectTopicMarkers<Item extends AssessedMarker>({ codes, panels 
   return markers.filter(({ code }) => codes.includes(code) || panels.includes(getMarkerPanel(code)));
 }
 
-/** Returns the systolic and diastolic value of a reading typed as "150/95" or "150 over 95". */
-export function findTypedBloodPressure(question: string): number[] | null {
-  const match = NUMBER_PAIR_PATTERN.exec(question);
-  if (!match) return null;
-  // In "sugar 190/120" and "LDL/HDL 130/45" the pair belongs to the test named before it.
-  const precedingText = question.slice(0, match.index);
-  const { codes } = findMentions(precedingText.replace(/\bsugars?\b/gi, 'glucose'));
-  if (codes.some((code) => getMarkerPanel(code) !== 'vitals') && !/\b(bp|pressure)\b/i.test(question)) return null;
-
-  const [, systolic = 0, diastolic = 0] = match.map(Number);
-  return systolic >= 60 && systolic <= 300 && diastolic >= 30 && diastolic < systolic ? [systolic, diastolic] : null;
-}
-
 export function normalizeQuestion(question: string): string {
   return splitWords(question.replace(/['’[\]]/g, ''))
-    .map((word) => OFTEN_MISSPELLED_WORDS.find((spelling) => isOneEditApart(word, spelling)) ?? word)
+    .map((word) => correctSpelling(word, OFTEN_MISSPELLED_WORDS))
     .join(' ');
 }
 

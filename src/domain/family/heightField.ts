@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { roundToDecimals } from '@/domain/arithmetic';
 import { formatForInput } from '@/format/numbers';
 
 import { DISPLAY_UNITS, type BodyUnits } from '../habits/bodyUnits';
@@ -12,7 +13,7 @@ import {
   unwrapQuantity,
   type ParsedQuantity,
 } from '../habits/quantityField';
-import { parseInteger, parseNumber, roundToDecimals } from '../numbers';
+import { parseInteger, parseNumber } from '@/domain/numberParsing';
 import { memberSchema } from '../records';
 
 const INCHES_PER_FOOT = 12;

@@ -19,7 +19,9 @@ export type MemberFormValues = Omit<MemberFields, 'heightCm' | keyof GoalTexts> 
 /** Returns the colour that the fewest of `members` have. */
 export function suggestColor(members: Pick<Member, 'color'>[]): MemberColor {
   const countUses = (color: MemberColor): number => members.filter((member) => member.color === color).length;
-  return memberSchema.shape.color.options.reduce((best, color) => (countUses(color) < countUses(best) ? color : best));
+  return memberSchema.shape.color.options.reduce((leastUsed, color) =>
+    countUses(color) < countUses(leastUsed) ? color : leastUsed,
+  );
 }
 
 /** Returns the adult goals while `birthDate` is blank. */

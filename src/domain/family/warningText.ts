@@ -1,12 +1,7 @@
 import { formatCount, formatPossessive } from '@/format/text';
 
-import { getMarkerName } from '../catalog/catalog';
+import { formatInlineName } from '../catalog/catalog';
 import type { AssessedMarker } from '../lab/assessment';
-
-/** Lower-cases "Fasting glucose", and leaves "LDL cholesterol" and "HbA1c" unchanged. */
-export function formatInlineName(marker: Pick<AssessedMarker, 'code' | 'name'>): string {
-  return getMarkerName(marker).replace(/^[A-Z](?=[a-z]+(?:[\s,]|$))/, (letter) => letter.toLowerCase());
-}
 
 function describeFinding({ assessment }: AssessedMarker): string {
   if (assessment.urgency === 'critical') {

@@ -1,3 +1,4 @@
+import { isCritical } from '@/domain/lab/attention';
 import { formatCount } from '@/format/text';
 
 import type { AssessedMarker } from '../lab/assessment';
@@ -58,9 +59,7 @@ function describeImprovement(part: VitalityPart, units: BodyUnits): string {
 
 /** Returns one line of advice from a member's own numbers. */
 export function composeAdvice(vitality: Vitality, latestMarkers: AssessedMarker[], units: BodyUnits): string {
-  const hasOpenCriticalResult = latestMarkers.some(
-    ({ assessment, acknowledgedAt }) => assessment.urgency === 'critical' && acknowledgedAt === null,
-  );
+  const hasOpenCriticalResult = latestMarkers.some((marker) => isCritical(marker) && marker.acknowledgedAt === null);
   if (hasOpenCriticalResult) return 'Get medical advice about the latest results before changing any habits.';
 
   const weakestPart = findWeakestPart(vitality, latestMarkers);

@@ -1,4 +1,5 @@
-import { shiftDate } from '../dates';
+import { computeMean } from '@/domain/arithmetic';
+import { getWindowStart } from '../dates';
 import type { DailyLog, LocalDate } from '../records';
 
 export const GOAL_HABITS = ['sleep', 'water', 'steps'] as const;
@@ -26,7 +27,7 @@ export const HABIT_LABELS: Record<Habit | 'streak', string> = {
 
 /** Returns the logs of the `dayCount` dates that end with `lastDate`. */
 export function selectLogsInWindow<Log extends HabitLog>(logs: Log[], lastDate: LocalDate, dayCount: number): Log[] {
-  const firstDate = shiftDate(lastDate, 1 - dayCount);
+  const firstDate = getWindowStart(lastDate, dayCount);
   return logs.filter((log) => log.date >= firstDate && log.date <= lastDate);
 }
 
@@ -38,6 +39,5 @@ export function listHabitValues(logs: HabitValues[], habit: Habit): number[] {
 /** Returns the metric mean over the logs that have a value for `habit`, or null when none has. */
 export function computeHabitAverage(logs: HabitValues[], habit: Habit): number | null {
   const values = listHabitValues(logs, habit);
-  if (values.length === 0) return null;
-  return values.reduce((total, value) => total + value, 0) / values.length;
+  return values.length === 0 ? null : computeMean(values);
 }

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
+import { roundToDecimals } from '@/domain/arithmetic';
 import { formatForInput, formatNumber } from '@/format/numbers';
 
-import { parseInteger, parseNumber, roundToDecimals } from '../numbers';
+import { parseInteger, parseNumber } from '@/domain/numberParsing';
 import type { DisplayUnit } from './bodyUnits';
 
 /** A text field that edits a metric value in a display unit. */

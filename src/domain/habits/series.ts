@@ -1,6 +1,6 @@
 import { addMonths, startOfMonth } from 'date-fns';
 
-import { countDaysBetween, listDatesEndingOn, parseLocalDate, shiftDate, toLocalDate } from '../dates';
+import { countDaysBetween, getWindowStart, listDatesEndingOn, parseLocalDate, toLocalDate } from '../dates';
 import type { LocalDate } from '../records';
 import { computeHabitAverage, HABIT_FIELDS, type Habit, type HabitLog } from './habit';
 
@@ -22,7 +22,7 @@ function getMonthStart(date: LocalDate, monthOffset: number): LocalDate {
 /** A year is the current calendar month and the eleven before it. */
 export function getPeriodStart(period: ChartPeriod, today: LocalDate): LocalDate {
   if (period === 'year') return getMonthStart(today, 1 - MONTHS_PER_YEAR);
-  return shiftDate(today, 1 - PERIOD_DAY_COUNTS[period]);
+  return getWindowStart(today, PERIOD_DAY_COUNTS[period]);
 }
 
 /** Returns one point a day for a week or a month, and one monthly average for a year. */

@@ -1,4 +1,4 @@
-import { roundToDecimals } from '../numbers';
+import { computeSum, roundToDecimals } from '@/domain/arithmetic';
 import type { LocalDate } from '../records';
 import { hasAnyGoal, type Goals } from './goals';
 import { computeHabitAverage, GOAL_HABITS, selectLogsInWindow, type GoalHabit, type HabitLog } from './habit';
@@ -44,7 +44,7 @@ export function computeVitality(logs: HabitLog[], goals: Goals, today: LocalDate
 
   const streakDayCount = Math.min(countStreakDays(logs, today), WINDOW_DAY_COUNT);
   const parts = computeVitalityParts(windowLogs, streakDayCount, goals);
-  const totalPoints = parts.reduce((total, part) => total + part.points, 0);
+  const totalPoints = computeSum(parts.map(({ points }) => points));
   return { score: roundToDecimals(totalPoints, 0), parts, streakDayCount, loggedDayCount: windowLogs.length };
 }
 
@@ -72,7 +72,7 @@ function computeStreakProgress(dayCount: number): GoalProgress {
 }
 
 function assignPoints(progress: GoalProgress[]): VitalityPart[] {
-  const totalWeight = progress.reduce((total, { name }) => total + PART_WEIGHTS[name], 0);
+  const totalWeight = computeSum(progress.map(({ name }) => PART_WEIGHTS[name]));
   return progress.map((part) => {
     const maxPoints = (PART_WEIGHTS[part.name] * 100) / totalWeight;
     return { ...part, maxPoints, points: maxPoints * part.goalRatio };

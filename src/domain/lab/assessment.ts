@@ -1,3 +1,4 @@
+import { roundToDecimals } from '@/domain/arithmetic';
 import { findBuiltInRange } from '@/domain/catalog/builtInRange';
 import { findDefinition, getMarkerPanel, listUnits } from '@/domain/catalog/catalog';
 import { getEffectiveUnit } from '@/domain/catalog/effectiveUnit';
@@ -5,7 +6,6 @@ import { computeAgeYears } from '@/domain/dates';
 import { gradeMeasurement, type Direction, type Grade, type ReferenceRange } from '@/domain/lab/grade';
 import { classifyTextResult, isUnexpectedText } from '@/domain/lab/textResult';
 import { computeUrgency, type Urgency } from '@/domain/lab/urgency';
-import { roundToDecimals } from '@/domain/numbers';
 import type { LocalDate, Marker, Member, Report, Sex } from '@/domain/records';
 
 export type UngradedReason = 'text_result' | 'no_range' | 'child' | 'unrecognized_unit' | 'inconclusive_comparator';
@@ -40,7 +40,7 @@ export type DatedMarker = Marker & {
 
 export type AssessedMarker = DatedMarker & { assessment: Assessment };
 
-type MarkerResult = Pick<
+type PrintedResult = Pick<
   Marker,
   'code' | 'value' | 'comparator' | 'textValue' | 'unit' | 'refLow' | 'refHigh' | 'expectedText'
 >;
@@ -50,7 +50,7 @@ type RangeSelection = Pick<Assessment, 'range' | 'rangeSource' | 'ungradedReason
 
 export const ADULT_AGE_YEARS = 18;
 
-function selectRange(marker: MarkerResult, sex: Sex, isChild: boolean): RangeSelection {
+function selectRange(marker: PrintedResult, sex: Sex, isChild: boolean): RangeSelection {
   if (marker.refLow !== null || marker.refHigh !== null) {
     return { range: { low: marker.refLow, high: marker.refHigh }, rangeSource: 'printed', ungradedReason: null };
   }
@@ -63,7 +63,7 @@ function selectRange(marker: MarkerResult, sex: Sex, isChild: boolean): RangeSel
   return { range, rangeSource: 'built_in', ungradedReason: null };
 }
 
-function assessTextResult(marker: MarkerResult, ageGroup: AgeGroup): Assessment {
+function assessTextResult(marker: PrintedResult, ageGroup: AgeGroup): Assessment {
   // The catalog's "Negative" would be misleading beside a count such as "0-2".
   const isClassified = classifyTextResult(marker.textValue ?? '') !== null;
   const builtInText = isClassified ? findDefinition(marker.code)?.expectedText : undefined;
@@ -84,13 +84,13 @@ function assessTextResult(marker: MarkerResult, ageGroup: AgeGroup): Assessment 
 }
 
 /** A dipstick may report a positive result as a number: "Glucose 100 mg/dL", expected "Negative". */
-function isUnexpectedDipstickValue({ code, value, comparator, expectedText }: MarkerResult): boolean {
+function isUnexpectedDipstickValue({ code, value, comparator, expectedText }: PrintedResult): boolean {
   const isPositive = value !== 0 && comparator !== '<';
   return isPositive && getMarkerPanel(code) === 'urine' && classifyTextResult(expectedText ?? '') === 'negative';
 }
 
 /** Derives the grade and urgency of one result from the member's sex and age on `reportDate`. */
-export function assessMarker(marker: MarkerResult, member: Demographics, reportDate: LocalDate): Assessment {
+export function assessMarker(marker: PrintedResult, member: Demographics, reportDate: LocalDate): Assessment {
   const { code, value, comparator } = marker;
   const ageYears = computeAgeYears(member.birthDate, reportDate);
   const ageGroup = { isChild: ageYears < ADULT_AGE_YEARS, isInfant: ageYears < 1 };

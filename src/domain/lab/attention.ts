@@ -31,6 +31,10 @@ export function isUrgent({ assessment }: Pick<AssessedMarker, 'assessment'>): bo
   return assessment.urgency !== 'none';
 }
 
+export function isCritical({ assessment }: Pick<AssessedMarker, 'assessment'>): boolean {
+  return assessment.urgency === 'critical';
+}
+
 /** Returns true for a result that is out of range, urgent, or not the expected text. */
 export function isFlagged({ assessment }: AssessedMarker): boolean {
   return assessment.direction !== null || assessment.urgency !== 'none' || assessment.differsFromExpected;

@@ -4,6 +4,7 @@ import type { AssessedMarker } from '@/domain/lab/assessment';
 import { INFANT_TEXT, UNEXPECTED_RESULT_TEXT, UNGRADED_TEXT, UNKNOWN_MARKER_TEXT } from '@/domain/lab/generalTexts';
 import { CRITICAL_NOTES } from '@/domain/lab/notes';
 import { classifyTextResult } from '@/domain/lab/textResult';
+import { joinSentences } from '@/format/text';
 
 export interface Explanation {
   meaning: string;
@@ -13,10 +14,6 @@ export interface Explanation {
 }
 
 type ExplainedMarker = Pick<AssessedMarker, 'code' | 'textValue' | 'assessment' | 'reportKind'>;
-
-export function joinSentences(...sentences: (string | false | null | undefined)[]): string {
-  return sentences.filter(Boolean).join(' ');
-}
 
 /** The timing comes from the assessment and never from the marker's text, so it always agrees with the banner. */
 function describeTiming({ assessment, reportKind }: ExplainedMarker, warningSigns: string): string {

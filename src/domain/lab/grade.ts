@@ -1,4 +1,4 @@
-import { roundToDecimals } from '@/domain/numbers';
+import { roundToDecimals } from '@/domain/arithmetic';
 import type { Marker } from '@/domain/records';
 
 /** Ordered from best to worst. */

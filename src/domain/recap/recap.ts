@@ -1,4 +1,5 @@
-import { listDatesEndingOn, shiftDate } from '../dates';
+import { computeMean, roundToDecimals } from '@/domain/arithmetic';
+import { getWindowStart, listDatesEndingOn, shiftDate } from '../dates';
 import { countMissingPoints, findWeakestPart } from '../habits/advice';
 import { resolveGoals } from '../habits/goals';
 import { GOAL_HABITS, type GoalHabit, type HabitLog } from '../habits/habit';
@@ -11,7 +12,6 @@ import {
   type VitalityPart,
 } from '../habits/vitality';
 import type { AssessedMarker } from '../lab/assessment';
-import { roundToDecimals } from '../numbers';
 import type { LocalDate, Member } from '../records';
 
 /** The number of dates on which this week's and last week's scores depend. */
@@ -75,13 +75,13 @@ function computeHabitResult(habit: GoalHabit, weeks: MemberWeek[]): HabitResult 
     return part && part.value !== null ? [{ member, average: part.value, goalRatio: part.goalRatio }] : [];
   });
   if (entries.length === 0) return null;
-  return { habit, entries, goalRatio: entries.reduce((total, entry) => total + entry.goalRatio, 0) / entries.length };
+  return { habit, entries, goalRatio: computeMean(entries.map(({ goalRatio }) => goalRatio)) };
 }
 
 function computeAverageScoreChange(weeks: MemberWeek[]): number | null {
   const changes = weeks.flatMap(({ scoreChange }) => scoreChange ?? []);
   if (changes.length === 0) return null;
-  return roundToDecimals(changes.reduce((total, change) => total + change, 0) / changes.length, 0);
+  return roundToDecimals(computeMean(changes), 0);
 }
 
 function findSuggestion(weeks: MemberWeek[]): Recap['suggestion'] {
@@ -101,7 +101,7 @@ export function computeRecap(inputs: RecapInput[], today: LocalDate): Recap | nu
   const [bestHabit = null] = GOAL_HABITS.flatMap((habit) => computeHabitResult(habit, weeks) ?? []).sort(
     (first, second) => second.goalRatio - first.goalRatio,
   );
-  const firstDate = shiftDate(today, 1 - WINDOW_DAY_COUNT);
+  const firstDate = getWindowStart(today, WINDOW_DAY_COUNT);
   return {
     firstDate,
     lastDate: today,

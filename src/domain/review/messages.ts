@@ -1,4 +1,4 @@
-import { MAX_PAGE_COUNT } from './uploads';
+import { MAX_PAGE_COUNT } from '@/domain/records';
 
 // Each table is looked up with a default, because a newer server can send a code that this version does not know.
 

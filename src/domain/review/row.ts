@@ -1,6 +1,6 @@
 import type { Specimen } from '@/domain/catalog/specimen';
 import type { ReferenceRange } from '@/domain/lab/grade';
-import { parseNumber } from '@/domain/numbers';
+import { parseNumber } from '@/domain/numberParsing';
 import { markerSchema, type Marker, type Sex } from '@/domain/records';
 import { formatForInput } from '@/format/numbers';
 

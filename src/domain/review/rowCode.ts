@@ -1,7 +1,7 @@
 import { getMarkerName } from '@/domain/catalog/catalog';
 import type { MarkerDefinition } from '@/domain/catalog/definition';
 import { createCustomCode, resolveMarkerCode, type PrintedRow } from '@/domain/catalog/identity';
-import { parseNumber } from '@/domain/numbers';
+import { parseNumber } from '@/domain/numberParsing';
 
 import { updateFields, type ReviewRow } from './row';
 

@@ -1,7 +1,9 @@
-import { getMarkerName } from '@/domain/catalog/catalog';
+import { computeSum } from '@/domain/arithmetic';
+import { BLOOD_PRESSURE_CODES, getMarkerName } from '@/domain/catalog/catalog';
 import { findMentions } from '@/domain/catalog/mentions';
-import { parseMarkerValue, parseNumber, type ParsedNumber } from '@/domain/numbers';
+import { parseMarkerValue, parseNumber, type ParsedNumber } from '@/domain/numberParsing';
 
+import { BLANK_MEASUREMENT } from '@/domain/records';
 import { MAX_LENGTHS, type MarkerContent, type ReviewRow, type RowFields } from './row';
 import { listIncludedRows } from './rowStatus';
 import { getRowCode } from './rowCode';
@@ -14,18 +16,6 @@ export interface ParsedRow {
   markers: MarkerContent[];
   errors: RowErrors;
 }
-
-const BLOOD_PRESSURE_CODES = ['systolic_bp', 'diastolic_bp'];
-
-const BLANK_MEASUREMENT = {
-  value: null,
-  fractionDigitCount: 0,
-  comparator: null,
-  textValue: null,
-  refLow: null,
-  refHigh: null,
-  expectedText: null,
-};
 
 function createResult(markers: MarkerContent[], errors: RowErrors): ParsedRow {
   return { markers: Object.keys(errors).length === 0 ? markers : [], errors };
@@ -118,5 +108,5 @@ export function listMarkerContents(rows: ReviewRow[]): MarkerContent[] {
 
 /** Returns the number of markers that the report will have once every row is valid. */
 export function countResults(rows: ReviewRow[]): number {
-  return listIncludedRows(rows).reduce((count, row) => count + Math.max(1, parseRow(row).markers.length), 0);
+  return computeSum(listIncludedRows(rows).map((row) => Math.max(1, parseRow(row).markers.length)));
 }

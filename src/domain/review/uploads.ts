@@ -1,5 +1,4 @@
 // The server has the same limits. Checking them here names the cause before anything is uploaded.
-export const MAX_PAGE_COUNT = 10;
 const MAX_PDF_BYTE_COUNT = 20 * 1024 * 1024;
 const MAX_PIXEL_COUNT = 64_000_000;
 

@@ -1,12 +1,11 @@
 import { formatShortDate } from '@/format/dates';
 import { formatConvertedValue, formatMeasurement } from '@/format/markers';
-import { formatCount } from '@/format/text';
+import { formatCount, joinSentences } from '@/format/text';
 
 import { computeAveragePressure, formatPressure, type HomeReading } from '../bloodPressure/reading';
 import { formatHabitValue, type BodyUnits } from '../habits/bodyUnits';
 import { computeHabitAverage, HABIT_LABELS, HABITS, listHabitValues, type HabitLog } from '../habits/habit';
 import { isFlagged } from '../lab/attention';
-import { joinSentences } from '../lab/explanation';
 import { convertToUnitOf } from '../lab/history';
 import type { TrackedMarker } from '../lab/tracking';
 import type { LocalDate, Member } from '../records';

@@ -4,7 +4,7 @@ import type { LocalDate } from '@/domain/records';
 
 import type { Session } from '../database';
 import { listMarkerHistory } from '../repositories/markers';
-import { findMemberStatus, type MemberStatus } from './memberStatus';
+import { loadMemberStatusById, type MemberStatus } from './memberStatus';
 
 export interface BioAgeDetail extends MemberStatus {
   phenoAge: PhenoAge;
@@ -15,7 +15,7 @@ export async function loadBioAgeDetail(
   memberId: string,
   today: LocalDate,
 ): Promise<BioAgeDetail | null> {
-  const status = await findMemberStatus(session, memberId, today);
+  const status = await loadMemberStatusById(session, memberId, today);
   if (!status) return null;
   const markers: AssessedMarker[] = [];
   for (const code of PHENO_AGE_CODES) markers.push(...(await listMarkerHistory(session, status.member, code)));

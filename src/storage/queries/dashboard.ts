@@ -3,7 +3,7 @@ import type { DailyLog, LocalDate } from '@/domain/records';
 
 import type { Session } from '../database';
 import { listLogs } from '../repositories/dailyLogs';
-import { findMemberStatus, type MemberStatus } from './memberStatus';
+import { loadMemberStatusById, type MemberStatus } from './memberStatus';
 import { listReportItems, type ReportListItem } from './reportList';
 
 export interface DashboardData {
@@ -17,7 +17,7 @@ export async function loadDashboard(
   memberId: string,
   today: LocalDate,
 ): Promise<DashboardData | null> {
-  const status = await findMemberStatus(session, memberId, today);
+  const status = await loadMemberStatusById(session, memberId, today);
   if (!status) return null;
   return {
     status,

@@ -1,5 +1,5 @@
 import { READING_FIELDS, selectRecentReadings } from '@/domain/bloodPressure/reading';
-import { shiftDate } from '@/domain/dates';
+import { getWindowStart } from '@/domain/dates';
 import { trackMarkers } from '@/domain/lab/tracking';
 import type { LocalDate } from '@/domain/records';
 import { EARLIER_VALUE_COUNT, HABIT_DAY_COUNT, type DoctorSummary } from '@/domain/summary/doctorSummary';
@@ -10,8 +10,8 @@ import { listHomeReadings } from '../repositories/homeReadings';
 import { listLabMarkers, listLatestMarkers } from '../repositories/markers';
 import { getMember } from '../repositories/members';
 
-// A glucose tolerance test repeats one code up to five times in a report.
-const VALUE_COUNT_PER_CODE = 5 + EARLIER_VALUE_COUNT;
+// Allows for five reports on the latest date, none of which counts as earlier.
+const REPORT_COUNT_PER_CODE = 5 + EARLIER_VALUE_COUNT;
 // Four readings a day for 30 days.
 const MAX_READING_COUNT = 120;
 const READING_CODES = Object.values(READING_FIELDS).map(({ code }) => code);
@@ -25,7 +25,7 @@ export async function loadDoctorSummary(
   if (!member) return null;
 
   // A pressure measured at a clinic is loaded separately, so that later home readings do not replace it.
-  const recentMarkers = await listLatestMarkers(session, member, VALUE_COUNT_PER_CODE);
+  const recentMarkers = await listLatestMarkers(session, member, REPORT_COUNT_PER_CODE);
   const labMarkers = [
     ...recentMarkers.filter(({ code }) => !READING_CODES.includes(code)),
     ...(await listLabMarkers(session, member, READING_CODES)),
@@ -35,6 +35,6 @@ export async function loadDoctorSummary(
     today,
     markers: trackMarkers(labMarkers),
     readings: selectRecentReadings(await listHomeReadings(session, member, MAX_READING_COUNT)),
-    logs: await listLogs(session, memberId, shiftDate(today, 1 - HABIT_DAY_COUNT), today),
+    logs: await listLogs(session, memberId, getWindowStart(today, HABIT_DAY_COUNT), today),
   };
 }

@@ -1,4 +1,4 @@
-import { shiftDate } from '@/domain/dates';
+import { getWindowStart } from '@/domain/dates';
 import { SCORE_INPUT_DAY_COUNT } from '@/domain/habits/vitality';
 import type { DailyLog, LocalDate } from '@/domain/records';
 
@@ -23,7 +23,7 @@ export async function loadLogEditor(
 ): Promise<LogEditorData | null> {
   const member = await getMember(session, memberId);
   if (!member) return null;
-  const scoreLogs = await listLogs(session, memberId, shiftDate(today, 1 - SCORE_INPUT_DAY_COUNT), today);
+  const scoreLogs = await listLogs(session, memberId, getWindowStart(today, SCORE_INPUT_DAY_COUNT), today);
   const sourceLog =
     scoreLogs.filter((log) => log.date <= date).at(-1) ??
     (await getLatestLog(session, memberId, date)) ??

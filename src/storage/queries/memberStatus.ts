@@ -1,8 +1,6 @@
-import { and, desc, eq, max } from 'drizzle-orm';
-
 import { computeBioAge, type BioAge } from '@/domain/bioAge/bioAge';
 import type { DatedWeight } from '@/domain/bioAge/contributions';
-import { shiftDate } from '@/domain/dates';
+import { getWindowStart } from '@/domain/dates';
 import { compareByAttention } from '@/domain/family/ordering';
 import { resolveGoals, type Goals } from '@/domain/habits/goals';
 import { computeVitality, SCORE_INPUT_DAY_COUNT, type Vitality } from '@/domain/habits/vitality';
@@ -11,11 +9,10 @@ import { computeAttention, type Attention } from '@/domain/lab/attention';
 import type { LocalDate, Report } from '@/domain/records';
 
 import type { Session } from '../database';
-import { reports } from '../schema/records';
 import { getLatestWeight, listLogs } from '../repositories/dailyLogs';
 import { listLatestMarkers, listReportMarkers } from '../repositories/markers';
 import { getMember, listMembers, type FamilyMember } from '../repositories/members';
-import { listReports } from '../repositories/reports';
+import { listLatestLabReports, listReports } from '../repositories/reports';
 
 /** Everything that is derived about a member for one date. */
 export interface MemberStatus {
@@ -31,27 +28,13 @@ export interface MemberStatus {
   bioAge: BioAge;
 }
 
-/** Returns every lab report with the member's latest report date, newest first. They count as one report. */
-function listLatestLabReports(session: Session, memberId: string): Promise<Report[]> {
-  const isMemberLabReport = and(eq(reports.memberId, memberId), eq(reports.kind, 'lab'));
-  const latestDate = session
-    .select({ date: max(reports.reportDate) })
-    .from(reports)
-    .where(isMemberLabReport);
-  return session
-    .select()
-    .from(reports)
-    .where(and(isMemberLabReport, eq(reports.reportDate, latestDate)))
-    .orderBy(desc(reports.createdAt));
-}
-
 /** Every query is an index lookup, so the cost does not depend on the length of the member's history. */
 export async function loadMemberStatus(
   session: Session,
   member: FamilyMember,
   today: LocalDate,
 ): Promise<MemberStatus> {
-  const logs = await listLogs(session, member.id, shiftDate(today, 1 - SCORE_INPUT_DAY_COUNT), today);
+  const logs = await listLogs(session, member.id, getWindowStart(today, SCORE_INPUT_DAY_COUNT), today);
   const latestWeight = await getLatestWeight(session, member.id, today);
   const latestMarkers = await listLatestMarkers(session, member);
   const labReports = await listLatestLabReports(session, member.id);
@@ -76,7 +59,7 @@ export async function loadMemberStatus(
   };
 }
 
-export async function findMemberStatus(
+export async function loadMemberStatusById(
   session: Session,
   memberId: string,
   today: LocalDate,

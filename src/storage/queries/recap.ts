@@ -1,4 +1,4 @@
-import { shiftDate } from '@/domain/dates';
+import { getWindowStart } from '@/domain/dates';
 import { computeRecap, RECAP_INPUT_DAY_COUNT, type Recap, type RecapInput } from '@/domain/recap/recap';
 import type { LocalDate } from '@/domain/records';
 
@@ -8,7 +8,7 @@ import { listLatestMarkers } from '../repositories/markers';
 import { listMembers } from '../repositories/members';
 
 export async function loadRecap(session: Session, today: LocalDate): Promise<Recap | null> {
-  const windowStart = shiftDate(today, 1 - RECAP_INPUT_DAY_COUNT);
+  const windowStart = getWindowStart(today, RECAP_INPUT_DAY_COUNT);
   const inputs: RecapInput[] = [];
   for (const member of await listMembers(session)) {
     const streakStart = await getStreakStartDate(session, member.id, today);

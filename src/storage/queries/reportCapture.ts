@@ -16,7 +16,7 @@ export interface ReportCapture extends DraftKey {
   pages: ReportPage[];
 }
 
-export async function findReportCapture(session: Session, reportId: string): Promise<ReportCapture | null> {
+export async function loadReportCapture(session: Session, reportId: string): Promise<ReportCapture | null> {
   const draft = await getDraft(session, reportId);
   const savedReport = await getReport(session, reportId);
   const memberId = (savedReport ?? draft)?.memberId;

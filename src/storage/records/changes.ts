@@ -14,7 +14,7 @@ export async function getServerTime(transaction: Transaction): Promise<number> {
 }
 
 /** A change always gets a later timestamp than the version that it replaces, even when the clock went backwards. */
-export function createDirtyFields(time: number, previous?: SyncFields): SyncFields {
+function createDirtyFields(time: number, previous?: SyncFields): SyncFields {
   return {
     updatedAt: Math.max(time, (previous?.updatedAt ?? -1) + 1),
     isDirty: true,

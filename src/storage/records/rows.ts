@@ -15,6 +15,9 @@ import { memberLocalTables, recordTables, reportLocalTables, type RecordRow, typ
 // 1,000 rows of the widest table stay below SQLite's limit of 32,766 bound parameters.
 const UPSERT_ROW_COUNT = 1000;
 
+/** SQLite returns every row for a negative `LIMIT`. */
+export const NO_LIMIT = -1;
+
 /** Binds `values` as one JSON parameter, so that their count is not limited. */
 export function matchAny(column: SQLiteColumn, values: readonly string[]): SQL {
   return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;

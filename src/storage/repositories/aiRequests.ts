@@ -1,4 +1,4 @@
-import { and, asc, eq } from 'drizzle-orm';
+import { and, asc, eq, type SQL } from 'drizzle-orm';
 
 import type { Session, Transaction } from '../database';
 import { aiRequests } from '../schema/aiRequests';
@@ -8,9 +8,13 @@ export type AiRequestKind = AiRequest['kind'];
 
 type NewAiRequest = Pick<typeof aiRequests.$inferInsert, 'kind' | 'subjectId' | 'memberId' | 'reportId'>;
 
+function matchSubject(kind: AiRequestKind, subjectId: string): SQL | undefined {
+  return and(eq(aiRequests.kind, kind), eq(aiRequests.subjectId, subjectId));
+}
+
 /** Removes the subject's request. The response of one that is already running is discarded. */
 export async function cancelAiRequest(transaction: Transaction, kind: AiRequestKind, subjectId: string): Promise<void> {
-  await transaction.delete(aiRequests).where(and(eq(aiRequests.kind, kind), eq(aiRequests.subjectId, subjectId)));
+  await transaction.delete(aiRequests).where(matchSubject(kind, subjectId));
 }
 
 /** Queues a request, replacing any earlier one about the same subject. */
@@ -24,10 +28,7 @@ export async function getAiRequest(
   kind: AiRequestKind,
   subjectId: string,
 ): Promise<AiRequest | null> {
-  const [request] = await session
-    .select()
-    .from(aiRequests)
-    .where(and(eq(aiRequests.kind, kind), eq(aiRequests.subjectId, subjectId)));
+  const [request] = await session.select().from(aiRequests).where(matchSubject(kind, subjectId));
   return request ?? null;
 }
 

@@ -4,6 +4,7 @@ import type { ChatMessage } from '@/domain/records';
 
 import type { Session, Transaction } from '../database';
 import { deleteRecords, saveRecords } from '../records/changes';
+import { NO_LIMIT } from '../records/rows';
 import { pendingQuestions } from '../schema/coach';
 import { chatMessages } from '../schema/records';
 import { cancelAiRequest, enqueueAiRequest } from './aiRequests';
@@ -12,7 +13,7 @@ export type PendingQuestion = typeof pendingQuestions.$inferSelect;
 export type Question = Pick<PendingQuestion, 'id' | 'memberId' | 'text' | 'createdAt'>;
 
 /** Returns a member's messages, newest first. */
-export function listChatMessages(session: Session, memberId: string, limit = -1): Promise<ChatMessage[]> {
+export function listChatMessages(session: Session, memberId: string, limit = NO_LIMIT): Promise<ChatMessage[]> {
   return session
     .select()
     .from(chatMessages)

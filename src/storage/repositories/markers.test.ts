@@ -1,7 +1,7 @@
 import { createTestDatabase, OWNER } from '@test/database';
 
 import { loadMemberStatus } from '../queries/memberStatus';
-import { findReportCapture } from '../queries/reportCapture';
+import { loadReportCapture } from '../queries/reportCapture';
 import { loadTrends } from '../queries/results';
 import { listReportMarkers } from './markers';
 import { getOwnMember } from './members';
@@ -48,7 +48,7 @@ describe('a result printed twice', () => {
   });
 
   test('keeps both rows for editing', async () => {
-    const { savedMarkers } = await runQuery(HBA1C_IN_TWO_UNITS, (session) => findReportCapture(session, REPORT_ID));
+    const { savedMarkers } = await runQuery(HBA1C_IN_TWO_UNITS, (session) => loadReportCapture(session, REPORT_ID));
 
     expect(savedMarkers).toHaveLength(2);
   });

@@ -5,7 +5,7 @@ import { removeRepeatedResults } from '@/domain/lab/repeatedResults';
 import type { Member, Report } from '@/domain/records';
 
 import type { Session } from '../database';
-import { matchAny } from '../records/rows';
+import { matchAny, NO_LIMIT } from '../records/rows';
 import { markers, reports } from '../schema/records';
 
 const { updatedAt, isDirty, remoteVersion, syncErrorCode, recencyKey, ...contentColumns } = getTableColumns(markers);
@@ -23,7 +23,7 @@ async function selectMarkerRows(
   session: Session,
   member: Member,
   condition?: SQL,
-  limit = -1,
+  limit = NO_LIMIT,
 ): Promise<AssessedMarker[]> {
   const rows = await session
     .select(datedMarkerColumns)

@@ -25,7 +25,7 @@ export async function listReceivedNudges(session: Session): Promise<Nudge[]> {
 }
 
 /** Stores a nudge for the next sync to send. */
-export async function queueNudge(transaction: Transaction, memberId: string, kind: Nudge['kind']): Promise<void> {
+export async function enqueueNudge(transaction: Transaction, memberId: string, kind: Nudge['kind']): Promise<void> {
   const sender = await getOwnMember(transaction);
   if (!sender) throw new DeletedRecordError(`cannot nudge member_id=${memberId}: the phone has no own member`);
   const nudge = { id: transaction.createId(), memberId, fromMemberId: sender.id, kind, deliveredAt: null };

@@ -1,16 +1,15 @@
 import { eq } from 'drizzle-orm';
 
 import type { LocalDate, Marker, Report } from '@/domain/records';
-import type { ComparableReport } from '@/domain/review/duplicates';
 import type { MarkerContent, ReviewRow } from '@/domain/review/row';
 import { isRowChanged, listIncludedRows } from '@/domain/review/rowStatus';
 import { parseRow } from '@/domain/review/rowParsing';
 import { selectChangedContent } from '@/domain/review/savedRows';
 
-import type { Session, Transaction } from '../database';
+import type { Transaction } from '../database';
 import { deleteRecords, saveRecords, updateRecord } from '../records/changes';
 import { selectRows } from '../records/rows';
-import { markers, reports } from '../schema/records';
+import { markers } from '../schema/records';
 import { deleteDraft, type DraftKey } from './reportDrafts';
 import { finalizePages } from './reportPages';
 import { createReport, getReport } from './reports';
@@ -74,21 +73,4 @@ export async function saveReportEdits(
   await saveChangedMarkers(transaction, key, listIncludedRows(changedRows));
   const deletedIds = changedRows.filter((row) => row.isDeleted).map((row) => row.id);
   await deleteRecords(transaction, 'marker', deletedIds);
-}
-
-/** Returns the saved lab reports of the whole family with their results, for duplicate detection. */
-export async function listComparableReports(session: Session): Promise<ComparableReport[]> {
-  const { reportId, memberId, code, value, textValue } = markers;
-  const rows = await session
-    .select({ reportId, memberId, reportDate: reports.reportDate, result: { code, value, textValue } })
-    .from(markers)
-    .innerJoin(reports, eq(reports.id, reportId))
-    .where(eq(reports.kind, 'lab'));
-  const reportsById = new Map<string, ComparableReport>();
-  for (const row of rows) {
-    const report = reportsById.get(row.reportId) ?? { memberId: row.memberId, reportDate: row.reportDate, results: [] };
-    report.results.push(row.result);
-    reportsById.set(row.reportId, report);
-  }
-  return [...reportsById.values()];
 }

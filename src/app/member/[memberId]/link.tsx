@@ -6,7 +6,7 @@ import { MemberScreenLoader } from '@/components/family/MemberScreenLoader';
 import { InviteScreen } from '@/components/linking/InviteScreen';
 import { LinkedScreen } from '@/components/linking/LinkedScreen';
 import { StackScreen } from '@/components/ui/StackScreen';
-import { useAccountEmail } from '@/hooks/useAccount';
+import { useAccountEmail } from '@/hooks/useAccountEmail';
 import { useMember } from '@/hooks/useMembers';
 
 export default function LinkScreen(): ReactElement {

@@ -21,12 +21,7 @@ export const ELECTROLYTES_MARKERS: MarkerFacts[] = [
       { operator: '>=', threshold: { 'mmol/L': 160 } },
       { operator: '<=', threshold: { 'mmol/L': 130 }, ageGroup: 'child' },
     ],
-    sources: [
-      'http://oxfordindex.oup.com/view/10.1093/oi/authority.20110803095506792',
-      SOURCES.arupCritical,
-      SOURCES.peterboroughCritical,
-      SOURCES.homertonCritical,
-    ],
+    sources: [SOURCES.oxfordElectrolytes, SOURCES.arupCritical, SOURCES.peterboroughCritical, SOURCES.homertonCritical],
   },
   {
     code: 'potassium',
@@ -47,7 +42,7 @@ export const ELECTROLYTES_MARKERS: MarkerFacts[] = [
       { operator: '>=', threshold: { 'mmol/L': 6 } },
     ],
     sources: [
-      'http://oxfordindex.oup.com/view/10.1093/oi/authority.20110803095506792',
+      SOURCES.oxfordElectrolytes,
       SOURCES.abim,
       SOURCES.homertonCritical,
       SOURCES.peterboroughCritical,
@@ -68,10 +63,7 @@ export const ELECTROLYTES_MARKERS: MarkerFacts[] = [
     },
     units: { 'mmol/L': 1, 'mEq/L': 1 },
     ranges: { 'mmol/L': [98, 106] },
-    sources: [
-      'https://www.cancertherapyadvisor.com/home/tools/clinical-charts/reference-values-for-commonly-ordered-blood-tests/',
-      SOURCES.abim,
-    ],
+    sources: [SOURCES.cancerTherapyAdvisor, SOURCES.abim],
   },
   {
     code: 'bicarbonate',
@@ -107,9 +99,7 @@ export const ELECTROLYTES_MARKERS: MarkerFacts[] = [
     },
     units: { 'mmol/L': 1, 'mEq/L': 1 },
     ranges: { 'mmol/L': [7, 16] },
-    sources: [
-      'https://www.cancertherapyadvisor.com/home/tools/clinical-charts/reference-values-for-commonly-ordered-blood-tests/',
-    ],
+    sources: [SOURCES.cancerTherapyAdvisor],
   },
   {
     code: 'calcium',
@@ -129,7 +119,7 @@ export const ELECTROLYTES_MARKERS: MarkerFacts[] = [
       { operator: '<=', threshold: { 'mmol/L': 1.63, 'mg/dL': 6.5 } },
       { operator: '>=', threshold: { 'mmol/L': 3.24, 'mg/dL': 13 } },
     ],
-    sources: [SOURCES.abim, 'https://houstonmethodist.org/critical-values'],
+    sources: [SOURCES.abim, SOURCES.houstonCritical],
   },
   {
     code: 'calcium_adjusted',
@@ -152,7 +142,7 @@ export const ELECTROLYTES_MARKERS: MarkerFacts[] = [
       { operator: '<=', threshold: { 'mmol/L': 1.63, 'mg/dL': 6.5 } },
       { operator: '>=', threshold: { 'mmol/L': 3.24, 'mg/dL': 13 } },
     ],
-    sources: ['https://houstonmethodist.org/critical-values'],
+    sources: [SOURCES.houstonCritical],
   },
   {
     code: 'calcium_ionized',
@@ -172,10 +162,7 @@ export const ELECTROLYTES_MARKERS: MarkerFacts[] = [
       { operator: '<=', threshold: { 'mmol/L': 0.78 } },
       { operator: '>=', threshold: { 'mmol/L': 1.58 } },
     ],
-    sources: [
-      'https://www.cancertherapyadvisor.com/home/tools/clinical-charts/reference-values-for-commonly-ordered-blood-tests/',
-      SOURCES.arupCritical,
-    ],
+    sources: [SOURCES.cancerTherapyAdvisor, SOURCES.arupCritical],
   },
   {
     code: 'phosphate',

@@ -66,12 +66,7 @@ export const KIDNEY_MARKERS: MarkerFacts[] = [
       { operator: '>=', threshold: { 'mmol/L': 30 } },
       { operator: '>=', threshold: { 'mmol/L': 10 }, ageGroup: 'child' },
     ],
-    sources: [
-      SOURCES.abim,
-      'https://cld.bz/bookdata/rFBLuj/basic-html/page1213.html',
-      SOURCES.peterboroughCritical,
-      SOURCES.homertonCritical,
-    ],
+    sources: [SOURCES.abim, SOURCES.cldReferenceValues, SOURCES.peterboroughCritical, SOURCES.homertonCritical],
   },
   {
     code: 'urea',

@@ -16,10 +16,7 @@ export const LIPIDS_MARKERS: MarkerFacts[] = [
     },
     units: { 'mmol/L': 1, 'mg/dL': 0.02586, 'g/L': 2.586 },
     ranges: { 'mmol/L': [null, 5.18], 'mg/dL': [null, 200] },
-    sources: [
-      'https://www.cancertherapyadvisor.com/home/tools/clinical-charts/reference-values-for-commonly-ordered-blood-tests/',
-      SOURCES.abim,
-    ],
+    sources: [SOURCES.cancerTherapyAdvisor, SOURCES.abim],
   },
   {
     code: 'ldl',
@@ -46,7 +43,7 @@ export const LIPIDS_MARKERS: MarkerFacts[] = [
     consultationLimits: [{ operator: '>=', threshold: { 'mmol/L': 4.9, 'mg/dL': 190 } }],
     harmlessDirection: 'low',
     sources: [
-      'https://cld.bz/bookdata/rFBLuj/basic-html/page1213.html',
+      SOURCES.cldReferenceValues,
       'http://www.mayomedicallaboratories.com/test-info/pediatric/refvalues/reference.php?unit_code=89652',
     ],
   },

@@ -119,10 +119,7 @@ export const LIVER_MARKERS: MarkerFacts[] = [
     },
     units: { 'µmol/L': 1, 'mg/dL': 17.1 },
     harmlessDirection: 'low',
-    sources: [
-      'https://www.cancertherapyadvisor.com/home/tools/clinical-charts/reference-values-for-commonly-ordered-blood-tests/',
-      SOURCES.abim,
-    ],
+    sources: [SOURCES.cancerTherapyAdvisor, SOURCES.abim],
   },
   {
     code: 'total_protein',

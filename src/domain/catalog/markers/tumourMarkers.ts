@@ -17,7 +17,7 @@ export const TUMOUR_MARKERS: MarkerFacts[] = [
     units: { 'µg/L': 1, 'ng/mL': 1 },
     ranges: { 'µg/L': { m: [null, 4] } },
     requiresConsultationAboveRange: true,
-    sources: ['https://cld.bz/bookdata/rFBLuj/basic-html/page1213.html', SOURCES.abim],
+    sources: [SOURCES.cldReferenceValues, SOURCES.abim],
   },
   {
     code: 'psa_free',

@@ -31,7 +31,7 @@ export const URINE_MARKERS: MarkerFacts[] = [
     },
     units: { '': 1 },
     ranges: { '': [4.5, 8] },
-    sources: ['https://empendium.com/mcmtextbook/table/031_3696', SOURCES.abim],
+    sources: [SOURCES.mcMasterUrinalysis, SOURCES.abim],
   },
   {
     code: 'urine_protein',
@@ -202,7 +202,7 @@ export const URINE_MARKERS: MarkerFacts[] = [
     aliases: { en: ['urobilinogen', 'UBG', 'urine URO'], fr: ['urobilinogène'], es: ['urobilinógeno'], zh: ['尿胆原'] },
     units: { 'µmol/L': 1, 'mg/dL': 16.87 },
     ranges: { 'µmol/L': [null, 16.9], 'mg/dL': [null, 1] },
-    sources: ['https://empendium.com/mcmtextbook/table/031_3696'],
+    sources: [SOURCES.mcMasterUrinalysis],
   },
   {
     code: 'urine_rbc',
@@ -235,7 +235,7 @@ export const URINE_MARKERS: MarkerFacts[] = [
     units: { '/HPF': 1, '/µL': null },
     ranges: { '/HPF': [null, 4] },
     expectedText: 'Negative',
-    sources: ['https://empendium.com/mcmtextbook/table/031_3696'],
+    sources: [SOURCES.mcMasterUrinalysis],
   },
   {
     code: 'urine_epithelial_cells',

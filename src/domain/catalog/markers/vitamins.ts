@@ -38,7 +38,7 @@ export const VITAMINS_MARKERS: MarkerFacts[] = [
     units: { 'pmol/L': 1, 'pg/mL': 0.7378 },
     ranges: { 'pmol/L': [147, 591], 'pg/mL': [200, 800] },
     consultationLimits: [{ operator: '<', threshold: { 'pmol/L': 148 } }],
-    sources: [SOURCES.abim, 'https://pmc.ncbi.nlm.nih.gov/articles/PMC5347107/table/tbl6'],
+    sources: [SOURCES.abim, SOURCES.pmcVitamins],
   },
   {
     code: 'active_b12',
@@ -61,7 +61,7 @@ export const VITAMINS_MARKERS: MarkerFacts[] = [
     },
     units: { 'nmol/L': 1, 'ng/mL': 2.266 },
     ranges: { 'nmol/L': [10, null] },
-    sources: ['https://pmc.ncbi.nlm.nih.gov/articles/PMC5347107/table/tbl6'],
+    sources: [SOURCES.pmcVitamins],
   },
   {
     code: 'homocysteine',

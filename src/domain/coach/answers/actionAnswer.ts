@@ -4,13 +4,19 @@ import { getMarkerName, getMarkerPanel } from '../../catalog/catalog';
 import { composeAdvice } from '../../habits/advice';
 import type { AssessedMarker } from '../../lab/assessment';
 import { getBuiltInExplanation } from '../../lab/explanation';
-import { isUrgent } from '../../lab/attention';
+import { isCritical, isUrgent } from '../../lab/attention';
 import { sortBySeverity } from '../../lab/summary';
 import type { TrackedMarker } from '../../lab/tracking';
 import { isActionable } from '../coachData';
-import { formatBulletList, type Answer, type AnswerData } from './answer';
-import { HABITS_SOURCE } from './scoreAnswer';
-import { describeMissingReport, describeMovement, formatDate, formatNames, getName, getPossessive } from './wording';
+import { formatBulletList, HABITS_SOURCE, type Answer, type AnswerData } from './answer';
+import {
+  describeMissingReport,
+  describeMovement,
+  formatDate,
+  formatMarkerNames,
+  getMemberName,
+  getPossessive,
+} from './wording';
 
 const MAX_QUESTION_COUNT = 4;
 const MAX_LIFESTYLE_STEP_COUNT = 2;
@@ -50,7 +56,7 @@ export function answerWithDoctorQuestions(markers: TrackedMarker[], data: Answer
     paragraphs: [
       formatBulletList('Questions to take to the doctor:', [
         ...findings.slice(0, MAX_QUESTION_COUNT).map(composeDoctorQuestion),
-        otherFindings.length > 0 && `What about ${formatNames(otherFindings)}?`,
+        otherFindings.length > 0 && `What about ${formatMarkerNames(otherFindings)}?`,
         ...generalQuestions,
       ]),
       savedQuestions && `Already on your list: ${savedQuestions}`,
@@ -70,7 +76,7 @@ export function answerAboutSeeingDoctor(data: AnswerData): Answer {
       paragraphs: [
         data.markers.length === 0
           ? describeMissingReport(data)
-          : `No saved result for ${getName(data)} calls for a visit by itself.`,
+          : `No saved result for ${getMemberName(data)} calls for a visit by itself.`,
         hasUngradedNumber && 'Some results could not be graded, so a doctor needs to judge those.',
         'Symptoms are worth a doctor’s time, whatever the tests show.',
       ],
@@ -79,9 +85,10 @@ export function answerAboutSeeingDoctor(data: AnswerData): Answer {
   }
   return {
     paragraphs: [
-      `${getPossessive(data)} ${formatNames([worstMarker])} (**${formatMeasurement(worstMarker)}** on ${formatDate(worstMarker.reportDate, data)}) is the first result to raise.`,
+      `${getPossessive(data)} ${formatMarkerNames([worstMarker])} (**${formatMeasurement(worstMarker)}** on ${formatDate(worstMarker.reportDate, data)}) is the first result to raise.`,
       getBuiltInExplanation(worstMarker).seeDoctor,
-      otherMarkers.length > 0 && `Mention ${formatNames(otherMarkers)} at the same visit. One test is not a diagnosis.`,
+      otherMarkers.length > 0 &&
+        `Mention ${formatMarkerNames(otherMarkers)} at the same visit. One test is not a diagnosis.`,
     ],
     markers: findings,
   };
@@ -98,19 +105,21 @@ export function answerWithNextSteps(data: AnswerData): Answer {
   const { markers, vitality, units } = data;
   const findings = listFindings(markers);
   const [worstMarker] = findings;
-  const isCritical = worstMarker?.assessment.urgency === 'critical';
   const doctorMarkers = findings.filter((marker) => marker === worstMarker || isUrgent(marker));
-  const lifestyleMarkers = isCritical
+  const lifestyleMarkers = findings.some(isCritical)
     ? []
     : selectWorstOfEachPanel(markers.filter(isActionable)).slice(0, MAX_LIFESTYLE_STEP_COUNT);
   const steps = [
-    worstMarker && `**Start with ${formatNames(doctorMarkers)}.** ${getBuiltInExplanation(worstMarker).seeDoctor}`,
-    ...lifestyleMarkers.map((marker) => `**For ${formatNames([marker])}:** ${getBuiltInExplanation(marker).lifestyle}`),
+    worstMarker &&
+      `**Start with ${formatMarkerNames(doctorMarkers)}.** ${getBuiltInExplanation(worstMarker).seeDoctor}`,
+    ...lifestyleMarkers.map(
+      (marker) => `**For ${formatMarkerNames([marker])}:** ${getBuiltInExplanation(marker).lifestyle}`,
+    ),
     `**Habits:** ${vitality ? composeAdvice(vitality, markers, units) : 'Fill in the daily log for a few days to see where there is room.'}`,
     markers.length === 0 ? `**Results:** ${describeMissingReport(data)}` : describeNextCheckup(data),
   ];
   return {
-    paragraphs: [formatBulletList(`Next steps for ${getName(data)}, most important first:`, steps)],
+    paragraphs: [formatBulletList(`Next steps for ${getMemberName(data)}, most important first:`, steps)],
     markers: [...doctorMarkers, ...lifestyleMarkers],
     sources: vitality ? [HABITS_SOURCE] : [],
   };

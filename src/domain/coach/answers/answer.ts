@@ -4,6 +4,9 @@ import type { CoachData } from '../coachData';
 
 const MAX_LIST_LENGTH = 8;
 
+export const HABITS_SOURCE = '7-day habits';
+export const BMI_SOURCE = 'Weight and height';
+
 export interface AnswerData extends CoachData {
   /** The question in lower case, without punctuation. */
   normalizedQuestion: string;

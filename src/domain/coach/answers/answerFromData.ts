@@ -1,3 +1,4 @@
+import { findTypedBloodPressure, NUMBER_PAIR_PATTERN } from '@/domain/coach/typedBloodPressure';
 import { formatMarkerValue } from '@/format/markers';
 
 import { getMarkerName } from '../../catalog/catalog';
@@ -5,19 +6,11 @@ import { computeAgeYears } from '../../dates';
 import type { BodyUnits } from '../../habits/bodyUnits';
 import { ADULT_AGE_YEARS } from '../../lab/assessment';
 import type { ChatMessage } from '../../records';
-import { isUrgent } from '../../lab/attention';
+import { isCritical, isUrgent } from '../../lab/attention';
 import type { QuestionContext } from '../coachRequest';
 import type { Intent } from '../intents';
 import { SAFETY_LINE } from '../messageText';
-import {
-  findTypedBloodPressure,
-  hasSubject,
-  isPartlyUnderstood,
-  normalizeQuestion,
-  NUMBER_PAIR_PATTERN,
-  selectTopicMarkers,
-  type Topic,
-} from '../topic';
+import { hasSubject, isPartlyUnderstood, normalizeQuestion, selectTopicMarkers, type Topic } from '../topic';
 import {
   answerAboutSeeingDoctor,
   answerWithDoctorQuestions,
@@ -32,7 +25,7 @@ import { answerAboutMarkers } from './markerAnswer';
 import { answerAboutChanges, answerWithOverview } from './reportAnswer';
 import { answerAboutBioAge, answerAboutVitality } from './scoreAnswer';
 import { answerAboutSymptoms } from './symptomAnswer';
-import { formatNames, getName, getPossessive } from './wording';
+import { formatMarkerNames, getMemberName, getPossessive } from './wording';
 
 const MAX_LISTED_MARKER_COUNT = 8;
 // Numbers in years, ordinals, durations and marker names such as CA 19-9.
@@ -101,7 +94,7 @@ function answerWithoutSubject({ intents, hasUnknownSubject }: Topic, data: Answe
   if (intents.some((intent) => intent in LIMITATION_NOTES)) return describeUnknownWords(data);
   return {
     paragraphs: [
-      `That question is beyond me: I can’t match it to a result, habit or score saved for ${getName(data)}. For anything medical, ask a doctor or pharmacist.`,
+      `That question is beyond me: I can’t match it to a result, habit or score saved for ${getMemberName(data)}. For anything medical, ask a doctor or pharmacist.`,
       EMERGENCY_NOTE,
       CAPABILITIES,
     ],
@@ -149,10 +142,12 @@ function answerAboutSubject(question: string, topic: Topic, data: AnswerData): A
 function mentionOtherUrgentResults({ markers: usedMarkers }: Required<Answer>, data: AnswerData): Answer | null {
   const markers = data.markers.filter((marker) => isUrgent(marker) && !usedMarkers.some(({ id }) => id === marker.id));
   if (usedMarkers.length === 0 || markers.length === 0) return null;
-  const timing = markers.some(({ assessment }) => assessment.urgency === 'critical') ? 'now' : 'promptly';
+  const timing = markers.some(isCritical) ? 'now' : 'promptly';
   const adverb = usedMarkers.some(isUrgent) ? ' also' : '';
   return {
-    paragraphs: [`${getPossessive(data)} ${formatNames(markers)} should${adverb} be shown to a doctor ${timing}.`],
+    paragraphs: [
+      `${getPossessive(data)} ${formatMarkerNames(markers)} should${adverb} be shown to a doctor ${timing}.`,
+    ],
     markers,
   };
 }

@@ -1,11 +1,13 @@
+import { BLOOD_PRESSURE_CODES } from '@/domain/catalog/catalog';
+import { BLANK_MEASUREMENT } from '@/domain/records';
 import { formatMarkerValue, formatMeasurement } from '@/format/markers';
 
+import { joinSentences } from '@/format/text';
 import { assessMarker, type Assessment } from '../../lab/assessment';
-import { getBuiltInExplanation, joinSentences } from '../../lab/explanation';
+import { getBuiltInExplanation } from '../../lab/explanation';
 import { GRADES } from '../../lab/grade';
 import { getHighestUrgency } from '../../lab/urgency';
 import type { TrackedMarker } from '../../lab/tracking';
-import { BLOOD_PRESSURE_CODES } from '../topic';
 import type { Answer, AnswerData } from './answer';
 import { describePosition, describePositionWithRange, formatDate, getPossessive } from './wording';
 
@@ -37,12 +39,15 @@ export function describeBloodPressure(markers: TrackedMarker[], data: AnswerData
 
 /** Grades a reading that is typed in the question, so that it is never answered with an older, saved one. */
 export function answerTypedBloodPressure(values: number[], data: AnswerData): Answer {
-  const fields = { comparator: null, textValue: null, unit: 'mmHg', refLow: null, refHigh: null, expectedText: null };
   const results = BLOOD_PRESSURE_CODES.map((code, index) => ({
     code,
     textValue: null,
     reportKind: 'home_reading' as const,
-    assessment: assessMarker({ ...fields, code, value: values[index] ?? null }, data.member, data.today),
+    assessment: assessMarker(
+      { ...BLANK_MEASUREMENT, code, value: values[index] ?? null, unit: 'mmHg' },
+      data.member,
+      data.today,
+    ),
   }));
   const urgency = getHighestUrgency(results.map(({ assessment }) => assessment.urgency));
   const getGradeIndex = ({ grade }: Assessment): number => GRADES.indexOf(grade ?? 'normal');

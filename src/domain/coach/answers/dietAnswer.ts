@@ -1,11 +1,11 @@
 import type { Direction } from '../../lab/grade';
 import { getBuiltInExplanation } from '../../lab/explanation';
-import { isUrgent } from '../../lab/attention';
+import { isCritical, isUrgent } from '../../lab/attention';
 import type { TrackedMarker } from '../../lab/tracking';
 import { isActionable } from '../coachData';
 import { formatBulletList, joinAnswers, type Answer, type AnswerData } from './answer';
 import { describeNamedFoods } from './foodAnswer';
-import { formatNames, getName } from './wording';
+import { formatMarkerNames, getMemberName } from './wording';
 
 const MAX_TIP_COUNT = 4;
 // With an urgent result for one of these, ordinary healthy food such as beans and fruit can be harmful.
@@ -70,16 +70,16 @@ const BALANCED_DIET = [
 function listTips(markers: TrackedMarker[], isChild: boolean): string[] {
   const markersByTip = new Map<string, TrackedMarker[]>();
   for (const marker of markers) {
-    const side = marker.assessment.limitDirection ?? marker.assessment.direction;
+    const markerDirection = marker.assessment.limitDirection ?? marker.assessment.direction;
     const tip = isChild
       ? undefined
-      : DIET_TIPS.find(({ codePattern, direction }) => codePattern.test(marker.code) && direction === side);
+      : DIET_TIPS.find(({ codePattern, direction }) => codePattern.test(marker.code) && direction === markerDirection);
     const text = tip?.text ?? getBuiltInExplanation(marker).lifestyle;
     markersByTip.set(text, [...(markersByTip.get(text) ?? []), marker]);
   }
   return [...markersByTip]
     .slice(0, MAX_TIP_COUNT)
-    .map(([text, tipMarkers]) => `**For ${formatNames(tipMarkers)}:** ${text}`);
+    .map(([text, tipMarkers]) => `**For ${formatMarkerNames(tipMarkers)}:** ${text}`);
 }
 
 /** Returns food advice for the results among `markers` that need it. */
@@ -88,14 +88,12 @@ export function answerAboutDiet(markers: TrackedMarker[], data: AnswerData): Ans
     return { paragraphs: ['What a child under 2 should eat changes month by month, so ask their doctor or nurse.'] };
 
   const restrictingMarkers = data.markers.filter(
-    (marker) =>
-      marker.assessment.urgency === 'critical' ||
-      (isUrgent(marker) && isActionable(marker) && KIDNEY_CODES.includes(marker.code)),
+    (marker) => isCritical(marker) || (isUrgent(marker) && isActionable(marker) && KIDNEY_CODES.includes(marker.code)),
   );
   if (restrictingMarkers.length > 0) {
     return {
       paragraphs: [
-        `With this result for ${formatNames(restrictingMarkers)}, the usual food advice may not be safe. Ask the doctor what to eat and drink before changing anything.`,
+        `With this result for ${formatMarkerNames(restrictingMarkers)}, the usual food advice may not be safe. Ask the doctor what to eat and drink before changing anything.`,
       ],
       markers: restrictingMarkers,
     };
@@ -110,7 +108,7 @@ export function answerAboutDiet(markers: TrackedMarker[], data: AnswerData): Ans
     paragraphs: [
       actionableMarkers.length > 0
         ? formatBulletList(
-            `The food changes most likely to help ${getName(data)}:`,
+            `The food changes most likely to help ${getMemberName(data)}:`,
             listTips(actionableMarkers, data.isChild),
           )
         : formatBulletList(balancedHeading, BALANCED_DIET),

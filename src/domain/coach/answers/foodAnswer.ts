@@ -1,6 +1,6 @@
 import { isActionable } from '../coachData';
 import type { Answer, AnswerData } from './answer';
-import { formatNames, getName } from './wording';
+import { formatMarkerNames, getMemberName } from './wording';
 
 interface FoodNote {
   pattern: RegExp;
@@ -59,7 +59,9 @@ export function describeNamedFoods(data: AnswerData): Answer[] {
       (marker) => isActionable(marker) && marker.assessment.direction === 'high' && note.codePattern.test(marker.code),
     );
     const relevance =
-      markers.length > 0 ? ` This matters more for ${getName(data)}, with high ${formatNames(markers)}.` : '';
+      markers.length > 0
+        ? ` This matters more for ${getMemberName(data)}, with high ${formatMarkerNames(markers)}.`
+        : '';
     return { paragraphs: [note.text + relevance], markers };
   });
 }

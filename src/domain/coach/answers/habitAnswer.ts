@@ -1,13 +1,14 @@
+import { isCritical } from '@/domain/lab/attention';
 import { formatFixed } from '@/format/numbers';
 
+import { joinSentences } from '@/format/text';
 import { computeBmiContribution } from '../../bioAge/contributions';
 import { isFluidSensitive } from '../../habits/advice';
 import { formatHabitValue } from '../../habits/bodyUnits';
 import { HABIT_FIELDS, type GoalHabit, type Habit } from '../../habits/habit';
-import { joinSentences } from '../../lab/explanation';
 import { computeHabitTrend, type HabitTrend } from '../coachData';
-import type { Answer, AnswerData } from './answer';
-import { formatDate, getName, getPossessive } from './wording';
+import { BMI_SOURCE, type Answer, type AnswerData } from './answer';
+import { formatDate, getMemberName, getPossessive } from './wording';
 
 // In metric units. A smaller difference is day-to-day noise.
 const MIN_DIFFERENCES: Record<Habit, number> = { sleep: 0.25, water: 100, steps: 300, weight: 0.3 };
@@ -62,7 +63,7 @@ function describeLastLog(habit: GoalHabit, data: AnswerData): string | null {
 function composeHabitAdvice(habit: GoalHabit, { average, goal }: HabitTrend, data: AnswerData): string | null {
   if (habit === 'water' && data.ageYears < 1)
     return 'A baby under 1 gets fluid from breast milk or formula. Ask a doctor before giving water.';
-  if (goal === null) return `There is no ${habit} goal for ${getName(data)}, so I give no advice on it.`;
+  if (goal === null) return `There is no ${habit} goal for ${getMemberName(data)}, so I give no advice on it.`;
   if (habit === 'water' && isFluidSensitive(data.markers)) {
     return 'A kidney or sodium result needs a doctor, so ask how much to drink before changing anything.';
   }
@@ -75,8 +76,7 @@ function composeHabitAdvice(habit: GoalHabit, { average, goal }: HabitTrend, dat
     return 'A regular wake-up time helps. Long sleep that does not refresh is worth telling a doctor about.';
   }
   if (average > goal - MIN_DIFFERENCES[habit]) return 'Keep the same routine.';
-  const hasCriticalResult = data.markers.some(({ assessment }) => assessment.urgency === 'critical');
-  return hasCriticalResult
+  return data.markers.some(isCritical)
     ? 'Get medical advice about the latest results before changing this.'
     : TIPS[habit][data.isChild ? 'child' : 'adult'];
 }
@@ -86,7 +86,7 @@ function answerAboutGoalHabit(habit: GoalHabit, data: AnswerData): Answer {
   const { average, goal } = trend;
   const summary =
     average === null
-      ? `Nothing is logged under ${habit} for ${getName(data)} in the last 7 days.`
+      ? `Nothing is logged under ${habit} for ${getMemberName(data)} in the last 7 days.`
       : `${getPossessive(data)} ${habit === 'steps' ? 'activity' : habit} averaged **${formatHabitValue(habit, average, data.units)}** a ${habit === 'sleep' ? 'night' : 'day'} over the last 7 days${describeGoalProgress(habit, average, goal, data)}.`;
   return {
     paragraphs: [
@@ -119,13 +119,13 @@ function answerAboutWeight(data: AnswerData): Answer {
   const { latestWeight, units } = data;
   const summary = latestWeight
     ? `${getPossessive(data)} weight was **${formatHabitValue('weight', latestWeight.weightKg, units)}** on ${formatDate(latestWeight.date, data)}.`
-    : `No weight is logged for ${getName(data)}. You can add it in the daily log.`;
+    : `No weight is logged for ${getMemberName(data)}. You can add it in the daily log.`;
   return {
     paragraphs: [
       joinSentences(summary, describeTrend('weight', computeHabitTrend(data, 'weight'), data)),
       describeBmi(data),
     ],
-    sources: ['Weight and height'],
+    sources: [BMI_SOURCE],
   };
 }
 

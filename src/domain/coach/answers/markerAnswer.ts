@@ -1,18 +1,17 @@
 import { formatMeasurement } from '@/format/markers';
-import { capitalizeFirst, formatList } from '@/format/text';
+import { capitalizeFirst, formatList, joinSentences } from '@/format/text';
 
-import { getMarkerPanel } from '../../catalog/catalog';
+import { BLOOD_PRESSURE_CODES, formatInlineName, getMarkerPanel } from '../../catalog/catalog';
 import { findMarkerText } from '../../catalog/markerTexts';
 import { PANEL_LABELS } from '../../catalog/panels';
-import { formatInlineName } from '../../family/warningText';
 import type { AssessedMarker } from '../../lab/assessment';
 import type { ChangeKind } from '../../lab/change';
-import { getBuiltInExplanation, joinSentences, type Explanation } from '../../lab/explanation';
+import { getBuiltInExplanation, type Explanation } from '../../lab/explanation';
 import { UNGRADED_NOTES, USUALLY_HARMLESS_NOTE } from '../../lab/notes';
 import { isFlagged, isUrgent } from '../../lab/attention';
 import type { TrackedMarker } from '../../lab/tracking';
 import type { Intent } from '../intents';
-import { BLOOD_PRESSURE_CODES, selectTopicMarkers, type Topic } from '../topic';
+import { selectTopicMarkers, type Topic } from '../topic';
 import { formatBulletList, joinAnswers, type Answer, type AnswerData } from './answer';
 import { describeBloodPressure } from './bloodPressureAnswer';
 import {
@@ -21,8 +20,8 @@ import {
   describeMovement,
   describePositionWithRange,
   formatDate,
-  formatNames,
-  getName,
+  formatMarkerNames,
+  getMemberName,
   getPossessive,
 } from './wording';
 
@@ -113,7 +112,7 @@ function describeMissingResults(topic: Topic, markers: TrackedMarker[], data: An
   const testCodes = missingCodes.filter((code) => !isBloodPressureMissing || !BLOOD_PRESSURE_CODES.includes(code));
   const names = [
     ...missingPanels.map((panel) => PANEL_LABELS[panel].toLowerCase()),
-    formatNames(
+    formatMarkerNames(
       testCodes.map((code) => ({ code, name: code })),
       'or',
     ),
@@ -121,8 +120,8 @@ function describeMissingResults(topic: Topic, markers: TrackedMarker[], data: An
   return {
     paragraphs: [
       isBloodPressureMissing &&
-        `No blood pressure reading is saved for ${getName(data)}. You can add a home reading from the dashboard.`,
-      names.length > 0 && `No saved report for ${getName(data)} has measured ${formatList(names, 'or')}.`,
+        `No blood pressure reading is saved for ${getMemberName(data)}. You can add a home reading from the dashboard.`,
+      names.length > 0 && `No saved report for ${getMemberName(data)} has measured ${formatList(names, 'or')}.`,
       markers.length === 0 && testCodes.length === 1 && `About this test: ${findMarkerText(testCodes[0] ?? '')?.about}`,
       markers.length === 0 &&
         names.length > 0 &&

@@ -1,19 +1,18 @@
-import { formatCount } from '@/format/text';
+import { BLOOD_PRESSURE_CODES } from '@/domain/catalog/catalog';
+import { formatCount, joinSentences } from '@/format/text';
 
 import type { ChangeKind } from '../../lab/change';
-import { getBuiltInExplanation, joinSentences } from '../../lab/explanation';
+import { getBuiltInExplanation } from '../../lab/explanation';
 import { isFlagged, isUrgent } from '../../lab/attention';
 import { selectLatestReportMarkers, type TrackedMarker } from '../../lab/tracking';
-import { BLOOD_PRESSURE_CODES } from '../topic';
-import { formatBulletList, type Answer, type AnswerData } from './answer';
+import { formatBulletList, HABITS_SOURCE, type Answer, type AnswerData } from './answer';
 import { describeBloodPressure } from './bloodPressureAnswer';
-import { HABITS_SOURCE } from './scoreAnswer';
 import {
   describeCounts,
   describeListedMarker,
   describeMissingReport,
   formatDate,
-  formatNames,
+  formatMarkerNames,
   getPossessive,
 } from './wording';
 
@@ -35,7 +34,8 @@ export function answerWithOverview(data: AnswerData): Answer {
         flaggedMarkers.map((marker) => describeListedMarker(marker, reportDate, data)),
       ),
       bloodPressure,
-      urgentMarker && `**Start with ${formatNames([urgentMarker])}.** ${getBuiltInExplanation(urgentMarker).seeDoctor}`,
+      urgentMarker &&
+        `**Start with ${formatMarkerNames([urgentMarker])}.** ${getBuiltInExplanation(urgentMarker).seeDoctor}`,
       data.vitality && `This week’s habits give a Vitality Score of **${data.vitality.score} of 100**.`,
     ],
     markers: [...flaggedMarkers, ...data.markers.filter(isBloodPressure), ...reportMarkers],
@@ -71,7 +71,7 @@ export function answerAboutChanges(data: AnswerData): Answer {
       formatGroup('Further out:', 'further_out'),
       formatGroup('Improved:', 'improved'),
       joinSentences(
-        newMarkers.length > 0 && `Measured for the first time: ${formatNames(newMarkers)}.`,
+        newMarkers.length > 0 && `Measured for the first time: ${formatMarkerNames(newMarkers)}.`,
         incomparableMarkers.length > 0 && `${formatCount(incomparableMarkers.length, 'result')} could not be compared.`,
       ),
     ],

@@ -7,10 +7,8 @@ import { formatHabitValue } from '../../habits/bodyUnits';
 import { HABIT_LABELS } from '../../habits/habit';
 import type { VitalityPart } from '../../habits/vitality';
 import { getBuiltInExplanation } from '../../lab/explanation';
-import { formatBulletList, type Answer, type AnswerData } from './answer';
-import { formatNames, getName, getPossessive } from './wording';
-
-export const HABITS_SOURCE = '7-day habits';
+import { BMI_SOURCE, formatBulletList, HABITS_SOURCE, type Answer, type AnswerData } from './answer';
+import { formatMarkerNames, getMemberName, getPossessive } from './wording';
 
 function describePart({ name, value, points, maxPoints }: VitalityPart, { units }: AnswerData): string {
   const formatValue = (amount: number): string =>
@@ -24,7 +22,7 @@ export function answerAboutVitality(data: AnswerData): Answer {
   if (!vitality)
     return {
       paragraphs: [
-        `The Vitality Score rates the last 7 days of sleep, water, steps and logging, out of 100. Nothing is logged for ${getName(data)} in that time, and one log is enough to start.`,
+        `The Vitality Score rates the last 7 days of sleep, water, steps and logging, out of 100. Nothing is logged for ${getMemberName(data)} in that time, and one log is enough to start.`,
       ],
     };
   return {
@@ -45,7 +43,7 @@ function composeBioAgeAdvice(
 ): string | null {
   if (largestContribution?.source.kind === 'lab' && largestContribution.years > 0) {
     const { decisiveMarker } = largestContribution.source;
-    return `The most to gain is in ${formatNames([decisiveMarker])}. ${getBuiltInExplanation(decisiveMarker).lifestyle}`;
+    return `The most to gain is in ${formatMarkerNames([decisiveMarker])}. ${getBuiltInExplanation(decisiveMarker).lifestyle}`;
   }
   return vitality && composeAdvice(vitality, markers, units);
 }
@@ -57,7 +55,7 @@ export function answerAboutBioAge(data: AnswerData): Answer {
   if (bioAge.status === 'insufficient_data') {
     return {
       paragraphs: [
-        `There is no biological age for ${getName(data)} yet. It needs a saved report, or ${MIN_LOGGED_DAY_COUNT} logs in the last 7 days.`,
+        `There is no biological age for ${getMemberName(data)} yet. It needs a saved report, or ${MIN_LOGGED_DAY_COUNT} logs in the last 7 days.`,
       ],
     };
   }
@@ -83,6 +81,6 @@ export function answerAboutBioAge(data: AnswerData): Answer {
       composeBioAgeAdvice(contributions[0], data),
     ],
     markers: contributions.flatMap(({ source }) => (source.kind === 'lab' ? source.markers : [])),
-    sources: [HABITS_SOURCE, 'Weight and height'],
+    sources: [HABITS_SOURCE, BMI_SOURCE],
   };
 }

@@ -1,20 +1,23 @@
-import { BLOOD_PRESSURE_CODES } from '../topic';
+import { BLOOD_PRESSURE_CODES } from '@/domain/catalog/catalog';
 import { formatBulletList, type Answer, type AnswerData } from './answer';
 import { describeListedMarker } from './wording';
 
-const GLUCOSE_CODES = ['glucose_fasting', 'glucose_random', 'hba1c'];
+const DIABETES_TEST_CODES = ['glucose_fasting', 'glucose_random', 'hba1c'];
 
 /** Each symptom with the tests that doctors commonly start with. */
 const SYMPTOMS: { pattern: RegExp; codes: string[] }[] = [
   {
     pattern: /\b(tired\w*|fatigue\w*|exhaust\w+|(no|low|more) energy|sluggish|weak|weakness|pale)\b/,
-    codes: ['hemoglobin', 'ferritin', 'tsh', 'vitamin_b12', 'vitamin_d', ...GLUCOSE_CODES],
+    codes: ['hemoglobin', 'ferritin', 'tsh', 'vitamin_b12', 'vitamin_d', ...DIABETES_TEST_CODES],
   },
-  { pattern: /\b(dizz\w+|light ?headed\w*|faint)\b/, codes: [...BLOOD_PRESSURE_CODES, 'hemoglobin', ...GLUCOSE_CODES] },
+  {
+    pattern: /\b(dizz\w+|light ?headed\w*|faint)\b/,
+    codes: [...BLOOD_PRESSURE_CODES, 'hemoglobin', ...DIABETES_TEST_CODES],
+  },
   { pattern: /\b(headaches?|migraines?)\b/, codes: BLOOD_PRESSURE_CODES },
-  { pattern: /\b(thirst\w*|blurr\w+|peeing|urinating)\b/, codes: GLUCOSE_CODES },
+  { pattern: /\b(thirst\w*|blurr\w+|peeing|urinating)\b/, codes: DIABETES_TEST_CODES },
   { pattern: /\b(hair|always cold|palpitations?)\b/, codes: ['tsh', 'hemoglobin', 'ferritin'] },
-  { pattern: /\b(tingl\w+|numb|numbness|pins and needles)\b/, codes: ['vitamin_b12', ...GLUCOSE_CODES] },
+  { pattern: /\b(tingl\w+|numb|numbness|pins and needles)\b/, codes: ['vitamin_b12', ...DIABETES_TEST_CODES] },
   {
     pattern:
       /\b(pains?|painful|hurts?|\w*aches?|sore|fever|cough\w*|rash|itch\w*|swollen|swelling|nause\w+|vomit\w*|diarrh\w+|constipat\w+|bleeding|bruis\w+|cramps?|lump|unwell|sick|ill|anxious|anxiety|depress\w+)\b/,

@@ -2,8 +2,7 @@ import { formatDayMonth, formatLongDate } from '@/format/dates';
 import { formatConvertedValue, formatMeasurement, formatRange, formatUnit } from '@/format/markers';
 import { capitalizeFirst, formatCount, formatList, formatPossessive } from '@/format/text';
 
-import { getMarkerName } from '../../catalog/catalog';
-import { formatInlineName } from '../../family/warningText';
+import { formatInlineName, getMarkerName } from '../../catalog/catalog';
 import type { AssessedMarker, Assessment } from '../../lab/assessment';
 import { convertToUnitOf } from '../../lab/history';
 import { summarizeMarkers } from '../../lab/summary';
@@ -15,7 +14,7 @@ const MAX_INLINE_NAME_COUNT = 3;
 const DISTANCE_WORDS = { mild: 'slightly ', moderate: '', severe: 'well ' };
 
 /** Returns "you" or the member's name. */
-export function getName({ member }: CoachData): string {
+export function getMemberName({ member }: CoachData): string {
   return member.isOwn ? 'you' : member.name;
 }
 
@@ -29,7 +28,7 @@ export function formatDate(date: LocalDate, { today }: CoachData): string {
 }
 
 /** Returns "fasting glucose and HbA1c", or the first few names and a count of the others. */
-export function formatNames(
+export function formatMarkerNames(
   markers: Pick<AssessedMarker, 'code' | 'name'>[],
   conjunction: 'and' | 'or' = 'and',
 ): string {
@@ -94,5 +93,5 @@ export function describeCounts(markers: AssessedMarker[]): string {
 }
 
 export function describeMissingReport(data: CoachData): string {
-  return `No lab report is saved for ${getName(data)} yet. Scan one and I can go through it.`;
+  return `No lab report is saved for ${getMemberName(data)} yet. Scan one and I can go through it.`;
 }

@@ -103,16 +103,3 @@ export function parseMarkerValue(text: string): ParsedMarkerValue {
   const result = parseNumber(comparator ? normalizedText.slice(1) : normalizedText);
   return result.status === 'valid' ? { ...result, comparator } : result;
 }
-
-/** Rounds half away from zero, as on paper: 1.005 becomes 1.01. A negative count rounds to tens, hundreds and so on. */
-export function roundToDecimals(value: number, fractionDigitCount: number): number {
-  // toPrecision removes the binary error that would leave 1.005 × 100 just below 100.5.
-  const scaledMagnitude = Number((Math.abs(value) * 10 ** fractionDigitCount).toPrecision(15));
-  const magnitude = Number((Math.round(scaledMagnitude) / 10 ** fractionDigitCount).toPrecision(15));
-  return value < 0 && magnitude > 0 ? -magnitude : magnitude;
-}
-
-export function roundToSignificantDigits(value: number, digitCount: number): number {
-  if (value === 0) return 0;
-  return roundToDecimals(value, digitCount - 1 - Math.floor(Math.log10(Math.abs(value))));
-}
