@@ -6,14 +6,17 @@ from labkin.extraction.parsing.layout.cells import build_cells
 from labkin.extraction.parsing.layout.cleaning import clean_words
 from labkin.extraction.parsing.layout.lines import build_lines
 from labkin.extraction.parsing.markers.building import build_markers
+from labkin.extraction.parsing.markers.duplicates import remove_duplicates
 from labkin.extraction.parsing.markers.readings import detect_separator
 from labkin.extraction.parsing.results import ParsedReport
 from labkin.extraction.parsing.rows.assembly import assemble_entries
 from labkin.extraction.parsing.rows.continuations import attach_continuations
 from labkin.extraction.parsing.rows.fields import Entry
 from labkin.extraction.parsing.rows.sections import assign_sections
-from labkin.extraction.parsing.syntax.artifacts import doubt_broken_numbers, remove_row_numbers, restore_symbols
+from labkin.extraction.parsing.rows.subheaders import apply_subheaders
+from labkin.extraction.parsing.syntax.artifacts import mark_malformed_numbers, restore_symbols
 from labkin.extraction.parsing.syntax.dates import DateOrder, detect_date_order, find_report_dates
+from labkin.extraction.parsing.syntax.row_numbers import remove_row_numbers
 from labkin.extraction.parsing.syntax.tokenizer import tokenize_line
 from labkin.extraction.parsing.tables.columns import assign_columns
 from labkin.extraction.parsing.tables.gauges import flatten_gauges
@@ -38,7 +41,7 @@ def parse_report(pages: list[PageWords]) -> ParsedReport:
         for index, rows in enumerate(rows_by_page)
         for marker in build_markers(rows, pages[index], index, separator)
     ]
-    return ParsedReport(markers, find_report_dates(all_lines, date_order))
+    return ParsedReport(remove_duplicates(markers), find_report_dates(all_lines, date_order))
 
 
 def _read_lines(page: PageWords) -> list[Line]:
@@ -49,7 +52,7 @@ def _read_lines(page: PageWords) -> list[Line]:
     cells = build_cells(fragments, text_height)
     lines = [line for cell_line in build_lines(cells, text_height, page.is_ocr) for line in tokenize_line(cell_line)]
     for line in lines:
-        doubt_broken_numbers(line)
+        mark_malformed_numbers(line)
     return lines
 
 
@@ -65,6 +68,8 @@ def _read_entries(
                 header = assign_columns(table, header)
                 table_lines = [restore_symbols(line) for line in table.lines] if page.is_ocr else table.lines
                 header_entries = [Entry(table.header_line, [])] if table.header_line else []
-                entries += attach_continuations(header_entries + assemble_entries(table_lines))
+                table_entries = attach_continuations(header_entries + assemble_entries(table_lines))
+                apply_subheaders(table_entries)
+                entries += table_entries
         entries_by_page.append(entries)
     return entries_by_page

@@ -2,6 +2,7 @@
 
 import re
 import unicodedata
+from collections import defaultdict
 from functools import lru_cache
 
 IDEOGRAPHS = "\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af"
@@ -32,11 +33,13 @@ def build_alternation(phrase_list: str) -> str:
     A trailing `*` matches the rest of a word. A space also matches a dot, a hyphen or nothing, as OCR drops spaces.
     """
     phrases = {fold_text(phrase.strip()) for phrase in phrase_list.split(",")} - {""}
-    alternatives = [
-        re.escape(phrase).replace(r"\ ", "[ .-]{0,2}").replace(r"\*", _STEM_ENDING)
-        for phrase in sorted(phrases, key=lambda phrase: (-len(phrase), phrase))
-    ]
-    return f"(?:{'|'.join(alternatives)})"
+    # `re` tries alternatives one by one, so grouping them by their first character skips most of them.
+    suffixes_by_initial: dict[str, list[str]] = defaultdict(list)
+    for phrase in sorted(phrases, key=lambda phrase: (-len(phrase), phrase)):
+        suffix = re.escape(phrase[1:]).replace(r"\ ", "[ .-]{0,2}").replace(r"\*", _STEM_ENDING)
+        suffixes_by_initial[re.escape(phrase[0])].append(suffix)
+    groups = [f"{initial}(?:{'|'.join(suffixes)})" for initial, suffixes in suffixes_by_initial.items()]
+    return f"(?:{'|'.join(groups)})"
 
 
 def compile_phrases(phrase_list: str) -> re.Pattern[str]:

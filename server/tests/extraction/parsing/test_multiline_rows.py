@@ -236,3 +236,10 @@ def test_completes_qualifiers_with_the_analyte_above():
         "Bilirubin Direct | 0.2 | mg/dL | 0..0.3",
         "Bilirubin Indirect | 0.6 | mg/dL | 0.2..0.9",
     ]
+
+
+def test_joins_unit_that_wraps_under_the_range():
+    assert read_text("""
+        Folate     8.2     4.0 - 20.0
+                           ng/mL
+    """) == ["Folate | 8.2 | ng/mL | 4..20"]

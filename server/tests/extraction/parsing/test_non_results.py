@@ -31,6 +31,13 @@ OTHER_TEXTS = [
     "Interpretation\nStage 1            >90       Normal kidney function\nStage 2            60-89     Mild loss",
     "First trimester    0.1 - 2.5  mIU/L\nSecond trimester   0.2 - 3.0  mIU/L",
     "HbA1c (%)          Mean glucose (mg/dL)\n6                  126\n7                  154",
+    "Non-fasting:       <175      mg/dL",
+    "Cardiac risk       <70       mg/dL",
+    "Head office        48 Quarry Lane, Northfield, Wessex",
+    "Hours after meal   11",
+    "Mean glucose       126   154   183   212   240   mg/dL",
+    "Calcium citrate    600       mg/d      twice daily",
+    "Insulin            100       U/mL      0-0-12",
     "Dr. A. Example     Dr. B. Sample\nMD Pathology       Reg. 48213",
 ]
 

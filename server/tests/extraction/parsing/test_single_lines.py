@@ -231,3 +231,11 @@ def test_placeholder_is_no_value(read_line):
 
 def test_counts_printed_fraction_digits():
     assert parse_markers("Urea  7.00  mmol/L  2.5-7.8")[0].fraction_digit_count == 2
+
+
+def test_reads_tilde_range_from_ten_as_a_range():
+    assert read_text("AST  27  10~40  U/L") == ["AST | 27 | U/L | 10..40"]
+
+
+def test_reads_range_of_ratios():
+    assert read_text("BUN/Creatinine Ratio  14.2  10:1-20:1") == ["BUN/Creatinine Ratio | 14.2 | 10..20"]

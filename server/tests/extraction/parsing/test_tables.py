@@ -1,3 +1,5 @@
+import pytest
+
 from tests.extraction.parsing.layouts import build_page, read_pages, read_text
 
 
@@ -264,3 +266,85 @@ def test_reads_a_range_column_for_each_sex():
 
 def test_leaves_untitled_method_column_out():
     assert read_text("WBC count      Laser scatter      7.1   K/uL   4-11") == ["WBC count | 7.1 | K/uL | 4..11"]
+
+
+def test_reads_result_before_a_dash_in_an_empty_previous_column():
+    assert (
+        read_text("""
+        Test        2026-05-14   2026-02-02   2025-10-20   Unit      Range
+        Sodium      139          141          137          mmol/L    135-145
+        Lactate     1.2          -            3.9          mmol/L    0.5-2.0
+    """)[1]
+        == "Lactate | 1.2 | mmol/L | 0.5..2"
+    )
+
+
+def test_reads_tables_side_by_side_with_the_range_before_the_value():
+    assert read_text("""
+        Hematocrit   0.36-0.46   0.41     Lymphocytes   0.20-0.40   0.28
+    """) == ["Hematocrit | 0.41 | 0.36..0.46", "Lymphocytes | 0.28 | 0.2..0.4"]
+
+
+def test_splits_tables_side_by_side_where_the_header_repeats():
+    assert read_text("""
+        Test         Result   Range       Test        Result   Range
+        Hematocrit   0.41     0.36-0.46   Juveniles   0.01     0.00-0.02
+    """) == ["Hematocrit | 0.41 | 0.36..0.46", "Juveniles | 0.01 | 0..0.02"]
+
+
+def test_gives_each_of_five_results_on_a_line_its_own_name():
+    line = "Sodium 140 mmol/L; Urea 5.1 mmol/L; Glucose 92 mg/dL; CRP 12 mg/L; LDH 190 U/L"
+
+    assert read_text(line)[-2:] == ["CRP | 12 | mg/L", "LDH | 190 | U/L"]
+
+
+def test_takes_range_from_the_column_of_the_normal_tier():
+    assert read_text("""
+        Test     Result   Unit     Optimal   Borderline   High
+        LDL      121      mg/dL    <100      100-159      >=160
+    """) == ["LDL | 121 | mg/dL | ..100"]
+
+
+def test_prefers_range_column_to_numbers_in_a_comment():
+    assert read_text("""
+        Test       Result   Range      Unit     Comments
+        Albumin    4.1      3.5-5.2    g/dL     Wards 12 - 14
+    """) == ["Albumin | 4.1 | g/dL | 3.5..5.2"]
+
+
+def test_reads_timed_samples_of_a_tolerance_test():
+    assert read_text("""
+        Test       Result   Unit     Range
+        1 Hour     164      mg/dL    <180
+        2 Hours    139      mg/dL    <153
+    """) == ["1 Hour | 164 | mg/dL | ..180", "2 Hours | 139 | mg/dL | ..153"]
+
+
+def test_reads_unknown_test_between_name_and_range_columns():
+    assert read_text("""
+        Test                Under    Inside    Beyond    Range
+        Castelli quotient                      5.3       <4.5
+    """) == ["Castelli quotient | 5.3 | ..4.5"]
+
+
+@pytest.mark.parametrize("title", ["Prior value", "Valore precedente"])
+def test_ignores_previous_column_whose_title_contains_a_result_title(title):
+    assert read_text(f"""
+        Test       Result   Unit     Range      {title}
+        Ferritin   61       ng/mL    15-150     48
+    """) == ["Ferritin | 61 | ng/mL | 15..150"]
+
+
+def test_reads_result_column_with_an_unknown_title():
+    assert read_text("""
+        Test           Unit     Range      Amount
+        Vitamin B 12   pg/mL    200-900    512
+    """) == ["Vitamin B 12 | 512 | pg/mL | 200..900"]
+
+
+def test_reads_value_between_status_and_range():
+    assert read_text("INR   Normal   1.1   0.8-1.2") == ["INR | 1.1 | 0.8..1.2"]
+
+
+def test_keeps_leading_decimal_number_in_the_name():
+    assert read_text("3   1,25-Dihydroxyvitamin D   48   pg/mL   20-79")[0].endswith("D | 48 | pg/mL | 20..79")

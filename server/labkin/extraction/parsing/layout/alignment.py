@@ -23,7 +23,7 @@ class Match(NamedTuple):
 
 class Placement(NamedTuple):
     line: list[Cell] | None
-    is_doubtful: bool
+    is_ambiguous: bool
 
 
 class _Path(NamedTuple):
@@ -45,9 +45,11 @@ def align_stack(matches_by_cell: list[list[Match]]) -> list[Placement]:
             options = [_extend_path(path, match, offset_weight) for path in beam if _is_below(match, path.last_match)]
             paths += sorted(options, key=_get_cost)[:1]
         beam = sorted(paths, key=_get_cost)[:BEAM_WIDTH]
-    best, *rivals = (_list_lines(path) for path in beam if path.cost < beam[0].cost + MIN_COST_MARGIN)
+    best, *alternatives = (_list_lines(path) for path in beam if path.cost < beam[0].cost + MIN_COST_MARGIN)
     return [
-        Placement(line, any(line and rival[index] and rival[index] is not line for rival in rivals))
+        Placement(
+            line, any(line and alternative[index] and alternative[index] is not line for alternative in alternatives)
+        )
         for index, line in enumerate(best)
     ]
 

@@ -10,8 +10,8 @@ from labkin.extraction.words import PageWords, Word
 
 MAX_HEIGHT_RATIO = 3.0
 """A word this many times taller than the median word is a logo or a watermark."""
-DOUBTFUL_CONFIDENCE = 0.3
-"""Replaces the confidence of text that the parser doubts. It is low enough to cause a warning."""
+LOW_CONFIDENCE = 0.3
+"""Replaces the confidence of text that is malformed or was repaired. It is below the warning threshold."""
 
 _SUPERSCRIPT_DIGITS = "[⁰¹²³⁴-⁹]"
 _EXPONENT = re.compile(rf"(?:(?<=10)(?<![\d.,]10)|^(?={_SUPERSCRIPT_DIGITS}+/))(?={_SUPERSCRIPT_DIGITS})")
@@ -74,7 +74,7 @@ def _split_word(word: Word) -> list[Fragment]:
 
 
 def _repair_digits(fragment: Fragment) -> Fragment:
-    """Read `1O.5` as `10.5`, and doubt it."""
+    """Read `1O.5` as `10.5`, with low confidence."""
     fragment = fragment._replace(text=_RAISED_DECIMAL_POINT.sub(".", fragment.text))
     text = _NUMBER_WITH_LETTERS.sub(lambda match: match[0].translate(_DIGIT_LOOKALIKES), fragment.text)
-    return fragment if text == fragment.text else Fragment(text, fragment.box, DOUBTFUL_CONFIDENCE)
+    return fragment if text == fragment.text else Fragment(text, fragment.box, LOW_CONFIDENCE)

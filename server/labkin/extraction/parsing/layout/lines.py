@@ -12,7 +12,7 @@ from statistics import median
 from labkin.extraction.parsing.geometry import measure_overlap
 from labkin.extraction.parsing.layout.alignment import Match, align_stack
 from labkin.extraction.parsing.layout.cells import Cell
-from labkin.extraction.parsing.layout.cleaning import DOUBTFUL_CONFIDENCE
+from labkin.extraction.parsing.layout.cleaning import LOW_CONFIDENCE
 from labkin.extraction.parsing.text import fold_text
 from labkin.extraction.parsing.vocabulary.analytes import ANALYTE
 
@@ -54,8 +54,8 @@ def build_lines(cells: list[Cell], text_height: float, is_ocr: bool) -> list[Cel
             line = placement.line or []
             if not line:
                 lines.append(line)
-            if placement.is_doubtful and is_ocr:
-                cell.fragments[:] = [part._replace(confidence=DOUBTFUL_CONFIDENCE) for part in cell.fragments]
+            if placement.is_ambiguous and is_ocr:
+                cell.fragments[:] = [part._replace(confidence=LOW_CONFIDENCE) for part in cell.fragments]
             insort(line, cell, key=_get_left)
             lines_in_band = lines_by_band[int(cell.box.center_y / text_height)]
             if len(lines_in_band) < MAX_LINES_PER_BAND:

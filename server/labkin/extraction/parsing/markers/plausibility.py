@@ -32,10 +32,10 @@ def suggest_decimal_value(number: PrintedNumber, limits: PrintedRange, is_ocr: b
     digit_count = max(limit.fraction_digit_count for limit in limits if limit)
     if is_ocr and digit_count and _LEADING_ZERO.fullmatch(number.text) and number.value > high.value:
         return float(f"0.{number.text[1:]}")
-    # A text layer loses no characters, so it is doubted only where such a value is hardly survivable.
-    signs = (digit_count > 0) + is_ocr + _is_narrow(limits)
+    # A text layer loses no characters, so it needs a narrow range with decimals.
+    evidence_count = (digit_count > 0) + is_ocr + _is_narrow(limits)
     min_ratio = MIN_DECIMAL_SHIFT_RATIO if digit_count else 2 * MIN_DECIMAL_SHIFT_RATIO
-    if signs < 2 or number.value < max(min_ratio * high.value, 10):
+    if evidence_count < 2 or number.value < max(min_ratio * high.value, 10):
         return None
     for shift in range(1, max(digit_count, 1) + 2):
         candidate: float = number.value / 10**shift

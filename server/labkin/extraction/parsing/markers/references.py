@@ -1,17 +1,15 @@
 """Selects the reference range of a row from the ranges printed for it: by tier, by age group or by sex."""
 
 import re
-from itertools import takewhile
 from typing import NamedTuple
 
+from labkin.extraction.parsing.markers.range_labels import RangeOption, list_range_options
 from labkin.extraction.parsing.rows.fields import Row
 from labkin.extraction.parsing.syntax.numbers import Notation, parse_number
 from labkin.extraction.parsing.syntax.ranges import PrintedRange, parse_range
-from labkin.extraction.parsing.tokens import RANGE_KINDS, Kind, Line, Token, filter_kinds, join_folded, measure_distance
+from labkin.extraction.parsing.tokens import RANGE_KINDS, Kind, Token, filter_kinds, join_folded
 from labkin.extraction.parsing.vocabulary.columns import ColumnRole
-from labkin.extraction.parsing.vocabulary.labels import ADULT, ANY_TIER, DURATION, FEMALE, MALE, NORMAL_TIER, SUBGROUP
-
-_LABEL_KINDS = (Kind.WORD, Kind.FLAG, Kind.TEXT_RESULT, Kind.SYMBOL)
+from labkin.extraction.parsing.vocabulary.labels import ADULT, ANY_TIER, FEMALE, MALE, NORMAL_TIER, SUBGROUP
 
 
 class Reference(NamedTuple):
@@ -28,31 +26,25 @@ class Reference(NamedTuple):
         return self.female_and_male or (self.limits,)
 
 
-class _Option(NamedTuple):
-    token: Token
-    label: list[Token]
-
-    @property
-    def label_text(self) -> str:
-        return join_folded(self.label)
-
-    @property
-    def tokens(self) -> list[Token]:
-        return sorted(
-            [*self.label, self.token], key=lambda token: (round(measure_distance(self.token, token)), token.box.left)
-        )
-
-
 def read_reference(row: Row, notation: Notation) -> Reference:
-    lines = sorted(filter(None, [row.details, *row.range_lines]), key=lambda line: line[-1].box.center_y)
-    all_options = _list_options(lines)
+    lines = sorted(
+        filter(None, [_remove_comment_ranges(row.details), *row.range_lines]), key=lambda line: line[-1].box.center_y
+    )
+    all_options = list_range_options(lines)
     if not all_options:
         return _read_separate_limits(row, notation)
     tier_labels = tuple(token for option in all_options for token in option.label) if len(all_options) > 1 else ()
     return _choose_range(all_options, row, notation)._replace(tier_labels=tier_labels)
 
 
-def _choose_range(all_options: list[_Option], row: Row, notation: Notation) -> Reference:
+def _remove_comment_ranges(details: list[Token]) -> list[Token]:
+    """A range in a comment column counts only if the range column has none."""
+    if not any(token.column is ColumnRole.RANGE for token in filter_kinds(details, *RANGE_KINDS)):
+        return details
+    return [token for token in details if token.column is not ColumnRole.OTHER or token.kind not in RANGE_KINDS]
+
+
+def _choose_range(all_options: list[RangeOption], row: Row, notation: Notation) -> Reference:
     options = _select_normal_options(all_options)
     tokens = [token for option in options or all_options for token in option.tokens]
     female = [option for option in options if FEMALE.search(option.label_text)]
@@ -68,61 +60,11 @@ def _choose_range(all_options: list[_Option], row: Row, notation: Notation) -> R
     return Reference(tokens, is_ambiguous=True)
 
 
-def _list_options(lines: list[Line]) -> list[_Option]:
-    """Pair each range with its label, which precedes it or, if the first range has none, follows it."""
-    options: list[_Option] = []
-    has_labels_below = not filter_kinds(lines[-1], *RANGE_KINDS) if lines else False
-    label_above: list[Token] = []
-    for line in lines:
-        indexes = [index for index, token in enumerate(line) if _is_range(token, line[index + 1 : index + 2])]
-        if not indexes:
-            label_above = [token for token in line if token.column is ColumnRole.RANGE]
-            if has_labels_below and options:
-                options[-1].label.extend(label_above)
-                label_above = []
-            continue
-        starts, ends = [0, *(index + 1 for index in indexes)], [*indexes, len(line)]
-        segments = [line[start:end] for start, end in zip(starts, ends, strict=True)]
-        labels = [_trim_leading_label(segment, line[index]) for segment, index in zip(segments, indexes, strict=False)]
-        if not any(token.kind is not Kind.SYMBOL for token in labels[0]):
-            labels = [_trim_trailing_label(segment) for segment in segments[1:]]
-        if ANY_TIER.search(join_folded(labels[0])) and ANY_TIER.search(join_folded(label_above)):
-            label_above = []
-        options += [_Option(line[index], label_above + label) for index, label in zip(indexes, labels, strict=True)]
-        label_above = []
-    return options
-
-
-def _is_range(token: Token, following: list[Token]) -> bool:
-    """An age such as "18-60 years" is part of a label."""
-    is_age = any(DURATION.fullmatch(other.folded) and not other.is_cell_start for other in following)
-    return token.kind in RANGE_KINDS and not is_age
-
-
-def _trim_leading_label(segment: list[Token], range_token: Token) -> list[Token]:
-    """Keep the cell before the range. A lone "High" in a cell of its own is a flag, not a tier."""
-    start = max((index for index, token in enumerate(segment) if token.is_cell_start and token.text != ":"), default=0)
-    label = filter_kinds(segment[start:], *_LABEL_KINDS, *RANGE_KINDS)
-    is_flag = all(token.kind is Kind.FLAG for token in label)
-    is_other_column = range_token.is_cell_start and any(
-        token.column in (ColumnRole.OTHER, ColumnRole.FLAG) for token in label
-    )
-    return [] if is_flag or is_other_column else label
-
-
-def _trim_trailing_label(segment: list[Token]) -> list[Token]:
-    """Stop at another column, and at the end of a bracketed range, after which a comment can follow."""
-    label = takewhile(
-        lambda token: token.text not in ";])" and (token.column is ColumnRole.RANGE or not token.is_cell_start), segment
-    )
-    return filter_kinds(label, *_LABEL_KINDS)
-
-
-def _select_normal_options(options: list[_Option]) -> list[_Option]:
+def _select_normal_options(options: list[RangeOption]) -> list[RangeOption]:
     """Keep the ranges that apply to a healthy adult."""
     if len(options) == 1 and not re.search(r"(?:high|low) ?:$", options[0].label_text):
         # Beside a single range, "High" is the flag of the value.
-        options = [_Option(options[0].token, filter_kinds(options[0].label, Kind.WORD))]
+        options = [RangeOption(options[0].token, filter_kinds(options[0].label, Kind.WORD))]
     tiers = [ANY_TIER.findall(option.label_text) for option in options]
     normal = [option for option, names in zip(options, tiers, strict=True) if names and NORMAL_TIER.fullmatch(names[0])]
     options = normal or [option for option, names in zip(options, tiers, strict=True) if not names]

@@ -54,10 +54,10 @@ def repair_unit(text: str) -> RepairedUnit:
     if _GRAMMAR.fullmatch(folded):
         # A rare unit such as "mol/L" or "/L" is more often a common one that lost a character.
         return RepairedUnit(text, is_certain=bool(_USUAL_FORM.fullmatch(folded)))
-    return RepairedUnit(_COMMON_UNITS_BY_FOLDED_TEXT.get(_guess_unit(folded), text), is_certain=False)
+    return RepairedUnit(_COMMON_UNITS_BY_FOLDED_TEXT.get(_find_closest_unit(folded), text), is_certain=False)
 
 
-def _guess_unit(folded_text: str) -> str:
+def _find_closest_unit(folded_text: str) -> str:
     if folded_text.endswith("/"):
         return f"{folded_text}l"
     matches = get_close_matches(folded_text, _COMMON_UNITS_BY_FOLDED_TEXT, cutoff=MIN_UNIT_SIMILARITY)

@@ -18,10 +18,10 @@ from labkin.extraction.parsing.vocabulary.columns import ColumnRole
 
 MIN_CONFIDENCE = 0.6
 MIN_FLAGGED_ROW_COUNT = 3
-MIN_FLAGGED_SHARE = 0.75
-MIN_FAINT_ROW_COUNT = 4
-MIN_FAINT_SHARE = 0.3
-"""When this share of a page has low confidence, its confident numbers are often wrong too."""
+MIN_FLAGGED_RATIO = 0.75
+MIN_LOW_CONFIDENCE_ROW_COUNT = 4
+MIN_LOW_CONFIDENCE_RATIO = 0.3
+"""When this fraction of a page has low confidence, its confident numbers are often wrong too."""
 
 _STRAY_SYMBOLS = frozenset("?#@&$^~_\\\ufffd")
 
@@ -33,10 +33,10 @@ def list_page_warnings(readings: list[Reading]) -> list[tuple[MarkerWarning, ...
         for reading in readings
     ]
     expects_flags = _are_abnormal_rows_flagged(readings)
-    faint_count = sum(MarkerWarning.LOW_CONFIDENCE in warnings for warnings in warning_sets)
-    is_illegible = faint_count >= max(MIN_FAINT_ROW_COUNT, MIN_FAINT_SHARE * len(readings))
+    low_confidence_count = sum(MarkerWarning.LOW_CONFIDENCE in warnings for warnings in warning_sets)
+    is_illegible = low_confidence_count >= max(MIN_LOW_CONFIDENCE_ROW_COUNT, MIN_LOW_CONFIDENCE_RATIO * len(readings))
     for reading, warnings in zip(readings, warning_sets, strict=True):
-        if expects_flags and _is_out_of_range(reading) and not _has_mark(reading):
+        if expects_flags and _is_out_of_range(reading) and not _has_flag(reading):
             warnings.add(MarkerWarning.FLAG_MISMATCH)
         if is_illegible and reading.is_ocr and reading.number:
             warnings.add(MarkerWarning.LOW_CONFIDENCE)
@@ -46,8 +46,8 @@ def list_page_warnings(readings: list[Reading]) -> list[tuple[MarkerWarning, ...
 def _are_abnormal_rows_flagged(readings: list[Reading]) -> bool:
     """On such a page, a recognised value that is out of range and has no flag is probably misread."""
     abnormal_readings = [reading for reading in readings if reading.is_ocr and _is_out_of_range(reading)]
-    flagged_count = sum(map(_has_mark, abnormal_readings))
-    return flagged_count >= max(MIN_FLAGGED_ROW_COUNT, MIN_FLAGGED_SHARE * len(abnormal_readings))
+    flagged_count = sum(map(_has_flag, abnormal_readings))
+    return flagged_count >= max(MIN_FLAGGED_ROW_COUNT, MIN_FLAGGED_RATIO * len(abnormal_readings))
 
 
 def suggest_value(reading: Reading) -> float | None:
@@ -69,7 +69,7 @@ def _is_out_of_range(reading: Reading) -> bool:
     return _holds_for_all_ranges(reading, lambda value, limits: not limits.contains_value(value))
 
 
-def _has_mark(reading: Reading) -> bool:
+def _has_flag(reading: Reading) -> bool:
     marks = filter_kinds(reading.unused_tokens, Kind.FLAG, Kind.WORD)
     return any(mark.kind is Kind.FLAG or mark.text in ("A", "P") for mark in marks)
 
@@ -105,7 +105,7 @@ def _has_ambiguous_value(reading: Reading) -> bool:
         return reading.is_ocr and value.kind is Kind.WORD and any(reading.reference.limits)
     if reading.is_ocr and (value.column is ColumnRole.UNIT or _is_truncated(reading, value)):
         return True
-    if reading.is_ocr and not _has_mark(reading) and ends_with_misread_arrow(number, reading.reference.limits):
+    if reading.is_ocr and not _has_flag(reading) and ends_with_misread_arrow(number, reading.reference.limits):
         return True
     return any(_is_competing_value(cell, value) for cell in split_cells(reading.unused_tokens))
 
@@ -126,7 +126,8 @@ def _is_competing_value(cell: list[Token], value: Token) -> bool:
     if abs(first.box.left - value.box.right) < value.box.height and not first.is_cell_start:
         is_stray = first.text in _STRAY_SYMBOLS or (first.kind is Kind.WORD and len(cell) == 1)
         return first.kind is Kind.NUMBER or (is_stray and not first.separator)
-    return first.kind is Kind.NUMBER and first.column in (None, ColumnRole.RESULT) and not filter_kinds(cell, Kind.WORD)
+    is_unexplained = first.column in (None, ColumnRole.NAME, ColumnRole.RESULT)
+    return first.kind is Kind.NUMBER and is_unexplained and not filter_kinds(cell, Kind.WORD)
 
 
 def _has_ambiguous_range(reading: Reading) -> bool:
@@ -135,7 +136,7 @@ def _has_ambiguous_range(reading: Reading) -> bool:
         return False
     if reading.is_ocr and any(map(has_lost_decimal, ranges)):
         return True
-    # A share can fall to a fraction of its lower limit, as lymphocytes do in an infection.
+    # A percentage can fall to a fraction of its lower limit, as lymphocytes do in an infection.
     if reading.is_ocr and reading.unit.text != "%" and has_lost_both_decimals(number, ranges[0]):
         return True
     return reading.reference.is_ambiguous or any(limits.is_reversed for limits in ranges)

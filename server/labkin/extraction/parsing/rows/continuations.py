@@ -10,20 +10,16 @@ from labkin.extraction.parsing.rows.fields import Entry, Row, is_prose
 from labkin.extraction.parsing.rows.names import is_analyte, is_annotation, is_name_ending, is_unfinished
 from labkin.extraction.parsing.rows.range_lines import ROW_GAP_RATIO, attach_range_lines
 from labkin.extraction.parsing.tokens import (
-    CELL_SEPARATOR,
-    NUMERIC_KINDS,
     RANGE_KINDS,
     Kind,
     Line,
-    Token,
     compute_box,
-    filter_kinds,
     join_folded,
     measure_distance,
     merge_tokens,
     split_cells,
 )
-from labkin.extraction.parsing.vocabulary.labels import FEMALE, MALE, METADATA
+from labkin.extraction.parsing.vocabulary.labels import METADATA
 from labkin.extraction.parsing.vocabulary.units import UNIT
 
 MAX_WRAP_DISTANCE = 1.5
@@ -49,13 +45,11 @@ def attach_continuations(entries: list[Entry]) -> list[Entry]:
             for row in upper_rows:
                 row.name = name
             wrapped_entries.add(between[0])
-    _attach_column_units(entries)
-    _attach_sex_titles(entries)
     return [entry for entry in entries if entry not in wrapped_entries]
 
 
 def _join_wrapped_fields(row: Row, line: Line) -> None:
-    """Complete "mL/min/" and "150 -" from the cells under them."""
+    """Complete "mL/min/", "150 -" and a range without its unit from the cells under them."""
     for cell, lower_cell in product(split_cells(row.details), split_cells(line)):
         if measure_overlap(compute_box(cell), compute_box(lower_cell)) <= 0:
             continue
@@ -64,37 +58,8 @@ def _join_wrapped_fields(row: Row, line: Line) -> None:
             row.unit = unit
         elif len(cell) > 1 and cell[-1].text == "-" and lower_cell[0].kind is Kind.NUMBER:
             row.details.append(lower_cell[0])
-
-
-def _attach_column_units(entries: list[Entry]) -> None:
-    """Where percentages and counts have a column each, their units can be the column titles."""
-    titles: list[Token] = []
-    for entry in entries:
-        units = [token for token in filter_kinds(entry.line, Kind.UNIT) if token.is_cell_start]
-        if len(units) > 1 and not filter_kinds(entry.line, *NUMERIC_KINDS):
-            titles, entry.rows = units, []
-        for row in entry.rows if len(entry.rows) > 1 else []:
-            if row.value and not row.unit:
-                row.unit = next((unit for unit in titles if measure_overlap(unit.box, row.value.box) > 0), None)
-
-
-def _attach_sex_titles(entries: list[Entry]) -> None:
-    """Where each sex has a range column, copy its title before the range, as a label."""
-    titles: list[Token] = []
-    for entry in entries:
-        words = [token for token in entry.line if MALE.fullmatch(token.folded) or FEMALE.fullmatch(token.folded)]
-        if len(words) == 2 and not filter_kinds(entry.line, *NUMERIC_KINDS):
-            titles = words
-        for row in entry.rows:
-            ranges = [token for token in filter_kinds(row.details, *RANGE_KINDS) if token.is_cell_start]
-            pairs = [
-                pair for pair in zip(titles, ranges, strict=False) if measure_overlap(pair[0].box, pair[1].box) > 0
-            ]
-            if len(pairs) == 2:
-                for title, token in pairs:
-                    row.details.insert(
-                        row.details.index(token), replace(title, box=token.box, separator=CELL_SEPARATOR)
-                    )
+        elif not row.unit and cell[-1].kind in RANGE_KINDS and [token.kind for token in lower_cell] == [Kind.UNIT]:
+            row.unit = lower_cell[0]
 
 
 def _is_wrapped_name(row: Row, between: list[Entry], next_row: Row | None) -> bool:

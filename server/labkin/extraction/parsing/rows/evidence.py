@@ -4,6 +4,7 @@ import re
 
 from labkin.extraction.parsing.rows.fields import Entry, Row, is_prose
 from labkin.extraction.parsing.rows.names import is_analyte, is_annotation, is_range_label
+from labkin.extraction.parsing.rows.non_results import is_non_result
 from labkin.extraction.parsing.text import count_letters
 from labkin.extraction.parsing.tokens import (
     RANGE_KINDS,
@@ -15,20 +16,26 @@ from labkin.extraction.parsing.tokens import (
 )
 from labkin.extraction.parsing.vocabulary.analytes import BLOOD_PRESSURE
 from labkin.extraction.parsing.vocabulary.columns import REFERENCE_ROLES, ColumnRole
-from labkin.extraction.parsing.vocabulary.labels import METADATA, NOTE_CAPTION, RANGE_LABEL, SENTENCE_WORD
+from labkin.extraction.parsing.vocabulary.labels import (
+    METADATA,
+    NOTE_CAPTION,
+    RANGE_LABEL,
+    SENTENCE_WORD,
+)
 from labkin.extraction.parsing.vocabulary.values import PLACEHOLDER
 
 MIN_RESULT_SCORE = 2
 MAX_NAME_WORD_COUNT = 12
 
 _IDENTIFIER = re.compile(r"\d{5,}")
+_SAMPLE_TIME = re.compile(r"(?:\d(?:st|nd|rd)?|first|second|third)[ -]?(?:hours?|hrs?)\.?")
 _UNIT_SHAPE = re.compile(r".*/ ?(?:[mdu]?[l1i]|g\w*)|s")
 
 
 def score_row(row: Row) -> int:
     """Count the independent signs that `row` is a result. It is one from `MIN_RESULT_SCORE`."""
     value = row.value
-    if value is None or not is_test_name(row.name):
+    if value is None or not (is_test_name(row.name) or _is_timed_sample(row, value)):
         return 0
     name = join_folded(row.name)
     if value.kind is Kind.PRESSURE:
@@ -40,11 +47,12 @@ def score_row(row: Row) -> int:
     score = has_unit + has_reference + is_known
     if score < MIN_RESULT_SCORE and (METADATA.search(name) or _IDENTIFIER.fullmatch(value.text)):
         return 0
-    if value.kind in RANGE_KINDS and lists_tiers(row):
+    if (value.kind in RANGE_KINDS and lists_tiers(row)) or is_non_result(row, value):
+        return 0
+    if not is_known and not has_unit and _has_trailing_words(row):
         return 0
     is_delimited = value.is_cell_start or value.box.left - row.name[-1].box.right > 0.7 * value.box.height
-    is_lone_pair = value.column is None and is_known and not filter_kinds(row.details, Kind.WORD, Kind.NUMBER)
-    is_aligned = is_delimited and (value.column is ColumnRole.RESULT or is_lone_pair)
+    is_aligned = is_delimited and _is_in_result_position(row, value, is_known)
     is_worded_bound = value.kind is Kind.BOUND and value.text[0].isalpha()
     if (is_worded_bound and not value.is_cell_start) or (not is_aligned and _is_sentence(row, is_delimited)):
         return score - 1 if has_reference else 0
@@ -98,5 +106,24 @@ def lists_tiers(row: Row) -> bool:
 def _is_sentence(row: Row, is_delimited: bool) -> bool:
     if SENTENCE_WORD.search(join_folded(row.name)) or (not is_delimited and is_prose(row.name[1:])):
         return True
+    return _has_trailing_words(row)
+
+
+def _has_trailing_words(row: Row) -> bool:
     value_cell = [] if not row.details or row.details[0].is_cell_start else split_cells(row.details)[0]
     return sum(not RANGE_LABEL.fullmatch(word.folded) for word in filter_kinds(value_cell, Kind.WORD)) >= 3
+
+
+def _is_in_result_position(row: Row, value: Token, is_known: bool) -> bool:
+    """Without a result column, accept a value that is alone beside a common name, or between two titled columns."""
+    if value.column is not None:
+        return value.column is ColumnRole.RESULT
+    ranges = [token for token in filter_kinds(row.details, *RANGE_KINDS) if token.column is ColumnRole.RANGE]
+    is_between_columns = value.kind is Kind.NUMBER and row.name[0].column is ColumnRole.NAME and bool(ranges)
+    return is_between_columns or (is_known and not filter_kinds(row.details, Kind.WORD, Kind.NUMBER))
+
+
+def _is_timed_sample(row: Row, value: Token) -> bool:
+    """Recognise a row of a tolerance test, whose name is only a time such as "2 hours"."""
+    has_fields = value.kind is Kind.NUMBER and row.unit is not None and _has_reference(row, value)
+    return has_fields and bool(_SAMPLE_TIME.fullmatch(join_folded(row.name)))

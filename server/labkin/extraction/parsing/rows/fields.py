@@ -3,7 +3,7 @@
 from dataclasses import dataclass, field
 
 from labkin.extraction.parsing.results import MarkerWarning, Specimen
-from labkin.extraction.parsing.rows.names import find_name
+from labkin.extraction.parsing.rows.names import find_name, is_analyte
 from labkin.extraction.parsing.rows.text_values import merge_text_value
 from labkin.extraction.parsing.rows.units import find_unit
 from labkin.extraction.parsing.rows.values import find_value
@@ -113,13 +113,15 @@ def _find_second_value(value: Token, details: list[Token]) -> Token | None:
     numbers = filter_kinds(fields, Kind.NUMBER)
     if value.kind is not Kind.NUMBER or not numbers or numbers[0].column in (ColumnRole.LOW, ColumnRole.HIGH):
         return None
+    if is_analyte(filter_kinds(details[: details.index(numbers[0])], Kind.WORD)):
+        return None
     index = fields.index(numbers[0])
     first_units = [unit.folded for unit in filter_kinds(fields[:index], Kind.UNIT)]
     second_units = [unit.folded for unit in filter_kinds(fields[index + 1 : index + 3], Kind.UNIT)]
     is_pair_of_limits = bool(filter_kinds(fields[index + 1 : index + 2], Kind.NUMBER))
     has_own_unit = first_units and second_units and first_units[0] != second_units[0]
-    is_share = "%" in first_units + second_units or not filter_kinds(details, Kind.UNIT, Kind.WORD)
-    has_own_range = is_share and len(filter_kinds(fields, *RANGE_KINDS)) == 2
+    is_percentage = "%" in first_units + second_units or not filter_kinds(details, Kind.UNIT, Kind.WORD)
+    has_own_range = is_percentage and len(filter_kinds(fields, *RANGE_KINDS)) == 2
     return numbers[0] if (has_own_unit or has_own_range) and not is_pair_of_limits else None
 
 

@@ -44,7 +44,7 @@ def find_name(tokens: list[Token], value: Token | None) -> list[Token]:
 
 
 def format_name(name: list[Token], unit: Token | None) -> str:
-    """Return the printed name, without a trailing unit other than "%", which distinguishes a share from a count."""
+    """Return the name without a trailing unit other than "%", which distinguishes a percentage from a count."""
     if unit and unit in name[1:] and unit.text != "%" and not filter_kinds(name[name.index(unit) :], Kind.WORD):
         before_unit = name[: name.index(unit)]
         name = before_unit if count_letters(join_text(before_unit)) else name
@@ -63,6 +63,8 @@ def is_annotation(tokens: list[Token]) -> bool:
         return True
     if not METHOD.search(body) or ANALYTE.search(body):
         return False
+    if SPECIMEN_NAMES[Specimen.BLOOD].fullmatch(re.split(" ?[/,;]", body)[0]):
+        return True
     return (
         text != body
         or bool(METHOD.fullmatch(body.partition(" (")[0]))
@@ -123,7 +125,7 @@ def _is_bullet(token: Token, following: list[Token]) -> bool:
     if token.kind in (Kind.DATE, Kind.TIME):
         return True
     if token.kind is Kind.NUMBER:
-        return bool(following) and following[0].text in ".)"
+        return bool(following) and following[0].text in ".)、"
     is_attached = bool(following) and not following[0].separator and following[0].kind is not Kind.SYMBOL
     return not any(map(str.isalnum, token.text)) and token.text != "%" and not (token.text in "([#" and is_attached)
 

@@ -75,5 +75,7 @@ def _find_range_part(line: Line, row: Row) -> Line:
     ]
     part = [token for cell in cells if not is_prose(cell) for token in cell]
     other_tokens = [token for token in line if token not in part]
-    is_other_table = filter_kinds(other_tokens, Kind.INTERVAL, Kind.BOUND) or is_range_label(other_tokens)
-    return [] if is_other_table else part
+    is_other_table = filter_kinds(other_tokens, *RANGE_KINDS) or is_range_label(other_tokens)
+    has_own_value = any(len(cell) == 1 and cell[0].kind is Kind.NUMBER for cell in split_cells(line)[1:2])
+    is_other_row = has_own_value and line[0] in other_tokens
+    return [] if is_other_table or is_other_row else part

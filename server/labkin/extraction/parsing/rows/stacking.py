@@ -3,6 +3,12 @@
 from dataclasses import replace
 
 from labkin.extraction.parsing.results import MarkerWarning
+from labkin.extraction.parsing.rows.captioned_ranges import (
+    MAX_CARD_LINE_COUNT,
+    MAX_CARD_LINE_DISTANCE,
+    add_range_line,
+    attach_captioned_range,
+)
 from labkin.extraction.parsing.rows.evidence import is_test_name
 from labkin.extraction.parsing.rows.fields import Entry, Row, is_prose
 from labkin.extraction.parsing.rows.names import (
@@ -15,21 +21,19 @@ from labkin.extraction.parsing.rows.names import (
 )
 from labkin.extraction.parsing.tokens import (
     RANGE_KINDS,
+    VALUE_KINDS,
     Kind,
-    Line,
     Token,
     filter_kinds,
     join_folded,
     measure_distance,
 )
 from labkin.extraction.parsing.vocabulary.columns import ColumnRole
-from labkin.extraction.parsing.vocabulary.labels import RANGE_CAPTION, VALUE_CAPTION
+from labkin.extraction.parsing.vocabulary.labels import VALUE_CAPTION
 from labkin.extraction.parsing.vocabulary.sections import SUBSECTION
 
-# Vertical distances between the centres of consecutive lines, in text heights.
-MAX_CARD_LINE_DISTANCE = 4.0
 MAX_CELL_LINE_DISTANCE = 1.15
-MAX_CARD_LINE_COUNT = 5
+"""Between the centres of consecutive lines, in text heights."""
 
 
 def join_stacked_rows(entries: list[Entry]) -> list[Entry]:
@@ -37,8 +41,7 @@ def join_stacked_rows(entries: list[Entry]) -> list[Entry]:
     joined: list[Entry] = []
     for entry in entries:
         row = entry.rows[0]
-        if joined and _is_captioned_range(entry.line, joined[-1].rows[0]):
-            _add_range_line(joined[-1].rows[0], entry.line)
+        if attach_captioned_range(entry, joined):
             continue
         if joined and row.value and row.value.kind is not Kind.WORD:
             if not row.name or is_annotation(row.name):
@@ -49,24 +52,6 @@ def join_stacked_rows(entries: list[Entry]) -> list[Entry]:
                 _join_name_start(entry, joined)
         joined.append(entry)
     return joined
-
-
-def _is_captioned_range(line: Line, upper_row: Row) -> bool:
-    """Recognise "Reference range: 70-99" under a value that has no range, and the tiers that follow it."""
-    if not upper_row.value or filter_kinds(upper_row.details, *RANGE_KINDS):
-        return False
-    if not is_range_label(line) and not (RANGE_CAPTION.match(line[0].folded) and is_range_label(line[:4])):
-        return False
-    lines_below = [other for other in upper_row.range_lines if other[0].box.top > upper_row.value.box.top]
-    previous_token = lines_below[-1][0] if lines_below else upper_row.value
-    if measure_distance(previous_token, line[0]) > MAX_CARD_LINE_DISTANCE or filter_kinds(line, Kind.NUMBER):
-        return False
-    return bool(lines_below or RANGE_CAPTION.search(join_folded(line)))
-
-
-def _add_range_line(row: Row, line: Line) -> None:
-    row.range_lines.append(line)
-    row.unit = row.unit or next(iter(filter_kinds(line, Kind.UNIT)), None)
 
 
 def _join_unnamed_value(entry: Entry, value: Token, above: list[Entry]) -> None:
@@ -84,7 +69,10 @@ def _join_unnamed_value(entry: Entry, value: Token, above: list[Entry]) -> None:
                 _merge_card(entry, value, above[-count:])
                 del above[-count:]
             return
-        if not (is_detail or is_annotation(upper.line) or is_range_label(upper.line)):
+        is_caption = is_range_label(upper.line) or (
+            VALUE_CAPTION.match(upper.line[0].folded) and not filter_kinds(upper.line, *VALUE_KINDS)
+        )
+        if not (is_detail or is_caption or is_annotation(upper.line)):
             return
         lower_token = upper.line[0]
 
@@ -94,7 +82,7 @@ def _name_second_unit(row: Row, value: Token, upper_row: Row) -> None:
     has_other_unit = row.unit and upper_row.unit and row.unit.folded != upper_row.unit.folded
     if has_other_unit and not row.name and value.kind is Kind.NUMBER and value.column in (None, ColumnRole.RESULT):
         row.name = upper_row.name
-        _warn_of_missed_name(row, value)
+        _add_missing_name_warning(row, value)
 
 
 def _merge_card(entry: Entry, value: Token, card: list[Entry]) -> None:
@@ -102,17 +90,17 @@ def _merge_card(entry: Entry, value: Token, card: list[Entry]) -> None:
     has_caption = row.name or len(card) > 1 or VALUE_CAPTION.search(join_folded(entry.line))
     is_under_name = value.box.left < name_row.name[-1].box.right
     if not has_caption and not is_under_name and measure_distance(name_row.name[-1], value) > MAX_CELL_LINE_DISTANCE:
-        _warn_of_missed_name(row, value)
+        _add_missing_name_warning(row, value)
     for result in entry.rows:
         result.name = name_row.name
     row.unit = row.unit or name_row.unit
     for part in (name_row.details, *(other.line for other in card[1:])):
         if filter_kinds(part, *RANGE_KINDS):
-            _add_range_line(row, part)
+            add_range_line(row, part)
     row.captions = [other.line for other in card[1:]]
 
 
-def _warn_of_missed_name(row: Row, value: Token) -> None:
+def _add_missing_name_warning(row: Row, value: Token) -> None:
     """OCR may have missed the name on the line of `value`, in which case the name above is of another test."""
     if value.confidence < 1:
         row.warnings.add(MarkerWarning.AMBIGUOUS_VALUE)

@@ -13,7 +13,7 @@ from labkin.extraction.parsing.tokens import (
     merge_tokens,
 )
 from labkin.extraction.parsing.vocabulary.columns import ColumnRole
-from labkin.extraction.parsing.vocabulary.labels import RANGE_LABEL
+from labkin.extraction.parsing.vocabulary.labels import METHOD, RANGE_LABEL
 from labkin.extraction.parsing.vocabulary.units import MULTIPLIER
 from labkin.extraction.parsing.vocabulary.values import NO_RANGE
 
@@ -59,9 +59,12 @@ def _is_unknown_unit(word: list[Token], value: Token | None) -> bool:
         return False
     if "/" in text:
         is_beside_value = value is not None and 0 <= word[0].box.left - value.box.right < 2 * value.box.height
-        return is_beside_value or word[0].column in (None, ColumnRole.UNIT) or bool(filter_kinds(word, Kind.UNIT))
+        is_own_cell = word[0].is_cell_start and word[0].column in (ColumnRole.RESULT, ColumnRole.RANGE)
+        is_in_position = is_beside_value or (is_own_cell and not RANGE_LABEL.match(text))
+        return is_in_position or word[0].column in (None, ColumnRole.UNIT) or bool(filter_kinds(word, Kind.UNIT))
+    is_label = RANGE_LABEL.match(text) or METHOD.match(text)
     is_in_column = word[0].column is ColumnRole.UNIT and word[0].is_cell_start and word[0].kind is Kind.WORD
-    return join_text(word) in ("s", "f") or (is_in_column and len(text) > 1 and not RANGE_LABEL.match(text))
+    return join_text(word) in ("s", "f") or (is_in_column and len(text) > 1 and not is_label)
 
 
 def _find_unit_in_name(name: list[Token]) -> Token | None:

@@ -5,6 +5,7 @@ from itertools import pairwise
 
 from labkin.extraction.parsing.tokens import (
     RANGE_KINDS,
+    TEXT_KINDS,
     VALUE_KINDS,
     Kind,
     Line,
@@ -43,15 +44,17 @@ def _is_value(token: Token, line: Line, candidates: list[Token]) -> bool:
     """Distinguish a value from a reference range or an expected text, which can look the same."""
     if token.kind is Kind.INTERVAL and re.search("[.,]", token.text):
         return False
-    if token.column is ColumnRole.RESULT:
-        return True
     later_candidates = candidates[candidates.index(token) + 1 :]
+    numbers = filter_kinds(later_candidates[:1], Kind.NUMBER)
+    if token.column is ColumnRole.RESULT:
+        has_number_cell = any(number.is_cell_start and number.column is ColumnRole.RESULT for number in numbers)
+        return token.kind not in TEXT_KINDS or not has_number_cell
     has_later_range = bool(filter_kinds(later_candidates, *RANGE_KINDS))
     if token.column in REFERENCE_ROLES:
         return token.kind is Kind.NUMBER and has_later_range
     if token.kind is Kind.TEXT_RESULT:
         # A status such as "Normal" can precede the measured value.
-        return not any(_has_unit(number, line) for number in filter_kinds(later_candidates[:1], Kind.NUMBER))
+        return not any(_has_unit(number, line) or (number.is_cell_start and has_later_range) for number in numbers)
     if token.kind is Kind.INTERVAL:
         is_per_field = any(_PER_FIELD_UNIT.search(unit.folded) for unit in filter_kinds(line, Kind.UNIT))
         return (is_per_field or has_later_range) and not filter_kinds(later_candidates, Kind.NUMBER)
@@ -67,8 +70,11 @@ def _is_part_of_name(line: Line, index: int) -> bool:
     following = line[index + 1 : index + 5]
     if following and following[0].text == ":" and not following[0].separator:
         return True
+    if [other.separator for other in following[:2]] == ["", ""] and following[0].text == "-":
+        return following[1].kind is Kind.WORD
     if index == 0:
-        return token.column is not ColumnRole.RESULT and bool(filter_kinds(following[:3], Kind.WORD))
+        is_result = token.column is ColumnRole.RESULT or (_has_unit(token, line) and "/" in following[0].text)
+        return not is_result and bool(filter_kinds(following[:3], Kind.WORD))
     previous = line[index - 1]
     if previous.text in "([{" and not previous.is_cell_start:
         return True

@@ -1,10 +1,10 @@
-"""Corrects the tokens of a table that are not what they look like: row numbers, and symbols that OCR misread."""
+"""Handles misread characters: restores symbols, and lowers the confidence of malformed numbers."""
 
 import re
 from dataclasses import replace
 from itertools import pairwise
 
-from labkin.extraction.parsing.layout.cleaning import DOUBTFUL_CONFIDENCE
+from labkin.extraction.parsing.layout.cleaning import LOW_CONFIDENCE
 from labkin.extraction.parsing.tokens import (
     NUMERIC_KINDS,
     RANGE_KINDS,
@@ -14,29 +14,13 @@ from labkin.extraction.parsing.tokens import (
     filter_kinds,
     join_text,
     split_cells,
-    start_cell,
 )
 from labkin.extraction.parsing.vocabulary.columns import OTHER_NUMBER_ROLES, ColumnRole
-
-MIN_ROW_NUMBER_COUNT = 3
 
 _PERCENT_LOOKALIKE = re.compile(r"[o8&名]|\.?9[%6]|[o0]/[o0]")
 _STRAY_LETTER = re.compile(r"(?![sMFW])[A-Za-z]\d*")
 """Any but the unit "s" and the labels of ranges by sex."""
 _ARROW_LOOKALIKES = ("1", "t", "T", "I", "i", "J", "f", "个")
-
-
-def remove_row_numbers(lines: list[Line]) -> list[Line]:
-    """Remove the leading integers that count upwards. A lone one can start a name, as in "25 OH Vitamin D"."""
-    numbers = [
-        line[0] for line in lines if re.fullmatch(r"\d{1,3}", line[0].text) and filter_kinds(line[1:4], Kind.WORD)
-    ]
-    row_numbers = {
-        token for pair in pairwise(numbers) if 0 < int(pair[1].text) - int(pair[0].text) <= 3 for token in pair
-    }
-    if len(row_numbers) < MIN_ROW_NUMBER_COUNT:
-        return lines
-    return [start_cell(line[1:]) if line[0] in row_numbers else line for line in lines]
 
 
 def restore_symbols(line: Line) -> Line:
@@ -48,11 +32,11 @@ def restore_symbols(line: Line) -> Line:
     for cell in split_cells(line):
         first = cell[0]
         if restored and not value and has_range and first.column is ColumnRole.RESULT and join_text(cell) in ("o", "O"):
-            cell = [replace(first, kind=Kind.NUMBER, text="0", folded="0", confidence=DOUBTFUL_CONFIDENCE)]
+            cell = [replace(first, kind=Kind.NUMBER, text="0", folded="0", confidence=LOW_CONFIDENCE)]
         elif value and first.column not in OTHER_NUMBER_ROLES:
             is_lookalike = _PERCENT_LOOKALIKE.fullmatch("".join(token.text for token in cell))
-            is_spare = has_range or first.column is ColumnRole.UNIT or first.kind is Kind.WORD
-            if is_lookalike and is_spare and not has_other_unit:
+            is_redundant = has_range or first.column is ColumnRole.UNIT or first.kind is Kind.WORD
+            if is_lookalike and is_redundant and not has_other_unit:
                 cell = [replace(first, kind=Kind.UNIT, text="%", folded="%")]
             elif (
                 first.text in _ARROW_LOOKALIKES
@@ -74,20 +58,20 @@ def _is_isolated(cell: list[Token]) -> bool:
     return len(cell) == 1 or cell[1].box.left - cell[0].box.right > 0.5 * cell[0].box.height
 
 
-def doubt_broken_numbers(line: Line) -> None:
+def mark_malformed_numbers(line: Line) -> None:
     """Lower the confidence of numbers that touch a stray character, as in `2S.0` and `13:0-17.0`."""
     for first, second in pairwise(line):
         is_stray_letter = any(
             token.kind is Kind.WORD and _STRAY_LETTER.fullmatch(token.text) for token in (first, second)
         )
         if not second.separator and is_stray_letter:
-            doubt_numbers([first, second])
+            mark_low_confidence([first, second])
     for first, middle, last in zip(line, line[1:], line[2:], strict=False):
         is_joined = not middle.separator and not last.separator and middle.text not in "()[]%/,;"
         if is_joined and len(middle.text) == 1 and first.text[-1].isdigit() and last.text[0].isdigit():
-            doubt_numbers([first, last])
+            mark_low_confidence([first, last])
 
 
-def doubt_numbers(tokens: list[Token]) -> None:
+def mark_low_confidence(tokens: list[Token]) -> None:
     for token in filter_kinds(tokens, *NUMERIC_KINDS):
-        token.confidence = DOUBTFUL_CONFIDENCE
+        token.confidence = LOW_CONFIDENCE

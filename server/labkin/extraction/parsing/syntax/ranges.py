@@ -8,24 +8,31 @@ from labkin.extraction.parsing.syntax.numbers import UNSIGNED_NUMBER, Notation, 
 from labkin.extraction.parsing.vocabulary.values import (
     ABOVE_PHRASE,
     ABOVE_SUFFIX,
+    AND_WORD,
     BELOW_PHRASE,
     BELOW_SUFFIX,
+    BETWEEN_WORDS,
     INTERVAL_WORD,
 )
 
 _SIGNED_NUMBER = rf"(?:(?<![\w%)-])-|\+)?{UNSIGNED_NUMBER}"
-_SEPARATOR = rf"(?:\.| ?%)?\s?(?:(?:-{{1,3}}|[~÷一]-?)(?: ?<=?)?|{INTERVAL_WORD.pattern})\s?"
+_SEPARATOR = rf"(?:\.| ?%|:1)?\s?(?:(?:-{{1,3}}|[~÷一]-?)(?: ?<=?)?|{INTERVAL_WORD.pattern})\s?"
+_AFTER_BETWEEN = "(?:" + "|".join(f"(?<={word} )" for word in BETWEEN_WORDS) + ")"
+_AND = f" {AND_WORD.pattern} "
 _BELOW = rf"=?<(?: ?/?=| ?or ?=)?|≤|{BELOW_PHRASE.pattern}"
 _ABOVE = rf"=?>(?: ?/?=| ?or ?=)?|≥|{ABOVE_PHRASE.pattern}"
 
-# In "11.0 - 12.0-16.0" the first dash is a flag or an empty column, hence the lookahead.
-INTERVAL = rf"{_SIGNED_NUMBER}{_SEPARATOR}{_SIGNED_NUMBER}(?! ?(?:-+|~|to) ?\+?\d)"
+# In "11.0 - 12.0-16.0" the first dash is a flag or an empty column, hence the lookahead. Ratios end in ":1".
+INTERVAL = (
+    rf"{_AFTER_BETWEEN}{_SIGNED_NUMBER}{_AND}{_SIGNED_NUMBER}"
+    rf"|{_SIGNED_NUMBER}{_SEPARATOR}{_SIGNED_NUMBER}(?::1(?!\d))?(?! ?(?:-+|~|to) ?\+?\d)"
+)
 BOUND = (
     rf"(?:{_BELOW}|{_ABOVE})(?:\. |:)?\s?{_SIGNED_NUMBER}(?! ?- ?\d|[.,]\d)"
     rf"|{UNSIGNED_NUMBER} ?(?:{BELOW_SUFFIX.pattern}|{ABOVE_SUFFIX.pattern})"
 )
 
-_INTERVAL_PARTS = re.compile(rf"({_SIGNED_NUMBER})({_SEPARATOR})({_SIGNED_NUMBER})")
+_INTERVAL_PARTS = re.compile(rf"({_SIGNED_NUMBER})({_SEPARATOR}|{_AND})({_SIGNED_NUMBER})(?::1)?")
 _NUMBER = re.compile(_SIGNED_NUMBER)
 _UPPER_BOUND = re.compile(rf"^(?:{_BELOW})|{BELOW_SUFFIX.pattern}$")
 

@@ -5,8 +5,9 @@ from statistics import median
 
 from labkin.extraction.parsing.geometry import Box, measure_overlap
 from labkin.extraction.parsing.rows.values import find_value, list_candidates
-from labkin.extraction.parsing.syntax.artifacts import doubt_numbers
+from labkin.extraction.parsing.syntax.artifacts import mark_low_confidence
 from labkin.extraction.parsing.tables.headers import Column, Header
+from labkin.extraction.parsing.tables.placeholders import split_false_intervals
 from labkin.extraction.parsing.tables.splitting import Table
 from labkin.extraction.parsing.tokens import (
     RANGE_KINDS,
@@ -21,7 +22,7 @@ from labkin.extraction.parsing.vocabulary.columns import OTHER_NUMBER_ROLES, Col
 
 MAX_TITLE_DISTANCE = 4.0
 """The widest gap, in text heights, between a cell and its title: one can be centred and the other left-aligned."""
-MIN_ALIGNED_SHARE = 0.6
+MIN_ALIGNED_RATIO = 0.6
 
 
 def assign_columns(table: Table, previous_header: Header) -> Header:
@@ -33,13 +34,15 @@ def assign_columns(table: Table, previous_header: Header) -> Header:
     headers = [header for header in (table.header, previous_header) if header]
     for header in headers:
         if _has_role(header, ColumnRole.RESULT) and _fits_lines(header, complete_lines):
+            table.lines[:] = [split_false_intervals(line, header) for line in table.lines]
             _label_tokens(table.lines, header)
             return header
         if header is table.header and _has_role(header, ColumnRole.PREVIOUS):
             break
     header = next((header for header in headers[:1] if not _has_role(header, ColumnRole.RESULT)), [])
     _label_tokens(table.lines, header)
-    _label_tokens(table.lines, header + _infer_columns(table.lines))
+    if inferred_columns := _infer_columns(table.lines):
+        _label_tokens(table.lines, [column for column in header if column.role] + inferred_columns)
     if headers and not header and (table.header or _is_inline(previous_header)):
         _label_by_order(table.lines, headers[0])
     return headers[0] if headers and complete_lines else previous_header
@@ -73,8 +76,8 @@ def _is_complete(line: Line) -> bool:
 
 def _infer_columns(lines: list[Line]) -> Header:
     """Locate the result and range columns from the rows that are clear without them."""
-    clear_lines = [line for line in lines if _is_complete(line) or _has_text_cell(line)]
-    values = filter_kinds(filter(None, map(find_value, clear_lines)), Kind.NUMBER, Kind.TEXT_RESULT)
+    unambiguous_lines = [line for line in lines if _is_complete(line) or _has_text_cell(line)]
+    values = filter_kinds(filter(None, map(find_value, unambiguous_lines)), Kind.NUMBER, Kind.TEXT_RESULT)
     ranges = [
         token
         for line in filter(_is_complete, lines)
@@ -92,7 +95,7 @@ def _infer_column(role: ColumnRole, tokens: list[Token]) -> list[Column]:
         return []
     box = Box(median(token.box.left for token in tokens), 0, median(token.box.right for token in tokens), 0)
     aligned_count = sum(measure_overlap(box, token.box) > 0 for token in tokens)
-    return [Column(role, box)] if aligned_count >= MIN_ALIGNED_SHARE * len(tokens) else []
+    return [Column(role, box)] if aligned_count >= MIN_ALIGNED_RATIO * len(tokens) else []
 
 
 def _label_tokens(lines: list[Line], header: Header) -> None:
@@ -102,8 +105,8 @@ def _label_tokens(lines: list[Line], header: Header) -> None:
         cells = split_cells(line)
         for cell in cells:
             # The first cell is usually a name, which can reach far into the space before the result column.
-            max_gap = 0 if cell is cells[0] and cell[0].kind is Kind.WORD else max_distance * cell[0].box.height
-            _label_cell(cell, header, max_gap)
+            is_name = cell is cells[0] and any(token.kind is Kind.WORD for token in cell)
+            _label_cell(cell, header, max_gap=0 if is_name else max_distance * cell[0].box.height)
 
 
 def _label_cell(cell: list[Token], header: Header, max_gap: float) -> None:
@@ -139,4 +142,4 @@ def _label_by_order(lines: list[Line], header: Header) -> None:
             token.column = role
         if numbers != candidates and not filter_kinds(line, Kind.DATE):
             # "MCV 91 88" has two results, but "CA 125 14" has one.
-            doubt_numbers(numbers)
+            mark_low_confidence(numbers)

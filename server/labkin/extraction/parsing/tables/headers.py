@@ -20,7 +20,8 @@ from labkin.extraction.parsing.vocabulary.columns import COLUMN_TITLES, ColumnRo
 MIN_TITLE_COVERAGE = 0.5
 MAX_TITLE_CELL_LENGTH = 120
 
-_ANY_TITLE = compile_phrases(",".join([*COLUMN_TITLES.values(), "normal, abnormal"]))
+_DEFAULT_ROLES = {"normal": ColumnRole.RANGE, "abnormal": ColumnRole.FLAG}
+_ANY_TITLE = compile_phrases(",".join([*COLUMN_TITLES.values(), *_DEFAULT_ROLES]))
 _TITLES_BY_ROLE = {role: compile_phrases(titles) for role, titles in COLUMN_TITLES.items()}
 _SPACE_BETWEEN_IDEOGRAPHS = re.compile(f"(?<=[{IDEOGRAPHS}]) (?=[{IDEOGRAPHS}])")
 _MAIN_ROLES = {ColumnRole.NAME, ColumnRole.RESULT, ColumnRole.UNIT, ColumnRole.RANGE, ColumnRole.PREVIOUS}
@@ -29,7 +30,8 @@ _QUALIFYING_ROLES = (ColumnRole.RANGE, ColumnRole.LOW, ColumnRole.HIGH, ColumnRo
 
 
 class Column(NamedTuple):
-    role: ColumnRole
+    role: ColumnRole | None
+    """None for a title outside the vocabulary."""
     box: Box
 
 
@@ -50,7 +52,17 @@ def read_header(line: Line, adjacent_lines: list[Line]) -> Header | None:
     roles = {column.role for column in columns}
     if not {ColumnRole.LOW, ColumnRole.HIGH} <= roles:
         columns = [column for column in columns if column.role not in (ColumnRole.LOW, ColumnRole.HIGH)]
+    if ColumnRole.RESULT not in roles:
+        columns = _add_unknown_columns(line, columns)
     return sorted(columns, key=lambda column: column.box.left)
+
+
+def _add_unknown_columns(line: Line, columns: Header) -> Header:
+    """An unknown title, or a second title for names, can head the results, which must not take a neighbour's role."""
+    extra_names = [column for column in columns if column.role is ColumnRole.NAME][1:]
+    known = [column for column in columns if column not in extra_names]
+    boxes = [compute_box(cell) for cell in split_cells(line) if filter_kinds(cell, Kind.WORD)]
+    return known + [Column(None, box) for box in boxes if all(measure_overlap(box, other.box) <= 0 for other in known)]
 
 
 def _is_close(first: Line, second: Line) -> bool:
@@ -58,25 +70,36 @@ def _is_close(first: Line, second: Line) -> bool:
 
 
 def _read_titles(line: Line) -> Header:
-    titles: list[tuple[str, Box]] = []
-    for cell in _join_spaced_ideographs(split_cells(line)):
-        text = _SPACE_BETWEEN_IDEOGRAPHS.sub("", join_folded(cell))
-        if len(text) > MAX_TITLE_CELL_LENGTH or ":" in text[:-1]:
-            continue
-        matches = list(_ANY_TITLE.finditer(text))
-        if sum(count_letters(match[0]) for match in matches) >= MIN_TITLE_COVERAGE * count_letters(text):
-            box = compute_box(cell)
-            titles += [
-                (match[0], slice_box(box, match.start() / len(text), match.end() / len(text))) for match in matches
-            ]
-    roles = [_find_role(title) for title, _ in titles]
+    cells = [titles for cell in _join_spaced_ideographs(split_cells(line)) if (titles := _find_titles(cell))]
+    texts = [text for titles in cells for text, _ in titles]
     # "Normal" is the title of a range, unless "Normal" and "Abnormal" are the result columns.
-    has_split_results = ColumnRole.RESULT not in roles and any(title == "abnormal" for title, _ in titles)
-    default_roles = {"normal": ColumnRole.RANGE, "abnormal": ColumnRole.FLAG}
-    return [
-        Column(role or (ColumnRole.RESULT if has_split_results else default_roles[title]), box)
-        for role, (title, box) in zip(roles, titles, strict=True)
-    ]
+    has_split_results = "abnormal" in texts and ColumnRole.RESULT not in map(_find_role, texts)
+    default_roles = dict.fromkeys(_DEFAULT_ROLES, ColumnRole.RESULT) if has_split_results else _DEFAULT_ROLES
+    return _resolve_repeated_roles(
+        [[Column(_find_role(text) or default_roles[text], box) for text, box in titles] for titles in cells]
+    )
+
+
+def _find_titles(cell: list[Token]) -> list[tuple[str, Box]]:
+    text = _SPACE_BETWEEN_IDEOGRAPHS.sub("", join_folded(cell))
+    if len(text) > MAX_TITLE_CELL_LENGTH or ":" in text[:-1]:
+        return []
+    matches = list(_ANY_TITLE.finditer(text))
+    if not matches or sum(count_letters(match[0]) for match in matches) < MIN_TITLE_COVERAGE * count_letters(text):
+        return []
+    box = compute_box(cell)
+    return [(match[0], slice_box(box, match.start() / len(text), match.end() / len(text))) for match in matches]
+
+
+def _resolve_repeated_roles(cells: list[Header]) -> Header:
+    """After a column "Result", the same word in "Result Date" is only part of another title. So is a second "Test"."""
+    header: Header = []
+    for columns in cells:
+        used_roles = {column.role for column in header} & {ColumnRole.NAME, ColumnRole.RESULT}
+        new_roles = [column.role for column in columns if column.role not in used_roles]
+        is_one_title = len(columns) == 2 and len(new_roles) == 1
+        header += [column._replace(role=new_roles[0]) for column in columns] if is_one_title else columns
+    return header
 
 
 def _join_spaced_ideographs(cells: list[list[Token]]) -> list[list[Token]]:

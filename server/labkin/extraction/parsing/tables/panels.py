@@ -3,6 +3,7 @@
 import re
 from bisect import bisect_left
 
+from labkin.extraction.parsing.tables.headers import read_header
 from labkin.extraction.parsing.text import consists_of, count_letters
 from labkin.extraction.parsing.tokens import (
     RANGE_KINDS,
@@ -14,9 +15,10 @@ from labkin.extraction.parsing.tokens import (
     start_cell,
 )
 from labkin.extraction.parsing.vocabulary.analytes import ANALYTE
+from labkin.extraction.parsing.vocabulary.columns import ColumnRole
 from labkin.extraction.parsing.vocabulary.labels import METADATA, RANGE_CAPTION, RANGE_LABEL
 
-MAX_PANEL_COUNT = 4
+MAX_PANEL_COUNT = 8
 MAX_EDGE_SHIFT = 3.0
 """In text heights: perspective, indentation and centred titles move the left edge of the right table."""
 MAX_LINE_DISTANCE = 6
@@ -30,8 +32,11 @@ _KIND_CODES = {
     Kind.CODE: "i",
     Kind.UNIT: "u",
 }
-# One character a token: a value and its fields, then a second name (after an optional row number) and its value.
-_SECOND_RESULT = re.compile(r"(?<=[ntbiu])\.{0,4}(?P<name>(?:(?<=[btiu.])n\.?)?u?w[w.]{0,12}+)u?\.{0,2}[ntb]")
+# One character a token: a value and its fields, then a second name (after an optional row number) and its value,
+# which can follow its range.
+_SECOND_RESULT = re.compile(
+    r"(?<=[ntbiu])\.{0,4}(?P<name>(?:(?<=[btiu.])n\.?)?u?w[w.]{0,12}+)u?\.{0,2}(?:[ntb]|i[u.]{0,3}n)"
+)
 
 
 def split_panels(lines: list[Line]) -> list[list[Line]]:
@@ -46,7 +51,11 @@ def split_panels(lines: list[Line]) -> list[list[Line]]:
 def _split_first_panel(lines: list[Line]) -> tuple[list[Line], list[Line]]:
     if (edge_x := _find_card_edge(lines)) is not None:
         return _split_lines(lines, [_find_first_cell_from(line, edge_x) for line in lines])
-    starts = {index: start for index, line in enumerate(lines) if (start := _find_second_result(line))}
+    starts = {
+        index: start
+        for index, line in enumerate(lines)
+        if (start := _find_second_header(line) or _find_second_result(line))
+    }
     if not starts:
         return lines, []
     indexes = list(starts)
@@ -83,6 +92,15 @@ def _find_first_cell_from(line: Line, edge_x: float) -> int:
         if token.is_cell_start and token.box.left >= edge_x - MAX_EDGE_SHIFT / 2 * token.box.height
     )
     return next(indexes, len(line))
+
+
+def _find_second_header(line: Line) -> int | None:
+    """Return the index at which a header repeats all its titles, including that of the name column."""
+    middle = len(line) // 2
+    if middle < 2 or line[0].folded != line[middle].folded or join_folded(line[:middle]) != join_folded(line[middle:]):
+        return None
+    header = read_header(line[:middle], []) or []
+    return middle if any(column.role is ColumnRole.NAME for column in header) else None
 
 
 def _find_second_result(line: Line) -> int | None:

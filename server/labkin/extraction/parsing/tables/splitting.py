@@ -5,11 +5,13 @@ from typing import NamedTuple
 from labkin.extraction.parsing.geometry import measure_overlap
 from labkin.extraction.parsing.syntax.dates import DateOrder, parse_date
 from labkin.extraction.parsing.tables.headers import Column, Header, read_header
-from labkin.extraction.parsing.tokens import Kind, Line, Token, filter_kinds
+from labkin.extraction.parsing.tokens import VALUE_KINDS, Kind, Line, Token, filter_kinds
 from labkin.extraction.parsing.vocabulary.columns import ColumnRole
 
 MAX_HEADER_LINE_COUNT = 5
 """Times and sample numbers can come between the dates and the other titles."""
+
+_BLOCK_CAPTION_ROLES = ([ColumnRole.RESULT, ColumnRole.RANGE], [ColumnRole.RESULT, ColumnRole.UNIT, ColumnRole.RANGE])
 
 
 class Table(NamedTuple):
@@ -25,6 +27,8 @@ def split_tables(lines: list[Line], date_order: DateOrder | None) -> list[Table]
     for index, line in enumerate(lines):
         following_lines = lines[index + 1 : index + 1 + MAX_HEADER_LINE_COUNT]
         header = read_header(line, lines[max(index - 1, 0) : index] + following_lines[:1])
+        if header and following_lines and _is_block_caption(header, following_lines[0]):
+            header = None
         line_dates = [token for token in filter_kinds(line, Kind.DATE) if token.is_cell_start]
         if not header and not any(_count_dated_values(other, line_dates) >= 2 for other in following_lines):
             tables[-1].lines.append(line)
@@ -34,6 +38,13 @@ def split_tables(lines: list[Line], date_order: DateOrder | None) -> list[Table]
         titles = header or (tables[-1].header if is_same_header else [])
         tables.append(Table(line, _add_date_columns(titles, dates, date_order), []))
     return tables
+
+
+def _is_block_caption(header: Header, next_line: Line) -> bool:
+    """Recognise the titles between the name of one test and its value."""
+    first = next_line[0]
+    starts_with_value = first.kind in VALUE_KINDS and measure_overlap(header[0].box, first.box) > -2 * first.box.height
+    return starts_with_value and [column.role for column in header] in _BLOCK_CAPTION_ROLES
 
 
 def _has_no_rows(table: Table) -> bool:
@@ -54,7 +65,7 @@ def _add_date_columns(titles: Header, dates: list[Token], date_order: DateOrder 
     roles = [column.role for column in titles]
     has_result = roles.count(ColumnRole.RESULT) == 1 or ColumnRole.PREVIOUS in roles
     latest = None if has_result else max(dates, key=lambda token: parse_date(token.folded, date_order))
-    header = [column for column in titles if has_result or column.role is not ColumnRole.RESULT]
+    header = [column for column in titles if column.role and (has_result or column.role is not ColumnRole.RESULT)]
     for date in dates:
         if not any(measure_overlap(column.box, date.box) > 0 for column in header):
             date.column = ColumnRole.RESULT if date is latest else ColumnRole.PREVIOUS

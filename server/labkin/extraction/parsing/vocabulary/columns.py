@@ -23,7 +23,7 @@ OTHER_NUMBER_ROLES = (ColumnRole.PREVIOUS, ColumnRole.LOW, ColumnRole.HIGH)
 COLUMN_TITLES = {
     ColumnRole.NAME: """
         test, tests, test name, name of test, test description, test parameter, test done, lab test, investigation*,
-        analyte*, parameter*, observation, examination*, description, component*, measurement, assay, marker,
+        analyte*, observation, parameter*, examination*, description, component*, measurement, assay, marker,
         biomarker*, item, items, particulars, determination*, procedure, name, analysis, analyse, analyses, analyt,
         untersuchung*, bezeichnung, examen*, parametre*, analisi, esame, esami, parametr*, prueba*, determinacion*,
         estudio, analisis, analito, exame, exames, vyšetření, vyšetrenie, název, název metody, názov, badanie, nazwa,
@@ -34,37 +34,38 @@ COLUMN_TITLES = {
         檢驗項目, 檢查項目, 検査項目, 項目名, 검사명, 검사항목
     """,
     ColumnRole.RESULT: """
-        result*, test result*, value, values, observed, observed value*, your value, your result*, patient value,
-        patient result*, finding*, current, current result, latest, reading, in range, out of range, within range,
-        outside range, ergebnis*, wert, messwert, befund, aktuell, valeur, risultat*, valore, esito, valor, actual,
-        atual, výsledek, výsledok, hodnota, wynik*, sonuç, uitslag, waarde, tulos, svar, eredmény, rezultat*, hasil,
-        kết quả, результат*, значение, αποτέλεσμα, 结果, 检验结果, 检测结果, 检查结果, 测定值, 測定値, 結果, 檢驗值,
-        今回, 결과
+        result*, test result*, obtained value, measured, measured value, conc, concentration, value, values, observed,
+        observed value*, your value, your result*, patient value, patient result*, finding*, current, current result,
+        latest, reading, in range, out of range, within range, outside range, ergebnis*, wert, messwert, befund,
+        aktuell, valeur, risultat*, valore, esito, valor, actual, atual, výsledek, výsledok, hodnota, wynik*, sonuç,
+        uitslag, waarde, tulos, svar, eredmény, rezultat*, hasil, kết quả, результат*, значение, αποτέλεσμα, 结果,
+        检验结果, 检测结果, 检查结果, 测定值, 測定値, 結果, 檢驗值, 今回, 결과
     """,
     ColumnRole.PREVIOUS: """
-        previous, previous result*, previous value*, prev, prev result, prior, prior result, last result, last value,
-        past result*, earlier, history, historical, vorwert*, vorbefund*, antériorité*, antérieur*, précédent*,
-        résultats antérieurs, résultat antérieur, valeurs antérieures, anterior*, resultado anterior,
-        resultados anteriores, valor anterior, risultato precedente, previo, histórico, předchozí, minulý, poprzedni*,
-        önceki, önceki sonuç*, vorige, предыдущ*, предыдущий результат, 上次结果, 前次结果, 历史结果, 前回, 前回値,
-        이전결과
+        previous, previous result*, precedent*, prev value, old result, old value, last visit, antécédent*, vorwerte,
+        previous value*, prev, prev result, prior, prior result, last result, last value, past result*, earlier,
+        history, historical, vorwert*, vorbefund*, antériorité*, antérieur*, précédent*, résultats antérieurs,
+        résultat antérieur, valeurs antérieures, anterior*, resultado anterior, resultados anteriores, valor anterior,
+        risultato precedente, previo, histórico, předchozí, minulý, poprzedni*, önceki, önceki sonuç*, vorige,
+        предыдущ*, предыдущий результат, 上次结果, 前次结果, 历史结果, 前回, 前回値, 이전결과
     """,
     ColumnRole.UNIT: """
-        unit, units, uom, u m, einheit*, dimension, unité, unités, unità, unità di misura, unidad*, jednotk*, jedn,
-        jednostk*, j m, birim*, eenheid, enhet, yksikkö, egység, mértékegység, jedinic*, satuan, đơn vị, единиц*, ed,
-        ед, ед изм, одиниц*, μονάδ*, 单位, 單位, 単位, 단위
+        unit, units, uom, unit of measure*, m egység, од, yks, enhed, u m, einheit*, dimension, unité, unités, unità,
+        unità di misura, unidad*, jednotk*, jedn, jednostk*, j m, birim*, eenheid, enhet, yksikkö, egység, mértékegység,
+        jedinic*, satuan, đơn vị, единиц*, ed, ед, ед изм, одиниц*, μονάδ*, 单位, 單位, 単位, 단위
     """,
     ColumnRole.RANGE: """
-        referen*, reference value*, ref, ref value*, ref range*, ref interval*, range, ranges, interval*, limits,
-        normal range*, normal value*, normals, expected, expected value*, expected result, standard range, target,
-        biological, biological ref*, biological ref interval, biological ref range, bio ref, bio ref interval,
-        bio ref range, desirable range, normwert*, normbereich, normalwert*, normalbereich, richtwert*, norm, norma,
-        normy, normes, normales, valeurs de référence, valeur de référence, valeurs normales, valeurs usuelles,
-        riferimento, valori di riferimento, valore di riferimento, valori normali, valor de referencia,
-        valores de referencia, valor normal, valores normales, rango*, meze, rozmezí, zakres*, normaalwaarde*,
-        viitearvo*, referinta, nilai rujukan, nilai normal, rujukan, tham chiếu, bình thường, референ*, норма, нормы,
-        нормальные значения, τιμές αναφοράς, 参考, 参考值, 参考范围, 参考区间, 正常值, 正常范围, 參考值, 參考範圍,
-        參考區間, 基準値, 基準範囲, 참고치, 참고범위
+        referen*, reference value*, lab range, b r i, adult range, ref, ref value*, ref range*, ref interval*, range,
+        ranges, interval*, limits, normal range*, normal value*, normals, expected, expected value*, expected result,
+        standard range, target, biological, biological ref*, biological ref interval, biological ref range, bio ref,
+        bio ref interval, bio ref range, desirable range, normwert*, normbereich, normalwert*, normalbereich,
+        richtwert*, norm, norma, normy, normes, normales, valeurs de référence, valeur de référence, valeurs normales,
+        valeurs usuelles, riferimento, valori di riferimento, valore di riferimento, valori normali,
+        valor de referencia, valores de referencia, valor normal, valores normales, rango*, meze, rozmezí, tartomány,
+        ref tartomány, φυσιολογικές τιμές, trị số bình thường, límites de referencia, intervalo de referencia,
+        optimal range, zakres*, normaalwaarde*, viitearvo*, referinta, nilai rujukan, nilai normal, rujukan, tham chiếu,
+        bình thường, референ*, норма, нормы, нормальные значения, τιμές αναφοράς, 参考, 参考值, 参考范围, 参考区间,
+        正常值, 正常范围, 參考值, 參考範圍, 參考區間, 基準値, 基準範囲, 참고치, 참고범위
     """,
     ColumnRole.LOW: """
         low, lower, min, minimum, from, lower limit, low limit, ref low, ref min, reference low, range low, normal low,
@@ -86,7 +87,8 @@ COLUMN_TITLES = {
     """,
     ColumnRole.OTHER: """
         method*, test method, technology, technique, metod*, yöntem, метод, 方法, 检测方法, 检验方法, 方法学, date,
-        datum, data, fecha, tarih, дата, time, lab, site, loinc, comment*, remark*, note, notes, bemerkung*, keterangan,
+        datum, data, fecha, class, classe, clase, klasse, instrument, analyzer, commentaire*, observaciones, uwagi,
+        примечани*, tarih, дата, time, lab, site, loinc, comment*, remark*, note, notes, bemerkung*, keterangan,
         комментари*, 备注, trend, s no, sr no, sl no, no, 序号, 序
     """,
 }

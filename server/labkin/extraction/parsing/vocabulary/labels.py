@@ -4,11 +4,13 @@ from labkin.extraction.parsing.text import compile_phrases
 
 _MALE = """
     m, male, males, men, man, männer, männlich, homme, hommes, uomo, uomini, maschi, hombre, hombres, varones, homem,
-    homens, masculino, muži, mężczyźni, erkek, pria, м, муж, мужчины, 男, 男性, ♂
+    homens, masculino, muži, mężczyźni, erkek, pria, laki laki, nam, mannen, män, miehet, férfi, bărbați, masculin,
+    masc, άνδρες, чоловіки, 남, 남성, м, муж, мужчины, 男, 男性, ♂
 """
 _FEMALE = """
     f, w, female, females, women, woman, frauen, weiblich, femme, femmes, donna, donne, femmine, mujer, mujeres, mulher,
-    mulheres, femenino, feminino, ženy, kobiety, kadın, wanita, ж, жен, женщины, 女, 女性, ♀
+    mulheres, femenino, feminino, ženy, kobiety, kadın, wanita, perempuan, nữ, vrouwen, kvinnor, naiset, femei, féminin,
+    fem, γυναίκες, жінки, 여, 여성, ж, жен, женщины, 女, 女性, ♀
 """
 _NORMAL_TIER = """
     normal, normale, normales, desirable, desired, optimal, optimum, ideal, healthy, sufficient, sufficiency, adequate,
@@ -19,14 +21,15 @@ _NORMAL_TIER = """
 """
 _ABNORMAL_TIER = """
     high, low, very, borderline, elevated, increased, decreased, moderate*, mild*, severe*, intermediate, average,
-    abnormal, undesirable, critical, near optimal, above optimal, below optimal, sub optimal, near, risk, deficien*,
-    insufficien*, toxic*, intoxication, excess, diabet*, pre diabet*, impaired, good control, fair control,
-    poor control, excellent control, unsatisfactory control, action suggested, therapeutic, positiv*, reactive,
-    equivocal, indeterminate, smoker*, grenzwertig, erhöht, mangel, élevé, limite, carence, insuffisance, alto, basso,
-    carenza, elevat*, bajo, elevado, limítrofe, insuficien*, baixo, riesgo, risco, rischio, risque, risiko, yüksek,
-    düşük, sınırda, высок*, низк*, погранич*, дефицит, недостат*, 升高, 边缘, 降低, 缺乏, 不足
+    abnormal, undesirable, critical, near optimal, above desirable, intermediário, indeterminad*, moderad*, moderat*,
+    hohe*, niedrig*, above optimal, below optimal, sub optimal, near, risk, deficien*, insufficien*, toxic*,
+    intoxication, overdos*, excess, diabet*, pre diabet*, impaired, good control, fair control, poor control,
+    excellent control, unsatisfactory control, action suggested, therapeutic, positiv*, reactive, equivocal,
+    indeterminate, smoker*, grenzwertig, erhöht, mangel, élevé, limite, carence, insuffisance, alto, basso, carenza,
+    elevat*, bajo, elevado, limítrofe, insuficien*, baixo, riesgo, risco, rischio, risque, risiko, yüksek, düşük,
+    sınırda, высок*, низк*, погранич*, дефицит, недостат*, 升高, 边缘, 降低, 缺乏, 不足
 """
-_ADULT = "adult*, erwachsene*, dospělí, dorośli, yetişkin, взросл*, 成人"
+_ADULT = "adult*, erwachsene*, dospělí, dorośli, yetişkin, взросл*, доросл*, volwassenen, dewasa, 成人"
 _SUBGROUP = """
     child*, infant*, newborn*, new born, neonat*, cord blood, paediatric, pediatric, adolescent*, elderly, pregnan*,
     trimester, stage, grade, category, follicular, luteal, ovulat*, mid cycle, menopaus*, post menopaus*, pre menopaus*,
@@ -35,16 +38,16 @@ _SUBGROUP = """
 """
 _DURATION = """
     y, yr, yrs, year, years, month, months, week, weeks, wks, day, days, hour, hours, hr, hrs, am, pm, jahre, jahren,
-    ans, anni, años, meses, días, let, yaş, лет, года, 岁
+    ans, anni, tahun, lat, jaar, ani, років, años, meses, días, let, yaş, лет, года, 岁
 """
 _RANGE_CAPTION = """
     ref, referen*, range, ranges, interval*, value, values, level, levels, biological, bio, standard, expected, nr, rr,
     unit, units, vr, v r, vn, v n, valor, valores, valeur, valeurs, valori, riferimento, normwert*, normbereich, 参考值,
     参考范围
 """
-_CONNECTIVE = (
-    "to, or, and, for, of, at, in, above, below, up, than, less, more, de, di, st, nd, rd, first, second, third"
-)
+_CONNECTIVE = """
+    to, or, and, for, of, at, in, above, below, up, than, less, more, de, di, st, nd, rd, first, second, third
+"""
 
 MALE = compile_phrases(_MALE)
 FEMALE = compile_phrases(_FEMALE)
@@ -58,15 +61,16 @@ RANGE_LABEL = compile_phrases(
     ",".join([_MALE, _FEMALE, _NORMAL_TIER, _ABNORMAL_TIER, _ADULT, _SUBGROUP, _DURATION, _RANGE_CAPTION, _CONNECTIVE])
 )
 VALUE_CAPTION = compile_phrases("""
-    result, results, value, your, observed, current, ergebnis, résultat, risultato, resultado, sonuç, результат, 结果
+    result, results, value, your, is, valor, hallado, obtenido, encontrado, soit, observed, current, ergebnis, résultat,
+    risultato, resultado, sonuç, результат, 结果
 """)
 
 NAME_CAPTION = compile_phrases("test, analyte, investigation, parameter, examen, exame, esame, prueba, 项目")
 
 METHOD_CAPTION = compile_phrases("method*, metod*, technique, técnica, yöntem, метод, 方法")
 METHOD = compile_phrases("""
-    serum, plasma, whole blood, edta, modified, uv, method*, calculated, calculation, derived, computed, automated,
-    manual, photometr*, spectrophoto*, colorimetr*, colourimetr*, turbidimetr*, immunoturbid*, nephelometr*,
+    serum, plasma, whole blood, edta, modified, uv, metod*, method*, calculated, calculation, derived, computed,
+    automated, manual, photometr*, spectrophoto*, colorimetr*, colourimetr*, turbidimetr*, immunoturbid*, nephelometr*,
     potentiometr*, enzymatic, kinetic, end point, impedance, electrical impedance, flow cytometry, microscop*,
     chemilumin*, electrochemilumin*, immunoassay, chromatograph*, clia, eclia, cmia, elisa, elfa, hplc, ise, ifcc,
     hexokinase, god pod, chod, gpo, urease, uricase, jaffe*, biuret, diazo*, bromo*, cresol, substrate, reaction,
@@ -79,12 +83,12 @@ METADATA = compile_phrases("""
     number, barcode, accession, account, invoice, bill, receipt, order, ordered, visit, ward, bed, room, dr, doctor,
     physician, consultant, pathologist, technician, referred, ref by, hospital, clinic, laboratory, lab, collected,
     collection, received, reported, report, registered, printed, approved, verified, status, specimen, labs, previous,
-    anterior*, antérior*, vorwert*, sample, instrument*, analyzer, equipment, version, edition, iso, seite, alter, geb,
-    geschlecht, telefon*, auftrag*, nr, datum, nom, né, née, sexe, dossier, médecin, nome, età, sesso, pagina, data,
-    nombre, paciente, edad, sexo, fecha, folio, médico, idade, pacient*, strana, číslo, wiek, strona, pesel, yaş,
-    cinsiyet, sayfa, protokol, tarih*, umur, возраст, пол, пациент, фио, дата, страница, стр, заказ, врач, 姓名, 年龄,
-    年齡, 性别, 床号, 病历号, 样本号, 标本, 编号, 条码, 科室, 电话, 日期, 医生, 医师, 门诊号, 住院号, 检验者, 审核,
-    诊断
+    anterior*, antérior*, vorwert*, sample, instrument*, hours after, hours fasting, fasting hours, analyzer, equipment,
+    version, edition, iso, seite, alter, geb, geschlecht, telefon*, auftrag*, nr, datum, nom, né, née, sexe, dossier,
+    médecin, nome, età, sesso, pagina, data, nombre, paciente, edad, sexo, fecha, folio, médico, idade, pacient*,
+    strana, číslo, wiek, strona, pesel, yaş, cinsiyet, sayfa, protokol, tarih*, umur, возраст, пол, пациент, фио, дата,
+    страница, стр, заказ, врач, 姓名, 年龄, 年齡, 性别, 床号, 病历号, 样本号, 标本, 编号, 条码, 科室, 电话, 日期, 医生,
+    医师, 门诊号, 住院号, 检验者, 审核, 诊断
 """)
 NOTE_CAPTION = compile_phrases("""
     note, notes, comment*, remark*, interpretation*, impression, advice, advise, clinical significance, conclusion*,
@@ -95,4 +99,8 @@ SENTENCE_WORD = compile_phrases("""
     is, are, was, were, be, been, has, have, may, can, should, must, will, if, when, the, this, that, these, than,
     exceed*, between, indicates, suggests, considered, defined, recommended, goal, goals, target, patients, ist, sind,
     wird, werden, bei, est, sont, doit, sono, puede, debe, podem, deve
+""")
+FASTING = compile_phrases("fasting, post prandial, nüchtern, jeun, digiuno, ayuno*, jejum, натощак")
+DOSAGE = compile_phrases("""
+    daily, weekly, nightly, twice, bid, tid, qd, prn, by mouth, oral, orally, tablet*, capsul*, täglich, comprim*
 """)

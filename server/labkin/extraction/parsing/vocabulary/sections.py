@@ -16,8 +16,8 @@ SPECIMEN_NAMES = {
         csf, cerebrospinal, liquor, semen, seminal, sperm*, saliva, sputum, pleural, ascitic, synovial, 脑脊液, 精液
     """),
     Specimen.BLOOD: compile_phrases("""
-        blood, serum, plasma, plazma, edta, blut, vollblut, sang, sangue, siero, sangre, suero, soro, krev, krv, krew,
-        surowica, kan, darah, кровь, крови, сыворотк*, плазма, 血清, 血浆, 全血, 静脉血, 血液
+        blood, serum, plasma, plazma, edta, blut, ser, vollblut, sang, sangue, siero, sangre, suero, soro, krev, krv,
+        krew, surowica, kan, darah, кровь, крови, сыворотк*, плазма, 血清, 血浆, 全血, 静脉血, 血液
     """),
 }
 """In order of precedence: "Urine blood" names urine."""

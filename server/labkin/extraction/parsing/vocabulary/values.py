@@ -22,13 +22,15 @@ BELOW_PHRASE = compile_phrases("""
 """)
 ABOVE_PHRASE = compile_phrases("""
     more than, greater than, greater than or equal to, higher than, above, over, at least, minimum, über, größer,
-    größer als, supérieur à, supérieure à, supérieur ou égal à, sup à, sup, plus de, superiore a, maggiore di, oltre,
-    mayor a, mayor de, mayor que, mayor o igual a, más de, superior a, superior ou igual a, maior que, maior ou igual a,
-    acima de, nad, více než, powyżej, более, больше, выше, не менее, 大于, 高于
+    größer als, ab, supérieur à, supérieure à, supérieur ou égal à, sup à, sup, plus de, superiore a, maggiore di,
+    oltre, mayor a, mayor de, mayor que, mayor o igual a, más de, superior a, superior ou igual a, maior que,
+    maior ou igual a, acima de, nad, více než, powyżej, более, больше, выше, не менее, 大于, 高于
 """)
 BELOW_SUFFIX = compile_phrases("or less, or below, or lower, and below, 以下, 未満, 이하, 미만")
 ABOVE_SUFFIX = compile_phrases("or more, or above, or greater, or higher, and above, and over, & above, 以上, 이상")
 INTERVAL_WORD = compile_phrases("to, bis, a, até, až, do, tot, till, ile, до, 至, 到")
+BETWEEN_WORDS = ("between", "zwischen", "entre", "tra", "tussen")
+AND_WORD = compile_phrases("and, und, et, y, e, en")
 
 _INTENSITIES = build_alternation("""
     pale, light, dark, deep, slightly, slight, sl, weakly, weak, strongly, straw, reddish, yellowish, greenish, semi,
@@ -48,9 +50,10 @@ _FINDINGS = build_alternation("""
     trouble, jaune, assente, assenti, presenti, tracce, limpido, limpida, torbido, giallo, giallo paglierino, ausente,
     ausentes, reactivo, no reactivo, no detectado, no se observa*, trazas, escaso*, escasa*, abundante*, amarillo,
     turbio, transparente, reagente, não reagente, não detectado, raros, raras, amarelo, amarelo citrino, turvo, ujemny,
-    dodatni, nieobecn*, berrak, sarı, eser, отрицательн*, отриц, положительн*, не обнаружен*, обнаружен*, отсутству*,
-    следы, единичн*, прозрачная, мутная, желт*, 阴性, 阳性, 陰性, 陽性, 未见, 未检出, 正常, 少量, 偶见, 黄色, 清晰,
-    澄清, 清亮, 透明, 浑浊, 混浊, 음성, 양성
+    dodatni, nieobecn*, berrak, sarı, kuning, jernih, keruh, âm tính, dương tính, αρνητικ*, θετικ*, негативн*,
+    позитивн*, не виявлено, négative, ujemn*, niet aantoonbaar, eser, отрицательн*, отриц, положительн*, не обнаружен*,
+    обнаружен*, отсутству*, следы, единичн*, прозрачная, мутная, желт*, 阴性, 阳性, 陰性, 陽性, 未见, 未检出, 正常,
+    少量, 偶见, 黄色, 清晰, 澄清, 清亮, 透明, 浑浊, 混浊, 음성, 양성
 """)
 TEXT_RESULT = rf"(?:{_INTENSITIES}[ .-]{{0,2}})?{_FINDINGS}"
 

@@ -1,0 +1,38 @@
+"""Recognises lines that have a name, a number and a unit, but are thresholds, doses or conversion tables."""
+
+import re
+
+from labkin.extraction.parsing.rows.fields import Row
+from labkin.extraction.parsing.rows.names import is_analyte
+from labkin.extraction.parsing.tokens import RANGE_KINDS, Kind, Token, filter_kinds, join_folded
+from labkin.extraction.parsing.vocabulary.labels import ANY_TIER, DOSAGE, FASTING, SUBGROUP
+
+MIN_SCALE_LENGTH = 5
+
+_DOSE_SCHEDULE = re.compile(r"(?<!\S)\d{1,2}-\d-\d{1,2}(?!\S)")
+"""Morning, noon and evening doses, such as `1-0-1`."""
+
+
+def is_non_result(row: Row, value: Token) -> bool:
+    if row.range_lines or filter_kinds(row.details, *RANGE_KINDS):
+        return False
+    return _is_threshold(row, value) or _is_dose(row) or _is_conversion_scale(row, value)
+
+
+def _is_threshold(row: Row, value: Token) -> bool:
+    """Recognise a limit in a note, such as "Non-fasting: <2.0 mmol/L"."""
+    if value.kind is not Kind.BOUND or is_analyte(row.name):
+        return False
+    return any(pattern.search(join_folded(row.name)) for pattern in (ANY_TIER, SUBGROUP, FASTING))
+
+
+def _is_dose(row: Row) -> bool:
+    text = join_folded(row.details)
+    return bool(DOSAGE.search(text) or _DOSE_SCHEDULE.search(text))
+
+
+def _is_conversion_scale(row: Row, value: Token) -> bool:
+    """Recognise ascending whole numbers, as in a table of HbA1c against mean glucose."""
+    tokens = [token for token in (value, *row.details) if token.is_cell_start and token.kind is Kind.NUMBER]
+    numbers = [int(token.text) for token in tokens if token.text.isdecimal()]
+    return len(numbers) >= MIN_SCALE_LENGTH and numbers == sorted(set(numbers))
