@@ -22,19 +22,19 @@ const BLANK_PATTERN = /^[-\s]*$/;
 const SINGLE_GROUP_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
 /** Each pattern captures the integer part and the fraction. Groups of two digits are Indian grouping. */
 const NUMBER_PATTERNS = [
-  /^(\d+)(?:[.,](\d*))?$/,
-  /^()[.,](\d+)$/,
-  /^([1-9]\d{0,2}(?:,\d{3})+|[1-9]\d?(?:,\d{2})+,\d{3})(?:\.(\d+))?$/,
-  /^([1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d+))?$/,
-  /^([1-9]\d{0,2}(?:[ ']\d{3})+)(?:[.,](\d+))?$/,
+  /^(\d+)(?:[.,](\d*))?$/, // 1234, 1234.5, 1234,5
+  /^()[.,](\d+)$/, // .5
+  /^([1-9]\d{0,2}(?:,\d{3})+|[1-9]\d?(?:,\d{2})+,\d{3})(?:\.(\d+))?$/, // 1,234.5 and 2,45,000
+  /^([1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d+))?$/, // 1.234,5
+  /^([1-9]\d{0,2}(?:[ ']\d{3})+)(?:[.,](\d+))?$/, // 1 234,5 and 1'234.5
 ];
 
 /** Maps the digits, signs and separators of other keyboards to ASCII. */
 function normalizeCharacters(text: string): string {
   return text
-    .replace(/[！-～]/g, (character) => character.normalize('NFKC'))
-    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))
-    .replace(/\u066b/g, '.')
+    .replace(/[！-～]/g, (character) => character.normalize('NFKC')) // full-width forms
+    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16)) // Arabic and Persian digits
+    .replace(/\u066b/g, '.') // Arabic decimal separator
     .replace(/[’\u066c]/g, "'")
     .replace(/[−–—]/g, '-')
     .replace(/\s+/g, ' ')

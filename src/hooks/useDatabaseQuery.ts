@@ -45,8 +45,10 @@ export function useDatabaseQuery<Value>(
 export function refreshDatabaseQueries(queryClient: QueryClient, writtenTableNames: ReadonlySet<string>): void {
   void queryClient.invalidateQueries({
     queryKey: [KEY_PREFIX],
-    predicate: ({ state }) =>
-      (state.data as TrackedResult<unknown> | undefined)?.tableNames.some((name) => writtenTableNames.has(name)) ??
-      true,
+    predicate({ state }) {
+      const result = state.data as TrackedResult<unknown> | undefined;
+      // The tables of a query are unknown until it has a result.
+      return result === undefined || result.tableNames.some((name) => writtenTableNames.has(name));
+    },
   });
 }

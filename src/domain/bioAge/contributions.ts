@@ -60,6 +60,7 @@ export function computeGlucoseContribution(markers: AssessedMarker[]): Contribut
   return computeLabContribution('glucose', getMarkerName(newestMarker), [newestMarker]);
 }
 
+/** The limits are the WHO classes of thinness, overweight and obesity. */
 function gradeBmi(bmi: number): Grade {
   if (bmi < 16 || bmi >= 35) return 'severe';
   if (bmi < 17 || bmi >= 30) return 'moderate';

@@ -66,6 +66,11 @@ function evaluateDate(
   };
 }
 
+/** The published mortality score and its inverse simplify to this linear function. */
+function convertPredictorToYears(linearPredictor: number): number {
+  return 141.50225 + (linearPredictor + 0.0867440729) / 0.090165;
+}
+
 /** Computes PhenoAge for the newest date on which all nine inputs were measured. */
 export function computePhenoAge(markers: DatedMarker[], birthDate: LocalDate, today: LocalDate): PhenoAge {
   if (computeExactAge(birthDate, today) < MIN_PHENO_AGE_YEARS) return { status: 'too_young' };
@@ -84,6 +89,5 @@ export function computePhenoAge(markers: DatedMarker[], birthDate: LocalDate, to
 
   const chronoAge = computeExactAge(birthDate, date);
   const linearPredictor = INTERCEPT + termSum + AGE_COEFFICIENT * chronoAge;
-  // The published mortality score and its inverse simplify to this linear function.
-  return { status: 'ready', phenoAge: 141.50225 + (linearPredictor + 0.0867440729) / 0.090165, chronoAge, date };
+  return { status: 'ready', phenoAge: convertPredictorToYears(linearPredictor), chronoAge, date };
 }

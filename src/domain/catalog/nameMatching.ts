@@ -1,6 +1,7 @@
 import { findAliases, hasSignificantTerm, parseTerms, type AliasMatch } from '@/domain/catalog/aliasIndex';
 import { foldText } from '@/domain/catalog/tokens';
 import { IGNORED_PHRASE_PATTERN, QUALIFIER_PATTERN } from '@/domain/catalog/vocabulary';
+import { joinPatterns } from '@/domain/patterns';
 
 export interface NameMatch {
   aliases: AliasMatch[];
@@ -9,9 +10,18 @@ export interface NameMatch {
 }
 
 const MAX_TERM_COUNT = 12;
+/** Text in any kind of bracket. The closing bracket may be cut off at the end of the name. */
 const BRACKET_PATTERN = /[([{][^()[\]{}]*(?:[)\]}]|$)/g;
-/** A leading row number or specimen initial ("12.", "S.", "B_"), or a trailing footnote number ("01"). */
-const AFFIX_PATTERN = /^\W*(\d{1,2}(?![.,\s-]*\d)[.)\s]*|(s|se|sr|b|fs|fp)[-_.\s]+|p_)|\s0\d$/g;
+const AFFIX_PATTERN = joinPatterns(
+  [
+    /^\W*\d{1,2}(?![.,\s-]*\d)[.)\s]*/, // a row number: "12."
+    /^\W*(?:(?:s|se|sr|b|fs|fp)[-_.\s]+|p_)/, // a specimen initial: "S.", "B_"
+    /\s0\d$/, // a footnote number: "01"
+  ],
+  'g',
+);
+
+const CHINESE_WORD_PATTERN = /(?:^|\s)([\u4e00-\u9fff]+)(?=\s|$)/g;
 
 function intersectMatches(matchLists: AliasMatch[][]): AliasMatch[] {
   return matchLists
@@ -76,7 +86,7 @@ export function matchName(name: string): NameMatch {
 
   // The Chinese half of a bilingual name is another name, like one in brackets.
   const attempts = variants
-    .map((variant) => matchBracketedName(variant.replace(/(^|\s)([\u4e00-\u9fff]+)(?=\s|$)/g, ' ($2)')))
+    .map((variant) => matchBracketedName(variant.replace(CHINESE_WORD_PATTERN, ' ($1)')))
     .concat(variants.map(matchBracketedName))
     .filter((attempt) => attempt.aliases.length > 0);
   return attempts.find((attempt) => !attempt.isPartial) ?? attempts[0] ?? { aliases: [], isPartial: false };

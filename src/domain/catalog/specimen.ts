@@ -1,11 +1,19 @@
 import { foldText } from '@/domain/catalog/tokens';
+import { joinPatterns } from '@/domain/patterns';
 
 /** `blood` includes serum and plasma. */
 export type Specimen = 'blood' | 'urine' | 'stool' | 'other';
 
-// 尿 means urine, except in the words for diabetes (糖尿病), urea (尿素) and uric acid (尿酸, but 尿酸碱度 is urine pH).
-const URINE_PATTERN =
-  /\b(urin[a-z]*|ur(?=\))|(?<=\()spot|orina|harn|harn(status|sediment|befund)|moci?)\b|^u[-_]|尿(?!病|素|酸(?!碱))(液|常规|沉渣|干化学?)?/g;
+const URINE_PATTERN = joinPatterns(
+  [
+    /\b(urin[a-z]*|orina|harn(status|sediment|befund)?|moci?)\b/,
+    /\bur(?=\))|(?<=\()spot\b/, // "Creatinine (Ur)", "Creatinine (spot)"
+    /^u[-_]/, // "U-Glucose"
+    // 尿 means urine, except in diabetes (糖尿病), urea (尿素) and uric acid (尿酸, but 尿酸碱度 is urine pH).
+    /尿(?!病|素|酸(?!碱))(液|常规|沉渣|干化学?)?/,
+  ],
+  'g',
+);
 
 const SPECIMEN_PATTERNS: [Specimen, RegExp][] = [
   ['urine', URINE_PATTERN],

@@ -7,21 +7,27 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
   γ: ' gamma ',
 };
 
+const SUPERSCRIPT_DIGIT_PATTERN = /[⁰¹²³⁴-⁹]/g;
+export const COMBINING_ACCENT_PATTERN = /[\u0300-\u036f]/g;
+const CHINESE_TEXT_PATTERN = /[\u4e00-\u9fff]+/g;
+const WORD_SEPARATOR_PATTERN = /[^\p{L}\p{M}\p{N}]+/u;
+const SPACED_LETTERS_PATTERN = /\b[a-z](?: [a-z]\b)+/g;
+
 /** Lowercases `text` and removes accents, full-width forms and superscript footnote marks. */
 export function foldText(text: string): string {
   return text
-    .replace(/[⁰¹²³⁴-⁹]/g, '')
+    .replace(SUPERSCRIPT_DIGIT_PATTERN, '')
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/[\u0300-\u036f]/g, '')
+    .replace(COMBINING_ACCENT_PATTERN, '')
     .replace(/[ßœıαβγ]/g, (letter) => LETTER_REPLACEMENTS[letter] ?? letter);
 }
 
 /** Splits `text` into folded words. A run of Chinese characters is one word. */
 export function splitWords(text: string): string[] {
   return foldText(text)
-    .replace(/[\u4e00-\u9fff]+/g, ' $& ')
-    .split(/[^\p{L}\p{M}\p{N}]+/u)
+    .replace(CHINESE_TEXT_PATTERN, ' $& ')
+    .split(WORD_SEPARATOR_PATTERN)
     .filter((word) => word !== '');
 }
 
@@ -29,7 +35,7 @@ export function splitWords(text: string): string[] {
 export function splitNameWords(text: string): string[] {
   return splitWords(text)
     .join(' ')
-    .replace(/\b[a-z](?: [a-z]\b)+/g, (letters) => letters.replace(/ /g, ''))
+    .replace(SPACED_LETTERS_PATTERN, (letters) => letters.replace(/ /g, ''))
     .split(' ')
     .filter((word) => word !== '');
 }
@@ -37,9 +43,9 @@ export function splitNameWords(text: string): string[] {
 /** Reduces a folded word to the form that its British, American and plural spellings share. */
 export function stemWord(word: string): string {
   return word
-    .replace(/[ao]e(?=[mst])/g, 'e')
-    .replace(/^leuc/, 'leuk')
-    .replace(/([a-z]{4})s$/, '$1');
+    .replace(/[ao]e(?=[mst])/g, 'e') // haemoglobin, oestradiol
+    .replace(/^leuc/, 'leuk') // leucocyte
+    .replace(/([a-z]{4})s$/, '$1'); // platelets
 }
 
 /** Returns whether one insertion, deletion, substitution or swap of adjacent letters turns `first` into `second`. */

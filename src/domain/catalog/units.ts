@@ -1,4 +1,5 @@
 import { roundToSignificantDigits } from '@/domain/arithmetic';
+import { joinPatterns } from '@/domain/patterns';
 
 /** One meaning of a unit's spelling. Units of one `dimension` differ only by `scale`. */
 export interface UnitReading {
@@ -57,16 +58,34 @@ const TERMS: Spelling[] = [
 /** Matches `x10^9`, `10E9`, `E9`, `10*9`, `10⁹` and the `109` that OCR makes of it, after `normalizeUnit`. */
 const POWER_OF_TEN_PATTERN = /^[x×*]?(?:10[e*~]*|e)(3|4|5|6|9|12)$/;
 
+/** Parts of a printed unit that do not affect its meaning. */
+const IGNORED_TEXT_PATTERN = joinPatterns(
+  [
+    /[\s.,()[\]^]/,
+    /calc/, // mg/dL (calc)
+    /(?<=mol ?)hg?b/, // mmol/mol Hb
+    /37 ?° ?c?/, // U/L 37°C
+    /\/?cells?|个/, // cells/µL, pg/cell
+    /alb(umin)?|crea(t(inine?)?)?/, // mg albumin/g creatinine
+  ],
+  'g',
+);
+const MICRO_PREFIX_PATTERN = /μ|micro|mc(?=[gliu])/g;
+const SPELLED_PREFIX_PATTERN = /deci|milli(?!on)|nano|pico|femto/g;
+const CUBIC_MILLIMETER_PATTERN = /\/?(cumm|cmm|mm3|mmc)$/;
+/** "mg%" and "gm%" mean a mass per 100 mL. */
+const MASS_PERCENT_PATTERN = /(gm?s?)%$/;
+
 export function normalizeUnit(unit: string): string {
   return unit
     .normalize('NFKC')
     .toLowerCase()
     .replace(/\bper\b/, '/')
-    .replace(/[\s.,()[\]^]|calc|(?<=mol ?)hg?b|37 ?° ?c?|\/?cells?|个|alb(umin)?|crea(t(inine?)?)?/g, '')
-    .replace(/μ|micro|mc(?=[gliu])/g, 'u')
-    .replace(/deci|milli(?!on)|nano|pico|femto/g, (prefix) => prefix.charAt(0))
-    .replace(/\/?(cumm|cmm|mm3|mmc)$/, '/ul')
-    .replace(/(gm?s?)%$/, '$1/dl');
+    .replace(IGNORED_TEXT_PATTERN, '')
+    .replace(MICRO_PREFIX_PATTERN, 'u')
+    .replace(SPELLED_PREFIX_PATTERN, (prefix) => prefix.charAt(0))
+    .replace(CUBIC_MILLIMETER_PATTERN, '/ul')
+    .replace(MASS_PERCENT_PATTERN, '$1/dl');
 }
 
 function parseTerm(term: string): UnitReading[] {

@@ -33,15 +33,20 @@ const OFTEN_MISSPELLED_WORDS = [
 // Only a denial that directly precedes the symptom is ignored: a false alarm costs less than a missed emergency.
 const DENIED_SYMPTOM_PATTERN = /\b(?:no|without)(?: any)? (?:chest pains?|shortness of breath|trouble breathing)/gi;
 
+const APOSTROPHE_PATTERN = /['’‘`´]/g;
+const REPEATED_LETTER_PATTERN = /([a-z])\1{2,}/g;
+const NEGATION_PATTERN = /\b(?:(?:is|are|was|were|do|does|did|has|have|ai|wo|would)nt|no longer)\b/g;
+const INABILITY_PATTERN = /\b(?:can ?not|couldnt|could not|(?:un|not )able to|can (?:barely|hardly)|struggl\w+ to)\b/g;
+
 function normalizeMessage(message: string): string {
-  return splitWords(message.replace(DENIED_SYMPTOM_PATTERN, '').replace(/['’‘`´]/g, ''))
-    .map((word) => word.replace(/([a-z])\1{2,}/g, '$1'))
+  return splitWords(message.replace(DENIED_SYMPTOM_PATTERN, '').replace(APOSTROPHE_PATTERN, ''))
+    .map((word) => word.replace(REPEATED_LETTER_PATTERN, '$1'))
     .map((word) => correctSpelling(word, OFTEN_MISSPELLED_WORDS))
     .join(' ')
     .replace(/\b(?:cheast|chets|chst)\b/g, 'chest')
     .replace(/\b(?:pian|pane)\b/g, 'pain')
-    .replace(/\b(?:(?:is|are|was|were|do|does|did|has|have|ai|wo|would)nt|no longer)\b/g, 'not')
-    .replace(/\b(?:can ?not|couldnt|could not|(?:un|not )able to|can (?:barely|hardly)|struggl\w+ to)\b/g, 'cant');
+    .replace(NEGATION_PATTERN, 'not')
+    .replace(INABILITY_PATTERN, 'cant');
 }
 
 /** Returns the fixed advice for a message that may describe an emergency, or null. */

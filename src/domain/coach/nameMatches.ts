@@ -26,14 +26,22 @@ const WORDS_BEFORE_NAME = createWordSet(`
 const WORDS_AFTER_NAME = createWordSet(`
   and or is isn was wasn has hasn had does doesn did didn should can needs feels felt seems sleeps slept drinks drank
   eats ate walks weighs takes took wants gets got says said keeps went`);
+const WORDS_BEFORE_FINAL_NAME = createWordSet('to of on and or');
+const WORDS_BEFORE_SURNAME = createWordSet('mr mrs ms miss');
 const WORDS_BEFORE_DATE = createWordSet('in since from until till by last next this before after during of early late');
 const WORDS_AFTER_VERB = createWordSet('i it he she we they you this that these the a an my his her');
 // A shorter name is too often another word without its doubled letter: Ann and "an", Anna and "ANA".
 const MIN_RESPELLED_NAME_LENGTH = 4;
 
+const DOUBLED_LETTER_PATTERN = /(.)\1+/g;
+const NUMBER_OR_ORDINAL_SUFFIX_PATTERN = /^(\d+|st|nd|rd|th)$/;
+const PAST_TENSE_PATTERN = /[^e]ed$/;
+const INITIAL_OR_NUMBER_PATTERN = /^([a-z]?|\d+)$/;
+const CHINESE_OR_KOREAN_NAME_PATTERN = /^[\u3400-\u9fff\uac00-\ud7af]{3}$/;
+
 /** Returns whether `word` is `name`, or differs from it only in doubled letters, as Phillip does from Philip. */
 function isSpellingOfName(word: string, name: string): boolean {
-  const [wordKey = '', nameKey] = [word, name].map((text) => text.replace(/(.)\1+/g, '$1'));
+  const [wordKey = '', nameKey] = [word, name].map((text) => text.replace(DOUBLED_LETTER_PATTERN, '$1'));
   return word === name || (wordKey === nameKey && wordKey.length >= MIN_RESPELLED_NAME_LENGTH);
 }
 
@@ -46,10 +54,10 @@ function isUsedAsName(token: Token, previousWord: string, nextWord = ''): boolea
   if (token.isPossessive) return true;
   // The tokens of "don’t" and "x-ray".
   if (/^\d/.test(token.word) || nextWord === 't' || previousWord === 'x') return false;
-  const isBesideNumber = /^(\d+|st|nd|rd|th)$/.test(previousWord) || /^\d/.test(nextWord);
+  const isBesideNumber = NUMBER_OR_ORDINAL_SUFFIX_PATTERN.test(previousWord) || /^\d/.test(nextWord);
   if (MONTHS.has(token.word) && (WORDS_BEFORE_DATE.has(previousWord) || isBesideNumber)) return false;
-  if (WORDS_AFTER_NAME.has(nextWord) || /[^e]ed$/.test(nextWord)) return true;
-  if (nextWord === '' && /^(to|of|on|and|or)$/.test(previousWord)) return true;
+  if (WORDS_AFTER_NAME.has(nextWord) || PAST_TENSE_PATTERN.test(nextWord)) return true;
+  if (nextWord === '' && WORDS_BEFORE_FINAL_NAME.has(previousWord)) return true;
   if (!token.startsSentence) return token.isCapitalized || WORDS_BEFORE_NAME.has(previousWord);
   return nextWord === '' || !(FUNCTION_WORDS.has(token.word) || WORDS_AFTER_VERB.has(nextWord));
 }
@@ -62,11 +70,11 @@ function listWords(text: string): string[] {
 function listNameVariants(name: string): string[][] {
   const parts = name.split(/[\s\-–.,()/]+/).map(listWords);
   const identifyingParts = parts.filter(
-    (words) => !/^([a-z]?|\d+)$/.test(words.join('')) && !TITLES.has(words.join('')),
+    (words) => !INITIAL_OR_NUMBER_PATTERN.test(words.join('')) && !TITLES.has(words.join('')),
   );
   const nameWords = listWords(name);
   // A Chinese or Korean given name follows a surname of one character, without a space.
-  const givenNames = /^[\u3400-\u9fff\uac00-\ud7af]{3}$/.test(name) ? [nameWords.slice(1)] : [];
+  const givenNames = CHINESE_OR_KOREAN_NAME_PATTERN.test(name) ? [nameWords.slice(1)] : [];
   // "annemarie", or "rajpatel" in an email address.
   const joinedNames = [nameWords, ...identifyingParts]
     .filter((words) => words.length > 1)
@@ -90,7 +98,7 @@ function matchesVariant(tokens: Token[], index: number, variant: string[], isGiv
   const previousWord = token.startsSentence ? '' : (tokens[index - 1]?.word ?? '');
   if (isGivenName) return isUsedAsName(token, previousWord, tokens[index + 1]?.word);
   // Nobody in a family goes by its surname, so "iron is low" does not mean Mr Low.
-  return token.isPossessive || /^(mrs?|ms|miss)$/.test(previousWord) || (token.isCapitalized && !token.startsSentence);
+  return token.isPossessive || WORDS_BEFORE_SURNAME.has(previousWord) || (token.isCapitalized && !token.startsSentence);
 }
 
 /** Returns the token ranges in which `name`, or a part of it, is used as a name. */

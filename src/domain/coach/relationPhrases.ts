@@ -40,6 +40,7 @@ const PHRASES: { relation: Relation; sex?: Sex; phrases: string; isGeneric?: tru
   { relation: 'child', phrases: '1?\\d (?:(?:year|yr|month|week)s? old|yo)', isGeneric: true },
   { relation: 'other', phrases: 'friend|neighbou?r|colleague|bro|mil|fil|in law', isGeneric: true },
 ];
+/** Each pattern captures a "step" or "grand" prefix and an "in law" suffix. */
 const PATTERNS = PHRASES.map(({ phrases, ...entry }) => ({
   ...entry,
   pattern: new RegExp(`^(step ?|grand )?(?:${phrases})s?( in laws?)?\\b`),

@@ -1,3 +1,4 @@
+import { joinPatterns } from '@/domain/patterns';
 import { isCatalogWord } from '../catalog/mentions';
 import type { Sex } from '../records';
 import { findNameMatches, type TokenRange } from './nameMatches';
@@ -23,14 +24,12 @@ const IMPERSONAL_NOUNS = createWordSet(`
   monday tuesday wednesday thursday friday saturday sunday today yesterday`);
 const PRONOUNS: Record<Sex, ReadonlySet<string>> = { m: createWordSet('he him his'), f: createWordSet('she her hers') };
 // "I" alone is not enough, because it is also the person who asks about somebody else: "I am worried".
-const FIRST_PERSON_PATTERN = new RegExp(
+const FIRST_PERSON_PATTERN = joinPatterns(
   [
     /\b(am i|did i|mine|myself|(about|(good|bad|safe|ok|okay) for) me)\b/,
     /\bi (sleep|slept|eat|ate|drink|drank|walk|walked|weigh|feel|lose|lost|gained|exercise|smoke)\b/,
     /\bi(['’]?m|['’]?ve| am| have)( \w+)? (high|low|tired|dizzy|pregnant|vegan|vegetarian|\w*weight|\w*diabet\w+|ana?emi[ac])\b/,
-  ]
-    .map((pattern) => pattern.source)
-    .join('|'),
+  ],
   'i',
 );
 

@@ -1,3 +1,5 @@
+import { COMBINING_ACCENT_PATTERN } from '@/domain/catalog/tokens';
+
 export interface Token {
   /** Lower case, without accents or a possessive suffix. */
   word: string;
@@ -9,7 +11,10 @@ export interface Token {
   startsSentence: boolean;
 }
 
-// Thai, kana, Han and Hangul attach particles to a name without a space, so each of their characters is a token.
+/**
+ * Captures a word and its optional possessive suffix. A word is a run of letters, a run of digits, or one character
+ * of Thai, kana, Han or Hangul (the four ranges), which attach particles to a name without a space.
+ */
 const TOKEN_PATTERN =
   /((?:(?![\u0e00-\u0e7f\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af])[\p{L}\p{M}])+|[\p{L}\p{M}]|\d+)(['’‘`´][sS](?!\p{L}))?/gu;
 
@@ -25,7 +30,7 @@ export function tokenizeText(text: string): Token[] {
     return {
       word: source
         .normalize('NFD')
-        .replace(/[\u0300-\u036f]/g, '')
+        .replace(COMBINING_ACCENT_PATTERN, '')
         .toLowerCase()
         .replace(/[øłđıßæœ]/g, (letter) => LETTER_REPLACEMENTS[letter] ?? letter),
       start: match.index,

@@ -57,6 +57,11 @@ const QUESTION_START_PATTERN = /^(how|what|why|when|which|is|are|am|was|do|does|
 const FOLLOW_UP_PATTERN =
   /\b(it|its|this(?! week| report| month)|that|thats|these|those|they|them)\b|^(and |but |so )?(why|how|how come|how so)$/;
 
+const SUGAR_PATTERN = /\b(fasting )?(blood )?sugars?\b/g;
+const HEART_HEALTH_PATTERN = /\b(heart|cardiovascular)\b(?! (rate|age))/;
+/** "Steps" in the sense of actions, not of walking. */
+const ACTION_STEPS_PATTERN = /\b(next|what|first) steps\b/;
+
 export function hasSubject({ codes, panels, habits, scores }: Omit<Topic, 'intents' | 'hasUnknownSubject'>): boolean {
   return codes.length + panels.length + habits.length + scores.length > 0;
 }
@@ -80,27 +85,34 @@ export function isPartlyUnderstood(text: string): boolean {
   return unknownWords.length >= (QUESTION_START_PATTERN.test(text) ? 2 : 1);
 }
 
+/** Returns the codes of the member's results outside the catalog whose printed name occurs in `text`. */
+function findCustomCodes(text: string, markers: AssessedMarker[]): string[] {
+  return markers
+    .filter(({ code }) => !findDefinition(code))
+    .filter(({ name }) => {
+      const [mainName = ''] = name.split(/[(,]/);
+      const phrase = normalizeQuestion(mainName);
+      return phrase.length > 2 && ` ${text} `.includes(` ${phrase} `);
+    })
+    .map(({ code }) => code);
+}
+
 function parseQuestion(question: string, markers: AssessedMarker[]): Topic {
   const text = normalizeQuestion(question);
   const intents = findIntents(text);
   // On its own, "sugar" means the blood test unless the question is about food.
-  const mentions = findMentions(
-    intents.includes('diet') ? text : text.replace(/\b(fasting )?(blood )?sugars?\b/g, '$1blood sugar'),
-  );
-  const isAboutHeart = /\b(heart|cardiovascular)\b(?! (rate|age))/.test(text);
-  const unlistedMarkers = markers.filter(({ code, name }) => {
-    const phrase = findDefinition(code) ? '' : normalizeQuestion(name.replace(/[(,].*/, ''));
-    return phrase.length > 2 && ` ${text} `.includes(` ${phrase} `);
-  });
+  const mentions = findMentions(intents.includes('diet') ? text : text.replace(SUGAR_PATTERN, '$1blood sugar'));
+  const isAboutHeart = HEART_HEALTH_PATTERN.test(text);
+  const habitText = text.replace(ACTION_STEPS_PATTERN, '');
   const subject = {
     codes: [
       // The weight answer covers BMI, which is usually computed and not measured.
       ...mentions.codes.filter((code) => code !== 'bmi'),
-      ...unlistedMarkers.map(({ code }) => code),
+      ...findCustomCodes(text, markers),
       ...(isAboutHeart || findTypedBloodPressure(question) ? BLOOD_PRESSURE_CODES : []),
     ],
     panels: isAboutHeart ? [...mentions.panels, 'lipids' as const] : mentions.panels,
-    habits: HABITS.filter((habit) => SUBJECT_PATTERNS[habit].test(text.replace(/\b(next|what|first) steps\b/, ''))),
+    habits: HABITS.filter((habit) => SUBJECT_PATTERNS[habit].test(habitText)),
     scores: SCORES.filter((score) => SUBJECT_PATTERNS[score].test(text)),
   };
   return { ...subject, intents, hasUnknownSubject: !hasSubject(subject) && hasSpecificWord(text) };

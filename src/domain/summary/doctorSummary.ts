@@ -13,6 +13,8 @@ import type { LocalDate, Member } from '../records';
 export const HABIT_DAY_COUNT = 30;
 export const EARLIER_VALUE_COUNT = 3;
 
+const LIST_MARKER_PATTERN = /^\s*(?:[-*•]|\d{1,2}[.)])\s+/;
+
 export interface DoctorSummary {
   member: Member;
   today: LocalDate;
@@ -94,7 +96,7 @@ export function listHabitAverages(logs: HabitLog[], units: BodyUnits): HabitAver
 
 /** Splits `text` into one question a line, without the bullet or number that the user may have typed. */
 export function splitQuestions(text: string): string[] {
-  const lines = text.split('\n').map((line) => line.replace(/^\s*(?:[-*•]|\d{1,2}[.)])\s+/, '').trim());
+  const lines = text.split('\n').map((line) => line.replace(LIST_MARKER_PATTERN, '').trim());
   return lines.filter(Boolean);
 }
 

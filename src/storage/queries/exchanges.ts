@@ -4,7 +4,7 @@ import { toLocalDate } from '@/domain/dates';
 import type { ChatMessage, LocalDate } from '@/domain/records';
 import type { Session } from '../database';
 import { getAiRequest } from '../repositories/aiRequests';
-import { listChatMessages, listPendingQuestions, type PendingQuestion } from '../repositories/chat';
+import { listChatMessages, listPendingQuestions, type PendingQuestion, type Question } from '../repositories/chat';
 import { loadQuestionContext } from './coach';
 
 export type UnansweredQuestion = PendingQuestion & { attemptCount: number };
@@ -20,6 +20,11 @@ export interface Exchange {
   unanswered: UnansweredQuestion | null;
 }
 
+function createExchange({ id, text, createdAt }: Question, contextSummary: string): Exchange {
+  const date = toLocalDate(new Date(createdAt));
+  return { id, questionText: text, contextSummary, createdAt, date, reply: null, unanswered: null };
+}
+
 /** Returns the unanswered questions and the latest `exchangeCount` answered ones, newest first. */
 export async function listExchanges(
   session: Session,
@@ -27,28 +32,19 @@ export async function listExchanges(
   today: LocalDate,
   exchangeCount: number,
 ): Promise<Exchange[]> {
+  const exchanges: Exchange[] = [];
   const messages = await listChatMessages(session, memberId, 2 * exchangeCount);
-  const exchanges = messages.flatMap(
-    ({ id, role, text, contextSummary, createdAt }, index): Omit<Exchange, 'date'>[] => {
-      const nextMessage = messages[index - 1];
-      const reply = nextMessage?.role === 'coach' ? nextMessage : null;
-      return role === 'user' ? [{ id, questionText: text, contextSummary, createdAt, reply, unanswered: null }] : [];
-    },
-  );
-  for (const question of await listPendingQuestions(session, memberId)) {
-    const { id, text, createdAt } = question;
-    const attemptCount = (await getAiRequest(session, 'coach', id))?.attemptCount ?? 0;
-    const contextSummary = summarizeRequest(buildCoachRequest(await loadQuestionContext(session, question, today)));
-    exchanges.push({
-      id,
-      questionText: text,
-      contextSummary,
-      createdAt,
-      reply: null,
-      unanswered: { ...question, attemptCount },
-    });
+  for (const [index, message] of messages.entries()) {
+    if (message.role !== 'user') continue;
+    const newerMessage = messages[index - 1];
+    const reply = newerMessage?.role === 'coach' ? newerMessage : null;
+    exchanges.push({ ...createExchange(message, message.contextSummary), reply });
   }
-  return exchanges
-    .sort((first, second) => second.createdAt - first.createdAt)
-    .map((exchange) => ({ ...exchange, date: toLocalDate(new Date(exchange.createdAt)) }));
+  for (const question of await listPendingQuestions(session, memberId)) {
+    const attemptCount = (await getAiRequest(session, 'coach', question.id))?.attemptCount ?? 0;
+    const request = buildCoachRequest(await loadQuestionContext(session, question, today));
+    const unanswered = { ...question, attemptCount };
+    exchanges.push({ ...createExchange(question, summarizeRequest(request)), unanswered });
+  }
+  return exchanges.sort((first, second) => second.createdAt - first.createdAt);
 }

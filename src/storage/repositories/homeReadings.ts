@@ -19,7 +19,9 @@ export async function listHomeReadings(session: Session, member: Member, limit: 
   for (const marker of await listReportMarkers(session, member, [...markersByReportId.keys()])) {
     markersByReportId.get(marker.reportId)?.push(marker);
   }
-  return reports.flatMap((report) => buildHomeReading(report, markersByReportId.get(report.id) ?? []) ?? []);
+  return reports
+    .map((report) => buildHomeReading(report, markersByReportId.get(report.id) ?? []))
+    .filter((reading) => reading !== null);
 }
 
 export async function createHomeReading(

@@ -1,4 +1,5 @@
 import { findTypedBloodPressure, NUMBER_PAIR_PATTERN } from '@/domain/coach/typedBloodPressure';
+import { joinPatterns } from '@/domain/patterns';
 import { formatMarkerValue } from '@/format/markers';
 
 import { getMarkerName } from '../../catalog/catalog';
@@ -28,9 +29,18 @@ import { answerAboutSymptoms } from './symptomAnswer';
 import { formatMarkerNames, getMemberName, getPossessive } from './wording';
 
 const MAX_LISTED_MARKER_COUNT = 8;
-// Numbers in years, ordinals, durations and marker names such as CA 19-9.
-const NON_VALUE_PATTERN =
-  /\b(?:20\d\d|(?:ca|type) ?[\d.-]+|\d+[ -]?(?:(?:year|yr|month|week|day|hour)s?|h|oh|st|nd|rd|th))\b/gi;
+/** Numbers that are not the value of a result. */
+const NON_VALUE_PATTERN = joinPatterns(
+  [
+    /\b20\d\d\b/, // years
+    /\b(?:ca|type) ?[\d.-]+\b/, // "CA 19-9", "type 2"
+    /\b\d+[ -]?(?:year|yr|month|week|day|hour)s?\b/, // durations
+    /\b\d+[ -]?(?:h|oh|st|nd|rd|th)\b/, // "2 h", "25-OH" and ordinals
+  ],
+  'gi',
+);
+
+const DECIMAL_NUMBER_PATTERN = /\b\d+(?:[.,]\d+)?/g;
 
 const CAPABILITIES = formatBulletList('You can ask me about:', [
   'A result or a group of them, such as LDL or the kidneys',
@@ -103,7 +113,7 @@ function answerWithoutSubject({ intents, hasUnknownSubject }: Topic, data: Answe
 
 /** Returns true when `question` quotes a number that is not the saved value of any of its markers. */
 function hasUnsavedValue(question: string, markers: AnswerData['markers']): boolean {
-  const numbers = question.replace(NON_VALUE_PATTERN, '').match(/\b\d+(?:[.,]\d+)?/g) ?? [];
+  const numbers = question.replace(NON_VALUE_PATTERN, '').match(DECIMAL_NUMBER_PATTERN) ?? [];
   const values = numbers.map((text) => Number(text.replace(',', '.')));
   return values.length > 0 && !markers.some(({ value }) => value !== null && values.includes(value));
 }
@@ -135,6 +145,17 @@ function answerAboutSubject(question: string, topic: Topic, data: AnswerData): A
     intents.includes('diet') && answerAboutDiet(advisedMarkers, data),
     intents.includes('doctorQuestions') && answerWithDoctorQuestions(advisedMarkers, data),
     intents.includes('recheck') && { paragraphs: [describeNextCheckup(data)] },
+  );
+}
+
+function answerAboutTopic(question: string, topic: Topic, data: AnswerData): Required<Answer> {
+  const limitations = { paragraphs: topic.intents.map((intent) => LIMITATION_NOTES[intent]) };
+  const symptomAnswer = answerAboutSymptoms(data);
+  if (!hasSubject(topic)) return joinAnswers(limitations, symptomAnswer ?? answerWithoutSubject(topic, data));
+  return joinAnswers(
+    limitations,
+    symptomAnswer ?? describeUnknownWords(data),
+    answerAboutSubject(question, topic, data),
   );
 }
 
@@ -173,12 +194,7 @@ export function answerFromData(
     units,
     normalizedQuestion: normalizeQuestion(question),
   };
-  const symptomAnswer = answerAboutSymptoms(data);
-  const mainAnswer = joinAnswers(
-    { paragraphs: topic.intents.map((intent) => LIMITATION_NOTES[intent]) },
-    symptomAnswer ?? (hasSubject(topic) && describeUnknownWords(data)),
-    hasSubject(topic) ? answerAboutSubject(question, topic, data) : !symptomAnswer && answerWithoutSubject(topic, data),
-  );
+  const mainAnswer = answerAboutTopic(question, topic, data);
   const answer = joinAnswers(mainAnswer, mentionOtherUrgentResults(mainAnswer, data));
   return { text: [...answer.paragraphs, SAFETY_LINE].join('\n\n'), contextSummary: summarizeUsedData(answer) };
 }

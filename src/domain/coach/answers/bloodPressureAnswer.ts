@@ -12,6 +12,10 @@ import type { Answer, AnswerData } from './answer';
 import { describePosition, describePositionWithRange, formatDate, getPossessive } from './wording';
 
 const CHILD_NOTE = 'A child’s range depends on age and height, so a doctor needs to judge it.';
+const CRITICAL_ADVICE = [
+  'Measure it again now. If it is still at this level, **get medical advice now**.',
+  'Call emergency services for chest pain, breathlessness, sudden weakness or trouble speaking.',
+];
 
 function describePair(systolicPosition: string, diastolicPosition: string): string {
   return `The top number is ${systolicPosition}, and the bottom number is ${diastolicPosition}.`;
@@ -63,12 +67,7 @@ export function answerTypedBloodPressure(values: number[], data: AnswerData): An
         ? `A blood pressure of ${reading} is ${systolicPosition}.`
         : `That is a blood pressure of ${reading}. ${describePair(systolicPosition, diastolicPosition)}`,
       data.isChild && CHILD_NOTE,
-      urgency === 'critical'
-        ? 'Measure it again now. If it is still at this level, **get medical advice now**.'
-        : explanation?.lifestyle,
-      urgency === 'critical'
-        ? 'Call emergency services for chest pain, breathlessness, sudden weakness or trouble speaking.'
-        : explanation?.seeDoctor,
+      ...(urgency === 'critical' ? CRITICAL_ADVICE : [explanation?.lifestyle, explanation?.seeDoctor]),
       'A number in a question is not saved. To keep it, add it as a home reading from the dashboard.',
     ],
     sources: ['The reading in the question'],

@@ -51,6 +51,15 @@ function describeGoalProgress(habit: GoalHabit, average: number, goal: number | 
   return `, ${average < goal ? 'under' : 'over'} ${goalText}`;
 }
 
+function describeAverage(habit: GoalHabit, { average, goal }: HabitTrend, data: AnswerData): string {
+  if (average === null) return `Nothing is logged under ${habit} for ${getMemberName(data)} in the last 7 days.`;
+  const noun = habit === 'steps' ? 'activity' : habit;
+  const value = formatHabitValue(habit, average, data.units);
+  const period = habit === 'sleep' ? 'night' : 'day';
+  const progress = describeGoalProgress(habit, average, goal, data);
+  return `${getPossessive(data)} ${noun} averaged **${value}** a ${period} over the last 7 days${progress}.`;
+}
+
 function describeLastLog(habit: GoalHabit, data: AnswerData): string | null {
   const [lastLog] = data.logs
     .filter((log) => log[HABIT_FIELDS[habit]] !== null)
@@ -83,14 +92,13 @@ function composeHabitAdvice(habit: GoalHabit, { average, goal }: HabitTrend, dat
 
 function answerAboutGoalHabit(habit: GoalHabit, data: AnswerData): Answer {
   const trend = computeHabitTrend(data, habit);
-  const { average, goal } = trend;
-  const summary =
-    average === null
-      ? `Nothing is logged under ${habit} for ${getMemberName(data)} in the last 7 days.`
-      : `${getPossessive(data)} ${habit === 'steps' ? 'activity' : habit} averaged **${formatHabitValue(habit, average, data.units)}** a ${habit === 'sleep' ? 'night' : 'day'} over the last 7 days${describeGoalProgress(habit, average, goal, data)}.`;
   return {
     paragraphs: [
-      joinSentences(summary, describeTrend(habit, trend, data), describeLastLog(habit, data)),
+      joinSentences(
+        describeAverage(habit, trend, data),
+        describeTrend(habit, trend, data),
+        describeLastLog(habit, data),
+      ),
       composeHabitAdvice(habit, trend, data),
     ],
     sources: [`7-day ${habit}`],

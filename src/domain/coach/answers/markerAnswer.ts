@@ -38,10 +38,14 @@ const PARTS_BY_INTENT: Partial<Record<Intent, keyof Explanation>> = {
   medicine: 'seeDoctor',
 };
 
+/** Matches "platelets", "lymphocytes %" and "neutrophils (count)". */
+const PLURAL_NAME_PATTERN = /[a-z]s( %| \(.*)?$/;
+const CODE_VARIANT_PATTERN = /^(free|total|hs)_|_(pct|abs|total|cv|sd|mass|molar)$/;
+
 function describeMarker(marker: TrackedMarker, topic: Topic, data: AnswerData): string {
   const { assessment, change } = marker;
   const name = formatInlineName(marker);
-  const verb = /[a-z]s( %| \(.*)?$/.test(name) ? 'were' : 'was';
+  const verb = PLURAL_NAME_PATTERN.test(name) ? 'were' : 'was';
   const result = `${name} ${verb} **${formatMeasurement(marker)}** on ${formatDate(marker.reportDate, data)}`;
   const hasExpectedText = marker.value === null && assessment.expectedText !== null && !assessment.differsFromExpected;
   return joinSentences(
@@ -63,11 +67,8 @@ function describeMarkers(markers: TrackedMarker[], topic: Topic, data: AnswerDat
   if (otherMarkers.length <= 2)
     return [bloodPressure, ...otherMarkers.map((marker) => describeMarker(marker, topic, data))];
 
-  const latestDate =
-    otherMarkers
-      .map((marker) => marker.reportDate)
-      .sort()
-      .at(-1) ?? data.today;
+  const reportDates = otherMarkers.map((marker) => marker.reportDate).sort();
+  const latestDate = reportDates.at(-1) ?? data.today;
   const panelLabels = [...new Set(otherMarkers.map(({ code }) => PANEL_LABELS[getMarkerPanel(code)].toLowerCase()))];
   const heading = `${getPossessive(data)} latest test for ${formatList(panelLabels)} was on ${formatDate(latestDate, data)}. ${describeCounts(otherMarkers)}`;
   return [
@@ -96,18 +97,24 @@ function selectExplanationParts(marker: AssessedMarker, intents: Intent[]): Answ
 
 /** Variants of one test share a stem, such as free_t4 and total_t4, or every glucose code. */
 function getCodeStem(code: string): string {
-  return code.replace(/^(free|total|hs)_|_(pct|abs|total|cv|sd|mass|molar)$/, '').replace(/^glucose_.*/, 'glucose');
+  return code.replace(CODE_VARIANT_PATTERN, '').replace(/^glucose_.*/, 'glucose');
+}
+
+/** Returns one code for each test that `topic` names outside its panels, and that `markers` lacks in every variant. */
+function listMissingCodes(topic: Topic, markers: TrackedMarker[]): string[] {
+  const seenStems = new Set(markers.map(({ code }) => getCodeStem(code)));
+  const missingCodes: string[] = [];
+  for (const code of topic.codes) {
+    const stem = getCodeStem(code);
+    if (!seenStems.has(stem) && !topic.panels.includes(getMarkerPanel(code))) missingCodes.push(code);
+    seenStems.add(stem);
+  }
+  return missingCodes;
 }
 
 function describeMissingResults(topic: Topic, markers: TrackedMarker[], data: AnswerData): Answer {
   const missingPanels = topic.panels.filter((panel) => !markers.some(({ code }) => getMarkerPanel(code) === panel));
-  const missingCodes = topic.codes.filter(
-    (code, index) =>
-      !topic.panels.includes(getMarkerPanel(code)) &&
-      ![...markers.map((marker) => marker.code), ...topic.codes.slice(0, index)]
-        .map(getCodeStem)
-        .includes(getCodeStem(code)),
-  );
+  const missingCodes = listMissingCodes(topic, markers);
   const isBloodPressureMissing = BLOOD_PRESSURE_CODES.every((code) => missingCodes.includes(code));
   const testCodes = missingCodes.filter((code) => !isBloodPressureMissing || !BLOOD_PRESSURE_CODES.includes(code));
   const names = [
