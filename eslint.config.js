@@ -15,6 +15,13 @@ const LAYERS = [
 const DEVELOPMENT_IMPORTS = { group: ['**/dev/**', '@test/*'], message: 'The app must not import development code.' };
 const IMPURE_IMPORTS = { group: ['react', 'react-native*', 'expo*'], message: 'Domain rules are pure functions.' };
 
+// The preview ignores such a space, and a phone reports an error.
+const SPACE_OUTSIDE_TEXT = {
+  selector:
+    ':matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$/]) > :matches(JSXExpressionContainer[expression.value=" "], JSXText[value=" "])',
+  message: 'A space must be inside a Text component.',
+};
+
 function restrictImports(files, patterns) {
   return { files, ignores: TEST_FILES, rules: { 'no-restricted-imports': ['error', { patterns }] } };
 }
@@ -55,6 +62,7 @@ module.exports = defineConfig([
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   // Logs must never hold health data, so the app writes none.
   { files: ['src/**'], ignores: TEST_FILES, rules: { 'no-console': 'error' } },
+  { files: ['src/**/*.tsx'], rules: { 'no-restricted-syntax': ['error', SPACE_OUTSIDE_TEXT] } },
   restrictImports(['index.tsx', 'src/**'], [DEVELOPMENT_IMPORTS]),
   ...LAYERS.map(createLayerConfig),
   // The one platform service that draws: iOS has no date dialog, so its picker sits in a panel made from the UI kit.

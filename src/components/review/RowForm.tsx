@@ -79,7 +79,6 @@ export function RowForm({
   if (isSearching) return <CatalogSearch onSelect={selectCode} onCancel={() => setIsSearching(false)} />;
   return (
     <>
-      {' '}
       <TextField
         label="Name"
         placeholder="As on the report, such as HbA1c"

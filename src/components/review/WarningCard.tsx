@@ -90,7 +90,7 @@ export function WarningCard({ reportId, row, onChange, onEdit }: WarningCardProp
             />
           )}
         </ChipRow>
-      )}{' '}
+      )}
     </Card>
   );
 }

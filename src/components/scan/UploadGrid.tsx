@@ -102,7 +102,7 @@ export function UploadGrid({ uploads }: { uploads: Upload[] }): ReactElement {
           previous={uploads[index - 1]}
           next={uploads[index + 1]}
         />
-      ))}{' '}
+      ))}
     </View>
   );
 }
