@@ -41,7 +41,7 @@ function MissingPages({ pageCount }: { pageCount: number }): ReactElement {
     <EmptyState
       icon="phone-portrait-outline"
       title="The pages aren’t on this phone"
-      message="Page images stay on the phone that scanned them. They aren’t synced, and they aren’t part of a backup. All the results are here."
+      message="Page images stay on the phone that scanned them. They aren’t synced, and they aren’t part of an export. All the results are here."
       action={action}
     />
   ) : (
