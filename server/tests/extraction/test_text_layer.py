@@ -1,8 +1,8 @@
 import pytest
 from reportlab.lib.pagesizes import A4
 
-from labkin.extraction.pdf.grouping import is_garbled
-from labkin.extraction.pdf.spans import Span
+from labkin.extraction.pdf.grouping import group_words, is_garbled
+from labkin.extraction.pdf.spans import PageSpans, Span
 from labkin.extraction.tasks import open_file
 from tests.extraction.files import LIPID_PDF, draw_pdf, join_pdfs
 
@@ -115,3 +115,10 @@ def test_is_garbled_tolerates_only_a_few_unmapped_characters(text, expected):
     spans = [Span(text, 0, 80, 0, 10, is_pale=False, follows_space=False)]
 
     assert is_garbled(spans) is expected
+
+
+@pytest.mark.parametrize(("text", "expected"), [("\uf0b7Urea", "Urea"), ("4\x112", "4\ufffd2"), ("4.2\u200b", "4.2")])
+def test_an_unmapped_character_leaves_a_mark_only_in_a_number(text, expected):
+    page = PageSpans([Span(text, 0, 80, 20, 10, is_pale=False, follows_space=False)], 100, 100, rotation=0)
+
+    assert group_words(page).words[0].text == expected

@@ -27,6 +27,8 @@ RECOGNITION_THREAD_COUNT = 4
 # Logos, signatures and specks are read with less confidence than this.
 MIN_REGION_CONFIDENCE = 0.3
 MIN_MISSED_REGION_CONFIDENCE = 0.6
+# Carpets and wood grain yield stray glyphs, but no whole word with this confidence.
+MIN_LEGIBLE_WORD_CONFIDENCE = 0.6
 # A detected region is taller than its font size.
 FONT_SIZE_RATIO = 0.8
 
@@ -58,7 +60,7 @@ def recognize_page(photo: GrayImage) -> RecognizedPage | None:
         return None
     canvas = build_canvas(photo, survey)
     quads, words = _read_regions(canvas.image, list(find_regions(canvas.image)), MIN_REGION_CONFIDENCE)
-    if not any(len(word.text) > 2 and word.confidence > MIN_MISSED_REGION_CONFIDENCE for word in words):
+    if not any(len(word.text) > 2 and word.confidence > MIN_LEGIBLE_WORD_CONFIDENCE for word in words):
         return None
     missed_quads = find_missed_regions(canvas.image, np.array(quads))
     words += _read_regions(canvas.image, missed_quads, MIN_MISSED_REGION_CONFIDENCE)[1]

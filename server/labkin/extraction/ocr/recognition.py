@@ -59,7 +59,8 @@ def _read_strip(strip: GrayImage) -> list[Character]:
     if _get_lowest_confidence(characters) >= MIN_SINGLE_READING_CONFIDENCE and not has_unread_ink(strip, characters):
         return characters
     characters = _reread_cell(strip, characters)
-    return _scale_confidences(characters, 0.5) if has_unread_ink(strip, characters) else characters
+    is_number = not any(character.text.isalpha() for character in characters)
+    return _scale_confidences(characters, 0.5) if is_number and has_unread_ink(strip, characters) else characters
 
 
 def _reread_cell(strip: GrayImage, first_reading: list[Character]) -> list[Character]:

@@ -1,6 +1,7 @@
 """Splits a recognised line into words. The network omits many spaces, so the gaps in the ink decide as well."""
 
 import statistics
+import string
 from itertools import groupby, pairwise
 from typing import NamedTuple
 
@@ -21,7 +22,7 @@ MIN_SPACE_EXCESS = 0.22
 MIN_SPACE_PROBABILITY = 0.25
 MAX_TEXT_ROW_COVERAGE = 0.92
 MIN_MARK_WIDTH = 4
-NUMBER_CHARACTERS = "0123456789.,-<>≤≥"
+SINGLE_MARK_CHARACTERS = f"{string.ascii_letters}{string.digits}.,-<>≤≥/^"
 NARROW_CHARACTERS = "1iIl.,:;'()[]/|^-"
 
 
@@ -62,8 +63,8 @@ def split_words(strip: GrayImage, characters: list[Character]) -> list[Segment]:
 
 
 def has_unread_ink(strip: GrayImage, characters: list[Character]) -> bool:
-    """Returns whether a number has fewer characters than the strip has separate marks, as when "-1" is read as "1"."""
-    if not all(character.text in NUMBER_CHARACTERS for character in characters):
+    """Returns whether a reading has fewer characters than the strip has separate marks, such as "1" for "-1"."""
+    if not all(character.text in SINGLE_MARK_CHARACTERS for character in characters):
         return False
     has_ink = _project_ink(strip)[0].tolist()
     # The first and last runs are margins, or a table rule or neighbour that the strip's edge cuts.

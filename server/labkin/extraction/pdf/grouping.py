@@ -25,13 +25,14 @@ MAX_PALE_SIZE_RATIO = 2
 MAX_UNMAPPED_CHARACTER_SHARE = 0.1
 
 REPLACEMENT_CHARACTER = "\ufffd"
+FORMAT_CATEGORY = "Cf"
 SUPERSCRIPTS = str.maketrans("0123456789+-", "⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻")
 
 
 def group_words(page: PageSpans) -> PageWords:
     """Returns the page's words. Raised digits become Unicode superscripts, so that 10⁹ never reads as 109."""
     runs: list[list[Span]] = []
-    spans = _remove_icons(page.spans)
+    spans = [span for span in map(_clean_span, page.spans) if span.text]
     for span in _mark_superscripts(_remove_overprints(_remove_watermarks(spans))):
         if runs and _continues_run(runs[-1], span):
             runs[-1].append(span)
@@ -43,16 +44,17 @@ def group_words(page: PageSpans) -> PageWords:
 def is_garbled(spans: list[Span]) -> bool:
     """Returns whether the fonts lack a Unicode mapping. A few unmapped characters are only icons or bullets."""
     text = "".join(span.text for span in spans)
-    return len(text) - len(_remove_unmapped(text)) > MAX_UNMAPPED_CHARACTER_SHARE * len(text)
+    mapped_count = sum(map(str.isprintable, text)) - text.count(REPLACEMENT_CHARACTER)
+    return len(text) - mapped_count > MAX_UNMAPPED_CHARACTER_SHARE * len(text)
 
 
-def _remove_unmapped(text: str) -> str:
-    return "".join(filter(str.isprintable, text.replace(REPLACEMENT_CHARACTER, "")))
-
-
-def _remove_icons(spans: list[Span]) -> list[Span]:
-    cleaned = (span if span.text.isprintable() else span._replace(text=_remove_unmapped(span.text)) for span in spans)
-    return [span for span in cleaned if span.text]
+def _clean_span(span: Span) -> Span:
+    """Removes icons. An unmapped character in a number may be its decimal point, so that one leaves a mark."""
+    if span.text.isprintable():
+        return span
+    mark = REPLACEMENT_CHARACTER if any(map(str.isdigit, span.text)) else ""
+    characters = (character for character in span.text if unicodedata.category(character) != FORMAT_CATEGORY)
+    return span._replace(text="".join(character if character.isprintable() else mark for character in characters))
 
 
 def _remove_watermarks(spans: list[Span]) -> list[Span]:
