@@ -15,12 +15,16 @@ import { MIN_TARGET_SIZE, spacing } from '@/theme/metrics';
 
 import { getMarkerHref } from './markerHref';
 
+function summarizeNames(names: string[]): string {
+  return names.length > 2 ? `${names[0]} and ${names.length - 1} other results` : formatList(names);
+}
+
 /** One dated line for each report with urgent results that have not been measured again. */
 export function EarlierWarnings({ markers }: { markers: AssessedMarker[] }): ReactNode {
   const markerByReportId = new Map(markers.map((marker) => [marker.reportId, marker]));
   return [...markerByReportId].map(([reportId, marker]) => {
     const names = markers.filter((other) => other.reportId === reportId).map(getMarkerName);
-    const text = `${formatList(names)} needed a doctor on ${formatShortDate(marker.reportDate)}. Not measured since.`;
+    const text = `${summarizeNames(names)} needed a doctor on ${formatShortDate(marker.reportDate)}. Not measured since.`;
     return (
       <Fragment key={reportId}>
         <Divider />

@@ -7,6 +7,7 @@ import { describeWarning } from '@/domain/family/warningText';
 import type { AssessedMarker } from '@/domain/lab/assessment';
 import { isUrgent } from '@/domain/lab/attention';
 import { sortBySeverity } from '@/domain/lab/summary';
+import { useToday } from '@/hooks/useToday';
 import type { FamilyMember } from '@/storage/repositories/members';
 
 import { getMarkerHref } from './markerHref';
@@ -20,6 +21,7 @@ interface UrgencyBannerProps {
 
 /** Names the most urgent of `markers` and leads to it. Renders nothing when none has an urgency. */
 export function UrgencyBanner({ member, markers, isCompact }: UrgencyBannerProps): ReactNode {
+  const today = useToday();
   const [marker, ...otherMarkers] = sortBySeverity(markers.filter(isUrgent));
   if (!marker) return null;
   const isCritical = marker.assessment.urgency === 'critical';
@@ -28,7 +30,7 @@ export function UrgencyBanner({ member, markers, isCompact }: UrgencyBannerProps
       tone="severe"
       isStrong={isCritical}
       title={URGENCY_TITLES[isCritical ? 'critical' : 'consultation_required']}
-      message={isCompact ? undefined : describeWarning(member, marker, otherMarkers.length)}
+      message={isCompact ? undefined : describeWarning(member, marker, otherMarkers.length, today)}
       onPress={() => router.navigate(getMarkerHref(marker))}
     />
   );

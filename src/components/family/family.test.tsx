@@ -36,7 +36,7 @@ describe('Family Overview', () => {
   });
 
   test('names a severe result in a banner', async () => {
-    await renderOverview({ reports: [{ reportDate: '2026-06-01', markers: [SEVERE_GLUCOSE] }] });
+    await renderOverview({ reports: [{ reportDate: getPastDate(3), markers: [SEVERE_GLUCOSE] }] });
 
     expect(await screen.findByText('Dad’s fasting glucose is well above its range.')).toBeOnTheScreen();
   });
@@ -57,6 +57,18 @@ describe('Family Overview', () => {
     });
 
     expect(await screen.findByText(/^Fasting glucose needed a doctor on .*2026/)).toBeOnTheScreen();
+  });
+
+  test('shortens an earlier warning about many results', async () => {
+    const markers = ['alt', 'ast', 'ggt'].map((code) => ({ code, name: code, value: 200, unit: 'U/L', refHigh: 50 }));
+    await renderOverview({
+      reports: [
+        { reportDate: '2026-01-01', markers },
+        { reportDate: '2026-06-01', markers: [NORMAL_LDL] },
+      ],
+    });
+
+    expect(await screen.findByText(/^ALT and 2 other results needed a doctor/)).toBeOnTheScreen();
   });
 
   test('does not count an ungraded result as in range', async () => {

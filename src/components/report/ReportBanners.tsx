@@ -4,13 +4,14 @@ import type { ReactElement } from 'react';
 import { formatMarkerNames } from '@/domain/coach/answers/wording';
 import type { AssessedMarker } from '@/domain/lab/assessment';
 import { CRITICAL_NOTES } from '@/domain/lab/notes';
+import { sortBySeverity } from '@/domain/lab/summary';
 import type { ReportDetailData } from '@/storage/queries/reportDetail';
 
 import { URGENCY_TITLES } from '../marker/markerText';
 import { Banner } from '../ui/Banner';
 
 function describeConsultation(markers: AssessedMarker[]): string {
-  const names = formatMarkerNames(markers);
+  const names = formatMarkerNames(sortBySeverity(markers));
   const areHarmless = markers.every(({ assessment }) => assessment.isUsuallyHarmless);
   return `Ask about the ${names}${areHarmless ? ', although this is usually harmless' : ''}. Take this report with you.`;
 }

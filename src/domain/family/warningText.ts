@@ -1,14 +1,18 @@
-import { formatCount, formatPossessive } from '@/format/text';
+import { formatShortDate } from '@/format/dates';
+import { formatCount, formatPossessive, joinSentences } from '@/format/text';
 
 import { formatInlineName } from '../catalog/catalog';
+import { countDaysBetween } from '../dates';
 import type { AssessedMarker } from '../lab/assessment';
+import type { LocalDate } from '../records';
+
+// An older result is described in the past tense, with its date.
+const MAX_CURRENT_AGE_DAYS = 30;
 
 function describeFinding({ assessment }: AssessedMarker): string {
-  if (assessment.urgency === 'critical') {
-    return 'is at a critical level. If the number is right and no doctor has seen it, get medical advice now';
-  }
-  if (assessment.grade !== 'severe') return 'is at a level that a doctor should check';
-  return `is well ${assessment.direction === 'low' ? 'below' : 'above'} its range`;
+  if (assessment.urgency === 'critical') return 'at a critical level';
+  if (assessment.grade !== 'severe') return 'at a level that a doctor should check';
+  return `well ${assessment.direction === 'low' ? 'below' : 'above'} its range`;
 }
 
 /** Describes an urgent `marker` of `member`, and counts the other urgent results. */
@@ -16,9 +20,17 @@ export function describeWarning(
   member: { name: string; isOwn: boolean },
   marker: AssessedMarker,
   otherCount: number,
+  today: LocalDate,
 ): string {
   const possessive = member.isOwn ? 'Your' : formatPossessive(member.name);
-  const sentence = `${possessive} ${formatInlineName(marker)} ${describeFinding(marker)}.`;
-  if (otherCount === 0) return sentence;
-  return `${sentence} ${formatCount(otherCount, 'more result needs', 'more results need')} a doctor too.`;
+  const predicate =
+    countDaysBetween(marker.reportDate, today) <= MAX_CURRENT_AGE_DAYS
+      ? `is ${describeFinding(marker)}`
+      : `was ${describeFinding(marker)} (${formatShortDate(marker.reportDate)})`;
+  return joinSentences(
+    `${possessive} ${formatInlineName(marker)} ${predicate}.`,
+    marker.assessment.urgency === 'critical' &&
+      'If the number is right and no doctor has seen it, get medical advice now.',
+    otherCount > 0 && `${formatCount(otherCount, 'more result needs', 'more results need')} a doctor too.`,
+  );
 }

@@ -22,7 +22,7 @@ function describeTiming({ assessment, reportKind }: ExplainedMarker, warningSign
   if (urgency === 'consultation_required') {
     return isUsuallyHarmless
       ? 'This is far enough from the range to show a doctor promptly, even though it is usually harmless.'
-      : `See a doctor promptly: if none has seen this result, call today and ask how soon to come. Go sooner with ${warningSigns}.`;
+      : `See a doctor promptly. If no doctor has seen this result yet, call today and ask how soon to come. Go sooner with ${warningSigns}.`;
   }
   if (grade === 'mild' || isUsuallyHarmless) return `Mention it at the next visit. Go sooner with ${warningSigns}.`;
   if (grade === 'moderate') return `Book a visit in the next few weeks. Go sooner with ${warningSigns}.`;

@@ -1,4 +1,4 @@
-import { groupByGrade, summarizeMarkers } from '@/domain/lab/summary';
+import { groupByGrade, sortBySeverity, summarizeMarkers } from '@/domain/lab/summary';
 import { buildAssessedMarker } from '@test/markers';
 
 const normalMarker = buildAssessedMarker({ value: 5, refHigh: 10 });
@@ -23,4 +23,24 @@ test('groups severe first and lists ungraded results with the normal ones', () =
     { grade: 'severe', markers: [severeMarker] },
     { grade: 'normal', markers: [differingMarker, normalMarker, ungradedMarker] },
   ]);
+});
+
+describe('sortBySeverity', () => {
+  test('orders a mild result at a consultation limit before a severe result without one', () => {
+    const egfr = buildAssessedMarker({ code: 'egfr', value: 57, unit: 'mL/min/1.73m²' });
+
+    expect(sortBySeverity([severeMarker, egfr])).toEqual([egfr, severeMarker]);
+  });
+
+  test('orders a usually harmless result after another of the same grade', () => {
+    const highHdl = buildAssessedMarker({ code: 'hdl', value: 3, unit: 'mmol/L', refHigh: 2, sortIndex: 0 });
+
+    expect(sortBySeverity([highHdl, severeMarker])).toEqual([severeMarker, highHdl]);
+  });
+
+  test('orders the later of two equally serious results first', () => {
+    const laterMarker = buildAssessedMarker({ value: 20, refHigh: 10, reportDate: '2026-12-01' });
+
+    expect(sortBySeverity([severeMarker, laterMarker])).toEqual([laterMarker, severeMarker]);
+  });
 });

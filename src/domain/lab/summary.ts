@@ -1,5 +1,6 @@
 import type { AssessedMarker } from '@/domain/lab/assessment';
 import { GRADES, type Grade } from '@/domain/lab/grade';
+import { compareByDate } from '@/domain/lab/history';
 import { getHighestUrgency, type Urgency } from '@/domain/lab/urgency';
 
 export interface MarkerSummary {
@@ -37,13 +38,20 @@ function getListedGrade(marker: AssessedMarker): Grade {
   return marker.assessment.grade ?? 'normal';
 }
 
-/** Orders by urgency, then grade, then unexpected text results, then position in the report. */
+function hasReachedLimit({ assessment }: AssessedMarker): boolean {
+  return assessment.limitDirection !== null;
+}
+
+/** Orders the most serious first. A clinical limit outranks the grade, which measures only distance from the range. */
 export function sortBySeverity<Item extends AssessedMarker>(markers: Item[]): Item[] {
   return [...markers].sort(
     (first, second) =>
       URGENCY_RANKS[second.assessment.urgency] - URGENCY_RANKS[first.assessment.urgency] ||
+      Number(hasReachedLimit(second)) - Number(hasReachedLimit(first)) ||
       GRADES.indexOf(getListedGrade(second)) - GRADES.indexOf(getListedGrade(first)) ||
       Number(second.assessment.differsFromExpected) - Number(first.assessment.differsFromExpected) ||
+      Number(first.assessment.isUsuallyHarmless) - Number(second.assessment.isUsuallyHarmless) ||
+      compareByDate(second, first) ||
       first.sortIndex - second.sortIndex,
   );
 }
