@@ -7,6 +7,10 @@ test.each([
   [{ value: 0.4, comparator: '<', unit: 'mg/L' }, '<0.4 mg/L'],
   [{ value: 6.4, unit: '%' }, '6.4%'],
   [{ value: 245, unit: '10⁹/L' }, '245 × 10⁹/L'],
+  [{ value: 4.86, unit: '10^12/L' }, '4.86 × 10¹²/L'],
+  [{ value: 250, unit: 'X 10^3 / µL' }, '250 × 10³/µL'],
+  [{ value: 88, unit: 'mL/min/1.73m2' }, '88 mL/min/1.73m²'],
+  [{ value: 1.8, unit: 'Ratio' }, '1.8'],
   [{ textValue: 'Negative' }, 'Negative'],
 ])('formatMeasurement formats %j as %s', (fields, expectedText) => {
   expect(formatMeasurement(buildAssessedMarker(fields))).toBe(expectedText);

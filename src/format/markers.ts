@@ -3,6 +3,8 @@ import type { Marker } from '@/domain/records';
 
 import { formatFixed, formatNumber } from './numbers';
 
+const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
+
 /** Formats a result as it was printed: "7.0", "<0.4" or "Negative". */
 export function formatMarkerValue(
   marker: Pick<Marker, 'value' | 'fractionDigitCount' | 'comparator' | 'textValue'>,
@@ -11,9 +13,18 @@ export function formatMarkerValue(
   return `${marker.comparator ?? ''}${formatFixed(marker.value, marker.fractionDigitCount)}`;
 }
 
-/** Puts a multiplication sign before a unit that starts with a digit, which would otherwise run into the value. */
+function convertToSuperscript(digits: string): string {
+  return digits.replace(/\d/g, (digit) => SUPERSCRIPT_DIGITS.charAt(Number(digit)));
+}
+
+/** Typesets a printed unit for display after a value: "X 10^3 / µL" becomes "× 10³/µL", and "Ratio" is omitted. */
 export function formatUnit(unit: string): string {
-  return /^\d/.test(unit) ? `× ${unit}` : unit;
+  if (/^(ratio|index|ph)$/i.test(unit)) return '';
+  return unit
+    .replace(/\s*\/\s*/g, '/')
+    .replace(/\^(\d+)/g, (_match, digits: string) => convertToSuperscript(digits))
+    .replace(/m2$/, 'm²')
+    .replace(/^[x×*]?\s*(?=\d)/i, '× ');
 }
 
 /** Formats `marker` in the unit of `target`, where it equals `value`. Keeps at least two significant digits. */
