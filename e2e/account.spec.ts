@@ -1,15 +1,13 @@
 import { expect, type Page } from '@playwright/test';
 
-import { createSignedInStorage, readInviteCode, signIn, signInFromSettings } from './support/account';
+import { createSignedInStorage, createInviteCode, signIn, signInFromSettings } from './support/account';
 import { pickDate, pressButton, test } from './support/device';
 import { createEmailAddress } from './support/email';
 import { API_URL } from './support/environment';
-import { createLogs, createOwner } from './support/familySeeds';
+import { createLogs, createOwner, DAD } from './support/familySeeds';
 import { listNotifications } from './support/notifications';
 import { chooseExistingData, completeOnboarding } from './support/onboarding';
 import { createAccount } from './sync/client';
-
-const DAD = { name: 'Dad', birthDate: '1958-02-01', sex: 'm', relation: 'parent' } as const;
 
 function getScoredCard(page: Page, name: string) {
   return page.getByRole('button', { name: new RegExp(`^${name},.*Vitality Score \\d`) });
@@ -128,7 +126,7 @@ test.describe('a linked relative', () => {
     const { page: organizer } = await openDevice({ seeds: [createOwner(), DAD], storage });
     await pressButton(organizer, /^Dad,/);
     await pressButton(organizer, /^Invite to Labkin/);
-    const code = await readInviteCode(organizer);
+    const code = await createInviteCode(organizer);
 
     const { page: relative } = await openDevice();
     await chooseExistingData(relative, 'Sign in');

@@ -1,9 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 
+import { getPastDate } from '@test/dates';
 import { createSampleFamily } from '../dev/samples/sampleFamily';
 import { exportBackup } from './support/backup';
 import { pickDate, pressButton, test, type Device } from './support/device';
-import { createHighRiskParent, createLogs, createOwner, getPastDate } from './support/familySeeds';
+import { createHighRiskParent, createLogs, createOwner } from './support/familySeeds';
 import { completeOnboarding } from './support/onboarding';
 
 function getCard(page: Page, name: string) {

@@ -1,15 +1,14 @@
 import { expect } from '@playwright/test';
 
+import { OWNER } from '@test/database';
 import type { MemberSeed } from '../dev/samples/seed';
 import { pressButton, test } from './support/device';
+import { DAD } from './support/familySeeds';
 
 // Every other test runs with reduced motion.
 test.use({ reducedMotion: 'no-preference' });
 
-const seeds: MemberSeed[] = [
-  { name: 'Maya', birthDate: '1988-05-14', sex: 'f', relation: 'self' },
-  { name: 'Dad', birthDate: '1958-06-01', sex: 'm', relation: 'parent' },
-];
+const seeds: MemberSeed[] = [OWNER, DAD];
 
 test('the ring counts up to its score', async ({ openDevice }) => {
   const { page } = await openDevice();

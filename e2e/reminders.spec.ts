@@ -1,14 +1,13 @@
 import { expect, type Page } from '@playwright/test';
 
+import { OWNER } from '@test/database';
 import type { MemberSeed } from '../dev/samples/seed';
 import { pressButton, readSharedText, test } from './support/device';
+import { DAD } from './support/familySeeds';
 import { listNotifications, tapNotification } from './support/notifications';
 
 const DAD_ID = '7b0f3c52-3a0c-4c53-9d57-5f1f6d0a8a11';
-const seeds: MemberSeed[] = [
-  { name: 'Maya', birthDate: '1988-05-14', sex: 'f', relation: 'self' },
-  { id: DAD_ID, name: 'Dad', birthDate: '1958-06-01', sex: 'm', relation: 'parent' },
-];
+const seeds: MemberSeed[] = [OWNER, { id: DAD_ID, ...DAD }];
 
 async function waitForSingleNotification(page: Page) {
   await expect.poll(() => listNotifications(page)).toHaveLength(1);

@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { createReportHistory } from '../dev/samples/resultSeeds';
 import {
   CONVENTIONAL_LABORATORY,
-  createHomeReading,
+  createReadingReport,
   createLabReport,
   SI_LABORATORY,
 } from '../dev/samples/sampleReports';
@@ -31,6 +31,11 @@ test('a result opens with its explanation and its history across units, offline'
   const sheet = await openSheet(page, /^Fasting glucose, 7.0 mmol\/L, Severe/);
   await expect(sheet.getByText('Diet and lifestyle')).toBeVisible();
   await expect(sheet.getByLabel(/history, 2 results.*5\.8 mmol\/L on 14 May 2025/)).toBeVisible();
+});
+
+test('an earlier value in the history opens its report, offline', async ({ openDevice }) => {
+  const { page } = await openDevice({ url: REPORT_URL, seeds, isOnline: false });
+  await openSheet(page, /^Fasting glucose/);
 
   await pressButton(page, /^104 mg\/dL/);
   await expect(page.getByRole('heading', { name: '14 May 2025' })).toBeVisible();
@@ -104,29 +109,51 @@ test('Results mounts the last of 100 results only when it is scrolled near', asy
     .toBe(1);
 });
 
-test('a home reading typed as 148/92 warns at once and reaches the dashboard', async ({ openDevice }) => {
+test('a home reading typed as 148/92 warns before it is saved', async ({ openDevice }) => {
   const { page } = await openDevice({ url: DASHBOARD_URL, seeds: createFamilyWithParent(), isOnline: false });
   await pressButton(page, /^Blood pressure/);
   await page.getByRole('textbox', { name: 'Systolic' }).pressSequentially('148/92');
-  await expect(page.getByText(/^148\/92 is at a level that a doctor should check/)).toBeVisible();
 
+  await expect(page.getByText(/^148\/92 is at a level that a doctor should check/)).toBeVisible();
+});
+
+test('a new home reading reaches the dashboard', async ({ openDevice }) => {
+  const { page } = await openDevice({ url: DASHBOARD_URL, seeds: createFamilyWithParent(), isOnline: false });
+  await pressButton(page, /^Blood pressure/);
+
+  await page.getByRole('textbox', { name: 'Systolic' }).pressSequentially('148/92');
   await pressButton(page, 'Save reading');
   await expect(page.getByRole('button', { name: /^Edit 148 over 92, Today/ })).toBeVisible();
   await pressButton(page, 'Back');
   await expect(page.getByRole('button', { name: /^Blood pressure, 148\/92/ })).toBeVisible();
 });
 
-test('a home reading can be corrected and then deleted', async ({ openDevice }) => {
-  const reports = [createHomeReading('2025-12-14', 184, 82, 70)];
-  const { page } = await openDevice({
+test.describe('a saved home reading', () => {
+  const options = {
     url: `${DASHBOARD_URL}/blood-pressure`,
-    seeds: createFamilyWithParent({ reports }),
-  });
-  const sheet = await openSheet(page, /^Edit 184 over 82/);
-  await sheet.getByRole('textbox', { name: 'Systolic' }).fill('124');
-  for (const name of ['Save changes', /^Edit 124 over 82/, 'Delete reading', 'Delete']) await pressButton(page, name);
+    seeds: createFamilyWithParent({ reports: [createReadingReport('2025-12-14', 184, 82, 70)] }),
+  };
 
-  await expect(page.getByText('No readings yet')).toBeVisible();
+  test('can be corrected', async ({ openDevice }) => {
+    const { page } = await openDevice(options);
+    const sheet = await openSheet(page, /^Edit 184 over 82/);
+
+    await sheet.getByRole('textbox', { name: 'Systolic' }).fill('124');
+    await pressButton(page, 'Save changes');
+    await openSheet(page, /^Edit 124 over 82/);
+
+    await expect(sheet.getByRole('textbox', { name: 'Systolic' })).toHaveValue('124');
+  });
+
+  test('can be deleted', async ({ openDevice }) => {
+    const { page } = await openDevice(options);
+    await openSheet(page, /^Edit 184 over 82/);
+
+    await pressButton(page, 'Delete reading');
+    await pressButton(page, 'Delete');
+
+    await expect(page.getByText('No readings yet')).toBeVisible();
+  });
 });
 
 test('the summary prints on one page, with the questions as typed', async ({ openDevice }) => {

@@ -1,16 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 
+import { OWNER } from '@test/database';
 import { pressButton, test, type Device } from './support/device';
+import { DAD } from './support/familySeeds';
 import { buildReportPdf, MISPRINTED_PDF } from './support/reportFiles';
-import {
-  addResult,
-  chooseReportDate,
-  fillRowFields,
-  readFiles,
-  REPORT_OWNER,
-  SCAN_OPTIONS,
-  waitForReview,
-} from './support/scan';
+import { addResult, chooseReportDate, fillRowFields, scanFiles, SCAN_OPTIONS, waitForReview } from './support/scan';
 
 /** Waits until Family Overview, under the open screens, lists the stored draft; then restarts and opens that draft. */
 async function resumeAfterRestart({ page, restartApp }: Device, draftName: RegExp) {
@@ -47,7 +41,7 @@ test('acceptance check 12: a misread value is saved as edited, with the grade of
   openDevice,
 }) => {
   const { page } = await openDevice(SCAN_OPTIONS);
-  await readFiles(page, MISPRINTED_PDF);
+  await scanFiles(page, MISPRINTED_PDF);
   const valueField = page.getByRole('textbox', { name: 'Value of Potassium' });
   await expect(valueField).toHaveValue('42');
 
@@ -62,7 +56,7 @@ test('a correction survives a restart', async ({ openDevice }) => {
   const device = await openDevice({ ...SCAN_OPTIONS, url: '/' });
   const { page } = device;
   await pressButton(page, 'Scan');
-  await readFiles(page, MISPRINTED_PDF);
+  await scanFiles(page, MISPRINTED_PDF);
   await page.getByRole('textbox', { name: 'Value of Potassium' }).fill('4,3');
   await chooseReportDate(page, '2025-05-05');
 
@@ -76,7 +70,7 @@ test('an edit of a saved report survives a restart, and regrades the report when
   const device = await openDevice({ ...SCAN_OPTIONS, url: '/' });
   const { page } = device;
   await pressButton(page, 'Scan');
-  await readFiles(page, buildReportPdf());
+  await scanFiles(page, buildReportPdf());
   await pressButton(page, 'Confirm 3 results');
   await expect(page.getByRole('heading', { name: '14 December 2025' })).toBeVisible();
   await pressButton(page, 'Report options');
@@ -91,17 +85,16 @@ test('an edit of a saved report survives a restart, and regrades the report when
 });
 
 test('a report with ranges for both sexes gets the range of its member', async ({ openDevice }) => {
-  const father = { name: 'Dad', birthDate: '1958-02-03', sex: 'm', relation: 'parent' } as const;
-  const { page } = await openDevice({ ...SCAN_OPTIONS, seeds: [REPORT_OWNER, father] });
+  const { page } = await openDevice({ ...SCAN_OPTIONS, seeds: [OWNER, DAD] });
   await page.getByRole('radio', { name: 'Dad' }).click();
-  await readFiles(page, buildReportPdf({ rows: ['Uric Acid|6.5||mg/dL|M: 3.4-7.0 F: 2.4-5.7'] }));
+  await scanFiles(page, buildReportPdf({ rows: ['Uric Acid|6.5||mg/dL|M: 3.4-7.0 F: 2.4-5.7'] }));
 
   await expect(page.getByRole('button', { name: /^Edit Uric acid, 6\.5 mg\/dL, 3\.4 – 7/ })).toBeVisible();
 });
 
 test('a date that can be read in two ways is asked before saving', async ({ openDevice }) => {
   const { page } = await openDevice(SCAN_OPTIONS);
-  await readFiles(page, buildReportPdf({ printedDate: '03/04/2025' }));
+  await scanFiles(page, buildReportPdf({ printedDate: '03/04/2025' }));
   await pressButton(page, 'Confirm 3 results');
   await expect(page.getByText('Choose the date of the test.')).toBeVisible();
 
@@ -113,19 +106,19 @@ test('a date that can be read in two ways is asked before saving', async ({ open
 test('importing the same report twice asks first', async ({ openDevice }) => {
   const file = buildReportPdf();
   const { page } = await openDevice(SCAN_OPTIONS);
-  await readFiles(page, file);
+  await scanFiles(page, file);
   await pressButton(page, 'Confirm 3 results');
   await expect(page.getByRole('heading', { name: '14 December 2025' })).toBeVisible();
 
   await page.goto('/scan');
-  await readFiles(page, file);
+  await scanFiles(page, file);
   await pressButton(page, 'Confirm 3 results');
   await expect(page.getByText('Maya’s report of 14 December 2025 has the same results.')).toBeVisible();
 });
 
 test('a page can be magnified and dragged', async ({ openDevice }) => {
   const { page } = await openDevice(SCAN_OPTIONS);
-  await readFiles(page, MISPRINTED_PDF);
+  await scanFiles(page, MISPRINTED_PDF);
   await waitForReview(page);
   await pressButton(page, 'View pages');
   const viewport = page.getByRole('img', { name: 'Page 1 of 1' });

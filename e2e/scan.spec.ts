@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 
+import { OWNER } from '@test/database';
 import { pressButton, test } from './support/device';
 import {
   buildReportPdf,
@@ -10,12 +11,12 @@ import {
   SAMPLE_PDF,
   SAMPLE_PHOTO,
 } from './support/reportFiles';
-import { addFiles, EXTRACTION_TIMEOUT_MS, readFiles, REPORT_OWNER, SCAN_OPTIONS, waitForReview } from './support/scan';
+import { addFiles, EXTRACTION_TIMEOUT_MS, scanFiles, SCAN_OPTIONS, waitForReview } from './support/scan';
 
 test('acceptance check 6: with the camera denied, Scan offers the photo library and a settings link', async ({
   openDevice,
 }) => {
-  const { page } = await openDevice({ seeds: [REPORT_OWNER], storage: { 'preview.cameraPermission': 'denied' } });
+  const { page } = await openDevice({ seeds: [OWNER], storage: { 'preview.cameraPermission': 'denied' } });
   await pressButton(page, 'Scan');
 
   await expect(page.getByRole('button', { name: 'Open settings' })).toBeVisible();
@@ -24,9 +25,9 @@ test('acceptance check 6: with the camera denied, Scan offers the photo library 
 });
 
 test('a PDF becomes a graded report with its date and its page', async ({ openDevice }) => {
-  const { page } = await openDevice({ seeds: [REPORT_OWNER] });
+  const { page } = await openDevice({ seeds: [OWNER] });
   await pressButton(page, 'Scan');
-  await readFiles(page, SAMPLE_PDF);
+  await scanFiles(page, SAMPLE_PDF);
   await pressButton(page, 'Allow sending pages');
   await pressButton(page, 'Confirm 24 results');
 
@@ -39,7 +40,7 @@ test('a PDF becomes a graded report with its date and its page', async ({ openDe
 
 test('a photo from the camera is read', async ({ openDevice }) => {
   const { page } = await openDevice(SCAN_OPTIONS);
-  await readFiles(page, SAMPLE_PHOTO, 'Take photo');
+  await scanFiles(page, SAMPLE_PHOTO, 'Take photo');
   await waitForReview(page);
 
   await expect(page.getByRole('button', { name: /^Edit Fasting glucose, 6\.3 mmol\/L, 3\.9 – 6\.1/ })).toBeVisible();
@@ -48,7 +49,7 @@ test('a photo from the camera is read', async ({ openDevice }) => {
 
 test('a report scanned offline is read after reconnecting', async ({ openDevice }) => {
   const { page, setOnline } = await openDevice({ ...SCAN_OPTIONS, isOnline: false });
-  await readFiles(page, SAMPLE_PDF);
+  await scanFiles(page, SAMPLE_PDF);
   await expect(page.getByText('Waiting for a connection')).toBeVisible();
 
   await setOnline(true);
@@ -57,7 +58,7 @@ test('a report scanned offline is read after reconnecting', async ({ openDevice 
 
 test('a queued report survives a restart', async ({ openDevice }) => {
   const { page, setOnline, restartApp } = await openDevice({ ...SCAN_OPTIONS, isOnline: false });
-  await readFiles(page, SAMPLE_PDF);
+  await scanFiles(page, SAMPLE_PDF);
   await expect(page.getByText('Waiting for a connection')).toBeVisible();
 
   await restartApp();
@@ -95,7 +96,7 @@ test.describe('bad input', () => {
   test('a truncated PDF is named, and the other pages are read', async ({ openDevice }) => {
     const { page } = await openDevice(SCAN_OPTIONS);
     await addFiles(page, MISPRINTED_PDF);
-    await readFiles(page, createPdfFile(readFileSync(SAMPLE_PDF).subarray(0, 300)));
+    await scanFiles(page, createPdfFile(readFileSync(SAMPLE_PDF).subarray(0, 300)));
 
     await expect(page.getByText('Page 2 (results.pdf) couldn’t be read')).toBeVisible();
     await expect(page.getByText('The file is damaged or incomplete')).toBeVisible();
@@ -106,7 +107,7 @@ test.describe('bad input', () => {
     openDevice,
   }) => {
     const { page } = await openDevice(SCAN_OPTIONS);
-    await readFiles(page, buildReportPdf({ password: 'secret' }));
+    await scanFiles(page, buildReportPdf({ password: 'secret' }));
 
     await expect(page.getByText('The PDF is protected by a password')).toBeVisible();
     await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
@@ -115,7 +116,7 @@ test.describe('bad input', () => {
 
   test('an encrypted PDF that opens without a password is read', async ({ openDevice }) => {
     const { page } = await openDevice(SCAN_OPTIONS);
-    await readFiles(page, buildReportPdf({ password: '' }));
+    await scanFiles(page, buildReportPdf({ password: '' }));
 
     await expect(page.getByRole('button', { name: 'Confirm 3 results' })).toBeVisible();
   });
@@ -123,7 +124,7 @@ test.describe('bad input', () => {
   test('an 11-page PDF fails with that cause, and the other pages can be read without it', async ({ openDevice }) => {
     const { page } = await openDevice(SCAN_OPTIONS);
     await addFiles(page, MISPRINTED_PDF);
-    await readFiles(page, buildReportPdf({ pageCount: 11 }));
+    await scanFiles(page, buildReportPdf({ pageCount: 11 }));
     await expect(page.getByText('A report can have up to 10 pages')).toBeVisible();
 
     await pressButton(page, 'Change pages');
@@ -135,7 +136,7 @@ test.describe('bad input', () => {
 
   test('a photo without results fails with that cause', async ({ openDevice }) => {
     const { page } = await openDevice(SCAN_OPTIONS);
-    await readFiles(page, LANDSCAPE_PHOTO);
+    await scanFiles(page, LANDSCAPE_PHOTO);
 
     await expect(page.getByText('No text was found')).toBeVisible({ timeout: EXTRACTION_TIMEOUT_MS });
   });
@@ -143,7 +144,7 @@ test.describe('bad input', () => {
   test('an unreadable second page of three is named, and the other two are read', async ({ openDevice }) => {
     const lastPage = buildReportPdf({ rows: ['Ferritin|56||ug/L|15 - 150', 'TSH|2.15||mIU/L|0.40 - 4.00'] });
     const { page } = await openDevice(SCAN_OPTIONS);
-    await readFiles(page, [buildReportPdf(), LANDSCAPE_PHOTO, lastPage]);
+    await scanFiles(page, [buildReportPdf(), LANDSCAPE_PHOTO, lastPage]);
     await waitForReview(page);
 
     await expect(page.getByText('Page 2 couldn’t be read')).toBeVisible();

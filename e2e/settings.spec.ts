@@ -1,10 +1,11 @@
 import { expect } from '@playwright/test';
 
+import { OWNER } from '@test/database';
 import type { MemberSeed } from '../dev/samples/seed';
 import { pressButton, test } from './support/device';
 import { completeOnboarding } from './support/onboarding';
 
-const seeds: MemberSeed[] = [{ name: 'Maya', birthDate: '1988-05-14', sex: 'f', relation: 'self' }];
+const seeds: MemberSeed[] = [OWNER];
 
 test('a preference survives a restart', async ({ openDevice }) => {
   const { page, restartApp } = await openDevice({ seeds, url: '/settings/appearance' });

@@ -4,9 +4,8 @@ import type { Person } from '@/domain/coach/person';
 import type { Database } from '@/storage/database';
 import { loadQuestionContext } from '@/storage/queries/coach';
 import { listMembers } from '@/storage/repositories/members';
-
-export const TODAY = '2027-01-09';
-export const METRIC_UNITS = { weightUnit: 'kg', volumeUnit: 'ml', heightUnit: 'cm' } as const;
+import { TODAY } from './dates';
+import { METRIC_UNITS } from './habits';
 
 /** Builds a family member whose id is their name. */
 export function buildPerson(

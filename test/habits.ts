@@ -1,10 +1,11 @@
-import { shiftDate, toLocalDate } from '@/domain/dates';
+import { shiftDate } from '@/domain/dates';
 import type { BodyUnits } from '@/domain/habits/bodyUnits';
 import type { HabitLog, HabitValues } from '@/domain/habits/habit';
 import type { Member } from '@/domain/records';
+import { TODAY } from './dates';
 
-export const TODAY = '2027-01-09';
-export const ADULT_GOALS = { sleep: 7.5, water: 2000, steps: 8000 };
+/** The day offsets of the seven dates that end with `TODAY`. */
+export const FULL_WEEK = [0, 1, 2, 3, 4, 5, 6];
 export const METRIC_UNITS: BodyUnits = { weightUnit: 'kg', volumeUnit: 'ml', heightUnit: 'cm' };
 export const IMPERIAL_UNITS: BodyUnits = { weightUnit: 'lb', volumeUnit: 'floz', heightUnit: 'ftin' };
 
@@ -34,9 +35,4 @@ export function buildMember(fields: Partial<Member> = {}): Member {
     createdAt: 0,
     ...fields,
   };
-}
-
-/** Returns the date `dayOffset` days before the system date. */
-export function getPastDate(dayOffset: number) {
-  return shiftDate(toLocalDate(new Date()), -dayOffset);
 }

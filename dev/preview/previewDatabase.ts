@@ -9,14 +9,14 @@ import { createSampleFamily } from '../samples/sampleFamily';
 import { seedMembers, type MemberSeed } from '../samples/seed';
 
 /** A test passes its data in local storage; a developer opens the preview at `/?sample`. */
-function takeSeed(): MemberSeed[] | null {
+function consumeSeed(): MemberSeed[] | null {
   const json = localStorage.getItem('preview.seed');
   localStorage.removeItem('preview.seed');
   if (json) return JSON.parse(json) as MemberSeed[];
   return new URLSearchParams(location.search).has('sample') ? createSampleFamily(toLocalDate(new Date())) : null;
 }
 
-const seed = takeSeed();
+const seed = consumeSeed();
 
 export async function openPreviewDatabase(): Promise<Database> {
   if (localStorage.getItem('preview.databaseFailure')) throw new Error('preview.databaseFailure is set');

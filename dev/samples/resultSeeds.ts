@@ -5,7 +5,7 @@ import { shiftDate } from '@/domain/dates';
 import type { LocalDate } from '@/domain/records';
 import type { NewMarker } from '@/storage/repositories/reports';
 
-import { createHomeReading } from './sampleReports';
+import { createReadingReport } from './sampleReports';
 import type { ReportSeed } from './seed';
 
 const REPORT_INTERVAL_DAY_COUNT = 60;
@@ -54,6 +54,11 @@ export function createReportHistory(lastDate: LocalDate, reportCount: number, ma
 export function createReadingHistory(lastDate: LocalDate, dayCount: number): ReportSeed[] {
   return Array.from({ length: dayCount }, (_, index) => {
     const offset = Math.round(9 * Math.sin(0.2 * index - 1) + 5 * Math.sin(1.9 * index));
-    return createHomeReading(shiftDate(lastDate, -index), 127 + offset, 80 + Math.round(offset / 2), 68 + (index % 7));
+    return createReadingReport(
+      shiftDate(lastDate, -index),
+      127 + offset,
+      80 + Math.round(offset / 2),
+      68 + (index % 7),
+    );
   });
 }

@@ -4,7 +4,7 @@ import { parseLocalDate, shiftDate, toLocalDate } from '@/domain/dates';
 import type { LocalDate } from '@/domain/records';
 
 import { createSampleLogs } from './sampleLogs';
-import { CONVENTIONAL_LABORATORY, createHomeReading, createLabReport, SI_LABORATORY } from './sampleReports';
+import { CONVENTIONAL_LABORATORY, createReadingReport, createLabReport, SI_LABORATORY } from './sampleReports';
 import type { MemberSeed } from './seed';
 
 function getBirthDate(today: LocalDate, ageYears: number, daysSinceBirthday: number): LocalDate {
@@ -81,11 +81,11 @@ function createDad(today: LocalDate): MemberSeed {
         sodium: 140, potassium: 4.2, alt: 33, ast: 27, alp: 78, albumin: 42, crp: 2.5, hemoglobin: 146, wbc: 6.8,
         platelets: 245, mcv: 91, rdw_cv: 14.1, lymphocytes_pct: 27, tsh: 2.1, ferritin: 126,
       }, [{ code: 'urine_protein', name: 'Urine protein', textValue: 'Negative', expectedText: 'Negative' }]),
-      createHomeReading(shiftDate(today, -61), 131, 84, 74),
-      createHomeReading(shiftDate(today, -40), 127, 82, 71),
-      createHomeReading(shiftDate(today, -26), 124, 79, 72),
-      createHomeReading(shiftDate(today, -12), 121, 78, 68),
-      createHomeReading(shiftDate(today, -5), 118, 76, 69),
+      createReadingReport(shiftDate(today, -61), 131, 84, 74),
+      createReadingReport(shiftDate(today, -40), 127, 82, 71),
+      createReadingReport(shiftDate(today, -26), 124, 79, 72),
+      createReadingReport(shiftDate(today, -12), 121, 78, 68),
+      createReadingReport(shiftDate(today, -5), 118, 76, 69),
     ],
   };
 }
@@ -117,7 +117,7 @@ function createMum(today: LocalDate): MemberSeed {
         glucose_fasting: 5.2, hba1c: 5.5, ldl: 3.5, hdl: 1.6, triglycerides: 1.2, creatinine: 70, egfr: 82, alt: 21,
         alp: 88, albumin: 43, hemoglobin: 133, wbc: 5.4, mcv: 92, tsh: 2.6, vitamin_d: 38,
       }),
-      createHomeReading(shiftDate(today, -9), 116, 74, 66),
+      createReadingReport(shiftDate(today, -9), 116, 74, 66),
     ],
   };
 }

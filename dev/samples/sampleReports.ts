@@ -1,3 +1,4 @@
+import { createReadingMarkers } from '@/domain/bloodPressure/reading';
 import type { LocalDate } from '@/domain/records';
 import type { NewMarker } from '@/storage/repositories/reports';
 
@@ -66,16 +67,12 @@ export function createLabReport<Code extends string>(
   return { reportDate, markers: [...numericMarkers, ...textMarkers] };
 }
 
-export function createHomeReading(
+export function createReadingReport(
   reportDate: LocalDate,
   systolic: number,
   diastolic: number,
   pulse: number,
 ): ReportSeed {
-  const markers = [
-    { code: 'systolic_bp', name: 'Systolic blood pressure', value: systolic, unit: 'mmHg' },
-    { code: 'diastolic_bp', name: 'Diastolic blood pressure', value: diastolic, unit: 'mmHg' },
-    { code: 'pulse', name: 'Pulse', value: pulse, unit: 'bpm' },
-  ];
+  const markers = createReadingMarkers({ date: reportDate, systolic, diastolic, pulse });
   return { kind: 'home_reading', reportDate, markers };
 }

@@ -5,23 +5,17 @@ import { deleteRecords } from '@/storage/records/changes';
 import { runSync } from '@/sync/runSync';
 import { readRows } from '@test/records';
 
-import { createSignedInStorage, readInviteCode, requestCode } from '../support/account';
+import { createSignedInStorage, createInviteCode, requestCode } from '../support/account';
 import { chooseBackup } from '../support/backup';
-import { captureScreen } from '../support/capture';
+import { captureScreen, captureWhenVisible } from '../support/capture';
 import { pressButton, test } from '../support/device';
 import { createEmailAddress } from '../support/email';
 import { API_URL } from '../support/environment';
-import { createLogs, createOwner } from '../support/familySeeds';
+import { createLogs, createOwner, DAD } from '../support/familySeeds';
 import { chooseExistingData } from '../support/onboarding';
 import { createAccount, createSyncClient } from '../sync/client';
 
-const DAD = { name: 'Dad', birthDate: '1958-02-01', sex: 'm', relation: 'parent', color: 'blue' } as const;
 const CORS_HEADERS = { 'Access-Control-Allow-Origin': '*', 'Access-Control-Expose-Headers': 'Retry-After' };
-
-async function captureState(page: Page, name: string, text: string | RegExp) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, name);
-}
 
 function failRequests(page: Page, path: string, status: number, code: string) {
   const headers = { ...CORS_HEADERS, 'Retry-After': '900' };
@@ -35,29 +29,29 @@ async function enterCode(page: Page, code: string) {
 test('sign-in', async ({ openDevice }) => {
   const { page } = await openDevice();
   await chooseExistingData(page, 'Sign in');
-  await captureState(page, 'sign-in', 'Back up and sync');
+  await captureWhenVisible(page, 'sign-in', 'Back up and sync');
 
   await page.getByRole('textbox', { name: 'Email' }).fill('maya@example.com');
   await page.route(`${API_URL}/auth/code`, () => {});
   await pressButton(page, 'Email me a code');
-  await captureState(page, 'sign-in-timeout', 'taking too long');
+  await captureWhenVisible(page, 'sign-in-timeout', 'taking too long');
   await failRequests(page, '/auth/code', 429, 'rate_limited');
   await pressButton(page, 'Email me a code');
-  await captureState(page, 'sign-in-rate-limited', 'too many tries');
+  await captureWhenVisible(page, 'sign-in-rate-limited', 'too many tries');
 
   await page.unrouteAll();
   const code = await requestCode(page, createEmailAddress());
   await enterCode(page, code === '111111' ? '222222' : '111111');
-  await captureState(page, 'sign-in-wrong-code', 'That code isn’t right');
+  await captureWhenVisible(page, 'sign-in-wrong-code', 'That code isn’t right');
   await failRequests(page, '/auth/verify', 401, 'code_expired');
   await enterCode(page, '333333');
-  await captureState(page, 'sign-in-expired-code', 'has expired');
+  await captureWhenVisible(page, 'sign-in-expired-code', 'has expired');
   await enterCode(page, code.slice(0, 3));
-  await captureState(page, 'sign-in-code', 'Check your email');
+  await captureWhenVisible(page, 'sign-in-code', 'Check your email');
 
   await page.unrouteAll();
   await enterCode(page, code);
-  await captureState(page, 'account-empty', 'Your account is empty');
+  await captureWhenVisible(page, 'account-empty', 'Your account is empty');
 });
 
 test('sync status', async ({ openDevice }) => {
@@ -80,38 +74,38 @@ test('sync status', async ({ openDevice }) => {
   await captureScreen(page, 'account-downloading');
 
   releaseDownload();
-  await captureState(page, 'account-same-person', 'Are these the same person?');
+  await captureWhenVisible(page, 'account-same-person', 'Are these the same person?');
   await page.getByRole('radio', { name: 'Two people' }).click();
   await setOnline(false);
   await pressButton(page, 'Continue syncing');
-  await captureState(page, 'account-offline', 'Offline');
+  await captureWhenVisible(page, 'account-offline', 'Offline');
   await pressButton(page, 'Delete account');
-  await captureState(page, 'account-delete-offline', 'You’re offline');
+  await captureWhenVisible(page, 'account-delete-offline', 'You’re offline');
   await pressButton(page, 'Back');
 
   await failRequests(page, '/sync', 503, 'service_unavailable');
   await setOnline(true);
-  await captureState(page, 'account-failed', 'Sync failed');
+  await captureWhenVisible(page, 'account-failed', 'Sync failed');
   await page.route(`${API_URL}/sync`, (route) =>
     route.continue({ postData: route.request().postData()?.replace('"Sam"', '""') }),
   );
   await pressButton(page, 'Sync now');
-  await captureState(page, 'account-rejected-change', 'couldn’t sync');
+  await captureWhenVisible(page, 'account-rejected-change', 'couldn’t sync');
   await page.unrouteAll();
   await pressButton(page, 'Sync now');
-  await captureState(page, 'account-synced', 'Up to date');
+  await captureWhenVisible(page, 'account-synced', 'Up to date');
 
   await failRequests(page, '/{sync,auth/refresh}', 401, 'invalid_token');
   await pressButton(page, 'Sync now');
-  await captureState(page, 'account-signed-out', 'You’re signed out');
+  await captureWhenVisible(page, 'account-signed-out', 'You’re signed out');
   await pressButton(page, 'Back');
-  await captureState(page, 'family-sign-in-again', 'Sign in again');
+  await captureWhenVisible(page, 'family-sign-in-again', 'Sign in again');
   await page.unrouteAll();
   await pressButton(page, 'Sign in');
   await enterCode(page, await requestCode(page, createEmailAddress()));
-  await captureState(page, 'account-other-data', 'another account');
+  await captureWhenVisible(page, 'account-other-data', 'another account');
   await pressButton(page, 'Delete account');
-  await captureState(page, 'account-delete-other-data', 'stays on this phone');
+  await captureWhenVisible(page, 'account-delete-other-data', 'stays on this phone');
 });
 
 test('restored member that the account deleted', async ({ openDevice }) => {
@@ -129,7 +123,7 @@ test('restored member that the account deleted', async ({ openDevice }) => {
 
   await setOnline(true);
   await pressButton(page, 'Sync needs your answer');
-  await captureState(page, 'account-restored-deletion', 'Keep what you restored?');
+  await captureWhenVisible(page, 'account-restored-deletion', 'Keep what you restored?');
 });
 
 test('linking and nudging', async ({ openDevice }) => {
@@ -137,27 +131,27 @@ test('linking and nudging', async ({ openDevice }) => {
   const { page: organizer } = await openDevice({ seeds: [createOwner(), DAD], storage: organizerStorage });
   await pressButton(organizer, /^Dad,/);
   await pressButton(organizer, /^Invite to Labkin/);
-  await captureState(organizer, 'link-invite', 'One profile, two phones');
-  const code = await readInviteCode(organizer);
+  await captureWhenVisible(organizer, 'link-invite', 'One profile, two phones');
+  const code = await createInviteCode(organizer);
   await captureScreen(organizer, 'link-code');
 
   const seeds = [{ ...DAD, relation: 'self', logs: createLogs([1, 2]) } as const];
   const { page: relative } = await openDevice({ url: '/account/join', seeds, storage: relativeStorage });
   await relative.getByRole('textbox', { name: 'Invitation code' }).fill('AAAAA-AAAAA');
   await pressButton(relative, 'Continue');
-  await captureState(relative, 'join-wrong-code', 'This code doesn’t work');
+  await captureWhenVisible(relative, 'join-wrong-code', 'This code doesn’t work');
   await relative.getByRole('textbox', { name: 'Invitation code' }).fill(code);
   await pressButton(relative, 'Continue');
-  await captureState(relative, 'join-consent', 'Maya invited you');
+  await captureWhenVisible(relative, 'join-consent', 'Maya invited you');
   await pressButton(relative, 'Accept and share');
-  await captureState(organizer, 'link-linked', 'This profile is linked');
+  await captureWhenVisible(organizer, 'link-linked', 'This profile is linked');
 
   await organizer.goto('/');
   await pressButton(organizer, 'Nudge Dad');
-  await captureState(organizer, 'nudge-linked', 'Nudge in Labkin');
+  await captureWhenVisible(organizer, 'nudge-linked', 'Nudge in Labkin');
   await pressButton(organizer, 'Nudge in Labkin');
-  await captureState(organizer, 'nudge-delivered', 'Delivered');
-  await captureState(relative, 'nudge-received', 'A nudge from your family');
+  await captureWhenVisible(organizer, 'nudge-delivered', 'Delivered');
+  await captureWhenVisible(relative, 'nudge-received', 'A nudge from your family');
   await organizer.goto('/account/delete');
-  await captureState(organizer, 'account-delete', 'Dad keeps a copy');
+  await captureWhenVisible(organizer, 'account-delete', 'Dad keeps a copy');
 });

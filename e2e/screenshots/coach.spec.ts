@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 
+import { OWNER } from '@test/database';
 import { setAiStandIn } from '../support/aiStandIn';
 import { captureScreen } from '../support/capture';
 import {
@@ -70,7 +71,7 @@ test('coach for a member with a long name and a critical result', async ({ openD
   const { page } = await openDevice({
     url: '/coach',
     seeds: [
-      { name: 'Maya', birthDate: '1988-05-14', sex: 'f', relation: 'self' },
+      OWNER,
       { name, birthDate: '1941-02-03', sex: 'f', relation: 'other', reports: [{ reportDate: '2026-11-02', markers }] },
     ],
   });

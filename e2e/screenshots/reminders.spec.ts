@@ -1,19 +1,17 @@
 import { expect } from '@playwright/test';
 
+import { OWNER } from '@test/database';
 import type { MemberSeed } from '../../dev/samples/seed';
 import { captureScreen } from '../support/capture';
 import { pressButton, test } from '../support/device';
+import { DAD } from '../support/familySeeds';
 
 const DAD_ID = '7b0f3c52-3a0c-4c53-9d57-5f1f6d0a8a11';
 const seeds: MemberSeed[] = [
-  { name: 'Maya', birthDate: '1988-05-14', sex: 'f', relation: 'self' },
+  OWNER,
   {
     id: DAD_ID,
-    name: 'Dad',
-    birthDate: '1958-06-01',
-    sex: 'm',
-    relation: 'parent',
-    color: 'blue',
+    ...DAD,
     nextCheckupDate: '2026-12-01',
   },
   {

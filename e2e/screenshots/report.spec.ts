@@ -1,9 +1,9 @@
 import { expect } from '@playwright/test';
 
+import { getPastDate } from '@test/dates';
 import { createReportHistory, EDGE_CASE_MARKERS } from '../../dev/samples/resultSeeds';
 import { captureScreen } from '../support/capture';
 import { pressButton, test } from '../support/device';
-import { getPastDate } from '../support/familySeeds';
 import {
   closeSheet,
   createFamilyWithParent,

@@ -1,10 +1,10 @@
 import { expect } from '@playwright/test';
 
+import { getPastDate } from '@test/dates';
 import { createReadingHistory, createReportHistory, EDGE_CASE_MARKERS } from '../../dev/samples/resultSeeds';
 import { createSampleFamily } from '../../dev/samples/sampleFamily';
 import { captureScreen } from '../support/capture';
 import { pressButton, test } from '../support/device';
-import { getPastDate } from '../support/familySeeds';
 import {
   createFamilyWithParent,
   getSampleParent,

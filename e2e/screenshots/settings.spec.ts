@@ -1,10 +1,11 @@
 import { expect } from '@playwright/test';
 
+import { OWNER } from '@test/database';
 import type { MemberSeed } from '../../dev/samples/seed';
 import { captureScreen } from '../support/capture';
 import { pressButton, test } from '../support/device';
 
-const seeds: MemberSeed[] = [{ name: 'Maya', birthDate: '1988-05-14', sex: 'f', relation: 'self' }];
+const seeds: MemberSeed[] = [OWNER];
 
 test('settings', async ({ openDevice }) => {
   const { page } = await openDevice({

@@ -28,7 +28,7 @@ export function createSignedInStorage(credentials: Credentials) {
   return { 'keychain.credentials': JSON.stringify(credentials) };
 }
 
-export async function readInviteCode(page: Page) {
+export async function createInviteCode(page: Page) {
   await pressButton(page, 'Create invitation');
   return page.getByText(/^\w{5}-\w{5}$/).innerText();
 }

@@ -73,3 +73,14 @@ export async function captureScreen(page: Page, name: string, { height }: { heig
   await page.emulateMedia({ colorScheme: 'light' });
   await page.setViewportSize({ width: DEFAULT_VARIANTS[0].width, height: DEFAULT_VARIANTS[0].height });
 }
+
+/** Like `captureScreen`, but first waits for `text` to appear. */
+export async function captureWhenVisible(
+  page: Page,
+  name: string,
+  text: string | RegExp,
+  options?: { height: number },
+) {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  await captureScreen(page, name, options);
+}

@@ -1,12 +1,11 @@
+import { OWNER } from '@test/database';
+import { getPastDate } from '@test/dates';
 import type { LogSeed, MemberSeed } from '../../dev/samples/seed';
-import { shiftDate, toLocalDate } from '../../src/domain/dates';
 
-export function getPastDate(dayOffset: number) {
-  return shiftDate(toLocalDate(new Date()), -dayOffset);
-}
+export const DAD: MemberSeed = { name: 'Dad', birthDate: '1958-12-28', sex: 'm', relation: 'parent', color: 'blue' };
 
 export function createOwner(fields: Partial<MemberSeed> = {}): MemberSeed {
-  return { name: 'Maya', birthDate: '1988-05-14', sex: 'f', relation: 'self', ...fields };
+  return { ...OWNER, ...fields };
 }
 
 /** Creates one log for each offset before today. By default each meets the adult goals. */
@@ -30,11 +29,7 @@ export function createHighRiskParent(fields: Partial<MemberSeed> = {}): MemberSe
     { code: 'uric_acid', name: 'Uric acid', value: 600, unit: 'µmol/L' },
   ];
   return {
-    name: 'Dad',
-    birthDate: '1958-12-28',
-    sex: 'm',
-    relation: 'parent',
-    color: 'blue',
+    ...DAD,
     heightCm: 175,
     logs: createLogs([0, 2, 4], { sleepHours: 4, waterMl: 500, steps: 1000, weightKg: 110.3 }),
     reports: [{ reportDate: getPastDate(3), markers }],

@@ -1,9 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 
+import { getPastDate } from '@test/dates';
 import { createSampleFamily } from '../../dev/samples/sampleFamily';
 import type { MemberSeed } from '../../dev/samples/seed';
 import { pressButton, readSharedText } from './device';
-import { createOwner, getPastDate } from './familySeeds';
+import { createOwner, DAD } from './familySeeds';
 
 export const PARENT_ID = '0b9f6d0e-6c1a-4d53-9d0a-3f1f6c2a7e01';
 export const REPORT_ID = '0b9f6d0e-6c1a-4d53-9d0a-3f1f6c2a7e02';
@@ -16,11 +17,7 @@ export function getSampleParent() {
 /** Creates the owner and a parent with the id `PARENT_ID`, whose first report has the id `REPORT_ID`. */
 export function createFamilyWithParent({ reports = [], ...fields }: Partial<MemberSeed> = {}): MemberSeed[] {
   const parent: MemberSeed = {
-    name: 'Dad',
-    birthDate: '1958-12-28',
-    sex: 'm',
-    relation: 'parent',
-    color: 'blue',
+    ...DAD,
     ...fields,
     id: PARENT_ID,
     reports: reports.map((report, index) => (index === 0 ? { ...report, id: REPORT_ID } : report)),

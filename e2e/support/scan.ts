@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import type { MemberSeed } from '../../dev/samples/seed';
+import { OWNER } from '@test/database';
 import { chooseFiles, pickDate, pressButton } from './device';
 
 type Files = Parameters<typeof chooseFiles>[1];
@@ -8,17 +8,15 @@ type Files = Parameters<typeof chooseFiles>[1];
 /** As long as the app waits for an extraction. */
 export const EXTRACTION_TIMEOUT_MS = 180_000;
 
-export const REPORT_OWNER: MemberSeed = { name: 'Maya', birthDate: '1988-05-14', sex: 'f', relation: 'self' };
-
 /** Opens Scan for a single member who has agreed to uploads. */
-export const SCAN_OPTIONS = { url: '/scan', seeds: [REPORT_OWNER], preferences: { hasUploadConsent: true } };
+export const SCAN_OPTIONS = { url: '/scan', seeds: [OWNER], preferences: { hasUploadConsent: true } };
 
 export async function addFiles(page: Page, files: Files, source = 'PDF or file') {
   await chooseFiles(page, files, () => pressButton(page, source));
   await expect(page.getByText('Adding pages…')).toBeHidden();
 }
 
-export async function readFiles(page: Page, files: Files, source?: string) {
+export async function scanFiles(page: Page, files: Files, source?: string) {
   await addFiles(page, files, source);
   await pressButton(page, 'Read report');
 }

@@ -13,11 +13,11 @@ import { runSync } from '@/sync/runSync';
 import { OWNER } from '@test/database';
 import { readRows } from '@test/records';
 
+import { DAD } from '../support/familySeeds';
 import { createAccount, createSyncClient } from './client';
 import { MARKERS } from './edits';
 
 const OPTIONS = { timeoutMs: TIMEOUTS_MS.sync, authentication: 'required' } as const;
-const DAD = { name: 'Dad', birthDate: '1958-02-01', sex: 'm', relation: 'parent' };
 
 async function createUnlinkedPhones() {
   const organizer = await createSyncClient(await createAccount(), [OWNER, DAD]);

@@ -6,7 +6,7 @@ import { reportDrafts, reportPages } from '@/storage/schema/reportDrafts';
 import { mockAppState } from '@test/appState';
 import { pressControl } from '@test/controls';
 import { OWNER } from '@test/database';
-import { getPastDate } from '@test/habits';
+import { getPastDate } from '@test/dates';
 import { pickDate, renderApp } from '@test/renderApp';
 
 const DAD = { name: 'Dad', birthDate: '1958-12-28', sex: 'm', relation: 'parent' };

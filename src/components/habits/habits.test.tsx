@@ -5,7 +5,7 @@ import { updatePreferences } from '@/stores/preferences';
 import { mockAppState } from '@test/appState';
 import { pressControl } from '@test/controls';
 import { OWNER } from '@test/database';
-import { getPastDate } from '@test/habits';
+import { getPastDate } from '@test/dates';
 import { readRows } from '@test/records';
 import { renderApp } from '@test/renderApp';
 

@@ -11,7 +11,7 @@ import { renderApp } from '@test/renderApp';
 import { createReportHistory } from '../../../dev/samples/resultSeeds';
 import {
   CONVENTIONAL_LABORATORY,
-  createHomeReading,
+  createReadingReport,
   createLabReport,
   SI_LABORATORY,
 } from '../../../dev/samples/sampleReports';
@@ -145,7 +145,7 @@ describe('blood pressure at home', () => {
   });
 
   test('explains the selected measurement of the latest reading', async () => {
-    await renderReadings([createHomeReading('2025-12-14', 148, 92, 70)]);
+    await renderReadings([createReadingReport('2025-12-14', 148, 92, 70)]);
     await pressControl('Diastolic', 'radio');
     await pressControl('Explain diastolic');
 
@@ -153,7 +153,7 @@ describe('blood pressure at home', () => {
   });
 
   test('corrects a reading', async () => {
-    await renderReadings([createHomeReading('2025-12-14', 148, 92, 70)]);
+    await renderReadings([createReadingReport('2025-12-14', 148, 92, 70)]);
     await pressControl(/^Edit 148 over 92/);
     await typeText('Systolic', '118/78');
     await pressControl('Save changes');

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
-import { buildLogs, buildMember, TODAY } from '@test/habits';
+import { TODAY } from '@test/dates';
+import { buildLogs, buildMember, FULL_WEEK } from '@test/habits';
 import { buildAssessedMarker } from '@test/markers';
 
 import { shiftDate } from '../dates';
@@ -8,7 +9,6 @@ import { resolveGoals } from '../habits/goals';
 import { computeVitality } from '../habits/vitality';
 import { computeBioAge } from './bioAge';
 
-const FULL_WEEK = [0, 1, 2, 3, 4, 5, 6];
 const NORMAL_LDL = { code: 'ldl', value: 2, unit: 'mmol/L', refHigh: 3.4 };
 const SEVERE_MARKERS = [
   { code: 'systolic_bp', value: 190, unit: 'mmHg' },

@@ -1,4 +1,6 @@
-import { ADULT_GOALS, buildLogs, TODAY } from '@test/habits';
+import { ADULT_GOALS } from '@/domain/habits/goals';
+import { TODAY } from '@test/dates';
+import { buildLogs } from '@test/habits';
 
 import { computeVitality } from '../habits/vitality';
 import { computeHabitContribution } from './contributions';

@@ -1,4 +1,4 @@
-import { TODAY } from '@test/habits';
+import { TODAY } from '@test/dates';
 import { buildAssessedMarker } from '@test/markers';
 
 import { computePhenoAge } from './phenoAge';

@@ -2,9 +2,22 @@ import { CATALOG, listNames, listUnits } from '@/domain/catalog/catalog';
 import { convertValue } from '@/domain/catalog/conversion';
 import { resolveMarkerCode } from '@/domain/catalog/identity';
 
+// KDIGO rounds 30 mg/g (3.39 mg/mmol) to 3, the largest difference.
+const MAX_RELATIVE_ERROR = 0.14;
+
 function listNumbers(entry) {
   if (entry === null) return [];
   return typeof entry === 'number' ? [entry] : Object.values(entry).flatMap(listNumbers);
+}
+
+/** Returns the units whose numbers, once converted, differ from those of the first unit. */
+function listMismatchedUnits(code, entriesByUnit) {
+  const [firstUnit, ...otherUnits] = Object.keys(entriesByUnit);
+  return otherUnits.filter((unit) => {
+    const expectedValues = listNumbers(entriesByUnit[firstUnit]);
+    const convertedValues = listNumbers(entriesByUnit[unit]).map((value) => convertValue(code, value, unit, firstUnit));
+    return convertedValues.some((value, index) => Math.abs(value / expectedValues[index] - 1) > MAX_RELATIVE_ERROR);
+  });
 }
 
 test('has unique codes', () => {
@@ -30,22 +43,11 @@ test('names a source for every range and critical limit', () => {
 });
 
 test('lists ranges and limits that agree across units', () => {
-  // KDIGO rounds 30 mg/g (3.39 mg/mmol) to 3, the largest difference.
-  const maxRelativeError = 0.14;
-  const mismatches = CATALOG.flatMap(({ code, ranges = {}, criticalLimits = [], consultationLimits = [] }) =>
-    [ranges, ...[...criticalLimits, ...consultationLimits].map((limit) => limit.threshold)].flatMap((entries) => {
-      const [firstUnit, ...otherUnits] = Object.keys(entries);
-      return otherUnits
-        .filter((unit) =>
-          listNumbers(entries[unit]).some(
-            (value, index) =>
-              Math.abs(convertValue(code, value, unit, firstUnit) / listNumbers(entries[firstUnit])[index] - 1) >
-              maxRelativeError,
-          ),
-        )
-        .map((unit) => ({ code, unit }));
-    }),
-  );
+  const mismatches = CATALOG.flatMap(({ code, ranges = {}, criticalLimits = [], consultationLimits = [] }) => {
+    const thresholds = [...criticalLimits, ...consultationLimits].map((limit) => limit.threshold);
+    const units = [ranges, ...thresholds].flatMap((entriesByUnit) => listMismatchedUnits(code, entriesByUnit));
+    return units.map((unit) => ({ code, unit }));
+  });
 
   expect(mismatches).toEqual([]);
 });

@@ -1,12 +1,10 @@
-import { buildPerson, loadContext, TODAY } from '@test/coach';
+import { loadContext } from '@test/coach';
 import { createTestDatabase } from '@test/database';
-import { buildAssessedMarker } from '@test/markers';
+import { TODAY } from '@test/dates';
 
 import { createSampleFamily } from '../../../dev/samples/sampleFamily';
-import { trackMarkers } from '../lab/tracking';
 import { buildCoachRequest } from './coachRequest';
 import { summarizeRequest } from './contextSummary';
-import { buildExplainRequest } from './explainRequest';
 
 let database;
 
@@ -56,19 +54,4 @@ test('summarizes the request for the context chip', async () => {
     'With range, grade, date and previous value',
     '7-day sleep, water, steps, trend and goals',
   ]);
-});
-
-test('removes the patient’s name from a misread row', () => {
-  const member = buildPerson('Raj Patel', 'parent', 'm');
-  const marker = buildAssessedMarker({ name: 'Patient RAJ PATEL', textValue: 'Patel', unit: 'Raj' });
-
-  expect(JSON.stringify(buildExplainRequest(marker, member, [member]))).not.toMatch(/raj|patel/i);
-});
-
-test('keeps both rows of a code that one report repeats', () => {
-  const rows = [5, 15].map((value) =>
-    buildAssessedMarker({ code: 'glucose_random', value, refLow: 3.9, refHigh: 7.8 }),
-  );
-
-  expect(trackMarkers(rows).map(({ value }) => value)).toEqual([15, 5]);
 });

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
-import { buildMember, IMPERIAL_UNITS, METRIC_UNITS, TODAY } from '@test/habits';
+import { TODAY } from '@test/dates';
+import { buildMember, IMPERIAL_UNITS, METRIC_UNITS } from '@test/habits';
 
 import { createMemberFormSchema, createMemberFormValues, suggestColor } from './memberForm';
 

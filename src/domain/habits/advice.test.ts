@@ -1,10 +1,10 @@
-import { ADULT_GOALS, buildLogs, IMPERIAL_UNITS, METRIC_UNITS, TODAY } from '@test/habits';
+import { TODAY } from '@test/dates';
+import { buildLogs, FULL_WEEK, IMPERIAL_UNITS, METRIC_UNITS } from '@test/habits';
 import { buildAssessedMarker } from '@test/markers';
 
 import { composeAdvice } from './advice';
+import { ADULT_GOALS } from './goals';
 import { computeVitality } from './vitality';
-
-const FULL_WEEK = [0, 1, 2, 3, 4, 5, 6];
 
 function getAdvice(values, { dayOffsets = FULL_WEEK, goals = ADULT_GOALS, markers = [], units = METRIC_UNITS } = {}) {
   return composeAdvice(computeVitality(buildLogs(dayOffsets, values), goals, TODAY), markers, units);

@@ -1,4 +1,5 @@
-import { buildMember, TODAY } from '@test/habits';
+import { TODAY } from '@test/dates';
+import { buildMember } from '@test/habits';
 
 import { getDefaultGoals, resolveGoals } from './goals';
 

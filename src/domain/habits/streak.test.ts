@@ -1,4 +1,5 @@
-import { buildLogs, TODAY } from '@test/habits';
+import { TODAY } from '@test/dates';
+import { buildLogs } from '@test/habits';
 
 import { countStreakDays } from './streak';
 

@@ -1,6 +1,7 @@
-import { ADULT_GOALS, buildLogs, TODAY } from '@test/habits';
+import { TODAY } from '@test/dates';
+import { buildLogs, FULL_WEEK } from '@test/habits';
 
-import { getDefaultGoals } from './goals';
+import { ADULT_GOALS, getDefaultGoals } from './goals';
 import { computeVitality } from './vitality';
 
 function computeScore(logs, goals = ADULT_GOALS) {
@@ -10,7 +11,7 @@ function computeScore(logs, goals = ADULT_GOALS) {
 test.each([
   [[0], 85],
   [[0, 1], 89],
-  [[0, 1, 2, 3, 4, 5, 6], 100],
+  [FULL_WEEK, 100],
 ])('scores on-target logs at day offsets %j as %i', (dayOffsets, expected) => {
   expect(computeScore(buildLogs(dayOffsets))).toBe(expected);
 });
@@ -53,7 +54,7 @@ test('rounds the sum and not the parts', () => {
 });
 
 test('scales the other parts to 100 when a goal is off', () => {
-  const logs = buildLogs([0, 1, 2, 3, 4, 5, 6], { steps: 0 });
+  const logs = buildLogs(FULL_WEEK, { steps: 0 });
 
   expect(computeScore(logs, { ...ADULT_GOALS, steps: null })).toBe(100);
 });

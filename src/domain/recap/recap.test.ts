@@ -1,8 +1,7 @@
-import { buildLogs, buildMember, TODAY } from '@test/habits';
+import { TODAY } from '@test/dates';
+import { buildLogs, buildMember, FULL_WEEK } from '@test/habits';
 
 import { computeRecap } from './recap';
-
-const FULL_WEEK = [0, 1, 2, 3, 4, 5, 6];
 
 function computeFamilyRecap(logsByName) {
   const inputs = Object.entries(logsByName).map(([name, logs]) => ({

@@ -1,6 +1,5 @@
+import { TODAY } from '@test/dates';
 import { describeCheckupTiming, isCheckupDue } from './checkup';
-
-const TODAY = '2027-01-09';
 
 test.each([
   [null, false],

@@ -1,7 +1,7 @@
+import { TODAY } from '@test/dates';
 import { shiftDate } from '../dates';
 import { DAILY_HORIZON_DAY_COUNT, MAX_NOTIFICATION_COUNT, planNotifications } from './notificationPlan';
 
-const TODAY = '2027-01-09';
 const maya = { id: 'maya', name: 'Maya', nextCheckupDate: null, isLoggedToday: false };
 const dad = { ...maya, id: 'dad', name: 'Dad' };
 

@@ -1,5 +1,6 @@
 import { createTestDatabase, OWNER } from '@test/database';
-import { buildLogs, TODAY } from '@test/habits';
+import { TODAY } from '@test/dates';
+import { buildLogs } from '@test/habits';
 
 import { loadFamilyStatus } from './memberStatus';
 

@@ -1,5 +1,6 @@
 import { createTestDatabase, OWNER } from '@test/database';
 
+import { TODAY } from '@test/dates';
 import { createReadingHistory, createReportHistory } from '../../../dev/samples/resultSeeds';
 import { CONVENTIONAL_LABORATORY, createLabReport, SI_LABORATORY } from '../../../dev/samples/sampleReports';
 import { getOwnMember } from '../repositories/members';
@@ -8,7 +9,6 @@ import { loadReportDetail } from './reportDetail';
 import { loadTrends } from './results';
 
 const REPORT_ID = '0b9f6d0e-6c1a-4d53-9d0a-3f1f6c2a7e02';
-const TODAY = '2027-01-09';
 const OPEN_REPORT = { ...createLabReport('2020-06-01', SI_LABORATORY, { glucose_fasting: 6.3 }), id: REPORT_ID };
 
 async function runQuery(reports, query, otherMembers = []) {

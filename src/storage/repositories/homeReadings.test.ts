@@ -36,13 +36,18 @@ test('a reading counts towards urgency without replacing the latest report', asy
   });
 });
 
-test('a reading is among the trends but not in the report list', async () => {
+test('a reading is among the trends', async () => {
   const { database, member } = await storeReading();
+
   const markers = await database.read((session) => loadTrends(session, member));
-  const reportItems = await database.read((session) => listReportItems(session, member.id));
 
   expect(markers.map(({ code }) => code).sort()).toEqual(['diastolic_bp', 'pulse', 'sodium', 'systolic_bp']);
-  expect(reportItems).toHaveLength(1);
+});
+
+test('a reading is not in the report list', async () => {
+  const { database, member } = await storeReading();
+
+  expect(await database.read((session) => listReportItems(session, member.id))).toHaveLength(1);
 });
 
 test('a correction keeps the marker ids', async () => {

@@ -1,12 +1,12 @@
 import { createTestDatabase, OWNER } from '@test/database';
 
+import { TODAY } from '@test/dates';
 import { loadMemberStatus } from '../queries/memberStatus';
 import { loadReportCapture } from '../queries/reportCapture';
 import { loadTrends } from '../queries/results';
 import { listReportMarkers } from './markers';
 import { getOwnMember } from './members';
 
-const TODAY = '2027-01-09';
 const REPORT_ID = '0b9f6d0e-6c1a-4d53-9d0a-3f1f6c2a7e03';
 const HBA1C_IN_TWO_UNITS = [buildMarker('hba1c', '7.2', '%'), buildMarker('hba1c', '55', 'mmol/mol')];
 const LATER_REPORT = { reportDate: TODAY, markers: [buildMarker('tsh', '2', 'mIU/L')] };

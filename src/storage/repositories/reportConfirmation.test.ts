@@ -3,12 +3,11 @@ import { buildSavedRows } from '@/domain/review/savedRows';
 import { createTestDatabase, OWNER } from '@test/database';
 import { buildTypedRow } from '@test/review';
 
+import { DRAFT_KEY } from '@test/scanContext';
 import { deleteRecords, updateRecord } from '../records/changes';
 import { selectRows } from '../records/rows';
 import { saveNewReport, saveReportEdits } from './reportConfirmation';
 import { getReport } from './reports';
-
-const KEY = { reportId: '7d1c1b0e-51a8-4c57-9a36-0c6f4e1f7a11', memberId: '0b6f0f5e-2d0c-4a43-8b0a-6a1d2b7c9e22' };
 
 const MARKERS = [
   { code: 'glucose_fasting', name: 'Glucose', value: 7.2, unit: 'mmol/L', refLow: 3.9, refHigh: 6.1 },
@@ -16,8 +15,8 @@ const MARKERS = [
 ];
 
 async function startEditing() {
-  const reports = [{ id: KEY.reportId, reportDate: '2026-04-03', acknowledgedAt: 1000, markers: MARKERS }];
-  const database = await createTestDatabase([{ ...OWNER, id: KEY.memberId, reports }]);
+  const reports = [{ id: DRAFT_KEY.reportId, reportDate: '2026-04-03', acknowledgedAt: 1000, markers: MARKERS }];
+  const database = await createTestDatabase([{ ...OWNER, id: DRAFT_KEY.memberId, reports }]);
   const listMarkers = async () =>
     (await database.read((session) => selectRows(session, 'marker'))).sort(
       (first, second) => first.sortIndex - second.sortIndex,
@@ -28,16 +27,16 @@ async function startEditing() {
     glucose,
     hdl,
     listMarkers,
-    getSavedReport: () => database.read((session) => getReport(session, KEY.reportId)),
+    getSavedReport: () => database.read((session) => getReport(session, DRAFT_KEY.reportId)),
     saveEdits: (rows: ReviewRow[], reportDate: string | null = null) =>
-      database.write((transaction) => saveReportEdits(transaction, KEY, reportDate, rows)),
+      database.write((transaction) => saveReportEdits(transaction, DRAFT_KEY, reportDate, rows)),
   };
 }
 
 test('confirming a new report twice saves its markers once', async () => {
-  const database = await createTestDatabase([{ ...OWNER, id: KEY.memberId }]);
+  const database = await createTestDatabase([{ ...OWNER, id: DRAFT_KEY.memberId }]);
   const saveReport = () =>
-    database.write((transaction) => saveNewReport(transaction, KEY, '2026-04-03', [buildTypedRow({})]));
+    database.write((transaction) => saveNewReport(transaction, DRAFT_KEY, '2026-04-03', [buildTypedRow({})]));
   await Promise.all([saveReport(), saveReport()]);
   expect(await database.read((session) => selectRows(session, 'marker'))).toHaveLength(1);
 });
@@ -98,7 +97,7 @@ describe('while another phone edits the same report', () => {
   test('its change of the date survives', async () => {
     const { database, glucose, hdl, saveEdits, getSavedReport } = await startEditing();
     await database.write((transaction) =>
-      updateRecord(transaction, 'report', KEY.reportId, { reportDate: '2026-03-04' }),
+      updateRecord(transaction, 'report', DRAFT_KEY.reportId, { reportDate: '2026-03-04' }),
     );
     await saveEdits([updateFields(glucose, { value: '5.2' }), hdl]);
     expect(await getSavedReport()).toMatchObject({ reportDate: '2026-03-04' });

@@ -1,12 +1,13 @@
-import { getLocalAnswer, loadContext, METRIC_UNITS, TODAY } from '@test/coach';
+import { getLocalAnswer, loadContext } from '@test/coach';
 import { createTestDatabase } from '@test/database';
 import * as fc from 'fast-check';
 
+import { TODAY } from '@test/dates';
+import { METRIC_UNITS } from '@test/habits';
 import { createSampleFamily } from '../../../../dev/samples/sampleFamily';
 import { CATALOG } from '../../catalog/catalog';
 import { SAFETY_LINE } from '../messageText';
 import { suggestQuestions } from '../suggestions';
-import { findTopic } from '../topic';
 import { answerFromData } from './answerFromData';
 
 const BEYOND_TEXT = 'That question is beyond me';
@@ -198,27 +199,10 @@ test('does not rule out a visit while an earlier urgent result keeps its banner'
   expect(await getLocalAnswer(familyDatabase, 'Walker', 'Should he see a doctor?')).toContain('promptly');
 });
 
-test('recognizes every catalog marker by its display name', () => {
-  const missedNames = CATALOG.filter(
-    ({ code, name }) => code !== 'bmi' && !findTopic([`What does his ${name} mean?`], []).codes.includes(code),
-  );
-
-  expect(missedNames.map(({ name }) => name)).toEqual([]);
-});
-
 test('does not take a digit in a marker’s name for a typed value', async () => {
   for (const { name } of CATALOG.filter((definition) => /\d/.test(definition.name))) {
     expect(await getLocalAnswer(database, 'Dad', `What does his ${name} mean?`)).not.toContain('have not checked');
   }
-});
-
-test.each([
-  [['How is his LDL?', 'Why is it high?'], ['ldl']],
-  [['How is his LDL?', 'why?', 'Will this improve?'], ['ldl']],
-  [['How is his LDL?', 'What changed since the last report?'], []],
-  [['How is his LDL?', 'Is it raining?'], []],
-])('carries the subject of %j over as %j', (questions, expectedCodes) => {
-  expect(findTopic(questions, []).codes).toEqual(expectedCodes);
 });
 
 test('gives any mix of words a complete answer that ends with the safety line', async () => {
