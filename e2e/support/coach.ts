@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { createSampleFamily } from '../../dev/samples/sampleFamily';
-import { toLocalDate } from '../../src/domain/dates';
+import { toLocalDate } from '@/domain/dates';
 import { setAiStandIn } from './aiStandIn';
 import { pressButton, type Device } from './device';
 

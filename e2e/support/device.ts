@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
 import type { MemberSeed } from '../../dev/samples/seed';
-import type { Preferences } from '../../src/stores/preferences';
+import type { Preferences } from '@/stores/preferences';
 import { API_URL } from './environment';
 
 interface DeviceOptions {

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import type { LocalNotification } from '../../src/platform/notifications';
+import type { LocalNotification } from '@/platform/notifications';
 
 /** Returns the notifications that the app has scheduled or shown. */
 export function listNotifications(page: Page): Promise<LocalNotification[]> {

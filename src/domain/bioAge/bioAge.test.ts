@@ -4,9 +4,9 @@ import { TODAY } from '@test/dates';
 import { buildLogs, buildMember, FULL_WEEK } from '@test/habits';
 import { buildAssessedMarker } from '@test/markers';
 
-import { shiftDate } from '../dates';
-import { resolveGoals } from '../habits/goals';
-import { computeVitality } from '../habits/vitality';
+import { shiftDate } from '@/domain/dates';
+import { resolveGoals } from '@/domain/habits/goals';
+import { computeVitality } from '@/domain/habits/vitality';
 import { computeBioAge } from './bioAge';
 
 const NORMAL_LDL = { code: 'ldl', value: 2, unit: 'mmol/L', refHigh: 3.4 };

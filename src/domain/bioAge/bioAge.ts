@@ -1,10 +1,10 @@
 import { computeSum, roundToDecimals } from '@/domain/arithmetic';
 import { BLOOD_PRESSURE_CODES } from '@/domain/catalog/catalog';
-import { computeExactAge } from '../dates';
-import type { Goals } from '../habits/goals';
-import type { Vitality } from '../habits/vitality';
-import { ADULT_AGE_YEARS, type AssessedMarker } from '../lab/assessment';
-import type { LocalDate, Member } from '../records';
+import { computeExactAge } from '@/domain/dates';
+import type { Goals } from '@/domain/habits/goals';
+import type { Vitality } from '@/domain/habits/vitality';
+import { ADULT_AGE_YEARS, type AssessedMarker } from '@/domain/lab/assessment';
+import type { LocalDate, Member } from '@/domain/records';
 import {
   computeBmiContribution,
   computeGlucoseContribution,

@@ -2,7 +2,7 @@ import { ADULT_GOALS } from '@/domain/habits/goals';
 import { TODAY } from '@test/dates';
 import { buildLogs } from '@test/habits';
 
-import { computeVitality } from '../habits/vitality';
+import { computeVitality } from '@/domain/habits/vitality';
 import { computeHabitContribution } from './contributions';
 
 test('rounds a habit’s reduction of exactly 0.05 years to 0.1', () => {

@@ -1,11 +1,11 @@
 import { roundToDecimals } from '@/domain/arithmetic';
-import { getMarkerName } from '../catalog/catalog';
-import { HABIT_LABELS } from '../habits/habit';
-import type { Vitality, VitalityPartName } from '../habits/vitality';
-import type { AssessedMarker } from '../lab/assessment';
-import type { Grade } from '../lab/grade';
-import { compareByDate } from '../lab/history';
-import type { LocalDate } from '../records';
+import { getMarkerName } from '@/domain/catalog/catalog';
+import { HABIT_LABELS } from '@/domain/habits/habit';
+import type { Vitality, VitalityPartName } from '@/domain/habits/vitality';
+import type { AssessedMarker } from '@/domain/lab/assessment';
+import type { Grade } from '@/domain/lab/grade';
+import { compareByDate } from '@/domain/lab/history';
+import type { LocalDate } from '@/domain/records';
 
 export const MIN_LOGGED_DAY_COUNT = 3;
 export const MAX_CONTRIBUTION_YEARS = 3;

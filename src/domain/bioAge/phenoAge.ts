@@ -1,9 +1,9 @@
 import { computeSum } from '@/domain/arithmetic';
-import { convertValue } from '../catalog/conversion';
-import { getEffectiveUnit } from '../catalog/effectiveUnit';
-import { computeExactAge } from '../dates';
-import type { DatedMarker } from '../lab/assessment';
-import type { LocalDate } from '../records';
+import { convertValue } from '@/domain/catalog/conversion';
+import { getEffectiveUnit } from '@/domain/catalog/effectiveUnit';
+import { computeExactAge } from '@/domain/dates';
+import type { DatedMarker } from '@/domain/lab/assessment';
+import type { LocalDate } from '@/domain/records';
 
 export const MIN_PHENO_AGE_YEARS = 20;
 

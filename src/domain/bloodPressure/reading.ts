@@ -1,8 +1,8 @@
 import { computeMean } from '@/domain/arithmetic';
-import { getMarkerName } from '../catalog/catalog';
-import { getWindowStart } from '../dates';
-import { assessMarker, type AssessedMarker } from '../lab/assessment';
-import { BLANK_MEASUREMENT, type LocalDate, type Marker, type Member, type Report } from '../records';
+import { getMarkerName } from '@/domain/catalog/catalog';
+import { getWindowStart } from '@/domain/dates';
+import { assessMarker, type AssessedMarker } from '@/domain/lab/assessment';
+import { BLANK_MEASUREMENT, type LocalDate, type Marker, type Member, type Report } from '@/domain/records';
 
 export const READING_FIELDS = {
   systolic: { code: 'systolic_bp', label: 'Systolic', unit: 'mmHg', min: 50, max: 300 },

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { parseInteger } from '@/domain/numberParsing';
-import type { LocalDate } from '../records';
+import type { LocalDate } from '@/domain/records';
 import { READING_FIELD_NAMES, READING_FIELDS, type ReadingField, type ReadingValues } from './reading';
 
 export type ReadingTexts = Record<ReadingField, string>;

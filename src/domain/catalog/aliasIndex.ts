@@ -1,8 +1,8 @@
-import { CATALOG, listNames } from '@/domain/catalog/catalog';
-import type { MarkerDefinition } from '@/domain/catalog/definition';
-import { detectSpecimen, removeUrineWords } from '@/domain/catalog/specimen';
-import { isOneEditApart, splitNameWords, stemWord } from '@/domain/catalog/tokens';
-import { IGNORED_CHINESE_PATTERN, IGNORED_WORDS, SYNONYMS } from '@/domain/catalog/vocabulary';
+import { CATALOG, listNames } from './catalog';
+import type { MarkerDefinition } from './definition';
+import { detectSpecimen, removeUrineWords } from './specimen';
+import { isOneEditApart, splitNameWords, stemWord } from './tokens';
+import { IGNORED_CHINESE_PATTERN, IGNORED_WORDS, SYNONYMS } from './vocabulary';
 
 export interface AliasMatch {
   definition: MarkerDefinition;

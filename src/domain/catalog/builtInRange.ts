@@ -1,7 +1,7 @@
-import { findDefinition } from '@/domain/catalog/catalog';
-import { convertForComparison, selectUnitEntry } from '@/domain/catalog/conversion';
 import type { ReferenceRange } from '@/domain/lab/grade';
 import type { Sex } from '@/domain/records';
+import { findDefinition } from './catalog';
+import { convertForComparison, selectUnitEntry } from './conversion';
 
 /** Returns the catalog's adult range in `unit`, or null when it has none or `unit` cannot be converted. */
 export function findBuiltInRange(code: string, unit: string, sex: Sex): ReferenceRange | null {

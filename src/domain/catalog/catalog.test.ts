@@ -1,6 +1,6 @@
-import { CATALOG, listNames, listUnits } from '@/domain/catalog/catalog';
-import { convertValue } from '@/domain/catalog/conversion';
-import { resolveMarkerCode } from '@/domain/catalog/identity';
+import { CATALOG, listNames, listUnits } from './catalog';
+import { convertValue } from './conversion';
+import { resolveMarkerCode } from './identity';
 
 // KDIGO rounds 30 mg/g (3.39 mg/mmol) to 3, the largest difference.
 const MAX_RELATIVE_ERROR = 0.14;

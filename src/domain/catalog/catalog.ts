@@ -1,23 +1,23 @@
-import type { MarkerDefinition, MarkerFacts } from '@/domain/catalog/definition';
-import { CBC_MARKERS } from '@/domain/catalog/markers/cbc';
-import { COAGULATION_MARKERS } from '@/domain/catalog/markers/coagulation';
-import { DIFFERENTIAL_MARKERS } from '@/domain/catalog/markers/differential';
-import { ELECTROLYTES_MARKERS } from '@/domain/catalog/markers/electrolytes';
-import { ENZYMES_MARKERS } from '@/domain/catalog/markers/enzymes';
-import { GLUCOSE_MARKERS } from '@/domain/catalog/markers/glucose';
-import { HORMONES_MARKERS } from '@/domain/catalog/markers/hormones';
-import { INFLAMMATION_MARKERS } from '@/domain/catalog/markers/inflammation';
-import { IRON_MARKERS } from '@/domain/catalog/markers/iron';
-import { KIDNEY_MARKERS } from '@/domain/catalog/markers/kidney';
-import { LIPIDS_MARKERS } from '@/domain/catalog/markers/lipids';
-import { LIVER_MARKERS } from '@/domain/catalog/markers/liver';
-import { THYROID_MARKERS } from '@/domain/catalog/markers/thyroid';
-import { TUMOUR_MARKERS } from '@/domain/catalog/markers/tumourMarkers';
-import { URINE_MARKERS } from '@/domain/catalog/markers/urine';
-import { VITALS_MARKERS } from '@/domain/catalog/markers/vitals';
-import { VITAMINS_MARKERS } from '@/domain/catalog/markers/vitamins';
-import { PANELS, type Panel } from '@/domain/catalog/panels';
 import type { Marker } from '@/domain/records';
+import type { MarkerDefinition, MarkerFacts } from './definition';
+import { CBC_MARKERS } from './markers/cbc';
+import { COAGULATION_MARKERS } from './markers/coagulation';
+import { DIFFERENTIAL_MARKERS } from './markers/differential';
+import { ELECTROLYTES_MARKERS } from './markers/electrolytes';
+import { ENZYMES_MARKERS } from './markers/enzymes';
+import { GLUCOSE_MARKERS } from './markers/glucose';
+import { HORMONES_MARKERS } from './markers/hormones';
+import { INFLAMMATION_MARKERS } from './markers/inflammation';
+import { IRON_MARKERS } from './markers/iron';
+import { KIDNEY_MARKERS } from './markers/kidney';
+import { LIPIDS_MARKERS } from './markers/lipids';
+import { LIVER_MARKERS } from './markers/liver';
+import { THYROID_MARKERS } from './markers/thyroid';
+import { TUMOUR_MARKERS } from './markers/tumourMarkers';
+import { URINE_MARKERS } from './markers/urine';
+import { VITALS_MARKERS } from './markers/vitals';
+import { VITAMINS_MARKERS } from './markers/vitamins';
+import { PANELS, type Panel } from './panels';
 
 const FACTS_BY_PANEL: Record<Panel, MarkerFacts[]> = {
   vitals: VITALS_MARKERS,

@@ -1,4 +1,4 @@
-import { convertValue } from '@/domain/catalog/conversion';
+import { convertValue } from './conversion';
 
 test.each([
   '10^9/L',

@@ -1,7 +1,7 @@
 import { roundToSignificantDigits } from '@/domain/arithmetic';
-import { findDefinition } from '@/domain/catalog/catalog';
-import type { UnitConversion } from '@/domain/catalog/definition';
-import { EXACT_DIGIT_COUNT, listScaleFactors, normalizeUnit } from '@/domain/catalog/units';
+import { findDefinition } from './catalog';
+import type { UnitConversion } from './definition';
+import { EXACT_DIGIT_COUNT, listScaleFactors, normalizeUnit } from './units';
 
 // A unit further than this from every unit listed for the marker is a misreading (pmol for µmol) or another test
 // (albumin in mg/L is a urine test), and converting it would produce a wrong number.

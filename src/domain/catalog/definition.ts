@@ -1,5 +1,5 @@
-import type { Panel } from '@/domain/catalog/panels';
 import type { Sex } from '@/domain/records';
+import type { Panel } from './panels';
 
 type Language = 'en' | 'de' | 'fr' | 'es' | 'it' | 'zh';
 type Bounds = [low: number | null, high: number | null];

@@ -1,7 +1,7 @@
-import { findBuiltInRange } from '@/domain/catalog/builtInRange';
-import { getMarkerPanel } from '@/domain/catalog/catalog';
 import type { ReferenceRange } from '@/domain/lab/grade';
 import type { Marker } from '@/domain/records';
+import { findBuiltInRange } from './builtInRange';
+import { getMarkerPanel } from './catalog';
 
 /** No laboratory's range, for any age, is separated from the usual one by this factor. */
 const CONTRADICTING_GAP_FACTOR = 3;

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { resolveMarkerCode } from '@/domain/catalog/identity';
+import { resolveMarkerCode } from './identity';
 import { markerSchema } from '@/domain/records';
 
 describe('names', () => {

@@ -1,13 +1,13 @@
-import { listUnits } from '@/domain/catalog/catalog';
-import { convertValue, isPlausibleScaleFactor } from '@/domain/catalog/conversion';
-import type { MarkerDefinition } from '@/domain/catalog/definition';
-import { computeBoundFactor } from '@/domain/catalog/effectiveUnit';
-import { matchName } from '@/domain/catalog/nameMatching';
-import { detectSectionSpecimen, detectSpecimen, removeUrineWords, type Specimen } from '@/domain/catalog/specimen';
-import { foldText, splitNameWords, stemWord } from '@/domain/catalog/tokens';
-import { listScaleFactors, parseUnit } from '@/domain/catalog/units';
 import { classifyTextResult } from '@/domain/lab/textResult';
 import { findCriticalDirection } from '@/domain/lab/urgency';
+import { listUnits } from './catalog';
+import { convertValue, isPlausibleScaleFactor } from './conversion';
+import type { MarkerDefinition } from './definition';
+import { computeBoundFactor } from './effectiveUnit';
+import { matchName } from './nameMatching';
+import { detectSectionSpecimen, detectSpecimen, removeUrineWords, type Specimen } from './specimen';
+import { foldText, splitNameWords, stemWord } from './tokens';
+import { listScaleFactors, parseUnit } from './units';
 
 export interface PrintedRow {
   name: string;

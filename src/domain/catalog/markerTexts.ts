@@ -1,21 +1,21 @@
-import type { MarkerText } from '@/domain/catalog/definition';
-import { CBC_TEXTS } from '@/domain/catalog/texts/cbc';
-import { COAGULATION_TEXTS } from '@/domain/catalog/texts/coagulation';
-import { DIFFERENTIAL_TEXTS } from '@/domain/catalog/texts/differential';
-import { ELECTROLYTES_TEXTS } from '@/domain/catalog/texts/electrolytes';
-import { ENZYMES_TEXTS } from '@/domain/catalog/texts/enzymes';
-import { GLUCOSE_TEXTS } from '@/domain/catalog/texts/glucose';
-import { HORMONES_TEXTS } from '@/domain/catalog/texts/hormones';
-import { INFLAMMATION_TEXTS } from '@/domain/catalog/texts/inflammation';
-import { IRON_TEXTS } from '@/domain/catalog/texts/iron';
-import { KIDNEY_TEXTS } from '@/domain/catalog/texts/kidney';
-import { LIPIDS_TEXTS } from '@/domain/catalog/texts/lipids';
-import { LIVER_TEXTS } from '@/domain/catalog/texts/liver';
-import { THYROID_TEXTS } from '@/domain/catalog/texts/thyroid';
-import { TUMOUR_TEXTS } from '@/domain/catalog/texts/tumourMarkers';
-import { URINE_TEXTS } from '@/domain/catalog/texts/urine';
-import { VITALS_TEXTS } from '@/domain/catalog/texts/vitals';
-import { VITAMINS_TEXTS } from '@/domain/catalog/texts/vitamins';
+import type { MarkerText } from './definition';
+import { CBC_TEXTS } from './texts/cbc';
+import { COAGULATION_TEXTS } from './texts/coagulation';
+import { DIFFERENTIAL_TEXTS } from './texts/differential';
+import { ELECTROLYTES_TEXTS } from './texts/electrolytes';
+import { ENZYMES_TEXTS } from './texts/enzymes';
+import { GLUCOSE_TEXTS } from './texts/glucose';
+import { HORMONES_TEXTS } from './texts/hormones';
+import { INFLAMMATION_TEXTS } from './texts/inflammation';
+import { IRON_TEXTS } from './texts/iron';
+import { KIDNEY_TEXTS } from './texts/kidney';
+import { LIPIDS_TEXTS } from './texts/lipids';
+import { LIVER_TEXTS } from './texts/liver';
+import { THYROID_TEXTS } from './texts/thyroid';
+import { TUMOUR_TEXTS } from './texts/tumourMarkers';
+import { URINE_TEXTS } from './texts/urine';
+import { VITALS_TEXTS } from './texts/vitals';
+import { VITAMINS_TEXTS } from './texts/vitamins';
 
 const TEXTS_BY_CODE = new Map(
   Object.entries({

@@ -1,4 +1,4 @@
-import { findMentions } from '@/domain/catalog/mentions';
+import { findMentions } from './mentions';
 
 test.each([
   ['Is Dad’s blood pressure okay?', ['systolic_bp', 'diastolic_bp']],

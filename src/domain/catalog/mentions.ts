@@ -1,6 +1,6 @@
-import { BLOOD_PRESSURE_CODES, CATALOG, listNames } from '@/domain/catalog/catalog';
-import { PANELS, type Panel } from '@/domain/catalog/panels';
-import { splitWords, stemWord } from '@/domain/catalog/tokens';
+import { BLOOD_PRESSURE_CODES, CATALOG, listNames } from './catalog';
+import { PANELS, type Panel } from './panels';
+import { splitWords, stemWord } from './tokens';
 
 export interface Mentions {
   codes: string[];

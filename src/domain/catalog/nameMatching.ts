@@ -1,7 +1,7 @@
-import { findAliases, hasSignificantTerm, parseTerms, type AliasMatch } from '@/domain/catalog/aliasIndex';
-import { foldText } from '@/domain/catalog/tokens';
-import { IGNORED_PHRASE_PATTERN, QUALIFIER_PATTERN } from '@/domain/catalog/vocabulary';
 import { joinPatterns } from '@/domain/patterns';
+import { findAliases, hasSignificantTerm, parseTerms, type AliasMatch } from './aliasIndex';
+import { foldText } from './tokens';
+import { IGNORED_PHRASE_PATTERN, QUALIFIER_PATTERN } from './vocabulary';
 
 export interface NameMatch {
   aliases: AliasMatch[];

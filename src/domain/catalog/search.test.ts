@@ -1,4 +1,4 @@
-import { matchesQuery, searchCatalog } from '@/domain/catalog/search';
+import { matchesQuery, searchCatalog } from './search';
 
 test.each([
   ['sgpt', 'alt'],

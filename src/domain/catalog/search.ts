@@ -1,8 +1,8 @@
-import { CATALOG, getMarkerPanel, listNames } from '@/domain/catalog/catalog';
-import type { MarkerDefinition } from '@/domain/catalog/definition';
-import { PANEL_LABELS } from '@/domain/catalog/panels';
-import { splitWords } from '@/domain/catalog/tokens';
 import type { Marker } from '@/domain/records';
+import { CATALOG, getMarkerPanel, listNames } from './catalog';
+import type { MarkerDefinition } from './definition';
+import { PANEL_LABELS } from './panels';
+import { splitWords } from './tokens';
 
 const MATCH_SCORES = { exact: 6, prefix: 4, wordPrefixes: 2, none: 0 };
 const DISPLAY_NAME_BONUS = 1;

@@ -1,5 +1,5 @@
-import { foldText } from '@/domain/catalog/tokens';
 import { joinPatterns } from '@/domain/patterns';
+import { foldText } from './tokens';
 
 /** `blood` includes serum and plasma. */
 export type Specimen = 'blood' | 'urine' | 'stool' | 'other';

@@ -1,13 +1,13 @@
-import type { BioAge } from '../bioAge/bioAge';
-import type { DatedWeight } from '../bioAge/contributions';
-import { shiftDate } from '../dates';
-import { getHabitGoal, type Goals } from '../habits/goals';
-import { computeHabitAverage, selectLogsInWindow, type Habit, type HabitLog } from '../habits/habit';
-import { WINDOW_DAY_COUNT, type Vitality } from '../habits/vitality';
-import type { AssessedMarker } from '../lab/assessment';
-import { isFlagged } from '../lab/attention';
-import type { TrackedMarker } from '../lab/tracking';
-import type { LocalDate, Member } from '../records';
+import type { BioAge } from '@/domain/bioAge/bioAge';
+import type { DatedWeight } from '@/domain/bioAge/contributions';
+import { shiftDate } from '@/domain/dates';
+import { getHabitGoal, type Goals } from '@/domain/habits/goals';
+import { computeHabitAverage, selectLogsInWindow, type Habit, type HabitLog } from '@/domain/habits/habit';
+import { WINDOW_DAY_COUNT, type Vitality } from '@/domain/habits/vitality';
+import type { AssessedMarker } from '@/domain/lab/assessment';
+import { isFlagged } from '@/domain/lab/attention';
+import type { TrackedMarker } from '@/domain/lab/tracking';
+import type { LocalDate, Member } from '@/domain/records';
 import type { Person } from './person';
 
 /** What the coach knows about one member. Its size does not depend on the length of their history. */

@@ -1,10 +1,10 @@
 import { roundToDecimals } from '@/domain/arithmetic';
-import { countDaysBetween } from '../dates';
-import { GOAL_HABITS, HABIT_FIELDS, HABITS, type HabitValues } from '../habits/habit';
-import type { AssessedMarker } from '../lab/assessment';
-import type { ChatMessage } from '../records';
-import { isFlagged, needsAttention } from '../lab/attention';
-import { selectLatestReportMarkers, type TrackedMarker } from '../lab/tracking';
+import { countDaysBetween } from '@/domain/dates';
+import { GOAL_HABITS, HABIT_FIELDS, HABITS, type HabitValues } from '@/domain/habits/habit';
+import type { AssessedMarker } from '@/domain/lab/assessment';
+import { isFlagged, needsAttention } from '@/domain/lab/attention';
+import { selectLatestReportMarkers, type TrackedMarker } from '@/domain/lab/tracking';
+import type { ChatMessage } from '@/domain/records';
 import { computeHabitTrend, type CoachData, type HabitTrend } from './coachData';
 import {
   buildMarkerResult,

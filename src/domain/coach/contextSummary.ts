@@ -1,8 +1,8 @@
 import { formatSigned } from '@/format/numbers';
 import { formatCount, formatList } from '@/format/text';
 
-import { HABIT_FIELDS, HABITS } from '../habits/habit';
-import type { Relation } from '../records';
+import { HABIT_FIELDS, HABITS } from '@/domain/habits/habit';
+import type { Relation } from '@/domain/records';
 import type { CoachRequest } from './coachRequest';
 
 const RELATION_LABELS: Record<Relation, string> = {

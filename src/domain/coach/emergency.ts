@@ -1,4 +1,4 @@
-import { correctSpelling, splitWords } from '../catalog/tokens';
+import { correctSpelling, splitWords } from '@/domain/catalog/tokens';
 import { MEDICAL_PATTERNS, SELF_HARM_PATTERNS } from './emergencyPatterns';
 
 const MEDICAL_ADVICE = [

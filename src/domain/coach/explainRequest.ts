@@ -1,9 +1,9 @@
-import { getMarkerName } from '../catalog/catalog';
-import { computeAgeYears } from '../dates';
-import type { AssessedMarker } from '../lab/assessment';
-import type { Grade } from '../lab/grade';
-import type { Urgency } from '../lab/urgency';
-import type { LocalDate, Relation, Sex } from '../records';
+import { getMarkerName } from '@/domain/catalog/catalog';
+import { computeAgeYears } from '@/domain/dates';
+import type { AssessedMarker } from '@/domain/lab/assessment';
+import type { Grade } from '@/domain/lab/grade';
+import type { Urgency } from '@/domain/lab/urgency';
+import type { LocalDate, Relation, Sex } from '@/domain/records';
 import { getRelationToUser, type Person } from './person';
 import { createRedactor, type Redactor } from './redaction';
 

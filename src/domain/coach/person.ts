@@ -1,4 +1,4 @@
-import type { Member, Relation } from '../records';
+import type { Member, Relation } from '@/domain/records';
 
 /** A family member. `isOwn` is true for the person who holds the phone. */
 export type Person = Pick<Member, 'id' | 'name' | 'birthDate' | 'sex' | 'relation'> & { isOwn: boolean };

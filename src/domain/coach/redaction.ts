@@ -1,7 +1,7 @@
 import { format } from 'date-fns';
 
-import { parseLocalDate } from '../dates';
-import type { LocalDate, Relation } from '../records';
+import { parseLocalDate } from '@/domain/dates';
+import type { LocalDate, Relation } from '@/domain/records';
 import { findNameMatches } from './nameMatches';
 import { getRelationToUser, type Person } from './person';
 import { tokenizeText } from './tokens';

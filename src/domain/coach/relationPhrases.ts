@@ -1,4 +1,4 @@
-import type { Relation, Sex } from '../records';
+import type { Relation, Sex } from '@/domain/records';
 import { createWordSet, type Token } from './tokens';
 
 interface RelationPhrase {

@@ -1,6 +1,6 @@
+import { isCatalogWord } from '@/domain/catalog/mentions';
 import { joinPatterns } from '@/domain/patterns';
-import { isCatalogWord } from '../catalog/mentions';
-import type { Sex } from '../records';
+import type { Sex } from '@/domain/records';
 import { findNameMatches, type TokenRange } from './nameMatches';
 import { getRelationToUser, type Person } from './person';
 import { findRelationPhrase } from './relationPhrases';

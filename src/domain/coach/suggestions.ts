@@ -1,6 +1,6 @@
 import { BLOOD_PRESSURE_CODES, formatInlineName } from '@/domain/catalog/catalog';
-import { findWeakestPart } from '../habits/advice';
-import { selectLatestReportMarkers, type TrackedMarker } from '../lab/tracking';
+import { findWeakestPart } from '@/domain/habits/advice';
+import { selectLatestReportMarkers, type TrackedMarker } from '@/domain/lab/tracking';
 import { isActionable, type CoachData } from './coachData';
 
 const MAX_SUGGESTION_COUNT = 4;

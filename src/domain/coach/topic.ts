@@ -1,9 +1,9 @@
-import { BLOOD_PRESSURE_CODES, findDefinition, getMarkerPanel } from '../catalog/catalog';
-import { findMentions, isCatalogWord } from '../catalog/mentions';
-import type { Panel } from '../catalog/panels';
-import { correctSpelling, splitWords } from '../catalog/tokens';
-import { HABITS, type Habit } from '../habits/habit';
-import type { AssessedMarker } from '../lab/assessment';
+import { BLOOD_PRESSURE_CODES, findDefinition, getMarkerPanel } from '@/domain/catalog/catalog';
+import { findMentions, isCatalogWord } from '@/domain/catalog/mentions';
+import type { Panel } from '@/domain/catalog/panels';
+import { correctSpelling, splitWords } from '@/domain/catalog/tokens';
+import { HABITS, type Habit } from '@/domain/habits/habit';
+import type { AssessedMarker } from '@/domain/lab/assessment';
 import { findIntents, hasSpecificWord, type Intent } from './intents';
 import { findTypedBloodPressure } from './typedBloodPressure';
 

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { roundToDecimals } from '@/domain/arithmetic';
 import { formatForInput } from '@/format/numbers';
 
-import { DISPLAY_UNITS, type BodyUnits } from '../habits/bodyUnits';
+import { DISPLAY_UNITS, type BodyUnits } from '@/domain/habits/bodyUnits';
 import {
   convertToInputValue,
   convertToMetricValue,
@@ -12,9 +12,9 @@ import {
   parseQuantity,
   unwrapQuantity,
   type ParsedQuantity,
-} from '../habits/quantityField';
+} from '@/domain/habits/quantityField';
 import { parseInteger, parseNumber } from '@/domain/numberParsing';
-import { memberSchema } from '../records';
+import { memberSchema } from '@/domain/records';
 
 const INCHES_PER_FOOT = 12;
 

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
-import { computeAgeYears } from '../dates';
-import { getHabitUnit, type BodyUnits } from '../habits/bodyUnits';
-import { ADULT_GOALS, getDefaultGoals, type Goals } from '../habits/goals';
-import type { GoalHabit } from '../habits/habit';
-import { createQuantityField, createQuantitySchema, formatQuantityText } from '../habits/quantityField';
-import { memberSchema, type LocalDate, type Member, type MemberColor } from '../records';
+import { computeAgeYears } from '@/domain/dates';
+import { getHabitUnit, type BodyUnits } from '@/domain/habits/bodyUnits';
+import { ADULT_GOALS, getDefaultGoals, type Goals } from '@/domain/habits/goals';
+import type { GoalHabit } from '@/domain/habits/habit';
+import { createQuantityField, createQuantitySchema, formatQuantityText } from '@/domain/habits/quantityField';
+import { memberSchema, type LocalDate, type Member, type MemberColor } from '@/domain/records';
 import { createHeightSchema, formatHeightTexts, type HeightTexts } from './heightField';
 import { createProfileSchema } from './profileForm';
 

@@ -1,4 +1,4 @@
-import type { Attention } from '../lab/attention';
+import type { Attention } from '@/domain/lab/attention';
 
 function getAttentionRank({ urgency, bannerUrgency }: Attention): number {
   if (urgency === 'critical' || bannerUrgency === 'critical') return 2;

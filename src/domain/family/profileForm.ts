@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { type LocalDate, memberSchema } from '../records';
+import { type LocalDate, memberSchema } from '@/domain/records';
 
 export const MIN_BIRTH_DATE = '1900-01-01';
 

@@ -1,10 +1,10 @@
 import { formatShortDate } from '@/format/dates';
 import { formatCount, formatPossessive, joinSentences } from '@/format/text';
 
-import { formatInlineName } from '../catalog/catalog';
-import { countDaysBetween } from '../dates';
-import type { AssessedMarker } from '../lab/assessment';
-import type { LocalDate } from '../records';
+import { formatInlineName } from '@/domain/catalog/catalog';
+import { countDaysBetween } from '@/domain/dates';
+import type { AssessedMarker } from '@/domain/lab/assessment';
+import type { LocalDate } from '@/domain/records';
 
 // An older result is described in the past tense, with its date.
 const MAX_CURRENT_AGE_DAYS = 30;

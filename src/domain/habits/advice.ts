@@ -1,7 +1,7 @@
 import { isCritical } from '@/domain/lab/attention';
 import { formatCount } from '@/format/text';
 
-import type { AssessedMarker } from '../lab/assessment';
+import type { AssessedMarker } from '@/domain/lab/assessment';
 import { formatHabitNumber, formatHabitValue, type BodyUnits } from './bodyUnits';
 import type { Vitality, VitalityPart } from './vitality';
 

@@ -1,5 +1,5 @@
-import { computeAgeYears } from '../dates';
-import type { LocalDate, Member } from '../records';
+import { computeAgeYears } from '@/domain/dates';
+import type { LocalDate, Member } from '@/domain/records';
 import type { GoalHabit, Habit } from './habit';
 
 /** Daily goals in hours, millilitres and steps. Null means that the habit has no goal. */

@@ -1,6 +1,6 @@
 import { computeMean } from '@/domain/arithmetic';
-import { getWindowStart } from '../dates';
-import type { DailyLog, LocalDate } from '../records';
+import { getWindowStart } from '@/domain/dates';
+import type { DailyLog, LocalDate } from '@/domain/records';
 
 export const GOAL_HABITS = ['sleep', 'water', 'steps'] as const;
 export const HABITS = [...GOAL_HABITS, 'weight'] as const;

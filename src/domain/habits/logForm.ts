@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { dailyLogSchema } from '../records';
+import { dailyLogSchema } from '@/domain/records';
 import { getHabitUnit, type BodyUnits } from './bodyUnits';
 import { HABIT_FIELDS, type Habit, type HabitValues } from './habit';
 import {

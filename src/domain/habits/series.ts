@@ -1,7 +1,7 @@
 import { addMonths, startOfMonth } from 'date-fns';
 
-import { countDaysBetween, getWindowStart, listDatesEndingOn, parseLocalDate, toLocalDate } from '../dates';
-import type { LocalDate } from '../records';
+import { countDaysBetween, getWindowStart, listDatesEndingOn, parseLocalDate, toLocalDate } from '@/domain/dates';
+import type { LocalDate } from '@/domain/records';
 import { computeHabitAverage, HABIT_FIELDS, type Habit, type HabitLog } from './habit';
 
 export type ChartPeriod = 'week' | 'month' | 'year';

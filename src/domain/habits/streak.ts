@@ -1,5 +1,5 @@
-import { shiftDate } from '../dates';
-import type { LocalDate } from '../records';
+import { shiftDate } from '@/domain/dates';
+import type { LocalDate } from '@/domain/records';
 
 /** Counts the consecutive logged dates that end with `today`, or with yesterday while `today` has no log. */
 export function countStreakDays(logs: { date: LocalDate }[], today: LocalDate): number {

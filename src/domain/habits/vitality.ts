@@ -1,5 +1,5 @@
 import { computeSum, roundToDecimals } from '@/domain/arithmetic';
-import type { LocalDate } from '../records';
+import type { LocalDate } from '@/domain/records';
 import { hasAnyGoal, type Goals } from './goals';
 import { computeHabitAverage, GOAL_HABITS, selectLogsInWindow, type GoalHabit, type HabitLog } from './habit';
 import { countStreakDays } from './streak';

@@ -3,10 +3,10 @@ import { findBuiltInRange } from '@/domain/catalog/builtInRange';
 import { findDefinition, getMarkerPanel, listUnits } from '@/domain/catalog/catalog';
 import { getEffectiveUnit } from '@/domain/catalog/effectiveUnit';
 import { computeAgeYears } from '@/domain/dates';
-import { gradeMeasurement, type Direction, type Grade, type ReferenceRange } from '@/domain/lab/grade';
-import { classifyTextResult, isUnexpectedText } from '@/domain/lab/textResult';
-import { computeUrgency, type Urgency } from '@/domain/lab/urgency';
 import type { LocalDate, Marker, Member, Report, Sex } from '@/domain/records';
+import { gradeMeasurement, type Direction, type Grade, type ReferenceRange } from './grade';
+import { classifyTextResult, isUnexpectedText } from './textResult';
+import { computeUrgency, type Urgency } from './urgency';
 
 export type UngradedReason = 'text_result' | 'no_range' | 'child' | 'unrecognized_unit' | 'inconclusive_comparator';
 

@@ -1,5 +1,5 @@
-import { computeAttention } from '@/domain/lab/attention';
 import { buildAssessedMarker } from '@test/markers';
+import { computeAttention } from './attention';
 
 const LOW_FERRITIN = { code: 'ferritin', value: 3, unit: 'ng/mL', refLow: 24, refHigh: 307 };
 const normalMarker = buildAssessedMarker({ value: 5, refHigh: 10 });

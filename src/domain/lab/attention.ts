@@ -1,6 +1,6 @@
-import type { AssessedMarker } from '@/domain/lab/assessment';
-import { sortBySeverity, summarizeMarkers, type MarkerSummary } from '@/domain/lab/summary';
-import { getHighestUrgency, type Urgency } from '@/domain/lab/urgency';
+import type { AssessedMarker } from './assessment';
+import { sortBySeverity, summarizeMarkers, type MarkerSummary } from './summary';
+import { getHighestUrgency, type Urgency } from './urgency';
 
 export interface AttentionInput {
   /** Every marker of the lab reports on the member's latest report date. */

@@ -1,5 +1,5 @@
-import { computeChange, countChanges } from '@/domain/lab/change';
 import { buildAssessedMarker } from '@test/markers';
+import { computeChange, countChanges } from './change';
 
 const GLUCOSE = { code: 'glucose_fasting', unit: 'mmol/L', refLow: 3.9, refHigh: 6.1 };
 

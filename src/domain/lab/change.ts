@@ -1,8 +1,8 @@
 import { roundToDecimals } from '@/domain/arithmetic';
-import type { AssessedMarker, Assessment } from '@/domain/lab/assessment';
-import { computeDistance, computeRangeWidth, gradeMeasurement } from '@/domain/lab/grade';
-import { compareByDate, convertToUnitOf } from '@/domain/lab/history';
-import { classifyTextResult } from '@/domain/lab/textResult';
+import type { AssessedMarker, Assessment } from './assessment';
+import { computeDistance, computeRangeWidth, gradeMeasurement } from './grade';
+import { compareByDate, convertToUnitOf } from './history';
+import { classifyTextResult } from './textResult';
 
 /** `not_comparable` has an earlier result, but no common unit or no range to measure the distance from. */
 export type ChangeKind = 'further_out' | 'improved' | 'steady' | 'new' | 'not_comparable';

@@ -1,6 +1,6 @@
 import { CATALOG } from '@/domain/catalog/catalog';
-import { getBuiltInExplanation } from '@/domain/lab/explanation';
 import { buildAssessedMarker } from '@test/markers';
+import { getBuiltInExplanation } from './explanation';
 
 function getExplanation(fields, member = {}) {
   return getBuiltInExplanation(buildAssessedMarker(fields, member));

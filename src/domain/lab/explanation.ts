@@ -1,10 +1,10 @@
 import type { DirectionText, MarkerText } from '@/domain/catalog/definition';
 import { findMarkerText } from '@/domain/catalog/markerTexts';
-import type { AssessedMarker } from '@/domain/lab/assessment';
-import { INFANT_TEXT, UNEXPECTED_RESULT_TEXT, UNGRADED_TEXT, UNKNOWN_MARKER_TEXT } from '@/domain/lab/generalTexts';
-import { CRITICAL_NOTES } from '@/domain/lab/notes';
-import { classifyTextResult } from '@/domain/lab/textResult';
 import { joinSentences } from '@/format/text';
+import type { AssessedMarker } from './assessment';
+import { INFANT_TEXT, UNEXPECTED_RESULT_TEXT, UNGRADED_TEXT, UNKNOWN_MARKER_TEXT } from './generalTexts';
+import { CRITICAL_NOTES } from './notes';
+import { classifyTextResult } from './textResult';
 
 export interface Explanation {
   meaning: string;

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { gradeMeasurement } from '@/domain/lab/grade';
+import { gradeMeasurement } from './grade';
 
 function getGrade(value, low, high, comparator = null) {
   return gradeMeasurement({ value, comparator }, { low, high })?.grade ?? null;

@@ -1,5 +1,5 @@
-import { buildSeries } from '@/domain/lab/history';
 import { buildAssessedMarker } from '@test/markers';
+import { buildSeries } from './history';
 
 function buildHistory(code, ...results) {
   return results.map(([value, unit], index) =>

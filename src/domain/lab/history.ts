@@ -1,7 +1,7 @@
 import { convertValue } from '@/domain/catalog/conversion';
 import { getEffectiveUnit } from '@/domain/catalog/effectiveUnit';
-import type { AssessedMarker, DatedMarker } from '@/domain/lab/assessment';
-import type { ReferenceRange } from '@/domain/lab/grade';
+import type { AssessedMarker, DatedMarker } from './assessment';
+import type { ReferenceRange } from './grade';
 
 export interface MarkerSeries {
   /** The printed unit of the newest point. */

@@ -1,5 +1,5 @@
-import type { UngradedReason } from '@/domain/lab/assessment';
 import type { Report } from '@/domain/records';
+import type { UngradedReason } from './assessment';
 
 export const UNGRADED_NOTES: Record<UngradedReason, string> = {
   text_result: 'This result is not a single number, so it has no grade.',

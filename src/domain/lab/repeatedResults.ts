@@ -1,7 +1,7 @@
 import { findDefinition } from '@/domain/catalog/catalog';
-import type { AssessedMarker } from '@/domain/lab/assessment';
-import { convertToUnitOf } from '@/domain/lab/history';
-import { sortBySeverity } from '@/domain/lab/summary';
+import type { AssessedMarker } from './assessment';
+import { convertToUnitOf } from './history';
+import { sortBySeverity } from './summary';
 
 /** Laboratories round their conversion factors: 18 and 18.02 are both in use for glucose. */
 const CONVERSION_TOLERANCE_RATIO = 0.01;

@@ -1,5 +1,5 @@
-import { groupByGrade, sortBySeverity, summarizeMarkers } from '@/domain/lab/summary';
 import { buildAssessedMarker } from '@test/markers';
+import { groupByGrade, sortBySeverity, summarizeMarkers } from './summary';
 
 const normalMarker = buildAssessedMarker({ value: 5, refHigh: 10 });
 const ungradedMarker = buildAssessedMarker({ value: 5 });

@@ -1,7 +1,7 @@
-import type { AssessedMarker } from '@/domain/lab/assessment';
-import { GRADES, type Grade } from '@/domain/lab/grade';
-import { compareByDate } from '@/domain/lab/history';
-import { getHighestUrgency, type Urgency } from '@/domain/lab/urgency';
+import type { AssessedMarker } from './assessment';
+import { GRADES, type Grade } from './grade';
+import { compareByDate } from './history';
+import { getHighestUrgency, type Urgency } from './urgency';
 
 export interface MarkerSummary {
   totalCount: number;

@@ -1,7 +1,7 @@
-import type { AssessedMarker } from '@/domain/lab/assessment';
-import { computeChange, type MarkerChange } from '@/domain/lab/change';
-import { compareByDate } from '@/domain/lab/history';
-import { sortBySeverity } from '@/domain/lab/summary';
+import type { AssessedMarker } from './assessment';
+import { computeChange, type MarkerChange } from './change';
+import { compareByDate } from './history';
+import { sortBySeverity } from './summary';
 
 export type TrackedMarker = AssessedMarker & {
   change: MarkerChange;

@@ -1,7 +1,7 @@
 import { findDefinition } from '@/domain/catalog/catalog';
 import { convertForComparison, selectUnitEntry } from '@/domain/catalog/conversion';
 import type { Limit } from '@/domain/catalog/definition';
-import { compareMeasurement, type Direction, type Grade, type Measurement } from '@/domain/lab/grade';
+import { compareMeasurement, type Direction, type Grade, type Measurement } from './grade';
 
 export type Urgency = 'none' | 'consultation_required' | 'critical';
 

@@ -1,18 +1,18 @@
 import { computeMean, roundToDecimals } from '@/domain/arithmetic';
-import { getWindowStart, listDatesEndingOn, shiftDate } from '../dates';
-import { countMissingPoints, findWeakestPart } from '../habits/advice';
-import { resolveGoals } from '../habits/goals';
-import { GOAL_HABITS, type GoalHabit, type HabitLog } from '../habits/habit';
-import { countStreakDays } from '../habits/streak';
+import { getWindowStart, listDatesEndingOn, shiftDate } from '@/domain/dates';
+import { countMissingPoints, findWeakestPart } from '@/domain/habits/advice';
+import { resolveGoals } from '@/domain/habits/goals';
+import { GOAL_HABITS, type GoalHabit, type HabitLog } from '@/domain/habits/habit';
+import { countStreakDays } from '@/domain/habits/streak';
 import {
   computeVitality,
   SCORE_INPUT_DAY_COUNT,
   WINDOW_DAY_COUNT,
   type Vitality,
   type VitalityPart,
-} from '../habits/vitality';
-import type { AssessedMarker } from '../lab/assessment';
-import type { LocalDate, Member } from '../records';
+} from '@/domain/habits/vitality';
+import type { AssessedMarker } from '@/domain/lab/assessment';
+import type { LocalDate, Member } from '@/domain/records';
 
 /** The number of dates on which this week's and last week's scores depend. */
 export const RECAP_INPUT_DAY_COUNT = WINDOW_DAY_COUNT + SCORE_INPUT_DAY_COUNT;

@@ -1,5 +1,5 @@
-import { countDaysBetween } from '../dates';
-import type { LocalDate, Member } from '../records';
+import { countDaysBetween } from '@/domain/dates';
+import type { LocalDate, Member } from '@/domain/records';
 import { formatCount } from '@/format/text';
 
 const DAYS_PER_WEEK = 7;

@@ -1,5 +1,5 @@
+import { shiftDate } from '@/domain/dates';
 import { TODAY } from '@test/dates';
-import { shiftDate } from '../dates';
 import { DAILY_HORIZON_DAY_COUNT, MAX_NOTIFICATION_COUNT, planNotifications } from './notificationPlan';
 
 const maya = { id: 'maya', name: 'Maya', nextCheckupDate: null, isLoggedToday: false };

@@ -1,7 +1,7 @@
 import { formatList } from '@/format/text';
 
-import { shiftDate } from '../dates';
-import type { LocalDate, Member } from '../records';
+import { shiftDate } from '@/domain/dates';
+import type { LocalDate, Member } from '@/domain/records';
 import { computeTriggerTime, getNudgeUrl, type NudgeKind, type Reminder } from './reminder';
 
 /** iOS keeps 64 scheduled notifications for an app and silently discards the rest. */

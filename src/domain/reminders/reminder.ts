@@ -1,6 +1,6 @@
 import { parseISO } from 'date-fns';
 
-import type { LocalDate, Nudge } from '../records';
+import type { LocalDate, Nudge } from '@/domain/records';
 
 export type NudgeKind = Nudge['kind'];
 

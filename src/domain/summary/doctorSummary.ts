@@ -2,13 +2,13 @@ import { formatShortDate } from '@/format/dates';
 import { formatConvertedValue, formatMeasurement } from '@/format/markers';
 import { formatCount, joinSentences } from '@/format/text';
 
-import { computeAveragePressure, formatPressure, type HomeReading } from '../bloodPressure/reading';
-import { formatHabitValue, type BodyUnits } from '../habits/bodyUnits';
-import { computeHabitAverage, HABIT_LABELS, HABITS, listHabitValues, type HabitLog } from '../habits/habit';
-import { isFlagged } from '../lab/attention';
-import { convertToUnitOf } from '../lab/history';
-import type { TrackedMarker } from '../lab/tracking';
-import type { LocalDate, Member } from '../records';
+import { computeAveragePressure, formatPressure, type HomeReading } from '@/domain/bloodPressure/reading';
+import { formatHabitValue, type BodyUnits } from '@/domain/habits/bodyUnits';
+import { computeHabitAverage, HABIT_LABELS, HABITS, listHabitValues, type HabitLog } from '@/domain/habits/habit';
+import { isFlagged } from '@/domain/lab/attention';
+import { convertToUnitOf } from '@/domain/lab/history';
+import type { TrackedMarker } from '@/domain/lab/tracking';
+import type { LocalDate, Member } from '@/domain/records';
 
 export const HABIT_DAY_COUNT = 30;
 export const EARLIER_VALUE_COUNT = 3;

@@ -1,13 +1,13 @@
 import { formatMeasurement } from '@/format/markers';
 
-import { getMarkerName, getMarkerPanel } from '../../catalog/catalog';
-import { composeAdvice } from '../../habits/advice';
-import type { AssessedMarker } from '../../lab/assessment';
-import { getBuiltInExplanation } from '../../lab/explanation';
-import { isCritical, isUrgent } from '../../lab/attention';
-import { sortBySeverity } from '../../lab/summary';
-import type { TrackedMarker } from '../../lab/tracking';
-import { isActionable } from '../coachData';
+import { getMarkerName, getMarkerPanel } from '@/domain/catalog/catalog';
+import { composeAdvice } from '@/domain/habits/advice';
+import type { AssessedMarker } from '@/domain/lab/assessment';
+import { getBuiltInExplanation } from '@/domain/lab/explanation';
+import { isCritical, isUrgent } from '@/domain/lab/attention';
+import { sortBySeverity } from '@/domain/lab/summary';
+import type { TrackedMarker } from '@/domain/lab/tracking';
+import { isActionable } from '@/domain/coach/coachData';
 import { formatBulletList, HABITS_SOURCE, type Answer, type AnswerData } from './answer';
 import {
   describeMissingReport,

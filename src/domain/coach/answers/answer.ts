@@ -1,6 +1,6 @@
-import type { BodyUnits } from '../../habits/bodyUnits';
-import type { AssessedMarker } from '../../lab/assessment';
-import type { CoachData } from '../coachData';
+import type { CoachData } from '@/domain/coach/coachData';
+import type { BodyUnits } from '@/domain/habits/bodyUnits';
+import type { AssessedMarker } from '@/domain/lab/assessment';
 
 const MAX_LIST_LENGTH = 8;
 

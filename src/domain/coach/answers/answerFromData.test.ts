@@ -5,9 +5,9 @@ import * as fc from 'fast-check';
 import { TODAY } from '@test/dates';
 import { METRIC_UNITS } from '@test/habits';
 import { createSampleFamily } from '../../../../dev/samples/sampleFamily';
-import { CATALOG } from '../../catalog/catalog';
-import { SAFETY_LINE } from '../messageText';
-import { suggestQuestions } from '../suggestions';
+import { CATALOG } from '@/domain/catalog/catalog';
+import { SAFETY_LINE } from '@/domain/coach/messageText';
+import { suggestQuestions } from '@/domain/coach/suggestions';
 import { answerFromData } from './answerFromData';
 
 const BEYOND_TEXT = 'That question is beyond me';

@@ -2,16 +2,22 @@ import { findTypedBloodPressure, NUMBER_PAIR_PATTERN } from '@/domain/coach/type
 import { joinPatterns } from '@/domain/patterns';
 import { formatMarkerValue } from '@/format/markers';
 
-import { getMarkerName } from '../../catalog/catalog';
-import { computeAgeYears } from '../../dates';
-import type { BodyUnits } from '../../habits/bodyUnits';
-import { ADULT_AGE_YEARS } from '../../lab/assessment';
-import type { ChatMessage } from '../../records';
-import { isCritical, isUrgent } from '../../lab/attention';
-import type { QuestionContext } from '../coachRequest';
-import type { Intent } from '../intents';
-import { SAFETY_LINE } from '../messageText';
-import { hasSubject, isPartlyUnderstood, normalizeQuestion, selectTopicMarkers, type Topic } from '../topic';
+import { getMarkerName } from '@/domain/catalog/catalog';
+import { computeAgeYears } from '@/domain/dates';
+import type { BodyUnits } from '@/domain/habits/bodyUnits';
+import { ADULT_AGE_YEARS } from '@/domain/lab/assessment';
+import type { ChatMessage } from '@/domain/records';
+import { isCritical, isUrgent } from '@/domain/lab/attention';
+import type { QuestionContext } from '@/domain/coach/coachRequest';
+import type { Intent } from '@/domain/coach/intents';
+import { SAFETY_LINE } from '@/domain/coach/messageText';
+import {
+  hasSubject,
+  isPartlyUnderstood,
+  normalizeQuestion,
+  selectTopicMarkers,
+  type Topic,
+} from '@/domain/coach/topic';
 import {
   answerAboutSeeingDoctor,
   answerWithDoctorQuestions,

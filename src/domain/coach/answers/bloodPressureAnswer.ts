@@ -3,11 +3,11 @@ import { BLANK_MEASUREMENT } from '@/domain/records';
 import { formatMarkerValue, formatMeasurement } from '@/format/markers';
 
 import { joinSentences } from '@/format/text';
-import { assessMarker, type Assessment } from '../../lab/assessment';
-import { getBuiltInExplanation } from '../../lab/explanation';
-import { GRADES } from '../../lab/grade';
-import { getHighestUrgency } from '../../lab/urgency';
-import type { TrackedMarker } from '../../lab/tracking';
+import { assessMarker, type Assessment } from '@/domain/lab/assessment';
+import { getBuiltInExplanation } from '@/domain/lab/explanation';
+import { GRADES } from '@/domain/lab/grade';
+import { getHighestUrgency } from '@/domain/lab/urgency';
+import type { TrackedMarker } from '@/domain/lab/tracking';
 import type { Answer, AnswerData } from './answer';
 import { describePosition, describePositionWithRange, formatDate, getPossessive } from './wording';
 

@@ -1,8 +1,8 @@
-import type { Direction } from '../../lab/grade';
-import { getBuiltInExplanation } from '../../lab/explanation';
-import { isCritical, isUrgent } from '../../lab/attention';
-import type { TrackedMarker } from '../../lab/tracking';
-import { isActionable } from '../coachData';
+import { isActionable } from '@/domain/coach/coachData';
+import { isCritical, isUrgent } from '@/domain/lab/attention';
+import { getBuiltInExplanation } from '@/domain/lab/explanation';
+import type { Direction } from '@/domain/lab/grade';
+import type { TrackedMarker } from '@/domain/lab/tracking';
 import { formatBulletList, joinAnswers, type Answer, type AnswerData } from './answer';
 import { describeNamedFoods } from './foodAnswer';
 import { formatMarkerNames, getMemberName } from './wording';

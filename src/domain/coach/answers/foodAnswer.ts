@@ -1,4 +1,4 @@
-import { isActionable } from '../coachData';
+import { isActionable } from '@/domain/coach/coachData';
 import type { Answer, AnswerData } from './answer';
 import { formatMarkerNames, getMemberName } from './wording';
 

@@ -2,11 +2,11 @@ import { isCritical } from '@/domain/lab/attention';
 import { formatFixed } from '@/format/numbers';
 
 import { joinSentences } from '@/format/text';
-import { computeBmiContribution } from '../../bioAge/contributions';
-import { isFluidSensitive } from '../../habits/advice';
-import { formatHabitValue } from '../../habits/bodyUnits';
-import { HABIT_FIELDS, type GoalHabit, type Habit } from '../../habits/habit';
-import { computeHabitTrend, type HabitTrend } from '../coachData';
+import { computeBmiContribution } from '@/domain/bioAge/contributions';
+import { isFluidSensitive } from '@/domain/habits/advice';
+import { formatHabitValue } from '@/domain/habits/bodyUnits';
+import { HABIT_FIELDS, type GoalHabit, type Habit } from '@/domain/habits/habit';
+import { computeHabitTrend, type HabitTrend } from '@/domain/coach/coachData';
 import { BMI_SOURCE, type Answer, type AnswerData } from './answer';
 import { formatDate, getMemberName, getPossessive } from './wording';
 

@@ -1,17 +1,17 @@
 import { formatMeasurement } from '@/format/markers';
 import { capitalizeFirst, formatList, joinSentences } from '@/format/text';
 
-import { BLOOD_PRESSURE_CODES, formatInlineName, getMarkerPanel } from '../../catalog/catalog';
-import { findMarkerText } from '../../catalog/markerTexts';
-import { PANEL_LABELS } from '../../catalog/panels';
-import type { AssessedMarker } from '../../lab/assessment';
-import type { ChangeKind } from '../../lab/change';
-import { getBuiltInExplanation, type Explanation } from '../../lab/explanation';
-import { UNGRADED_NOTES, USUALLY_HARMLESS_NOTE } from '../../lab/notes';
-import { isFlagged, isUrgent } from '../../lab/attention';
-import type { TrackedMarker } from '../../lab/tracking';
-import type { Intent } from '../intents';
-import { selectTopicMarkers, type Topic } from '../topic';
+import { BLOOD_PRESSURE_CODES, formatInlineName, getMarkerPanel } from '@/domain/catalog/catalog';
+import { findMarkerText } from '@/domain/catalog/markerTexts';
+import { PANEL_LABELS } from '@/domain/catalog/panels';
+import type { AssessedMarker } from '@/domain/lab/assessment';
+import type { ChangeKind } from '@/domain/lab/change';
+import { getBuiltInExplanation, type Explanation } from '@/domain/lab/explanation';
+import { UNGRADED_NOTES, USUALLY_HARMLESS_NOTE } from '@/domain/lab/notes';
+import { isFlagged, isUrgent } from '@/domain/lab/attention';
+import type { TrackedMarker } from '@/domain/lab/tracking';
+import type { Intent } from '@/domain/coach/intents';
+import { selectTopicMarkers, type Topic } from '@/domain/coach/topic';
 import { formatBulletList, joinAnswers, type Answer, type AnswerData } from './answer';
 import { describeBloodPressure } from './bloodPressureAnswer';
 import {

@@ -1,10 +1,10 @@
 import { BLOOD_PRESSURE_CODES } from '@/domain/catalog/catalog';
 import { formatCount, joinSentences } from '@/format/text';
 
-import type { ChangeKind } from '../../lab/change';
-import { getBuiltInExplanation } from '../../lab/explanation';
-import { isFlagged, isUrgent } from '../../lab/attention';
-import { selectLatestReportMarkers, type TrackedMarker } from '../../lab/tracking';
+import type { ChangeKind } from '@/domain/lab/change';
+import { getBuiltInExplanation } from '@/domain/lab/explanation';
+import { isFlagged, isUrgent } from '@/domain/lab/attention';
+import { selectLatestReportMarkers, type TrackedMarker } from '@/domain/lab/tracking';
 import { formatBulletList, HABITS_SOURCE, type Answer, type AnswerData } from './answer';
 import { describeBloodPressure } from './bloodPressureAnswer';
 import {

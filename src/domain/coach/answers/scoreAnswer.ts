@@ -1,12 +1,12 @@
 import { formatFixed, formatSigned } from '@/format/numbers';
 import { formatCount, formatList } from '@/format/text';
 
-import { MIN_LOGGED_DAY_COUNT, type Contribution } from '../../bioAge/contributions';
-import { composeAdvice } from '../../habits/advice';
-import { formatHabitValue } from '../../habits/bodyUnits';
-import { HABIT_LABELS } from '../../habits/habit';
-import type { VitalityPart } from '../../habits/vitality';
-import { getBuiltInExplanation } from '../../lab/explanation';
+import { MIN_LOGGED_DAY_COUNT, type Contribution } from '@/domain/bioAge/contributions';
+import { composeAdvice } from '@/domain/habits/advice';
+import { formatHabitValue } from '@/domain/habits/bodyUnits';
+import { HABIT_LABELS } from '@/domain/habits/habit';
+import type { VitalityPart } from '@/domain/habits/vitality';
+import { getBuiltInExplanation } from '@/domain/lab/explanation';
 import { BMI_SOURCE, formatBulletList, HABITS_SOURCE, type Answer, type AnswerData } from './answer';
 import { formatMarkerNames, getMemberName, getPossessive } from './wording';
 

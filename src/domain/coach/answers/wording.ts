@@ -2,13 +2,13 @@ import { formatDayMonth, formatLongDate } from '@/format/dates';
 import { formatConvertedValue, formatMeasurement, formatRange, formatUnit } from '@/format/markers';
 import { capitalizeFirst, formatCount, formatList, formatPossessive } from '@/format/text';
 
-import { formatInlineName, getMarkerName } from '../../catalog/catalog';
-import type { AssessedMarker, Assessment } from '../../lab/assessment';
-import { convertToUnitOf } from '../../lab/history';
-import { summarizeMarkers } from '../../lab/summary';
-import type { LocalDate } from '../../records';
-import type { TrackedMarker } from '../../lab/tracking';
-import type { CoachData } from '../coachData';
+import { formatInlineName, getMarkerName } from '@/domain/catalog/catalog';
+import type { AssessedMarker, Assessment } from '@/domain/lab/assessment';
+import { convertToUnitOf } from '@/domain/lab/history';
+import { summarizeMarkers } from '@/domain/lab/summary';
+import type { LocalDate } from '@/domain/records';
+import type { TrackedMarker } from '@/domain/lab/tracking';
+import type { CoachData } from '@/domain/coach/coachData';
 
 const MAX_INLINE_NAME_COUNT = 3;
 const DISTANCE_WORDS = { mild: 'slightly ', moderate: '', severe: 'well ' };
