@@ -31,10 +31,13 @@ async function answerOnDevice(transaction: Transaction, question: Question): Pro
 export async function askQuestion(transaction: Transaction, memberId: string, text: string): Promise<void> {
   const question = await createQuestion(transaction, memberId, text);
   const emergencyAdvice = findEmergencyAdvice(text);
-  if (emergencyAdvice)
+  if (emergencyAdvice) {
     await saveExchange(transaction, question, { source: 'emergency', text: emergencyAdvice, contextSummary: '' });
-  else if (canUseModel()) await enqueueQuestion(transaction, question);
-  else await answerOnDevice(transaction, question);
+  } else if (canUseModel()) {
+    await enqueueQuestion(transaction, question);
+  } else {
+    await answerOnDevice(transaction, question);
+  }
 }
 
 // The next two functions do nothing when the model's reply has arrived in the meantime.
@@ -51,8 +54,9 @@ export async function answerPendingQuestionOnDevice(transaction: Transaction, qu
 
 /** Removes every question and explanation from the queue. The questions are answered on the device instead. */
 export async function cancelModelRequests(transaction: Transaction): Promise<void> {
-  for (const question of (await listPendingQuestions(transaction)).reverse())
+  for (const question of (await listPendingQuestions(transaction)).reverse()) {
     await answerOnDevice(transaction, question);
+  }
   await deleteUnfinishedExplanations(transaction);
 }
 
@@ -72,13 +76,12 @@ export const coachHandler: AiHandler = {
     return async (transaction) => {
       const { member, markers } = buildCoachRequest(await loadQuestionContext(transaction, question, today));
       const isReplyStale = JSON.stringify([member, markers]) !== JSON.stringify([body.member, body.markers]);
-      if (isReplyStale) await enqueueQuestion(transaction, question);
-      else
-        await saveExchange(transaction, question, {
-          source: 'model',
-          text: reply.text,
-          contextSummary: summarizeRequest(body),
-        });
+      if (isReplyStale) return enqueueQuestion(transaction, question);
+      await saveExchange(transaction, question, {
+        source: 'model',
+        text: reply.text,
+        contextSummary: summarizeRequest(body),
+      });
     };
   },
   storeFailure: (transaction, { subjectId }, errorCode) => markQuestionFailed(transaction, subjectId, errorCode),

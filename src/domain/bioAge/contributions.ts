@@ -78,8 +78,9 @@ export function computeBmiContribution(
   reportedBmi: AssessedMarker | undefined,
 ): Contribution {
   if (heightCm !== null && weight) return createBmiContribution(weight.weightKg / (heightCm / 100) ** 2, weight.date);
-  if (reportedBmi && reportedBmi.value !== null)
+  if (reportedBmi && reportedBmi.value !== null) {
     return createBmiContribution(reportedBmi.value, reportedBmi.reportDate);
+  }
   return createMissingContribution('bmi', 'BMI', heightCm === null ? 'no_height' : 'no_weight');
 }
 

@@ -90,8 +90,9 @@ function listCandidates(row: PrintedRow): MarkerDefinition[] {
   const isDipstickResult = classifyTextResult(row.textValue ?? '') !== null;
 
   const matches = aliases.filter(({ definition, requiresUrine }) => {
-    if (definition.panel === 'urine')
+    if (definition.panel === 'urine') {
       return specimen === 'urine' || !requiresUrine || (specimen === null && isDipstickResult);
+    }
     // A remark such as "Platelets: adequate" must not become the latest platelet count.
     return specimen !== 'urine' && (!row.textValue || definition.expectedText !== undefined);
   });

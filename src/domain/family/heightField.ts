@@ -44,8 +44,9 @@ function parseFeetAndInches(texts: HeightTexts, initialHeightCm: number | null):
 
   const feet = parsedFeet.status === 'valid' ? parsedFeet.value : 0;
   const inches = parsedInches.status === 'valid' ? parsedInches.value : 0;
-  if (inches < 0 || (feet !== 0 && inches >= INCHES_PER_FOOT))
+  if (inches < 0 || (feet !== 0 && inches >= INCHES_PER_FOOT)) {
     return { isValid: false, message: 'Enter 0 to 11 inches.' };
+  }
 
   const field = createQuantityField(DISPLAY_UNITS.inches, memberSchema.shape.heightCm, initialHeightCm);
   const value = convertToMetricValue(roundToDecimals(feet * INCHES_PER_FOOT + inches, 1), field);

@@ -55,8 +55,9 @@ export function computeUrgency(input: UrgencyInput): { urgency: Urgency; limitDi
   if (criticalLimit) return { urgency: 'critical', limitDirection: getLimitDirection(criticalLimit) };
 
   const consultationLimit = definition?.consultationLimits?.find((limit) => isLimitReached(limit, input));
-  if (consultationLimit)
+  if (consultationLimit) {
     return { urgency: 'consultation_required', limitDirection: getLimitDirection(consultationLimit) };
+  }
 
   const requiresConsultation =
     input.grade === 'severe' ||

@@ -96,8 +96,9 @@ export function answerAboutSeeingDoctor(data: AnswerData): Answer {
 
 export function describeNextCheckup(data: AnswerData): string {
   const date = data.member.nextCheckupDate;
-  if (date === null)
+  if (date === null) {
     return 'No checkup date is set. Ask the doctor when to test again, and set the date on the dashboard for a reminder.';
+  }
   return `The next checkup ${date < data.today ? 'was due on' : 'is set for'} **${formatDate(date, data)}**.`;
 }
 

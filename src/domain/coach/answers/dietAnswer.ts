@@ -84,8 +84,9 @@ function listTips(markers: TrackedMarker[], isChild: boolean): string[] {
 
 /** Returns food advice for the results among `markers` that need it. */
 export function answerAboutDiet(markers: TrackedMarker[], data: AnswerData): Answer {
-  if (data.ageYears < 2)
+  if (data.ageYears < 2) {
     return { paragraphs: ['What a child under 2 should eat changes month by month, so ask their doctor or nurse.'] };
+  }
 
   const restrictingMarkers = data.markers.filter(
     (marker) => isCritical(marker) || (isUrgent(marker) && isActionable(marker) && KIDNEY_CODES.includes(marker.code)),

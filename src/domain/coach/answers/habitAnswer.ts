@@ -70,8 +70,9 @@ function describeLastLog(habit: GoalHabit, data: AnswerData): string | null {
 }
 
 function composeHabitAdvice(habit: GoalHabit, { average, goal }: HabitTrend, data: AnswerData): string | null {
-  if (habit === 'water' && data.ageYears < 1)
+  if (habit === 'water' && data.ageYears < 1) {
     return 'A baby under 1 gets fluid from breast milk or formula. Ask a doctor before giving water.';
+  }
   if (goal === null) return `There is no ${habit} goal for ${getMemberName(data)}, so I give no advice on it.`;
   if (habit === 'water' && isFluidSensitive(data.markers)) {
     return 'A kidney or sodium result needs a doctor, so ask how much to drink before changing anything.';
@@ -79,8 +80,9 @@ function composeHabitAdvice(habit: GoalHabit, { average, goal }: HabitTrend, dat
   if (habit === 'sleep' && POOR_SLEEP_PATTERN.test(data.normalizedQuestion)) {
     return 'A fixed wake-up time, morning daylight, a cool dark room and no screens in the last hour all help. See a doctor if poor sleep lasts for weeks or comes with loud snoring.';
   }
-  if (average === null)
+  if (average === null) {
     return `The goal is ${formatHabitValue(habit, goal, data.units)}. Log a few days and I can compare.`;
+  }
   if (habit === 'sleep' && average > goal + MAX_SLEEP_EXCESS_HOURS) {
     return 'A regular wake-up time helps. Long sleep that does not refresh is worth telling a doctor about.';
   }
@@ -106,8 +108,9 @@ function answerAboutGoalHabit(habit: GoalHabit, data: AnswerData): Answer {
 }
 
 function describeBmi({ isChild, member, latestWeight, markers }: AnswerData): string | null {
-  if (isChild)
+  if (isChild) {
     return 'A child’s weight is judged on growth charts, not by adult BMI. Ask a doctor before changing what a child eats.';
+  }
   const { source } = computeBmiContribution(
     member.heightCm,
     latestWeight,
@@ -117,8 +120,9 @@ function describeBmi({ isChild, member, latestWeight, markers }: AnswerData): st
 
   const bmi = `BMI is **${formatFixed(source.value, 1)}**`;
   const range = `the usual healthy range (${formatFixed(HEALTHY_BMI.low, 1)}–${formatFixed(HEALTHY_BMI.high, 1)})`;
-  if (source.value < HEALTHY_BMI.low)
+  if (source.value < HEALTHY_BMI.low) {
     return `${bmi}, below ${range}. That is worth raising with a doctor, above all if the weight came off by itself.`;
+  }
   if (source.value <= HEALTHY_BMI.high) return `${bmi}, within ${range}.`;
   return `${bmi}, above ${range}. Smaller portions and fewer sweet drinks are a steady start. BMI does not apply in pregnancy, and cannot tell muscle from fat.`;
 }

@@ -64,8 +64,9 @@ function describeMarker(marker: TrackedMarker, topic: Topic, data: AnswerData): 
 function describeMarkers(markers: TrackedMarker[], topic: Topic, data: AnswerData): string[] {
   const bloodPressure = describeBloodPressure(markers, data);
   const otherMarkers = markers.filter(({ code }) => !bloodPressure || !BLOOD_PRESSURE_CODES.includes(code));
-  if (otherMarkers.length <= 2)
+  if (otherMarkers.length <= 2) {
     return [bloodPressure, ...otherMarkers.map((marker) => describeMarker(marker, topic, data))];
+  }
 
   const reportDates = otherMarkers.map((marker) => marker.reportDate).sort();
   const latestDate = reportDates.at(-1) ?? data.today;

@@ -19,12 +19,13 @@ function describePart({ name, value, points, maxPoints }: VitalityPart, { units 
 export function answerAboutVitality(data: AnswerData): Answer {
   const { vitality, markers, units } = data;
   if (data.ageYears < 1) return { paragraphs: ['There is no Vitality Score for a baby under 1.'] };
-  if (!vitality)
+  if (!vitality) {
     return {
       paragraphs: [
         `The Vitality Score rates the last 7 days of sleep, water, steps and logging, out of 100. Nothing is logged for ${getMemberName(data)} in that time, and one log is enough to start.`,
       ],
     };
+  }
   return {
     paragraphs: [
       formatBulletList(
@@ -50,8 +51,9 @@ function composeBioAgeAdvice(
 
 export function answerAboutBioAge(data: AnswerData): Answer {
   const { bioAge } = data;
-  if (bioAge.status === 'child')
+  if (bioAge.status === 'child') {
     return { paragraphs: ['Biological age is only estimated for adults, because it uses adult ranges.'] };
+  }
   if (bioAge.status === 'insufficient_data') {
     return {
       paragraphs: [
