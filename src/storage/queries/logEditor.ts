@@ -1,13 +1,13 @@
 import { getWindowStart } from '@/domain/dates';
 import { SCORE_INPUT_DAY_COUNT } from '@/domain/habits/vitality';
-import type { DailyLog, LocalDate } from '@/domain/records';
+import type { DailyLog, LocalDate, Member } from '@/domain/records';
 
 import type { Session } from '../database';
+import { getRowsById } from '../records/rows';
 import { getLatestLog, listLogs } from '../repositories/dailyLogs';
-import { getMember, type FamilyMember } from '../repositories/members';
 
 export interface LogEditorData {
-  member: FamilyMember;
+  member: Member;
   date: LocalDate;
   /** The log that fills the form: that of `date`, else the closest earlier one, else the latest one. */
   sourceLog: DailyLog | null;
@@ -21,7 +21,7 @@ export async function loadLogEditor(
   date: LocalDate,
   today: LocalDate,
 ): Promise<LogEditorData | null> {
-  const member = await getMember(session, memberId);
+  const member = (await getRowsById(session, 'member', [memberId])).get(memberId);
   if (!member) return null;
   const scoreLogs = await listLogs(session, memberId, getWindowStart(today, SCORE_INPUT_DAY_COUNT), today);
   const sourceLog =

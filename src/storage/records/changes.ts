@@ -2,7 +2,8 @@ import { recordSchemas, type RecordType } from '@/domain/records';
 
 import type { Transaction } from '../database';
 import { getSyncState } from '../repositories/syncState';
-import { getRowsById, getTombstonesById, putRows, putTombstones } from './rows';
+import { members } from '../schema/records';
+import { getRowsById, getTombstonesById, matchAny, putRows, putTombstones } from './rows';
 import { getMemberId, listFinalIds, type RecordContent, type SyncFields } from './tables';
 
 /** Thrown by a write to, or under, a member or report that was deleted while the user was editing it. */
@@ -27,15 +28,9 @@ function hasSameContent(content: RecordContent, row: object | undefined): boolea
   return row !== undefined && Object.entries(content).every(([key, value]) => Reflect.get(row, key) === value);
 }
 
-async function assertNotDeleted(transaction: Transaction, type: RecordType, contents: RecordContent[]): Promise<void> {
+async function hasAllMembers(transaction: Transaction, contents: RecordContent[]): Promise<boolean> {
   const memberIds = [...new Set(contents.map(getMemberId))];
-  const finalIds = new Set(contents.flatMap((content) => listFinalIds(type, content)));
-  const parentTombstones = await getTombstonesById(transaction, [...finalIds]);
-  const hasMembers =
-    type === 'member' || (await getRowsById(transaction, 'member', memberIds)).size === memberIds.length;
-  if (parentTombstones.size > 0 || !hasMembers) {
-    throw new DeletedRecordError(`cannot save record_type=${type}: its member or report is deleted`);
-  }
+  return (await transaction.$count(members, matchAny(members.id, memberIds))) === memberIds.length;
 }
 
 /** Validates and stores local edits. An unchanged record keeps its timestamp, so it cannot overwrite a remote edit. */
@@ -45,10 +40,15 @@ export async function saveRecords<Type extends RecordType>(
   records: RecordContent<Type>[],
 ): Promise<void> {
   const contents = records.map((record) => recordSchemas[type].parse(record));
-  await assertNotDeleted(transaction, type, contents);
   const ids = contents.map(({ id }) => id);
+  const finalIds = [...new Set(contents.flatMap((content) => listFinalIds(type, content)))];
+  const tombstones = await getTombstonesById(transaction, [...ids, ...finalIds]);
+  const hasMembers = type === 'member' || (await hasAllMembers(transaction, contents));
+  if (!hasMembers || finalIds.some((id) => tombstones.has(id))) {
+    throw new DeletedRecordError(`cannot save record_type=${type}: its member or report is deleted`);
+  }
+
   const rows = await getRowsById(transaction, type, ids);
-  const tombstones = await getTombstonesById(transaction, ids);
   const time = await getServerTime(transaction);
   const changedRows = contents
     .filter((content) => !hasSameContent(content, rows.get(content.id)))

@@ -45,7 +45,7 @@ export async function selectRows<Type extends RecordType>(
   session: Session,
   type: Type,
   condition?: SQL,
-  limit = -1,
+  limit = NO_LIMIT,
 ): Promise<RecordRow<Type>[]> {
   const table: SQLiteTable = recordTables[type];
   return (await session.select().from(table).where(condition).limit(limit)) as RecordRow<Type>[];
