@@ -7,7 +7,7 @@ import { DAD } from './support/familySeeds';
 import { listNotifications, tapNotification } from './support/notifications';
 
 const DAD_ID = '7b0f3c52-3a0c-4c53-9d57-5f1f6d0a8a11';
-const seeds: MemberSeed[] = [OWNER, { id: DAD_ID, ...DAD }];
+const seeds: MemberSeed[] = [OWNER, { ...DAD, id: DAD_ID }];
 
 async function waitForSingleNotification(page: Page) {
   await expect.poll(() => listNotifications(page)).toHaveLength(1);

@@ -68,7 +68,10 @@ test('a report without ranges is regraded when it moves to a member of the other
   ];
   const { page } = await openDevice({ url: REPORT_URL, seeds: createFamilyWithParent({ reports }) });
   await expect(page.getByText('0 of 1 in range')).toBeVisible();
-  for (const name of ['Report options', 'Move to another member', 'Maya', 'Move']) await pressButton(page, name);
+  await pressButton(page, 'Report options');
+  await pressButton(page, 'Move to another member');
+  await pressButton(page, 'Maya');
+  await pressButton(page, 'Move');
 
   await expect(page.getByText('Maya · 1 result')).toBeVisible();
   await expect(page.getByText('1 of 1 in range')).toBeVisible();
@@ -77,7 +80,10 @@ test('a report without ranges is regraded when it moves to a member of the other
 test('deleting a report brings back the earlier values on Results', async ({ openDevice }) => {
   const { page } = await openDevice({ url: '/results', seeds });
   for (const name of ['Dad', 'Reports']) await page.getByRole('radio', { name }).click();
-  for (const name of [/^14 Dec 2025/, 'Report options', 'Delete report', 'Delete']) await pressButton(page, name);
+  await pressButton(page, /^14 Dec 2025/);
+  await pressButton(page, 'Report options');
+  await pressButton(page, 'Delete report');
+  await pressButton(page, 'Delete');
   await page.getByRole('radio', { name: 'Trends' }).click();
 
   await expect(page.getByRole('button', { name: /^Fasting glucose, 104 mg\/dL/ })).toBeVisible();

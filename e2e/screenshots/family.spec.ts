@@ -5,6 +5,7 @@ import { createSampleFamily } from '../../dev/samples/sampleFamily';
 import { captureScreen, captureWhenVisible } from '../support/capture';
 import { pressButton, test } from '../support/device';
 import { createHighRiskParent, createOwner } from '../support/familySeeds';
+import { SAMPLE_PDF } from '../support/reportFiles';
 import { scanFiles, SCAN_OPTIONS } from '../support/scan';
 
 const LONG_NAME = 'Grandpa Bartholomew Featherstonehaugh Sr';
@@ -138,7 +139,7 @@ test('warnings, limits, a long name and an infant', async ({ openDevice }) => {
 
 test('a report that waits for a connection', async ({ openDevice }) => {
   const { page } = await openDevice({ ...SCAN_OPTIONS, isOnline: false });
-  await scanFiles(page, 'dev/samples/report.pdf');
+  await scanFiles(page, SAMPLE_PDF);
   await expect(page.getByRole('button', { name: 'Read report' })).toBeHidden();
   await page.goto('/');
   await captureWhenVisible(page, 'family-overview-unsaved-report', /Will be read when/);

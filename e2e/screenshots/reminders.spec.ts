@@ -9,11 +9,7 @@ import { DAD } from '../support/familySeeds';
 const DAD_ID = '7b0f3c52-3a0c-4c53-9d57-5f1f6d0a8a11';
 const seeds: MemberSeed[] = [
   OWNER,
-  {
-    id: DAD_ID,
-    ...DAD,
-    nextCheckupDate: '2026-12-01',
-  },
+  { ...DAD, id: DAD_ID, nextCheckupDate: '2026-12-01' },
   {
     name: 'Maria Guadalupe Fernández de la Fuente',
     birthDate: '1960-02-11',

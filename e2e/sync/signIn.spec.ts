@@ -111,10 +111,8 @@ for (const [keepsRecords, expected] of [
     const { credentials, client: oldPhone } = await createSyncedPhone([MAYA, DAD]);
     const newPhone = await createSyncClient(credentials);
     await transferBackup(oldPhone, newPhone);
-    const [[, dad], [report]] = [
-      await readRows(oldPhone.database, 'member'),
-      await readRows(oldPhone.database, 'report'),
-    ];
+    const [, dad] = await readRows(oldPhone.database, 'member');
+    const [report] = await readRows(oldPhone.database, 'report');
     await oldPhone.database.write((transaction) => deleteRecords(transaction, 'member', [dad.id]));
     await oldPhone.database.write((transaction) => deleteRecords(transaction, 'report', [report.id]));
     await runSync(oldPhone);

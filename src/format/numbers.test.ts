@@ -1,5 +1,7 @@
 import { loadFormatters } from '@test/locale';
 
+const { NumberFormat } = Intl;
+
 afterEach(() => jest.restoreAllMocks());
 
 test.each([

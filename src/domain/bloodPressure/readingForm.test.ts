@@ -62,7 +62,11 @@ describe('applyReadingInput', () => {
 });
 
 describe('createReadingSchema', () => {
-  test('reads a blank pulse as null and a null date as today', () => {
+  test('reads a blank pulse as null', () => {
+    expect(parseForm({ pulse: '' }).data.pulse).toBeNull();
+  });
+
+  test('dates a reading without a date today', () => {
     expect(parseForm({}).data).toEqual({ systolic: 148, diastolic: 92, pulse: null, date: '2027-01-09' });
   });
 
