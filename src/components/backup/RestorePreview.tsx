@@ -3,18 +3,16 @@ import { useState, type ReactElement } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { ListGroup } from '@/components/ui/ListGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { StackScreen } from '@/components/ui/StackScreen';
-import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { Backup } from '@/domain/backupFile';
 import { toLocalDate } from '@/domain/dates';
 import { formatLongDate } from '@/format/dates';
-import { formatCount, formatList } from '@/format/text';
 import { useRuntime } from '@/hooks/useRuntime';
 import { restoreBackup, type RestorePlan } from '@/storage/backup/restoreBackup';
 
 import { BackupContents } from './BackupContents';
+import { DeletedItemsQuestion, type DeletedItemsAnswer } from './DeletedItemsQuestion';
 import { listConfirmedIds, MemberPairQuestions, type PairAnswers } from './MemberPairQuestions';
 
 const PAIR_SOURCES = { existing: 'On this phone', incoming: 'In the backup' };
@@ -28,7 +26,8 @@ interface RestorePreviewProps {
 export function RestorePreview({ backup, plan, onRestored }: RestorePreviewProps): ReactElement {
   const { database } = useRuntime();
   const [answers, setAnswers] = useState<PairAnswers>({});
-  const [restoresDeleted, setRestoresDeleted] = useState(false);
+  const [deletedItemsAnswer, setDeletedItemsAnswer] = useState<DeletedItemsAnswer | null>(null);
+  const restoresDeleted = deletedItemsAnswer === 'restore';
   const mergedMemberIds = listConfirmedIds(answers);
   const restore = useMutation({
     mutationFn: () =>
@@ -37,9 +36,9 @@ export function RestorePreview({ backup, plan, onRestored }: RestorePreviewProps
   });
 
   const questions = plan.memberPairs.filter(({ isCertain }) => !isCertain);
-  const isAnswered = questions.every(({ incoming }) => incoming.id in answers);
-  const deletedItems = plan.deletedMembers.map(({ name }) => name);
-  if (plan.deletedReports.length > 0) deletedItems.push(formatCount(plan.deletedReports.length, 'report'));
+  const hasDeletedItems = plan.deletedMembers.length > 0 || plan.deletedReports.length > 0;
+  const isAnswered =
+    questions.every(({ incoming }) => incoming.id in answers) && (!hasDeletedItems || deletedItemsAnswer !== null);
 
   return (
     <StackScreen
@@ -64,15 +63,8 @@ export function RestorePreview({ backup, plan, onRestored }: RestorePreviewProps
       }
     >
       <MemberPairQuestions pairs={questions} sources={PAIR_SOURCES} answers={answers} onChange={setAnswers} />
-      {deletedItems.length > 0 && (
-        <ListGroup>
-          <SwitchRow
-            title="Bring back what was deleted"
-            subtitle={`Deleted since this backup: ${formatList(deletedItems, 'and')}`}
-            value={restoresDeleted}
-            onChange={setRestoresDeleted}
-          />
-        </ListGroup>
+      {hasDeletedItems && (
+        <DeletedItemsQuestion plan={plan} answer={deletedItemsAnswer} onAnswer={setDeletedItemsAnswer} />
       )}
       <SectionHeader title="In this file" />
       <BackupContents records={backup.records} />

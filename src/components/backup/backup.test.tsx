@@ -42,20 +42,37 @@ test('waits for an answer when the two owners may be different people', async ()
   expect(await screen.findByRole('button', { name: 'Restore' })).toBeDisabled();
 });
 
-test('brings a deleted member back when asked to', async () => {
-  const { database } = await renderApp({
-    url: '/restore',
-    seeds: [OWNER, DAD],
-    async prepareDevice(device) {
-      await chooseBackupOf(device.database, device.services);
-      await device.database.write((transaction) => deleteRecords(transaction, 'member', [device.members[1].id]));
-    },
+describe('a backup with a member who was deleted since', () => {
+  async function renderPreview() {
+    const app = await renderApp({
+      url: '/restore',
+      seeds: [OWNER, DAD],
+      async prepareDevice(device) {
+        await chooseBackupOf(device.database, device.services);
+        await device.database.write((transaction) => deleteRecords(transaction, 'member', [device.members[1].id]));
+      },
+    });
+    fireEvent.press(screen.getByRole('button', { name: 'Choose file' }));
+    await screen.findByText('Deleted since this backup: Dad.');
+    return app;
+  }
+
+  test('waits for an answer', async () => {
+    await renderPreview();
+
+    expect(screen.getByRole('button', { name: 'Restore' })).toBeDisabled();
   });
 
-  fireEvent.press(screen.getByRole('button', { name: 'Choose file' }));
-  fireEvent.press(await screen.findByRole('switch', { name: /Bring back/ }));
-  fireEvent.press(screen.getByRole('button', { name: 'Restore' }));
+  test.each([
+    ['Bring back', [{ name: 'Maya' }, { name: 'Dad' }]],
+    ['Keep deleted', [{ name: 'Maya' }]],
+  ])('follows the answer "%s"', async (answer, expectedMembers) => {
+    const { database } = await renderPreview();
 
-  await screen.findByText('Backup restored');
-  expect(await readRows(database, 'member')).toMatchObject([{ name: 'Maya' }, { name: 'Dad' }]);
+    fireEvent.press(screen.getByRole('radio', { name: answer }));
+    fireEvent.press(screen.getByRole('button', { name: 'Restore' }));
+
+    await screen.findByText('Backup restored');
+    expect(await readRows(database, 'member')).toMatchObject(expectedMembers);
+  });
 });
