@@ -15,13 +15,14 @@ import { UrgencyBanner } from './UrgencyBanner';
 
 export function FamilyList({ statuses, unsavedReports, today }: FamilyOverview & { today: LocalDate }): ReactElement {
   const [nudgeRecipient, setNudgeRecipient] = useState<FamilyMember | null>(null);
+  const ownStatus = statuses.find(({ member }) => member.isOwn);
   return (
     <>
       {statuses.map(({ member, attention }) => (
         <UrgencyBanner key={member.id} member={member} markers={attention.bannerMarkers} />
       ))}
       <SyncAttentionBanner />
-      <ReceivedNudges isLoggedToday={statuses.some(({ member, isLoggedToday }) => member.isOwn && isLoggedToday)} />
+      {ownStatus && <ReceivedNudges ownStatus={ownStatus} />}
       {statuses.map((status) => (
         <MemberCard
           key={status.member.id}

@@ -3,6 +3,7 @@ import { addDays, addMonths, set, subDays } from 'date-fns';
 
 import { toLocalDate } from '@/domain/dates';
 import { getMember } from '@/storage/repositories/members';
+import { enqueueNudge } from '@/storage/repositories/nudges';
 import { mockAppState } from '@test/appState';
 import { pressControl } from '@test/controls';
 import { OWNER } from '@test/database';
@@ -168,6 +169,17 @@ describe('next checkup', () => {
     await saveCheckupInThreeMonths();
 
     expect(await screen.findByRole('button', { name: /^Next checkup.*In 3 months/ })).toBeOnTheScreen();
+  });
+
+  test('is planned directly from a received nudge', async () => {
+    await renderApp({
+      prepareDevice: ({ database, members }) =>
+        database.write((transaction) => enqueueNudge(transaction, members[0].id, 'checkup')),
+    });
+
+    await pressControl('Plan a checkup');
+
+    expect(await screen.findByRole('button', { name: 'Save date' })).toBeOnTheScreen();
   });
 
   test('schedules a reminder for that morning', async () => {
