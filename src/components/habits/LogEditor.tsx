@@ -14,7 +14,7 @@ import { HABITS, type HabitValues } from '@/domain/habits/habit';
 import { createLogFields, createLogSchema, formatInitialTexts, hasAnyValue } from '@/domain/habits/logForm';
 import { computeVitality } from '@/domain/habits/vitality';
 import type { LocalDate } from '@/domain/records';
-import { formatLongDate, formatRelativeDate } from '@/format/dates';
+import { formatDayMonth, formatLongDate, formatRelativeDate } from '@/format/dates';
 import { formatPossessive } from '@/format/text';
 import { useAnalytics } from '@/hooks/useAnalytics';
 import { useBodyUnits } from '@/hooks/useBodyUnits';
@@ -90,7 +90,7 @@ export function LogEditor({
       await saveLog(transaction, member.id, date, { ...baseValues, ...changes });
     });
     trackEvent('log_saved');
-    finishEditing('Log saved');
+    finishEditing(date === today ? 'Log saved' : `Log saved for ${formatDayMonth(date)}`);
   }
 
   async function confirmDeletion(): Promise<void> {

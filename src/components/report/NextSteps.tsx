@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { DOCTOR_VISIT_QUESTION } from '@/domain/coach/suggestions';
 import { isUrgent } from '@/domain/lab/attention';
 import type { ReportDetailData } from '@/storage/queries/reportDetail';
 
@@ -10,8 +11,6 @@ import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { SectionHeader } from '../ui/SectionHeader';
 import { DiscussedRow } from './DiscussedRow';
-
-const COACH_QUESTION = 'What to ask the doctor?';
 
 export function NextSteps({ report, member, markers }: ReportDetailData): ReactElement {
   return (
@@ -27,8 +26,8 @@ export function NextSteps({ report, member, markers }: ReportDetailData): ReactE
         <ListRow
           icon="chatbubble-ellipses"
           title="Ask coach"
-          subtitle={COACH_QUESTION}
-          onPress={() => askCoach(member.id, COACH_QUESTION)}
+          subtitle={DOCTOR_VISIT_QUESTION}
+          onPress={() => askCoach(member.id, DOCTOR_VISIT_QUESTION)}
         />
       </ListGroup>
       <ListGroup>

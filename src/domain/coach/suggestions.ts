@@ -3,6 +3,8 @@ import { findWeakestPart } from '@/domain/habits/advice';
 import { selectLatestReportMarkers, type TrackedMarker } from '@/domain/lab/tracking';
 import { isActionable, type CoachData } from './coachData';
 
+export const DOCTOR_VISIT_QUESTION = 'What should I ask the doctor?';
+
 const MAX_SUGGESTION_COUNT = 4;
 const PRONOUNS = {
   self: { subject: 'I', possessive: 'my' },
@@ -27,7 +29,7 @@ export function suggestQuestions(data: CoachData, askedQuestions: string[]): str
       ? composeMarkerQuestion(worstMarker, possessive)
       : markers.length > 0 && `How do ${possessive} results look?`,
     worstMarker && `What should ${subject} eat?`,
-    worstMarker && 'What to ask the doctor?',
+    worstMarker && DOCTOR_VISIT_QUESTION,
     selectLatestReportMarkers(data.markers).some(({ change }) => change.previous) &&
       'What changed since the last report?',
     weakestHabit &&
