@@ -1,5 +1,7 @@
 import pytest
+from PIL import Image
 from reportlab.lib.pagesizes import A4
+from reportlab.lib.utils import ImageReader
 
 from labkin.extraction.pdf.grouping import group_words, is_garbled
 from labkin.extraction.pdf.spans import PageSpans, Span
@@ -122,3 +124,13 @@ def test_an_unmapped_character_leaves_a_mark_only_in_a_number(text, expected):
     page = PageSpans([Span(text, 0, 80, 20, 10, is_pale=False, follows_space=False)], 100, 100, rotation=0)
 
     assert group_words(page).words[0].text == expected
+
+
+@pytest.mark.parametrize(("image_size", "expected"), [(A4, False), ((500, 400), True)], ids=["stationery", "pasted"])
+def test_only_an_image_beside_the_text_may_hold_results(image_size, expected):
+    def draw(canvas):
+        canvas.drawImage(ImageReader(Image.new("L", (8, 8), "white")), 0, 0, *image_size)
+        for index in range(25):
+            canvas.drawString(50, 800 - 12 * index, "Notes on sampling")
+
+    assert open_file(draw_pdf(draw))[0].may_be_incomplete is expected

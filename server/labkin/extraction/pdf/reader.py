@@ -12,6 +12,9 @@ from labkin.extraction.words import PageWords
 # A scanner's stamp, or a typed letterhead above a scan or above text drawn as outlines, has fewer words than this.
 MIN_BODY_WORD_COUNT = 20
 MIN_SCAN_AREA_SHARE = 0.15
+# An image that fills the page behind this many typed words is stationery, not a scan.
+MIN_STATIONERY_WORD_COUNT = 60
+MIN_STATIONERY_AREA_SHARE = 0.9
 
 
 @dataclass(frozen=True, slots=True)
@@ -32,13 +35,17 @@ def read_text_layer(page: pdfium.PdfPage) -> TextLayer | None:
     return TextLayer(
         page_words,
         rotation=page_spans.rotation,
-        may_be_incomplete=len(page_words.words) < MIN_BODY_WORD_COUNT or _has_large_images(page),
+        may_be_incomplete=_may_show_more_text(page, len(page_words.words)),
     )
 
 
-def _has_large_images(page: pdfium.PdfPage) -> bool:
-    image_area = sum(map(_measure_image_area, page.get_objects(filter=[pdfium_c.FPDF_PAGEOBJ_IMAGE])))
-    return bool(image_area > MIN_SCAN_AREA_SHARE * page.get_width() * page.get_height())
+def _may_show_more_text(page: pdfium.PdfPage, word_count: int) -> bool:
+    page_area = page.get_width() * page.get_height()
+    images = page.get_objects(filter=[pdfium_c.FPDF_PAGEOBJ_IMAGE])
+    area_shares = [_measure_image_area(image) / page_area for image in images]
+    if word_count >= MIN_STATIONERY_WORD_COUNT:
+        area_shares = [share for share in area_shares if share < MIN_STATIONERY_AREA_SHARE]
+    return word_count < MIN_BODY_WORD_COUNT or bool(sum(area_shares) > MIN_SCAN_AREA_SHARE)
 
 
 def _measure_image_area(page_object: pdfium.PdfObject | None) -> float:
