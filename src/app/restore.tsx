@@ -62,7 +62,7 @@ export default function RestoreScreen(): ReactElement {
         />
       )}
       <EmptyState
-        icon="download-outline"
+        icon="download"
         title="Choose a backup file"
         message="Its name starts with “labkin-backup”. You’ll see what it holds before anything is added to this phone."
         action={{ label: 'Choose file', icon: 'document-outline', onPress: chooseFile }}

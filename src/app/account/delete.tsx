@@ -3,11 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { AccountErrorBanner } from '@/components/account/AccountErrorBanner';
-import { StepIntro } from '@/components/account/StepIntro';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconParagraph } from '@/components/ui/IconParagraph';
+import { Intro } from '@/components/ui/Intro';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { TextField } from '@/components/ui/TextField';
 import { showToast } from '@/components/ui/toast';
@@ -64,7 +64,7 @@ export default function DeleteAccountScreen(): ReactElement {
           message="Connect to the internet to delete your account."
         />
       )}
-      <StepIntro
+      <Intro
         icon="trash"
         tone="severe"
         title="This can’t be undone"

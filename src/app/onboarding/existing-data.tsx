@@ -2,14 +2,11 @@ import { Redirect, useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { Column } from '@/components/ui/Column';
-import { IconTile } from '@/components/ui/IconTile';
+import { Intro } from '@/components/ui/Intro';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { StackScreen } from '@/components/ui/StackScreen';
-import { Text } from '@/components/ui/Text';
 import { usePreferences } from '@/stores/preferences';
-import { spacing } from '@/theme/metrics';
 
 export default function ExistingDataStep(): ReactElement {
   const router = useRouter();
@@ -18,12 +15,11 @@ export default function ExistingDataStep(): ReactElement {
   if (!hasAcceptedDisclaimer) return <Redirect href="/onboarding?intent=restore" />;
   return (
     <StackScreen title="Bring your data" subtitle="Step 2 of 2" fallbackHref="/welcome">
-      <Column align="center" gap={spacing.md} style={{ padding: spacing.xl }}>
-        <IconTile icon="people" size={68} />
-        <Text color="secondary" align="center">
-          Pick up where you left off, with your family’s profiles, logs and results.
-        </Text>
-      </Column>
+      <Intro
+        icon="people"
+        title="Pick up where you left off"
+        message="Bring your family’s profiles, logs and results to this phone."
+      />
       <ListGroup>
         <ListRow
           icon="mail-outline"

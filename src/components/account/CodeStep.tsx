@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FieldMessage } from '@/components/ui/FieldMessage';
+import { Intro } from '@/components/ui/Intro';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/toast';
@@ -13,7 +14,6 @@ import { requestSignInCode, signIn } from '@/sync/session';
 import { AccountErrorBanner } from './AccountErrorBanner';
 import { CODE_LENGTH, CodeInput } from './CodeInput';
 import { describeAccountError, getErrorCode } from './errorText';
-import { StepIntro } from './StepIntro';
 
 const RESEND_DELAY_SECONDS = 30;
 
@@ -78,10 +78,10 @@ export function CodeStep({ email, onBack, onSignedIn }: CodeStepProps): ReactEle
         />
       }
     >
-      <StepIntro
+      <Intro
         icon="mail-unread"
         title="Check your email"
-        message={`We sent six digits to ${email}. They last 10 minutes.`}
+        message={`We sent a code to ${email}. It works for 10 minutes.`}
       />
       <Card>
         <CodeInput code={code} isInvalid={isRefused} onChange={changeCode} />

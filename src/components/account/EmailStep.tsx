@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { Intro } from '@/components/ui/Intro';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { Text } from '@/components/ui/Text';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -14,7 +15,6 @@ import { requestSignInCode } from '@/sync/session';
 
 import { AccountErrorBanner } from './AccountErrorBanner';
 import { getErrorCode } from './errorText';
-import { StepIntro } from './StepIntro';
 
 const INVALID_EMAIL_MESSAGE = 'Enter an email address like name@example.com.';
 
@@ -50,7 +50,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
       title="Sign in"
       footer={<Button label="Email me a code" isLoading={request.isPending} onPress={sendCode} />}
     >
-      <StepIntro
+      <Intro
         icon="cloud-done"
         title="Back up and sync"
         message="Keep your family’s results safe, use them on another phone, and link with relatives."

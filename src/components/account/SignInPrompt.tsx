@@ -5,5 +5,5 @@ import { EmptyState } from '@/components/ui/EmptyState';
 
 export function SignInPrompt({ title, message }: { title: string; message: string }): ReactElement {
   const action = { label: 'Sign in', onPress: () => router.navigate('/account/sign-in') };
-  return <EmptyState icon="cloud-outline" title={title} message={message} action={action} />;
+  return <EmptyState icon="cloud" title={title} message={message} action={action} />;
 }

@@ -4,6 +4,7 @@ import { listConfirmedIds, MemberPairQuestions, type PairAnswers } from '@/compo
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { requestConfirmation } from '@/components/ui/confirmation';
+import { Intro } from '@/components/ui/Intro';
 import type { MemberPair } from '@/domain/duplicateMembers';
 import { formatCount, formatList } from '@/format/text';
 import { useMembers } from '@/hooks/useMembers';
@@ -15,8 +16,6 @@ import { adoptForeignData, reconcileMembers } from '@/sync/reconciliation';
 import { resolveHeldDeletions, type HeldDeletion } from '@/sync/restoredRecords';
 import type { SyncDecision } from '@/sync/runSync';
 import { signOut } from '@/sync/session';
-
-import { StepIntro } from './StepIntro';
 
 const PAIR_SOURCES = { existing: 'In your account', incoming: 'On this phone' };
 
@@ -49,7 +48,7 @@ function ForeignDataCard({ userId }: { userId: string }): ReactElement {
 
   return (
     <Card>
-      <StepIntro
+      <Intro
         icon="swap-horizontal"
         tone="moderate"
         title="This phone has data from another account"
@@ -74,7 +73,7 @@ function HeldDeletionsCard({ deletions }: { deletions: HeldDeletion[] }): ReactE
     resolveDecision((transaction) => resolveHeldDeletions(transaction, keepsRecords));
   return (
     <Card>
-      <StepIntro
+      <Intro
         icon="arrow-undo"
         tone="moderate"
         title="Keep what you restored?"

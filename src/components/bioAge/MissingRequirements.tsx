@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Column } from '@/components/ui/Column';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { IconParagraph } from '@/components/ui/IconParagraph';
+import { Intro } from '@/components/ui/Intro';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { MIN_LOGGED_DAY_COUNT } from '@/domain/bioAge/contributions';
 import { dataColors } from '@/theme/colors';
@@ -19,13 +18,8 @@ export function MissingRequirements({
 }): ReactElement {
   return (
     <>
-      <Column>
-        <EmptyState
-          icon="hourglass"
-          title="Not enough to estimate yet"
-          message="Either of these gives a first estimate."
-        />
-      </Column>
+      <Intro icon="hourglass" title="Not enough to estimate yet" message="Either of these gives a first estimate." />
+
       <Card>
         <IconParagraph icon="document-text-outline" title="One lab report" text="None is saved yet." />
         <Button

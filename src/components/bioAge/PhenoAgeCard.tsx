@@ -38,7 +38,7 @@ function MissingInputs({ missingLabels, date }: Extract<PhenoAge, { status: 'inc
       <Column gap={2}>
         <Text variant="cardTitle">{`${formatCount(missingLabels.length, 'result')} still missing`}</Text>
         <Text variant="caption" color="secondary">
-          {`It needs exact values for all ${PHENO_AGE_INPUT_COUNT} from one date.`}
+          {`PhenoAge needs ${PHENO_AGE_INPUT_COUNT} exact results from the same date.`}
           {date && ` The report of ${formatLongDate(date)} has ${foundCount}.`}
         </Text>
       </Column>

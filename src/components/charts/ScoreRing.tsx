@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
@@ -13,7 +13,8 @@ const MAX_SCORE = 100;
 interface ScoreRingProps {
   score: number | null;
   size?: number;
-  caption?: string;
+  /** Shown under the score. */
+  caption?: ReactNode;
 }
 
 export function ScoreRing({ score, size = 56, caption }: ScoreRingProps): ReactElement {
@@ -53,11 +54,7 @@ export function ScoreRing({ score, size = 56, caption }: ScoreRingProps): ReactE
       >
         {score === null ? '—' : Math.round(displayedScore)}
       </Text>
-      {caption ? (
-        <Text variant="caption" color="secondary" maxFontSizeMultiplier={1.2}>
-          {caption}
-        </Text>
-      ) : null}
+      {caption}
     </View>
   );
 }

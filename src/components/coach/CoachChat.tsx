@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { askQuestion } from '@/ai/coach';
@@ -18,17 +18,18 @@ import { Conversation } from './Conversation';
 import { SubjectSheet } from './SubjectSheet';
 import { useQuestionDraft } from './useQuestionDraft';
 
-// A longer name would wrap the placeholder of the empty field.
-const MAX_PLACEHOLDER_NAME_LENGTH = 14;
+// A longer placeholder would wrap in the empty field of a narrow phone.
+const MAX_PLACEHOLDER_LENGTH = 26;
 
-function getPlaceholder({ isOwn, name }: FamilyMember): string {
-  if (isOwn) return 'Ask about your health';
-  return name.length <= MAX_PLACEHOLDER_NAME_LENGTH ? `Ask about ${name}` : 'Ask a question';
+function getPlaceholder({ isOwn, name }: FamilyMember, fontScale: number): string {
+  const placeholder = `Ask about ${isOwn ? 'your health' : name}`;
+  return placeholder.length * fontScale <= MAX_PLACEHOLDER_LENGTH ? placeholder : 'Ask a question';
 }
 
 export function CoachChat({ members, member }: { members: FamilyMember[]; member: FamilyMember }): ReactElement {
   const { database } = useRuntime();
   const trackEvent = useAnalytics();
+  const { fontScale } = useWindowDimensions();
   const isKeyboardOpen = useKeyboardState((state) => state.isVisible);
   const [draft, setDraft] = useQuestionDraft();
   const [candidateIds, setCandidateIds] = useState<string[] | null>(null);
@@ -62,7 +63,12 @@ export function CoachChat({ members, member }: { members: FamilyMember[]; member
         </View>
       )}
       <Conversation key={member.id} member={member} onAsk={(question) => askAboutMember(member.id, question)} />
-      <Composer text={draft} placeholder={getPlaceholder(member)} onChangeText={setDraft} onSend={handleSend} />
+      <Composer
+        text={draft}
+        placeholder={getPlaceholder(member, fontScale)}
+        onChangeText={setDraft}
+        onSend={handleSend}
+      />
       {candidateIds && (
         <SubjectSheet
           members={members}

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Column } from '@/components/ui/Column';
-import { IconTile } from '@/components/ui/IconTile';
+import { Intro } from '@/components/ui/Intro';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
-import { Text } from '@/components/ui/Text';
 import type { Person } from '@/domain/coach/person';
 import { formatPossessive } from '@/format/text';
 import { spacing } from '@/theme/metrics';
@@ -25,17 +23,15 @@ export function CoachIntro({ member, isModelEnabled, suggestions, onAsk }: Coach
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     >
-      <Column align="center">
-        <IconTile icon="chatbubbles-outline" size={56} />
-        <Text role="heading" variant="cardTitle" align="center">
-          Ask about {member.isOwn ? 'your' : formatPossessive(member.name)} results and habits
-        </Text>
-        <Text variant="subhead" color="secondary" align="center">
-          {isModelEnabled
+      <Intro
+        icon="chatbubbles"
+        title={`Ask about ${member.isOwn ? 'your' : formatPossessive(member.name)} results and habits`}
+        message={
+          isModelEnabled
             ? 'An AI model answers. It gets the relevant numbers, without your family’s names.'
-            : 'Answers come from the data on this phone, and nothing goes to an AI model.'}
-        </Text>
-      </Column>
+            : 'Answers come from the data on this phone, and nothing goes to an AI model.'
+        }
+      />
       <ListGroup>
         {suggestions.map((question) => (
           <ListRow key={question} title={question} onPress={() => onAsk(question)} />
@@ -49,8 +45,8 @@ const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     justifyContent: 'center',
-    gap: spacing.lg,
+    gap: spacing.xs,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
+    paddingBottom: spacing.sm,
   },
 });

@@ -32,7 +32,7 @@ export function CareSection({ status, today }: { status: MemberStatus; today: Lo
           onPress={() => router.navigate(`/member/${member.id}/blood-pressure`)}
         />
         <ListRow
-          icon="document-text"
+          icon="document-text-outline"
           title="Summary for the doctor"
           subtitle="Results, habits and questions as a PDF"
           onPress={() => router.navigate(`/member/${member.id}/summary`)}

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { ListRow } from '@/components/ui/ListRow';
@@ -31,7 +30,7 @@ function SavedReportRow({ member, item }: { member: Member; item: SavedItem }): 
     <ListRow
       title={title}
       subtitle={subtitle}
-      trailing={<View style={styles.badge}>{badge && <Badge {...badge} />}</View>}
+      badge={badge && <Badge {...badge} />}
       accessibilityLabel={[title, subtitle, badge?.label].filter(Boolean).join(', ')}
       onPress={() => router.navigate(`/report/${item.id}`)}
     />
@@ -46,5 +45,3 @@ export function ReportRow({ member, item }: { member: Member; item: ReportListIt
     <UnsavedReportRow report={item.report} />
   );
 }
-
-const styles = StyleSheet.create({ badge: { maxWidth: '48%' } });

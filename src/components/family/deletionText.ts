@@ -11,5 +11,5 @@ export function describeDeletion(
   const removedItems = formatList(['their profile', ...records, 'any coach messages and reminders']);
   const location = isSynced ? 'your account and all your phones' : 'this phone';
   const copyNote = isLinked ? ' They keep a copy in their own account.' : '';
-  return `This removes ${removedItems} from ${location}. It cannot be undone.${copyNote}`;
+  return `This removes ${removedItems} from ${location}. This can’t be undone.${copyNote}`;
 }

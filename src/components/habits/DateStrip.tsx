@@ -1,3 +1,4 @@
+import { isSameYear } from 'date-fns';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
@@ -9,7 +10,13 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { countDaysBetween, parseLocalDate, shiftDate, toLocalDate } from '@/domain/dates';
 import type { LocalDate } from '@/domain/records';
-import { formatDayMonth, formatRelativeDate, formatWeekday } from '@/format/dates';
+import {
+  formatDayMonth,
+  formatRelativeDate,
+  formatShortDate,
+  formatShortDayMonth,
+  formatWeekday,
+} from '@/format/dates';
 import { useServices } from '@/platform/ServicesContext';
 import { MIN_TARGET_SIZE } from '@/theme/metrics';
 
@@ -22,8 +29,11 @@ interface DateStripProps {
 
 function formatStripDate(date: LocalDate, today: LocalDate): string {
   const relativeDate = formatRelativeDate(date, today);
-  const hasRelativeName = countDaysBetween(date, today) <= 1;
-  return hasRelativeName ? `${relativeDate}, ${formatDayMonth(date)}` : `${formatWeekday(date)}, ${relativeDate}`;
+  if (date === today) return `${relativeDate}, ${formatDayMonth(date)}`;
+  // A past date shares the strip with the "Go to today" button, so its month is abbreviated.
+  const dayName = countDaysBetween(date, today) === 1 ? relativeDate : formatWeekday(date);
+  const formatDate = isSameYear(parseLocalDate(date), parseLocalDate(today)) ? formatShortDayMonth : formatShortDate;
+  return `${dayName}, ${formatDate(date)}`;
 }
 
 export function DateStrip({ date, minimumDate, today, onChange }: DateStripProps): ReactElement {

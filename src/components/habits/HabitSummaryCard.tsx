@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
@@ -15,12 +16,15 @@ import { spacing } from '@/theme/metrics';
 import { HabitChart, type HabitChartProps } from './HabitChart';
 import { getHabitHeadline, HabitHeadline } from './HabitHeadline';
 
+const MAX_SINGLE_ROW_FONT_SCALE = 1.3;
+
 export const PERIOD_NAMES: Record<ChartPeriod, string> = { week: '7 days', month: '30 days', year: '12 months' };
 
 /** The large chart of a period in which the habit has at least one value. */
 export function HabitSummaryCard(props: HabitChartProps): ReactElement {
   const { habit, logs, goal, period } = props;
   const units = useBodyUnits();
+  const hasTwoColumns = useWindowDimensions().fontScale > MAX_SINGLE_ROW_FONT_SCALE;
   const values = listHabitValues(logs, habit);
   const headline = getHabitHeadline(habit, logs, units);
   const statistics = [
@@ -41,7 +45,7 @@ export function HabitSummaryCard(props: HabitChartProps): ReactElement {
       <Divider />
       <Row gap={spacing.md} justify="space-between" isWrapping>
         {statistics.map(({ label, text }) => (
-          <Column key={label} gap={0} accessible>
+          <Column key={label} gap={0} accessible style={hasTwoColumns && styles.halfWidth}>
             <Text variant="caption" color="secondary">
               {label}
             </Text>
@@ -52,3 +56,5 @@ export function HabitSummaryCard(props: HabitChartProps): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ halfWidth: { width: '46%' } });

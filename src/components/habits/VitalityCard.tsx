@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { ScoreRing } from '@/components/charts/ScoreRing';
 import { Card } from '@/components/ui/Card';
@@ -20,6 +20,8 @@ import { formatPartLabel, formatPartPoints } from './vitalityText';
 
 const MAX_RING_SIZE = 132;
 const RING_WIDTH_RATIO = 0.34;
+// With less room, the parts wrap below the ring.
+const MIN_PARTS_WIDTH = 120;
 
 interface VitalityCardProps {
   memberName: string;
@@ -27,9 +29,21 @@ interface VitalityCardProps {
   goals: Goals;
 }
 
+function RingCaption(): ReactElement {
+  return (
+    <Row gap={2}>
+      <Text variant="caption" color="secondary" maxFontSizeMultiplier={1.2}>
+        Vitality
+      </Text>
+      <Icon name="information-circle-outline" color="secondary" size={14} />
+    </Row>
+  );
+}
+
 export function VitalityCard({ memberName, vitality, goals }: VitalityCardProps): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const ringSize = Math.min(MAX_RING_SIZE, Math.round(useWindowDimensions().width * RING_WIDTH_RATIO));
+  const { width, fontScale } = useWindowDimensions();
+  const ringSize = Math.min(MAX_RING_SIZE, Math.round(width * RING_WIDTH_RATIO));
   if (!hasAnyGoal(goals)) {
     return (
       <Card>
@@ -48,9 +62,9 @@ export function VitalityCard({ memberName, vitality, goals }: VitalityCardProps)
   return (
     <>
       <PressableCard label={`${summary}. How the score is earned`} onPress={() => setIsSheetOpen(true)}>
-        <Row gap={spacing.lg}>
-          <ScoreRing score={vitality?.score ?? null} size={ringSize} caption="Vitality" />
-          <Column isFlexible>
+        <Row gap={spacing.lg} justify="center" isWrapping>
+          <ScoreRing score={vitality?.score ?? null} size={ringSize} caption={<RingCaption />} />
+          <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_PARTS_WIDTH * fontScale }}>
             {parts.map((part) => (
               <Column key={part.name} gap={2}>
                 <Row gap={spacing.xs} justify="space-between" isWrapping>
@@ -64,15 +78,8 @@ export function VitalityCard({ memberName, vitality, goals }: VitalityCardProps)
             ))}
           </Column>
         </Row>
-        <View style={styles.infoIcon}>
-          <Icon name="information-circle-outline" color="secondary" size={18} />
-        </View>
       </PressableCard>
       {isSheetOpen && <VitalitySheet memberName={memberName} parts={parts} onClose={() => setIsSheetOpen(false)} />}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  infoIcon: { position: 'absolute', top: spacing.sm, left: spacing.sm },
-});

@@ -2,9 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { AccountErrorBanner } from '@/components/account/AccountErrorBanner';
-import { StepIntro } from '@/components/account/StepIntro';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Intro } from '@/components/ui/Intro';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { Text } from '@/components/ui/Text';
 import { formatDateTime, formatLongDate } from '@/format/dates';
@@ -60,7 +60,7 @@ export function InviteScreen({ member }: { member: FamilyMember }): ReactElement
           />
         </Card>
       ) : (
-        <StepIntro
+        <Intro
           icon="link"
           title="One profile, two phones"
           message={`${member.name} can log habits, scan reports and get your nudges in their own account.`}

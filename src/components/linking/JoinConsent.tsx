@@ -3,9 +3,9 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { AccountErrorBanner } from '@/components/account/AccountErrorBanner';
-import { StepIntro } from '@/components/account/StepIntro';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { Intro } from '@/components/ui/Intro';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { showToast } from '@/components/ui/toast';
 import { formatCount, formatList } from '@/format/text';
@@ -44,7 +44,7 @@ export function JoinConsent({ claim, preview, onBack }: JoinConsentProps): React
       onBack={onBack}
       footer={<Button label="Accept and share" isLoading={acceptance.isPending} onPress={() => acceptance.mutate()} />}
     >
-      <StepIntro
+      <Intro
         icon="people"
         title={`${preview.inviterName ?? 'A relative'} invited you`}
         message={`${preview.inviterEmail} keeps a profile for you called “${preview.memberName}”. It becomes your profile too.`}

@@ -6,11 +6,11 @@ import { z } from 'zod';
 
 import { AccountErrorBanner } from '@/components/account/AccountErrorBanner';
 import { describeAccountError, getErrorCode } from '@/components/account/errorText';
-import { StepIntro } from '@/components/account/StepIntro';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { DateField } from '@/components/ui/DateField';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { Intro } from '@/components/ui/Intro';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useToday } from '@/hooks/useToday';
@@ -60,7 +60,7 @@ export function JoinForm({ initialClaim, onPreview }: JoinFormProps): ReactEleme
         />
       }
     >
-      <StepIntro
+      <Intro
         icon="link"
         title="Enter your invitation"
         message="You’ll see who invited you before anything is shared."

@@ -3,9 +3,9 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { AccountErrorBanner } from '@/components/account/AccountErrorBanner';
-import { StepIntro } from '@/components/account/StepIntro';
 import { Button } from '@/components/ui/Button';
 import { requestConfirmation } from '@/components/ui/confirmation';
+import { Intro } from '@/components/ui/Intro';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { showToast } from '@/components/ui/toast';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -44,7 +44,7 @@ export function LinkedScreen({ member }: { member: FamilyMember }): ReactElement
         <Button label="Unlink profile" variant="destructive" isLoading={unlinking.isPending} onPress={confirmUnlink} />
       }
     >
-      <StepIntro icon="link" title="This profile is linked" message={`You share it with ${otherParty}.`} />
+      <Intro icon="link" title="This profile is linked" message={`You share it with ${otherParty}.`} />
       <AccountErrorBanner error={unlinking.error} />
       <LinkTerms side={member.isOwn ? 'relative' : 'organizer'} />
     </StackScreen>

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { getMarkerName } from '@/domain/catalog/catalog';
 import type { AssessedMarker } from '@/domain/lab/assessment';
@@ -43,7 +42,7 @@ export function HistoryTable({ history, onSelect }: HistoryTableProps): ReactEle
         key={marker.id}
         title={title}
         subtitle={subtitle}
-        trailing={<View style={styles.badge}>{warning ? <Badge {...warning} /> : <GradeBadge grade={grade} />}</View>}
+        badge={warning ? <Badge {...warning} /> : <GradeBadge grade={grade} />}
         accessibilityLabel={`${title}, ${subtitle}, ${warning?.label ?? gradeLabels[grade]}`}
         onPress={() => onSelect(marker)}
       />
@@ -65,5 +64,3 @@ export function HistoryTable({ history, onSelect }: HistoryTableProps): ReactEle
     </>
   );
 }
-
-const styles = StyleSheet.create({ badge: { maxWidth: '48%' } });

@@ -40,7 +40,7 @@ export function NudgeSheet({ member, onClose }: NudgeSheetProps): ReactElement {
       <SegmentedControl label="Nudge about" options={kindOptions} value={kind} onChange={setChosenKind} />
       {isLinked && <LinkedNudge memberId={member.id} kind={kind} />}
       <SectionHeader title="Remind on this phone" />
-      <ReminderForm member={member} kind={kind} isLoggedToday={isLoggedToday} onSaved={onClose} />
+      <ReminderForm member={member} kind={kind} isLoggedToday={isLoggedToday} isPrimary={!isLinked} onSaved={onClose} />
       <SectionHeader title="Or reach them now" />
       <Button
         label="Send as a message"

@@ -30,6 +30,8 @@ interface ReminderFormProps {
   member: Pick<Member, 'id' | 'name'>;
   kind: NudgeKind;
   isLoggedToday: boolean;
+  /** Whether this is the main action of the sheet. */
+  isPrimary: boolean;
   onSaved: () => void;
 }
 
@@ -43,7 +45,7 @@ function isInPast({ date, time }: Schedule): boolean {
 }
 
 /** Schedules one reminder on this phone. */
-export function ReminderForm({ member, kind, isLoggedToday, onSaved }: ReminderFormProps): ReactElement {
+export function ReminderForm({ member, kind, isLoggedToday, isPrimary, onSaved }: ReminderFormProps): ReactElement {
   const { database } = useRuntime();
   const today = useToday();
   const { isDenied, requestPermission } = useNotificationPermission();
@@ -89,7 +91,12 @@ export function ReminderForm({ member, kind, isLoggedToday, onSaved }: ReminderF
       </Row>
       <FieldMessage error={error} />
       {isDenied && <PermissionBanner />}
-      <Button label="Set reminder" icon="notifications-outline" onPress={saveReminder} />
+      <Button
+        label="Set reminder"
+        icon="notifications-outline"
+        variant={isPrimary ? 'primary' : 'secondary'}
+        onPress={saveReminder}
+      />
     </>
   );
 }

@@ -47,13 +47,13 @@ export function ReportOptionsSheet({ data, onClose }: { data: ReportDetailData; 
       ) : (
         <ListGroup>
           <ListRow
-            icon="create"
+            icon="create-outline"
             title="Edit results or date"
             onPress={() => openScreen(`/report/${report.id}/review`)}
           />
           {report.pageCount > 0 && (
             <ListRow
-              icon="documents"
+              icon="documents-outline"
               title={hasLocalPages ? 'View pages' : 'No pages on this phone'}
               subtitle={
                 hasLocalPages ? formatCount(localPageCount, 'page') : 'They stay on the phone that scanned them'
@@ -62,9 +62,9 @@ export function ReportOptionsSheet({ data, onClose }: { data: ReportDetailData; 
             />
           )}
           {otherMembers.length > 0 && (
-            <ListRow icon="people" title="Move to another member" onPress={() => setIsChoosingMember(true)} />
+            <ListRow icon="people-outline" title="Move to another member" onPress={() => setIsChoosingMember(true)} />
           )}
-          <ListRow icon="trash" title="Delete report" isDestructive onPress={confirmDeletion} />
+          <ListRow icon="trash-outline" title="Delete report" isDestructive onPress={confirmDeletion} />
         </ListGroup>
       )}
     </Sheet>

@@ -48,7 +48,8 @@ export function ExtractionProgress({ capture }: { capture: ReportCapture }): Rea
       <PageStack pages={pages} isScanning={stage === 'reading'} />
       <ExtractionSteps stage={stage} pages={pages} />
       <Text variant="caption" color="secondary" align="center">
-        You can leave this screen. The report will be waiting on {formatPossessive(member.name)} dashboard.
+        You can leave this screen. The report will be waiting on {member.isOwn ? 'your' : formatPossessive(member.name)}{' '}
+        dashboard.
       </Text>
       <Button label="Change pages" variant="text" onPress={() => changePages(capture)} />
     </StackScreen>

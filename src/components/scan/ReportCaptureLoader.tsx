@@ -1,9 +1,8 @@
-import { router, useIsFocused } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { EmptyState } from '@/components/ui/EmptyState';
-import { QueryContent } from '@/components/ui/QueryContent';
-import { StackScreen } from '@/components/ui/StackScreen';
+import { MISSING_REPORT } from '@/components/report/missingReport';
+import { FallbackScreen } from '@/components/ui/FallbackScreen';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { loadReportCapture, type ReportCapture } from '@/storage/queries/reportCapture';
 
@@ -21,20 +20,5 @@ export function ReportCaptureLoader({ title, reportId, children }: ReportCapture
   // A screen that is sliding away after the user discarded its report needs no explanation.
   const isFocused = useIsFocused();
   if (query.data) return children(query.data);
-  return (
-    <StackScreen title={title}>
-      <QueryContent query={query}>
-        {() =>
-          isFocused && (
-            <EmptyState
-              icon="document-outline"
-              title="This report is no longer here"
-              message="It may have been moved or deleted, on this phone or on another one."
-              action={{ label: 'Go to Family', onPress: () => router.dismissTo('/') }}
-            />
-          )
-        }
-      </QueryContent>
-    </StackScreen>
-  );
+  return <FallbackScreen title={title} query={query} emptyState={isFocused ? MISSING_REPORT : null} />;
 }

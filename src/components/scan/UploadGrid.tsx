@@ -33,7 +33,7 @@ function UploadTile({ upload, pageIndex, previous, next }: UploadTileProps): Rea
 
   async function removeUpload(): Promise<void> {
     const isConfirmed = await requestConfirmation({
-      title: `Remove ${title}?`,
+      title: `Remove ${upload.displayName ?? title.toLowerCase()}?`,
       message: 'It is removed from this report, with any results that were read from it.',
       confirmLabel: 'Remove',
       isDestructive: true,

@@ -41,7 +41,7 @@ export function SummaryScreen({ summary }: { summary: DoctorSummary }): ReactEle
         label="Your questions"
         multiline
         placeholder="When should these tests be repeated?"
-        hint="One question a line. Saved as you type."
+        hint="One question per line. Saved as you type."
         value={text}
         error={error}
         onChangeText={changeText}

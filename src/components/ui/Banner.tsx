@@ -21,7 +21,7 @@ interface BannerProps {
   actions?: readonly Action[];
   /** Fills the banner with the tone's text colour. */
   isStrong?: boolean;
-  /** Makes the whole banner a button. Do not combine with `actions`. */
+  /** Makes the whole banner a button. Requires `title`, and excludes `actions`. */
   onPress?: PressHandler;
   children?: ReactNode;
 }
@@ -54,9 +54,12 @@ export function Banner({
       <Icon name={icon} color={isStrong ? 'onInverse' : tone} size={title ? 22 : 20} />
       <Column gap={2} isFlexible>
         {title ? (
-          <Text variant="bodyStrong" color={emphasisColor}>
-            {title}
-          </Text>
+          <Row align="flex-start" justify="space-between">
+            <Text variant="bodyStrong" color={emphasisColor}>
+              {title}
+            </Text>
+            {onPress && <Icon name="chevron-forward" color={emphasisColor} />}
+          </Row>
         ) : null}
         {message ? (
           <Text variant="subhead" color={messageColor}>
@@ -76,7 +79,6 @@ export function Banner({
           </Row>
         )}
       </Column>
-      {onPress && <Icon name="chevron-forward" color={emphasisColor} />}
     </Row>
   );
 

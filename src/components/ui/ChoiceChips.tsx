@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { MIN_TARGET_SIZE } from '@/theme/metrics';
+import { MIN_TARGET_SIZE, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 
 import type { ChoiceProps } from './choice';
@@ -43,11 +43,12 @@ export function ChoiceChips<Value extends string | number>({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   chip: {
+    flexGrow: 1,
     minHeight: MIN_TARGET_SIZE,
     minWidth: MIN_TARGET_SIZE,
     maxWidth: '100%',
     justifyContent: 'center',
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.md,
     borderRadius: MIN_TARGET_SIZE / 2,
     backgroundColor: colors.track,
   },

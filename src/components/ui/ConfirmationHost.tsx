@@ -36,11 +36,15 @@ function ConfirmationDialog({ request }: { request: ConfirmationRequest }): Reac
         onAccessibilityEscape={cancelConfirmation}
         style={styles.dialog}
       >
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.text}>
+        <ScrollView persistentScrollbar alwaysBounceVertical={false} contentContainerStyle={styles.text}>
           <Text role="heading" variant="heading">
             {title}
           </Text>
-          <Text color="secondary">{message}</Text>
+          {message.split('\n\n').map((paragraph) => (
+            <Text key={paragraph} variant="subhead" color="secondary">
+              {paragraph}
+            </Text>
+          ))}
         </ScrollView>
         <Column>
           <Button

@@ -1,38 +1,23 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Tone } from '@/theme/colors';
 import { spacing } from '@/theme/metrics';
 
 import { type Action, Button } from './Button';
 import { Column } from './Column';
-import type { IconName } from './Icon';
-import { IconTile } from './IconTile';
-import { Text } from './Text';
+import { Intro, type IntroProps } from './Intro';
 
-interface EmptyStateProps {
-  icon: IconName;
-  title: string;
-  message: string;
-  tone?: Tone;
+interface EmptyStateProps extends IntroProps {
   action?: Action;
   secondaryAction?: Action;
 }
 
-export function EmptyState({ icon, title, message, tone, action, secondaryAction }: EmptyStateProps): ReactElement {
+export function EmptyState({ action, secondaryAction, ...intro }: EmptyStateProps): ReactElement {
   return (
-    <Column gap={spacing.lg} align="center" style={styles.container}>
-      <IconTile icon={icon} tone={tone} size={68} />
-      <Column gap={6} style={styles.block}>
-        <Text role="heading" variant="cardTitle" align="center">
-          {title}
-        </Text>
-        <Text variant="subhead" color="secondary" align="center">
-          {message}
-        </Text>
-      </Column>
+    <Column gap={spacing.xs} align="center" style={styles.container}>
+      <Intro {...intro} />
       {(action ?? secondaryAction) && (
-        <Column style={styles.block}>
+        <Column style={styles.actions}>
           {action && <Button {...action} />}
           {secondaryAction && <Button {...secondaryAction} variant="secondary" />}
         </Column>
@@ -42,6 +27,6 @@ export function EmptyState({ icon, title, message, tone, action, secondaryAction
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.lg, paddingVertical: spacing.xl },
-  block: { width: '100%', maxWidth: 300 },
+  container: { flexGrow: 1, justifyContent: 'center', paddingTop: spacing.md, paddingBottom: spacing.xl },
+  actions: { width: '100%', maxWidth: 332, paddingHorizontal: spacing.lg },
 });

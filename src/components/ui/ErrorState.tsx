@@ -16,7 +16,7 @@ export function ErrorState({
 }: ErrorStateProps): ReactElement {
   return (
     <EmptyState
-      icon="alert-circle-outline"
+      icon="alert-circle"
       tone="severe"
       title={title}
       message={message}

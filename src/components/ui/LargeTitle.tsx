@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '@/theme/metrics';
+import { MIN_TARGET_SIZE, spacing } from '@/theme/metrics';
 
 import { Column } from './Column';
 import { Row } from './Row';
@@ -15,20 +15,25 @@ export interface LargeTitleProps {
 
 export function LargeTitle({ title, overline, actions }: LargeTitleProps): ReactElement {
   return (
-    <Row style={styles.row}>
-      <Column gap={2} isFlexible>
-        {overline ? (
-          <Text variant="overline" color="secondary">
-            {overline}
-          </Text>
-        ) : null}
-        <Text role="heading" variant="title">
+    <Column gap={0} style={styles.header}>
+      {overline ? (
+        <Text variant="overline" color="secondary" style={styles.overline}>
+          {overline}
+        </Text>
+      ) : null}
+      <Row style={styles.row}>
+        <Text role="heading" variant="title" style={styles.title}>
           {title}
         </Text>
-      </Column>
-      {actions}
-    </Row>
+        {actions}
+      </Row>
+    </Column>
   );
 }
 
-const styles = StyleSheet.create({ row: { minHeight: 52, paddingTop: spacing.sm } });
+const styles = StyleSheet.create({
+  header: { paddingTop: spacing.sm },
+  overline: { marginBottom: -2 },
+  row: { minHeight: MIN_TARGET_SIZE },
+  title: { flex: 1 },
+});

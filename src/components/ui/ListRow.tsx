@@ -15,6 +15,7 @@ export interface ListRowProps {
   title: string;
   subtitle?: string;
   value?: string;
+  badge?: ReactNode;
   icon?: IconName;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -28,6 +29,7 @@ export function ListRow({
   title,
   subtitle,
   value,
+  badge,
   icon,
   leading,
   trailing,
@@ -40,21 +42,24 @@ export function ListRow({
     <Row gap={spacing.md} style={styles.row}>
       {icon && <IconTile icon={icon} tone={isDestructive ? 'severe' : 'accent'} />}
       {leading}
-      <Column gap={2} isFlexible>
-        <Text variant="bodyStrong" color={isDestructive ? 'severe' : 'text'}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" color="secondary">
-            {subtitle}
+      <Row rowGap={spacing.xs} isWrapping style={styles.content}>
+        <Column gap={2} style={styles.titles}>
+          <Text variant="bodyStrong" color={isDestructive ? 'severe' : 'text'}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="caption" color="secondary">
+              {subtitle}
+            </Text>
+          ) : null}
+        </Column>
+        {value ? (
+          <Text variant="subhead" color="secondary">
+            {value}
           </Text>
         ) : null}
-      </Column>
-      {value ? (
-        <Text variant="subhead" color="secondary" align="right" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
+        {badge}
+      </Row>
       {trailing}
       {hasChevron && <Icon name="chevron-forward" color="secondary" size={18} />}
     </Row>
@@ -70,5 +75,6 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: 56, paddingVertical: spacing.md },
-  value: { maxWidth: '40%' },
+  content: { flex: 1 },
+  titles: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,29 +1,29 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { FlatList, type FlatListProps, StyleSheet, View } from 'react-native';
+import { FlatList, type FlatListProps, StyleSheet } from 'react-native';
 
 import { spacing } from '@/theme/metrics';
 
 import { Column } from './Column';
-import { type ScreenInsets, ScreenScrollView } from './ScreenScrollView';
+import { type ScreenScrollProps, ScreenScrollView } from './ScreenScrollView';
 
-export type ScreenListOptions<Item> = Omit<FlatListProps<Item>, 'ListHeaderComponent' | 'renderScrollComponent'> & {
+export type ScreenListOptions<Item> = Omit<
+  FlatListProps<Item>,
+  'ListHeaderComponent' | 'renderScrollComponent' | 'onScroll'
+> & {
   header?: ReactNode;
-  itemGap?: number;
   ref?: Ref<FlatList<Item>>;
 };
 
 /** The virtualised form of ScreenScrollView. */
 export function ScreenList<Item>({
   header,
-  itemGap = 0,
   bottomInset,
   footerHeight,
   contentContainerStyle,
   ...props
-}: ScreenInsets & ScreenListOptions<Item>): ReactElement {
+}: ScreenScrollProps & ScreenListOptions<Item>): ReactElement {
   return (
     <FlatList
-      ItemSeparatorComponent={itemGap > 0 ? () => <View style={{ height: itemGap }} /> : undefined}
       {...props}
       ListHeaderComponent={
         header ? (

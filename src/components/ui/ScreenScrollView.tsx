@@ -11,6 +11,9 @@ export interface ScreenInsets {
   footerHeight?: number;
 }
 
+/** What a screen's frame passes to its scrolling body. */
+export type ScreenScrollProps = ScreenInsets & Pick<ScrollViewProps, 'onScroll'>;
+
 // Keeps the error line under a focused field visible.
 const FOCUSED_FIELD_MARGIN = 56;
 

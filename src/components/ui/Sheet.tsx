@@ -31,7 +31,7 @@ interface SheetProps {
 export function Sheet({ onClose, isDirty = false, ...content }: SheetProps): ReactElement {
   const styles = useStyles();
   const safeArea = useSafeAreaInsets();
-  const topInset = safeArea.top + spacing.lg;
+  const topInset = safeArea.top + spacing.xs;
   const maxHeight = useWindowDimensions().height - topInset;
   const { keyboardHeight, animatedIndex, scrollRef, contentRef, revealFocusedField } = useSheetKeyboard(maxHeight);
   const modalRef = useRef<BottomSheetModal>(null);
@@ -66,6 +66,8 @@ export function Sheet({ onClose, isDirty = false, ...content }: SheetProps): Rea
       <View aria-hidden style={[props.style, styles.backdropFrame]}>
         <BottomSheetBackdrop
           {...props}
+          style={[props.style, styles.backdrop]}
+          opacity={1}
           appearsOnIndex={0}
           disappearsOnIndex={-1}
           pressBehavior={isDirty ? 'none' : 'close'}
@@ -84,7 +86,6 @@ export function Sheet({ onClose, isDirty = false, ...content }: SheetProps): Rea
       accessibilityLabel={null}
       stackBehavior="push"
       topInset={topInset}
-      maxDynamicContentSize={maxHeight}
       animatedIndex={animatedIndex}
       enablePanDownToClose={!isDirty}
       onDismiss={handleDismiss}
@@ -118,6 +119,7 @@ function SheetHandle(): ReactElement {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   backdropFrame: { pointerEvents: 'box-none' },
+  backdrop: { backgroundColor: colors.scrim },
   background: {
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,

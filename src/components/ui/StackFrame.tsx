@@ -11,7 +11,7 @@ import { BackInterceptor } from './BackInterceptor';
 import { HeaderTitle } from './HeaderTitle';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
-import type { ScreenInsets } from './ScreenScrollView';
+import type { ScreenScrollProps } from './ScreenScrollView';
 import { useGoBack } from './useGoBack';
 
 export interface StackFrameOptions {
@@ -26,7 +26,7 @@ export interface StackFrameOptions {
   onBack?: () => unknown;
 }
 
-type StackFrameProps = StackFrameOptions & { children: (insets: ScreenInsets) => ReactNode };
+type StackFrameProps = StackFrameOptions & { children: (scrollProps: ScreenScrollProps) => ReactNode };
 
 /** The header and footer around the body of a stack screen. */
 export function StackFrame({
@@ -42,11 +42,13 @@ export function StackFrame({
   const safeArea = useSafeAreaInsets();
   const goBack = useGoBack(fallbackHref);
   const [footerHeight, setFooterHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
+  const insets = footer ? { bottomInset: 0, footerHeight } : { bottomInset: safeArea.bottom, footerHeight: 0 };
 
   return (
     <View style={[styles.screen, { paddingTop: safeArea.top }]}>
       {onBack && <BackInterceptor onBack={onBack} />}
-      <Row gap={0} style={styles.header}>
+      <Row gap={0} style={[styles.header, isScrolled && styles.dividedHeader]}>
         <IconButton
           label="Back"
           icon="chevron-back"
@@ -58,7 +60,7 @@ export function StackFrame({
         <HeaderTitle title={title} subtitle={subtitle} maxLineCount={2} />
         {actions ? <Row style={styles.actions}>{actions}</Row> : null}
       </Row>
-      {children(footer ? { bottomInset: 0, footerHeight } : { bottomInset: safeArea.bottom, footerHeight: 0 })}
+      {children({ ...insets, onScroll: (event) => setIsScrolled(event.nativeEvent.contentOffset.y > spacing.xs) })}
       {footer ? (
         <KeyboardStickyView
           offset={{ opened: safeArea.bottom }}
@@ -75,7 +77,15 @@ export function StackFrame({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  header: { minHeight: 62, paddingLeft: 6, paddingRight: spacing.lg, paddingVertical: spacing.sm },
+  header: {
+    minHeight: 62,
+    paddingLeft: 6,
+    paddingRight: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.background,
+  },
+  dividedHeader: { borderBottomColor: colors.border },
   actions: { marginLeft: spacing.sm },
   footer: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.background },
   footerContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },

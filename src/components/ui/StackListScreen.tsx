@@ -14,7 +14,7 @@ export function StackListScreen<Item>({
 }: StackFrameOptions & ScreenListOptions<Item>): ReactElement {
   return (
     <StackFrame {...{ title, subtitle, actions, footer, fallbackHref, onBack }}>
-      {(insets) => <ScreenList {...list} {...insets} />}
+      {(scrollProps) => <ScreenList {...list} {...scrollProps} />}
     </StackFrame>
   );
 }

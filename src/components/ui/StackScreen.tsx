@@ -11,14 +11,14 @@ type StackScreenProps = StackFrameOptions & { isScrollable?: boolean; children: 
 export function StackScreen({ isScrollable = true, children, ...frame }: StackScreenProps): ReactElement {
   return (
     <StackFrame {...frame}>
-      {(insets) =>
+      {(scrollProps) =>
         isScrollable ? (
-          <ScreenScrollView {...insets}>{children}</ScreenScrollView>
+          <ScreenScrollView {...scrollProps}>{children}</ScreenScrollView>
         ) : (
           <Column
             gap={spacing.md}
             isFlexible
-            style={{ paddingHorizontal: spacing.lg, paddingBottom: insets.bottomInset + spacing.md }}
+            style={{ paddingHorizontal: spacing.lg, paddingBottom: scrollProps.bottomInset + spacing.md }}
           >
             {children}
           </Column>

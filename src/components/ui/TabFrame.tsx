@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { type ScrollViewProps, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,7 +7,7 @@ import { useTabBarInsets } from '@/components/navigation/useTabBarInsets';
 import { spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 
-import type { ScreenInsets } from './ScreenScrollView';
+import type { ScreenScrollProps } from './ScreenScrollView';
 import { Text } from './Text';
 import { TranslucentFill } from './TranslucentFill';
 
@@ -16,7 +16,7 @@ const COLLAPSE_OFFSET = 44;
 
 interface TabFrameProps {
   title: string;
-  children: (scrollProps: ScreenInsets & Pick<ScrollViewProps, 'onScroll'>) => ReactNode;
+  children: (scrollProps: ScreenScrollProps) => ReactNode;
 }
 
 /** Wraps the scrolling body of a tab, and shows a compact title bar once its large title has scrolled away. */

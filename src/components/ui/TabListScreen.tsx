@@ -10,7 +10,7 @@ export function TabListScreen<Item>({
   actions,
   header,
   ...list
-}: LargeTitleProps & Omit<ScreenListOptions<Item>, 'onScroll'>): ReactElement {
+}: LargeTitleProps & ScreenListOptions<Item>): ReactElement {
   return (
     <TabFrame title={title}>
       {(scrollProps) => (

@@ -1,10 +1,9 @@
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { MISSING_REPORT } from '@/components/report/missingReport';
 import { ReportDetail } from '@/components/report/ReportDetail';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { QueryContent } from '@/components/ui/QueryContent';
-import { StackScreen } from '@/components/ui/StackScreen';
+import { FallbackScreen } from '@/components/ui/FallbackScreen';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { loadReportDetail } from '@/storage/queries/reportDetail';
 
@@ -15,18 +14,5 @@ export default function ReportDetailRoute(): ReactElement {
 
   if (data?.report.kind === 'home_reading') return <Redirect href={`/member/${data.member.id}/blood-pressure`} />;
   if (data) return <ReportDetail key={reportId} data={data} />;
-  return (
-    <StackScreen title="Report">
-      <QueryContent query={query}>
-        {() => (
-          <EmptyState
-            icon="document-text-outline"
-            title="This report is no longer here"
-            message="It may have been deleted, or moved to another member."
-            action={{ label: 'Go to Results', onPress: () => router.dismissTo('/results') }}
-          />
-        )}
-      </QueryContent>
-    </StackScreen>
-  );
+  return <FallbackScreen title="Report" query={query} emptyState={MISSING_REPORT} />;
 }
