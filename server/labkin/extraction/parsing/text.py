@@ -5,7 +5,7 @@ import unicodedata
 from collections import defaultdict
 from functools import lru_cache
 
-IDEOGRAPHS = "\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af"
+IDEOGRAPHS = "\u3005\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af"
 """Chinese, Japanese and Korean characters, as the body of a character class. They have no word boundaries."""
 
 LETTER = "[a-z\u00df-\u00f6\u00f8-\u024f\u03b1-\u052f\u05d0-\u05ea\u0621-\u064a\u0900-\u0963\u0e01-\u0e4e]"

@@ -41,3 +41,11 @@ def test_names_value_beside_specimen_and_method_after_the_line_above():
         Amilaza
           Ser / metoda colorimetrica     64     U/L     28 - 100
     """) == ["Amilaza | 64 | U/L | 28..100"]
+
+
+def test_skips_analyzer_model_between_name_and_value():
+    assert read_text("""
+        Lipase
+        Method: Colorimetry, Model 400
+        Result     38 U/L     13 - 60
+    """) == ["Lipase | 38 | U/L | 13..60"]

@@ -243,3 +243,15 @@ def test_joins_unit_that_wraps_under_the_range():
         Folate     8.2     4.0 - 20.0
                            ng/mL
     """) == ["Folate | 8.2 | ng/mL | 4..20"]
+
+
+def test_keeps_second_range_line_above_a_text_result():
+    assert (
+        read_text("""
+        Test         Result     Unit    Range
+        Ferritin     44         ng/mL   M: 30-400
+                                        F: 15-150
+        HBsAg        Negative           Negative
+    """)[0]
+        == "Ferritin | 44 | ng/mL | F 15..150 M 30..400"
+    )

@@ -85,3 +85,21 @@ def test_reads_row_with_misplaced_spaces_and_specks(line):
 
 def test_separates_flag_joined_to_the_front_of_a_value():
     assert read_text("Glucose  H142  mg/dL  70-99", is_ocr=True) == ["Glucose | 142 | mg/dL | 70..99"]
+
+
+def test_keeps_cells_on_their_lines_despite_vertical_noise():
+    page = build_page(
+        """
+        Sodium      140    135-145    mmol/L
+        Chloride    101    98-107     mEq/L
+        Urea        31     15-45      mg/dL
+        """,
+        is_ocr=True,
+    )
+    offsets = {"mmol/L": 2.5, "mEq/L": -2.5, "mg/dL": 2.5}
+
+    def shift_word(word):
+        offset = offsets.get(word.text, 0)
+        return replace(word, top=word.top + offset, bottom=word.bottom + offset)
+
+    assert read_pages(map_words(page, shift_word)) == read_pages(page)

@@ -239,3 +239,15 @@ def test_reads_tilde_range_from_ten_as_a_range():
 
 def test_reads_range_of_ratios():
     assert read_text("BUN/Creatinine Ratio  14.2  10:1-20:1") == ["BUN/Creatinine Ratio | 14.2 | 10..20"]
+
+
+def test_reads_low_flag_before_a_unit_that_starts_with_a_slash():
+    assert read_text("WBC  3100 L /cumm  4000-11000") == ["WBC | 3100 | /cumm | 4000..11000"]
+
+
+def test_reads_initials_of_the_sexes_as_a_pair():
+    assert read_text("Hierro  82  ug/dL  H: 65-175 M: 50-170") == ["Hierro | 82 | ug/dL | F 50..170 M 65..175"]
+
+
+def test_keeps_numbered_types_in_the_name():
+    assert read_text("HIV 1 & 2   Non Reactive   Negative") == ["HIV 1 & 2 | Non Reactive"]

@@ -7,6 +7,8 @@ from labkin.extraction.parsing.layout.cells import Cell
 MAX_CELL_OFFSET_WEIGHT = 0.15
 MAX_STACK_OFFSET_WEIGHT = 0.75
 """The total weight is limited, so that a long stack is decided by what its ends leave unmatched."""
+OFFSET_TOLERANCE = 0.2
+"""A smaller change of offset is noise in the word boxes, and costs nothing."""
 UNMATCHED_CELL_COST = 0.8
 EXPECTED_CONTENT_BONUS = 0.5
 MIN_COST_MARGIN = 0.4
@@ -64,7 +66,8 @@ def _is_below(match: Match, previous: Match | None) -> bool:
 
 def _extend_path(path: _Path, match: Match, offset_weight: float) -> _Path:
     offset_change = abs(match.offset - (path.last_match.offset if path.last_match else 0))
-    cost = offset_change + offset_weight * abs(match.offset) - EXPECTED_CONTENT_BONUS * match.is_expected
+    change_cost = max(offset_change - OFFSET_TOLERANCE, 0)
+    cost = change_cost + offset_weight * abs(match.offset) - EXPECTED_CONTENT_BONUS * match.is_expected
     return _Path(path.cost + cost, match, match, path)
 
 

@@ -9,7 +9,15 @@ from labkin.extraction.parsing.syntax.numbers import Notation, parse_number
 from labkin.extraction.parsing.syntax.ranges import PrintedRange, parse_range
 from labkin.extraction.parsing.tokens import RANGE_KINDS, Kind, Token, filter_kinds, join_folded
 from labkin.extraction.parsing.vocabulary.columns import ColumnRole
-from labkin.extraction.parsing.vocabulary.labels import ADULT, ANY_TIER, FEMALE, MALE, NORMAL_TIER, SUBGROUP
+from labkin.extraction.parsing.vocabulary.labels import (
+    ADULT,
+    ANY_TIER,
+    FEMALE,
+    MALE,
+    NORMAL_TIER,
+    SEX_INITIALS,
+    SUBGROUP,
+)
 
 
 class Reference(NamedTuple):
@@ -47,8 +55,7 @@ def _remove_comment_ranges(details: list[Token]) -> list[Token]:
 def _choose_range(all_options: list[RangeOption], row: Row, notation: Notation) -> Reference:
     options = _select_normal_options(all_options)
     tokens = [token for option in options or all_options for token in option.tokens]
-    female = [option for option in options if FEMALE.search(option.label_text)]
-    male = [option for option in options if MALE.search(option.label_text)]
+    female, male = _partition_by_sex(options)
     if len(female) == len(male) == 1 and female != male:
         ranges = parse_range(female[0].token.folded, notation), parse_range(male[0].token.folded, notation)
         return Reference(tokens, female_and_male=ranges)
@@ -58,6 +65,15 @@ def _choose_range(all_options: list[RangeOption], row: Row, notation: Notation) 
     if len(own_options) == 1 and not filter_kinds(own_options[0].label, Kind.WORD):
         return Reference(own_options[0].tokens, parse_range(own_options[0].token.folded, notation), is_ambiguous=True)
     return Reference(tokens, is_ambiguous=True)
+
+
+def _partition_by_sex(options: list[RangeOption]) -> tuple[list[RangeOption], list[RangeOption]]:
+    options_by_label = {option.label_text.strip(" :.-(),;"): option for option in options}
+    for female_initial, male_initial in SEX_INITIALS if len(options) == 2 else ():
+        if options_by_label.keys() == {female_initial, male_initial}:
+            return [options_by_label[female_initial]], [options_by_label[male_initial]]
+    female = [option for option in options if FEMALE.search(option.label_text)]
+    return female, [option for option in options if MALE.search(option.label_text)]
 
 
 def _select_normal_options(options: list[RangeOption]) -> list[RangeOption]:
@@ -91,7 +107,8 @@ def _read_separate_limits(row: Row, notation: Notation) -> Reference:
         limits = PrintedRange(*(parse_number(token.folded, notation) for token in pair))
         # Without a title or a unit in between, the pair could be two earlier results.
         return Reference(pair, limits, is_ambiguous=not in_column and not follows_unit)
-    column_text = join_folded(token for token in row.details if token.column is ColumnRole.RANGE).strip("()[]")
+    column_text = join_folded(token for token in row.details if token.column is ColumnRole.RANGE)
+    column_text = column_text.strip("()[] ").replace("~", "-")
     if len(in_column) == 1 and column_text.startswith("-") != column_text.endswith("-"):
         # "- 50" is an upper limit, unless OCR missed the number before it.
         limit = parse_number(in_column[0].folded.lstrip("-"), notation)

@@ -126,7 +126,9 @@ def _is_competing_value(cell: list[Token], value: Token) -> bool:
     if abs(first.box.left - value.box.right) < value.box.height and not first.is_cell_start:
         is_stray = first.text in _STRAY_SYMBOLS or (first.kind is Kind.WORD and len(cell) == 1)
         return first.kind is Kind.NUMBER or (is_stray and not first.separator)
-    is_unexplained = first.column in (None, ColumnRole.NAME, ColumnRole.RESULT)
+    is_unexplained = first.column in (None, ColumnRole.NAME, ColumnRole.RESULT) or (
+        value.column is ColumnRole.NAME and first.column is not ColumnRole.OTHER
+    )
     return first.kind is Kind.NUMBER and is_unexplained and not filter_kinds(cell, Kind.WORD)
 
 

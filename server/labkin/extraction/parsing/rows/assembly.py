@@ -4,6 +4,7 @@ from labkin.extraction.parsing.results import MarkerWarning
 from labkin.extraction.parsing.rows.evidence import MIN_RESULT_SCORE, is_unparsed_result, lists_tiers, score_row
 from labkin.extraction.parsing.rows.fields import Entry, Row, read_rows
 from labkin.extraction.parsing.rows.names import is_analyte
+from labkin.extraction.parsing.rows.non_results import list_target_entries
 from labkin.extraction.parsing.rows.stacking import join_stacked_rows
 from labkin.extraction.parsing.tokens import TEXT_KINDS, Kind, Line, join_folded, measure_distance
 from labkin.extraction.parsing.vocabulary.columns import ColumnRole
@@ -16,7 +17,8 @@ NEIGHBOR_LINE_COUNT = 3
 
 def assemble_entries(lines: list[Line]) -> list[Entry]:
     entries = join_stacked_rows([Entry(line, read_rows(line)) for line in lines])
-    scores = _score_entries(entries)
+    targets = list_target_entries(entries)
+    scores = [0 if entry in targets else score for entry, score in zip(entries, _score_entries(entries), strict=True)]
     results = [
         entry.rows[0] if score >= MIN_RESULT_SCORE else None for entry, score in zip(entries, scores, strict=True)
     ]

@@ -3,14 +3,13 @@
 from dataclasses import dataclass, field
 
 from labkin.extraction.parsing.results import MarkerWarning, Specimen
-from labkin.extraction.parsing.rows.names import find_name, is_analyte
+from labkin.extraction.parsing.rows.names import find_name
+from labkin.extraction.parsing.rows.second_values import find_second_value, split_details
 from labkin.extraction.parsing.rows.text_values import merge_text_value
 from labkin.extraction.parsing.rows.units import find_unit
 from labkin.extraction.parsing.rows.values import find_value
 from labkin.extraction.parsing.tokens import (
-    NUMERIC_KINDS,
     RANGE_KINDS,
-    VALUE_KINDS,
     Kind,
     Line,
     Token,
@@ -59,18 +58,25 @@ def read_rows(line: Line) -> list[Row]:
     value_index = line.index(value) if value else _find_name_end(line)
     name = find_name(line[:value_index], value)
     name_end = line.index(name[-1]) + 1 if name else 0
-    details = [
-        token
-        for token in line[name_end:value_index] + _remove_prose(line[value_index:])
-        if token is not value and (token.column is not ColumnRole.PREVIOUS or token.kind is Kind.UNIT)
-    ]
-    second_value = _find_second_value(value, details) if value else None
-    if value and second_value:
-        return _split_results(name, value, second_value, details)
+    tokens = line[name_end:value_index] + _remove_prose(line[value_index:])
+    details = _remove_previous_results([token for token in tokens if token is not value])
+    if value and (second_value := find_second_value(value, details)):
+        first_details, second_details = split_details(details, second_value)
+        return [
+            Row(name, value, find_unit(name, value, first_details), first_details),
+            Row(name, second_value, find_unit([], second_value, second_details), second_details),
+        ]
     warnings = (
         {MarkerWarning.AMBIGUOUS_VALUE} if value and _may_be_previous_result(value, line[:value_index]) else set()
     )
     return [Row(name, value, find_unit(name, value, details), details, warnings=warnings)]
+
+
+def _remove_previous_results(tokens: list[Token]) -> list[Token]:
+    """A unit under that title stays, and so does an interval if the range column has none."""
+    has_range = any(token.column is ColumnRole.RANGE for token in filter_kinds(tokens, *RANGE_KINDS))
+    kept_kinds = (Kind.UNIT,) if has_range else (Kind.UNIT, Kind.INTERVAL)
+    return [token for token in tokens if token.column is not ColumnRole.PREVIOUS or token.kind in kept_kinds]
 
 
 def _may_be_previous_result(value: Token, preceding_tokens: list[Token]) -> bool:
@@ -80,7 +86,7 @@ def _may_be_previous_result(value: Token, preceding_tokens: list[Token]) -> bool
 
 
 def _move_name_to_front(line: Line) -> Line:
-    if line[0].column is not ColumnRole.RESULT or line[0].kind not in VALUE_KINDS:
+    if line[0].column not in (ColumnRole.RESULT, ColumnRole.RANGE, ColumnRole.UNIT) or line[0].kind is Kind.WORD:
         return line
     cells = sorted(split_cells(line), key=lambda cell: cell[0].column is not ColumnRole.NAME)
     return [token for cell in cells for token in cell]
@@ -105,36 +111,3 @@ def is_prose(tokens: list[Token]) -> bool:
     if len(words) < MIN_PROSE_WORD_COUNT:
         return False
     return sum(not RANGE_LABEL.fullmatch(word.folded) for word in words) >= MIN_PROSE_WORD_COUNT
-
-
-def _find_second_value(value: Token, details: list[Token]) -> Token | None:
-    """Find the count beside a percentage, or the same result in a second unit."""
-    fields = [token for token in filter_kinds(details, Kind.UNIT, *NUMERIC_KINDS) if token.box.left > value.box.left]
-    numbers = filter_kinds(fields, Kind.NUMBER)
-    if value.kind is not Kind.NUMBER or not numbers or numbers[0].column in (ColumnRole.LOW, ColumnRole.HIGH):
-        return None
-    if is_analyte(filter_kinds(details[: details.index(numbers[0])], Kind.WORD)):
-        return None
-    index = fields.index(numbers[0])
-    first_units = [unit.folded for unit in filter_kinds(fields[:index], Kind.UNIT)]
-    second_units = [unit.folded for unit in filter_kinds(fields[index + 1 : index + 3], Kind.UNIT)]
-    is_pair_of_limits = bool(filter_kinds(fields[index + 1 : index + 2], Kind.NUMBER))
-    has_own_unit = first_units and second_units and first_units[0] != second_units[0]
-    is_percentage = "%" in first_units + second_units or not filter_kinds(details, Kind.UNIT, Kind.WORD)
-    has_own_range = is_percentage and len(filter_kinds(fields, *RANGE_KINDS)) == 2
-    return numbers[0] if (has_own_unit or has_own_range) and not is_pair_of_limits else None
-
-
-def _split_results(name: list[Token], value: Token, second_value: Token, details: list[Token]) -> list[Row]:
-    index = details.index(second_value)
-    first_details, second_details = details[:index], details[index + 1 :]
-    ranges = filter_kinds(second_details, *RANGE_KINDS)
-    if len(ranges) == 2 and not filter_kinds(first_details, *RANGE_KINDS):
-        start = second_details.index(ranges[0])
-        end = start + 1 + len(filter_kinds(second_details[start + 1 : start + 2], Kind.UNIT))
-        first_details += second_details[start:end]
-        del second_details[start:end]
-    return [
-        Row(name, value, find_unit(name, value, first_details), first_details),
-        Row(name, second_value, find_unit([], second_value, second_details), second_details),
-    ]

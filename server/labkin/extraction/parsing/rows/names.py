@@ -27,8 +27,6 @@ def find_name(tokens: list[Token], value: Token | None) -> list[Token]:
     """Return the name without row numbers, bullets, flags, and the cells of other columns."""
     tokens = [token for token in tokens if token.kind is Kind.WORD or token.column not in OTHER_NUMBER_ROLES]
     cells = [cell for cell in split_cells(tokens) if _is_name_cell(cell)]
-    if len(cells) > 1 and cells[1][0].column is ColumnRole.NAME and _is_margin_text(cells[0], cells[1]):
-        cells = cells[1:]
     in_name_column = [cell for cell in cells if cell[0].column in _NAME_ROLES or cell[-1].column is ColumnRole.NAME]
     name: list[Token] = []
     for cell in in_name_column or cells[:1]:
@@ -106,11 +104,6 @@ def _is_name_cell(cell: list[Token]) -> bool:
     return not is_labeled_range and not consists_of(VALUE_CAPTION, join_folded(cell))
 
 
-def _is_margin_text(cell: list[Token], next_cell: list[Token]) -> bool:
-    """Recognise text beside the table, such as a word on another sheet in a photo."""
-    return cell[0].column is None and not is_analyte(cell) and is_analyte(next_cell)
-
-
 def _is_untitled_column(cell: list[Token], name: list[Token], value: Token | None) -> bool:
     """Recognise a method, or a flag or specimen code of one letter, between the name and the value."""
     is_far = cell[0].box.left - name[-1].box.right > 2 * name[-1].box.height
@@ -133,6 +126,10 @@ def _is_bullet(token: Token, following: list[Token]) -> bool:
 def _is_trailing_mark(token: Token, value: Token | None) -> bool:
     if token.kind is Kind.FLAG:
         # A letter in the cell of the name belongs to it ("Factor H"), unless the value is in that cell too.
-        return not token.text.isalpha() or (value is not None and not value.is_cell_start)
+        return not token.text.isalpha() or (value is not None and _is_in_same_cell(token, value))
     is_suffix = token.text in ")]#\"'" or (token.text in "+-." and not token.separator)
     return token.kind is Kind.SYMBOL and not is_suffix
+
+
+def _is_in_same_cell(token: Token, value: Token) -> bool:
+    return not value.is_cell_start and value.box.left - token.box.right < value.box.height

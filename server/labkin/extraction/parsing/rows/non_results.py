@@ -1,11 +1,12 @@
 """Recognises lines that have a name, a number and a unit, but are thresholds, doses or conversion tables."""
 
 import re
+from itertools import groupby
 
-from labkin.extraction.parsing.rows.fields import Row
+from labkin.extraction.parsing.rows.fields import Entry, Row
 from labkin.extraction.parsing.rows.names import is_analyte
-from labkin.extraction.parsing.tokens import RANGE_KINDS, Kind, Token, filter_kinds, join_folded
-from labkin.extraction.parsing.vocabulary.labels import ANY_TIER, DOSAGE, FASTING, SUBGROUP
+from labkin.extraction.parsing.tokens import RANGE_KINDS, Kind, Line, Token, filter_kinds, join_folded
+from labkin.extraction.parsing.vocabulary.labels import ANY_TIER, DOSAGE, FASTING, SUBGROUP, TARGET_CAPTION
 
 MIN_SCALE_LENGTH = 5
 
@@ -17,6 +18,23 @@ def is_non_result(row: Row, value: Token) -> bool:
     if row.range_lines or filter_kinds(row.details, *RANGE_KINDS):
         return False
     return _is_threshold(row, value) or _is_dose(row) or _is_conversion_scale(row, value)
+
+
+def list_target_entries(entries: list[Entry]) -> set[Entry]:
+    """Return the lines such as "LDL <1.8 mmol/L" that are listed under a caption such as "Treatment targets"."""
+    targets: set[Entry] = set()
+    caption: Line = []
+    for is_limit, group in groupby(entries, key=_is_bare_limit):
+        run = list(group)
+        if is_limit and len(run) > 1 and TARGET_CAPTION.search(join_folded(caption)):
+            targets.update(run)
+        caption = [] if filter_kinds(run[-1].line, *RANGE_KINDS) else run[-1].line
+    return targets
+
+
+def _is_bare_limit(entry: Entry) -> bool:
+    row = entry.rows[0]
+    return row.value is not None and row.value.kind is Kind.BOUND and not filter_kinds(row.details, *RANGE_KINDS)
 
 
 def _is_threshold(row: Row, value: Token) -> bool:

@@ -6,6 +6,7 @@ from labkin.extraction.parsing.rows.fields import Entry, Row, is_prose
 from labkin.extraction.parsing.rows.names import is_range_label
 from labkin.extraction.parsing.tokens import (
     RANGE_KINDS,
+    TEXT_KINDS,
     Kind,
     Line,
     filter_kinds,
@@ -36,10 +37,11 @@ def attach_range_lines(upper: Row | None, between: list[Entry], lower: Row | Non
         measure_distance(first, second) if first and second else float("inf") for first, second in pairwise(positions)
     ]
     breaks = [index for index, gap in enumerate(gaps) if gap > MAX_RANGE_LINE_DISTANCE]
+    if lower and _has_unlabeled_range(lower) and filter_kinds(parts[-1], *RANGE_KINDS) and is_range_label(parts[-1]):
+        lower = None
     if not breaks:
-        breaks = [
-            gaps.index(max(gaps)) if max(gaps) > ROW_GAP_RATIO * gaps[-1] else _count_upper_lines(upper, parts, lower)
-        ]
+        has_wider_gap = lower is not None and max(gaps) > ROW_GAP_RATIO * gaps[-1]
+        breaks = [gaps.index(max(gaps)) if has_wider_gap else _count_upper_lines(upper, parts, lower)]
     if upper:
         upper.range_lines += parts[: breaks[0]]
     if lower:
@@ -57,7 +59,15 @@ def _count_upper_lines(upper: Row | None, parts: list[Line], lower: Row | None) 
 
 
 def _has_labeled_range(row: Row) -> bool:
-    return any(map(is_range_label, split_cells(token for token in row.details if token.column is ColumnRole.RANGE)))
+    cells = split_cells(token for token in row.details if token.column is ColumnRole.RANGE)
+    is_numeric = row.value is not None and row.value.kind not in TEXT_KINDS
+    return is_numeric and any(map(is_range_label, cells))
+
+
+def _has_unlabeled_range(row: Row) -> bool:
+    """Such a range is complete, so it is not the middle or the last of several lines."""
+    kinds = {token.kind for token in row.details if token.kind is not Kind.FLAG or token.column is ColumnRole.RANGE}
+    return not kinds.isdisjoint(RANGE_KINDS) and kinds.isdisjoint((Kind.WORD, Kind.TEXT_RESULT, Kind.FLAG))
 
 
 def _find_range_part(line: Line, row: Row) -> Line:

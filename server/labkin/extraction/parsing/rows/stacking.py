@@ -44,7 +44,7 @@ def join_stacked_rows(entries: list[Entry]) -> list[Entry]:
         if attach_captioned_range(entry, joined):
             continue
         if joined and row.value and row.value.kind is not Kind.WORD:
-            if not row.name or is_annotation(row.name):
+            if not row.name or (is_annotation(row.name) and (row.value.is_cell_start or row.details)):
                 _join_unnamed_value(entry, row.value, joined)
             elif is_qualifier(row.name) and joined[-1].rows[0].value:
                 _complete_qualifier(entry, joined[-1].rows[0])

@@ -96,6 +96,8 @@ def _has_later_value(tokens: list[Token]) -> bool:
     if not tokens:
         return False
     first = tokens[0]
+    if first.folded in ("&", "and") and not first.is_cell_start and filter_kinds(tokens[1:2], Kind.NUMBER):
+        return True
     if first.kind is Kind.BOUND and (first.column is ColumnRole.RESULT or filter_kinds(tokens[1:4], *RANGE_KINDS)):
         return True
     later_numbers = [

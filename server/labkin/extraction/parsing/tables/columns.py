@@ -6,8 +6,8 @@ from statistics import median
 from labkin.extraction.parsing.geometry import Box, measure_overlap
 from labkin.extraction.parsing.rows.values import find_value, list_candidates
 from labkin.extraction.parsing.syntax.artifacts import mark_low_confidence
+from labkin.extraction.parsing.tables.false_intervals import split_false_intervals
 from labkin.extraction.parsing.tables.headers import Column, Header
-from labkin.extraction.parsing.tables.placeholders import split_false_intervals
 from labkin.extraction.parsing.tables.splitting import Table
 from labkin.extraction.parsing.tokens import (
     RANGE_KINDS,

@@ -47,7 +47,7 @@ COLUMN_TITLES = {
         history, historical, vorwert*, vorbefund*, antériorité*, antérieur*, précédent*, résultats antérieurs,
         résultat antérieur, valeurs antérieures, anterior*, resultado anterior, resultados anteriores, valor anterior,
         risultato precedente, previo, histórico, předchozí, minulý, poprzedni*, önceki, önceki sonuç*, vorige,
-        предыдущ*, предыдущий результат, 上次结果, 前次结果, 历史结果, 前回, 前回値, 이전결과
+        предыдущ*, предыдущий результат, 上次结果, 前次结果, 历史结果, 前回, 前々回, 前回値, 이전결과
     """,
     ColumnRole.UNIT: """
         unit, units, uom, unit of measure*, m egység, од, yks, enhed, u m, einheit*, dimension, unité, unités, unità,

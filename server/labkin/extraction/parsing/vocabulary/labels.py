@@ -51,6 +51,8 @@ _CONNECTIVE = """
 
 MALE = compile_phrases(_MALE)
 FEMALE = compile_phrases(_FEMALE)
+SEX_INITIALS = (("m", "h"), ("f", "h"), ("d", "u"), ("k", "e"), ("k", "m"), ("v", "m"), ("z", "m"), ("p", "l"))
+"""Female and male. They are meaningful only as a pair: beside "H" for "hombres", "M" is "mujeres"."""
 NORMAL_TIER = compile_phrases(_NORMAL_TIER)
 ANY_TIER = compile_phrases(f"{_NORMAL_TIER}, {_ABNORMAL_TIER}")
 ADULT = compile_phrases(_ADULT)
@@ -61,8 +63,8 @@ RANGE_LABEL = compile_phrases(
     ",".join([_MALE, _FEMALE, _NORMAL_TIER, _ABNORMAL_TIER, _ADULT, _SUBGROUP, _DURATION, _RANGE_CAPTION, _CONNECTIVE])
 )
 VALUE_CAPTION = compile_phrases("""
-    result, results, value, your, is, valor, hallado, obtenido, encontrado, soit, observed, current, ergebnis, résultat,
-    risultato, resultado, sonuç, результат, 结果
+    result, results, value, your, концентрация, активность, is, valor, hallado, obtenido, encontrado, soit, observed,
+    current, ergebnis, résultat, risultato, resultado, sonuç, результат, 结果
 """)
 
 NAME_CAPTION = compile_phrases("test, analyte, investigation, parameter, examen, exame, esame, prueba, 项目")
@@ -83,12 +85,13 @@ METADATA = compile_phrases("""
     number, barcode, accession, account, invoice, bill, receipt, order, ordered, visit, ward, bed, room, dr, doctor,
     physician, consultant, pathologist, technician, referred, ref by, hospital, clinic, laboratory, lab, collected,
     collection, received, reported, report, registered, printed, approved, verified, status, specimen, labs, previous,
-    anterior*, antérior*, vorwert*, sample, instrument*, hours after, hours fasting, fasting hours, analyzer, equipment,
-    version, edition, iso, seite, alter, geb, geschlecht, telefon*, auftrag*, nr, datum, nom, né, née, sexe, dossier,
-    médecin, nome, età, sesso, pagina, data, nombre, paciente, edad, sexo, fecha, folio, médico, idade, pacient*,
-    strana, číslo, wiek, strona, pesel, yaş, cinsiyet, sayfa, protokol, tarih*, umur, возраст, пол, пациент, фио, дата,
-    страница, стр, заказ, врач, 姓名, 年龄, 年齡, 性别, 床号, 病历号, 样本号, 标本, 编号, 条码, 科室, 电话, 日期, 医生,
-    医师, 门诊号, 住院号, 检验者, 审核, 诊断
+    anterior*, antérior*, vorwert*, sample, instrument*, limit of detection, detection limit, analytical sensitivity,
+    uncertainty, linearity, hours after, hours fasting, fasting hours, analyzer, equipment, version, edition, iso,
+    seite, alter, geb, geschlecht, telefon*, auftrag*, nr, datum, nom, né, née, sexe, dossier, médecin, nome, età,
+    sesso, pagina, data, nombre, paciente, edad, sexo, fecha, folio, médico, idade, pacient*, strana, číslo, wiek,
+    strona, pesel, yaş, cinsiyet, sayfa, protokol, tarih*, umur, возраст, пол, пациент, фио, дата, страница, стр, заказ,
+    врач, 姓名, 年龄, 年齡, 性别, 床号, 病历号, 样本号, 标本, 编号, 条码, 科室, 电话, 日期, 医生, 医师, 门诊号, 住院号,
+    检验者, 审核, 诊断
 """)
 NOTE_CAPTION = compile_phrases("""
     note, notes, comment*, remark*, interpretation*, impression, advice, advise, clinical significance, conclusion*,
@@ -103,4 +106,8 @@ SENTENCE_WORD = compile_phrases("""
 FASTING = compile_phrases("fasting, post prandial, nüchtern, jeun, digiuno, ayuno*, jejum, натощак")
 DOSAGE = compile_phrases("""
     daily, weekly, nightly, twice, bid, tid, qd, prn, by mouth, oral, orally, tablet*, capsul*, täglich, comprim*
+""")
+TARGET_CAPTION = compile_phrases("""
+    target*, goal*, guideline*, recommend*, desirable, optimal, zielwert*, objectif*, objetivo*, obiettiv*, metas,
+    целев*
 """)

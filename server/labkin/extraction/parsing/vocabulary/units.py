@@ -27,20 +27,21 @@ _DENOMINATOR = rf"(?:{_SURFACE}|(?:(?:24|100|[1il] ?st|1) ?)?(?:{_VOLUME}|{_PER_
 _QUALIFIER = rf"(?: ?{build_alternation('creat, creatinine, crea, krea, cr, alb, hb, feu, ddu, bce, h2o')})?"
 _NUMERATOR = rf"(?:{_AMOUNT}|{MULTIPLIER}(?: cells)?|{_COUNT}|{_MEASURE})\.?{_QUALIFIER}"
 _STANDALONE = build_alternation("""
-    fl, f1, fi, pg, pgm, ml, sec, secs, second, seconds, secondes, secondi, segundos, seg, sek, sn, min, mins, minutes,
-    ratio, index, coi, s/co, mm hg, kpa, bpm, kg, lb, lbs, cm, mm, cumm, cu mm, cmm, percent, cu microns, °c, °f, фл,
-    пг, сек, мм рт ст, 秒
+    fl, f1, fi, million, millions, x mm3, por mm3, angstrom, pg, pgm, ml, sec, secs, second, seconds, secondes, secondi,
+    segundos, seg, sek, sn, min, mins, minutes, ratio, index, coi, s/co, mm hg, kpa, bpm, kg, lb, lbs, cm, mm, cumm,
+    cu mm, cmm, percent, cu microns, °c, °f, фл, пг, сек, мм рт ст, 秒
 """)
 
 POWER_UNIT = (
     r"(?:[x×*х] ?)?(?:10 ?(?:[\^*e'\"°]{1,2} ?\d{1,2}|~ ?(?:[369](?!\d)|12(?= ?/|[^\s\d.,)\]]))|\(\d{1,2}\))"
-    r"|10[ -]?(?:(?:9|12)(?=/(?![umcn]))|[36](?=/(?:[up][li1]|mm|c)))|(?:10[\^*°'\"?%]|e(?:6|9|12))(?=/))"
+    r"|10[ -]?(?:(?:9|12)(?=/(?![umcn]))|[36](?=/(?:[up][li1]|mm|c)))|(?:10[\^*°'\"?%]|e(?:6|9|12)|\[1e\d+\])(?=/))"
     rf"(?: ?(?:cells|cel|клеток|клітин)? ?/? ?{_DENOMINATOR}(?!{LETTER})|/)?"
     rf"|[x×*х] ?10(?:00| ?[369]| ?12)? ?(?:cells)? ?/ ?{_DENOMINATOR}(?!{LETTER})"
 )
 """A unit that starts with a power of ten, such as `x10E3/uL`. The tokenizer tries it before a number."""
 
 UNIT = (
+    r"(?!l /[^l ])"  # In "L /cumm", the letter is a flag.
     rf"(?:(?:{_NUMERATOR} ?)?(?:(?:/|per ) ?{_DENOMINATOR}(?!{LETTER}))(?: ?/ ?{_DENOMINATOR}){{0,2}}{_QUALIFIER}"
     rf"|mm (?:in|at|at the end of) 1(?: ?st)? ?(?:hr|hour)|(?:um|u|mm|m)[\^~]?[23]|{_STANDALONE})(?!{LETTER})(?:\(%\))?"
     r"|(?:(?:gms?|g|mg|vol)\.? ?)?[%‰]"

@@ -16,15 +16,16 @@ NEUTRAL_FLAGS = "abnormal, abn, borderline, critical, alert, panic, final, ok, i
 
 BELOW_PHRASE = compile_phrases("""
     up to, less than, less than or equal to, lower than, below, under, max, maximum, till, bis, bis zu, unter, kleiner,
-    kleiner als, inférieur à, inférieure à, inférieur ou égal à, inf à, inf, jusqu'à, moins de, fino a, inferiore a,
-    minore di, hasta, menor a, menor de, menor que, menor o igual a, menor ou igual a, menos de, inferior a,
-    inferior ou igual a, até, abaixo de, do, méně než, poniżej, tot, до, менее, меньше, ниже, не более, έως, 小于, 低于
+    kleiner als, alle, manje od, inférieur à, inférieure à, inférieur ou égal à, inf à, inf, jusqu'à, moins de, fino a,
+    inferiore a, minore di, hasta, menor a, menor de, menor que, menor o igual a, menor ou igual a, menos de,
+    inferior a, inferior ou igual a, até, abaixo de, do, méně než, poniżej, tot, до, менее, меньше, ниже, не более, έως,
+    小于, 低于
 """)
 ABOVE_PHRASE = compile_phrases("""
     more than, greater than, greater than or equal to, higher than, above, over, at least, minimum, über, größer,
-    größer als, ab, supérieur à, supérieure à, supérieur ou égal à, sup à, sup, plus de, superiore a, maggiore di,
-    oltre, mayor a, mayor de, mayor que, mayor o igual a, más de, superior a, superior ou igual a, maior que,
-    maior ou igual a, acima de, nad, více než, powyżej, более, больше, выше, не менее, 大于, 高于
+    größer als, yli, veće od, ab, supérieur à, supérieure à, supérieur ou égal à, sup à, sup, plus de, superiore a,
+    maggiore di, oltre, mayor a, mayor de, mayor que, mayor o igual a, más de, superior a, superior ou igual a,
+    maior que, maior ou igual a, acima de, nad, více než, powyżej, более, больше, выше, не менее, 大于, 高于
 """)
 BELOW_SUFFIX = compile_phrases("or less, or below, or lower, and below, 以下, 未満, 이하, 미만")
 ABOVE_SUFFIX = compile_phrases("or more, or above, or greater, or higher, and above, and over, & above, 以上, 이상")
