@@ -66,13 +66,9 @@ async def serve(settings: Settings, host: str, port: int) -> None:
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
     )
     print(f"API: http://localhost:{api_socket.getsockname()[1]} (sign-in codes are printed here)", flush=True)
-    worker_task = asyncio.create_task(run_worker(settings))
-    try:
-        await uvicorn.Server(config).serve([api_socket])
-    finally:
-        worker_task.cancel()
-        await asyncio.wait([worker_task])
-        smtp_server.close()
+    with contextlib.closing(smtp_server):
+        async with run_worker(settings):
+            await uvicorn.Server(config).serve([api_socket])
 
 
 def main() -> None:

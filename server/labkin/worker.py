@@ -4,7 +4,7 @@ import asyncio
 import contextlib
 import logging
 import signal
-from collections.abc import Awaitable, Callable
+from collections.abc import AsyncIterator, Awaitable, Callable
 from typing import Concatenate, cast
 
 from arq import Worker, cron
@@ -13,6 +13,7 @@ from redis.exceptions import RedisError
 from sqlmodel import delete, func
 
 from labkin.auth.jobs import deliver_code, enqueue_pending_deliveries
+from labkin.background import run_in_background
 from labkin.database import begin_transaction, create_database_engine
 from labkin.job_context import JobContext
 from labkin.log_config import configure_logging
@@ -41,8 +42,19 @@ def cast_job(job: Callable[Concatenate[JobContext, ...], Awaitable[None]]) -> Wo
     return cast(WorkerCoroutine, job)
 
 
-async def run_worker(settings: Settings) -> None:
-    """Runs jobs until cancelled, and outlasts a Redis outage."""
+async def poll_queue(worker: Worker) -> None:
+    """Runs until cancelled, and outlasts a Redis outage."""
+    while True:
+        try:
+            await worker.async_run()
+        except RedisError as error:
+            logger.error("Redis is unavailable: error=%s", type(error).__name__)
+            await asyncio.sleep(RECONNECT_DELAY_SECONDS)
+
+
+@contextlib.asynccontextmanager
+async def run_worker(settings: Settings) -> AsyncIterator[asyncio.Task[None]]:
+    """Yields the task that polls for jobs. On exit, the jobs that have started are completed."""
     engine = create_database_engine(settings)
     redis = create_redis_client(settings)
     queue_name = redis.default_queue_name
@@ -66,12 +78,8 @@ async def run_worker(settings: Settings) -> None:
         handle_signals=False,
     )
     try:
-        while True:
-            try:
-                await worker.async_run()
-            except RedisError as error:
-                logger.error("Redis is unavailable: error=%s", type(error).__name__)
-                await asyncio.sleep(RECONNECT_DELAY_SECONDS)
+        async with run_in_background(poll_queue(worker)) as polling_task:
+            yield polling_task
     finally:
         await asyncio.gather(*worker.tasks.values(), return_exceptions=True)
         await redis.aclose(close_connection_pool=True)
@@ -80,11 +88,12 @@ async def run_worker(settings: Settings) -> None:
 
 async def main() -> None:
     configure_logging()
-    worker_task = asyncio.create_task(run_worker(load_production_settings()))
+    stop_requested = asyncio.Event()
     for signal_number in (signal.SIGINT, signal.SIGTERM):
-        asyncio.get_running_loop().add_signal_handler(signal_number, worker_task.cancel)
-    with contextlib.suppress(asyncio.CancelledError):
-        await worker_task
+        asyncio.get_running_loop().add_signal_handler(signal_number, stop_requested.set)
+    async with run_worker(load_production_settings()) as polling_task:
+        polling_task.add_done_callback(lambda _task: stop_requested.set())
+        await stop_requested.wait()
 
 
 if __name__ == "__main__":

@@ -12,6 +12,7 @@ from sqlalchemy.ext.asyncio import AsyncEngine
 from labkin.auth.dependencies import authenticate_token
 from labkin.auth.errors import InvalidTokenError
 from labkin.auth.tokens import decode_token
+from labkin.background import run_in_background
 from labkin.database import EngineDep
 from labkin.errors import BACKEND_ERRORS, ApiError, convert_to_api_error
 from labkin.settings import Settings, SettingsDep
@@ -26,10 +27,8 @@ CLOSE_CODE_BASE = 4000
 @contextlib.asynccontextmanager
 async def run_change_broker(app: FastAPI) -> AsyncIterator[None]:
     broker = app.state.change_broker = ChangeBroker()
-    relay_task = asyncio.create_task(broker.relay_notifications(app.state.redis, app.state.settings))
-    yield
-    relay_task.cancel()
-    await asyncio.wait([relay_task])
+    async with run_in_background(broker.relay_notifications(app.state.redis, app.state.settings)):
+        yield
 
 
 router = APIRouter(lifespan=run_change_broker)

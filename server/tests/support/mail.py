@@ -1,6 +1,5 @@
 """Runs the real worker and the development SMTP server on a test client's event loop."""
 
-import asyncio
 import re
 from contextlib import contextmanager
 
@@ -14,21 +13,11 @@ from tests.support.waiting import wait_until
 def run_mail_delivery(client, settings, mailbox):
     smtp_server = client.portal.call(start_smtp_server, mailbox, 0)
     settings.smtp_port = smtp_server.sockets[0].getsockname()[1]
-    worker_task = client.portal.call(start_task, run_worker(settings))
     try:
-        yield mailbox
+        with client.portal.wrap_async_context_manager(run_worker(settings)):
+            yield mailbox
     finally:
-        client.portal.call(stop_task, worker_task)
         client.portal.call(smtp_server.close)
-
-
-async def start_task(coroutine):
-    return asyncio.create_task(coroutine)
-
-
-async def stop_task(task):
-    task.cancel()
-    await asyncio.wait([task])
 
 
 def parse_code(text):
