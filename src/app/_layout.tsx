@@ -19,7 +19,7 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
   return (
     <FailureScreen
       title="Something went wrong"
-      message="Everything you saved is still on this phone. Try again, or close Labkin and reopen it."
+      message="Everything you saved is still on this phone. Try again, or close Labkin and open it again."
       onRetry={retry}
     />
   );

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { RestorePreview } from '@/components/backup/RestorePreview';
@@ -21,8 +21,7 @@ type RestoreState =
   | { step: 'preview'; backup: Backup; plan: RestorePlan }
   | { step: 'done' };
 
-export default function RestoreScreen(): ReactElement {
-  const router = useRouter();
+export default function RestoreRoute(): ReactElement {
   const { database, services } = useRuntime();
   const [state, setState] = useState<RestoreState>({ step: 'choose' });
 

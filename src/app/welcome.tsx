@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,9 +13,8 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 
-export default function WelcomeScreen(): ReactElement {
+export default function WelcomeRoute(): ReactElement {
   const styles = useStyles();
-  const router = useRouter();
   const insets = useSafeAreaInsets();
 
   return (

@@ -7,7 +7,7 @@ import { TabFixedScreen } from '@/components/ui/TabFixedScreen';
 import { useMembers } from '@/hooks/useMembers';
 import { useSelectedMember } from '@/stores/selectedMember';
 
-export default function CoachScreen(): ReactElement {
+export default function CoachRoute(): ReactElement {
   const query = useMembers();
   const member = useSelectedMember(query.data ?? []);
   return (

@@ -6,7 +6,7 @@ import { TabScreen } from '@/components/ui/TabScreen';
 import { useMembers } from '@/hooks/useMembers';
 import { useSelectedMember } from '@/stores/selectedMember';
 
-export default function ResultsScreen(): ReactElement {
+export default function ResultsRoute(): ReactElement {
   const query = useMembers();
   const members = query.data ?? [];
   const member = useSelectedMember(members);

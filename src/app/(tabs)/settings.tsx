@@ -13,7 +13,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { TabScreen } from '@/components/ui/TabScreen';
 
-export default function SettingsTab(): ReactElement {
+export default function SettingsRoute(): ReactElement {
   return (
     <TabScreen title="Settings">
       <ProfileSection />

@@ -30,7 +30,7 @@ function describeKeptCopies(members: FamilyMember[]): string {
   return [...linkSentences, 'A copy that someone kept after an earlier unlink stays with them.'].join(' ');
 }
 
-export default function DeleteAccountScreen(): ReactElement {
+export default function DeleteAccountRoute(): ReactElement {
   const runtime = useRuntime();
   const email = useAccountEmail();
   const isOnline = useIsOnline();

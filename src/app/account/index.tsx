@@ -18,7 +18,7 @@ import { useAccountEmail } from '@/hooks/useAccountEmail';
 import { useMembers } from '@/hooks/useMembers';
 import { useRuntime } from '@/hooks/useRuntime';
 
-export default function AccountScreen(): ReactElement {
+export default function AccountRoute(): ReactElement {
   const { from } = useLocalSearchParams<{ from?: 'sign-in' }>();
   const goBack = useGoBack();
   const email = useAccountEmail();

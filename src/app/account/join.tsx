@@ -8,7 +8,7 @@ import { useAccountEmail } from '@/hooks/useAccountEmail';
 import { useMembers } from '@/hooks/useMembers';
 import type { InviteClaim, InvitePreview } from '@/sync/linking';
 
-export default function JoinScreen(): ReactElement {
+export default function JoinRoute(): ReactElement {
   const email = useAccountEmail();
   const birthDate = useMembers().data?.find(({ isOwn }) => isOwn)?.birthDate ?? '';
   const [{ claim, preview }, setStep] = useState<{ claim: InviteClaim; preview?: InvitePreview }>({

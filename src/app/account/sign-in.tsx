@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { CodeStep } from '@/components/account/CodeStep';
 import { EmailStep } from '@/components/account/EmailStep';
 
-export default function SignInScreen(): ReactElement {
+export default function SignInRoute(): ReactElement {
   const [{ email, isCodeSent }, setStep] = useState({ email: '', isCodeSent: false });
   return isCodeSent ? (
     <CodeStep

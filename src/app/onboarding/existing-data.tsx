@@ -1,4 +1,4 @@
-import { Redirect, useRouter } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
@@ -8,8 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { usePreferences } from '@/stores/preferences';
 
-export default function ExistingDataStep(): ReactElement {
-  const router = useRouter();
+export default function ExistingDataRoute(): ReactElement {
   const hasAcceptedDisclaimer = usePreferences((preferences) => preferences.hasAcceptedDisclaimer);
 
   if (!hasAcceptedDisclaimer) return <Redirect href="/onboarding?intent=restore" />;

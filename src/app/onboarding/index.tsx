@@ -1,14 +1,13 @@
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { disclaimerParagraphs, privacySummaryParagraphs } from '@/components/settings/notices';
+import { DISCLAIMER_PARAGRAPHS, PRIVACY_SUMMARY_PARAGRAPHS } from '@/components/settings/notices';
 import { NoticeSection } from '@/components/settings/NoticeSection';
 import { Button } from '@/components/ui/Button';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { updatePreferences } from '@/stores/preferences';
 
-export default function DisclaimerStep(): ReactElement {
-  const router = useRouter();
+export default function DisclaimerRoute(): ReactElement {
   const { intent } = useLocalSearchParams<{ intent?: 'restore' }>();
 
   function acceptDisclaimer(): void {
@@ -23,8 +22,8 @@ export default function DisclaimerStep(): ReactElement {
       fallbackHref="/welcome"
       footer={<Button label="Accept and continue" onPress={acceptDisclaimer} />}
     >
-      <NoticeSection title="Medical disclaimer" paragraphs={disclaimerParagraphs} />
-      <NoticeSection title="Your privacy" paragraphs={privacySummaryParagraphs} />
+      <NoticeSection title="Medical disclaimer" paragraphs={DISCLAIMER_PARAGRAPHS} />
+      <NoticeSection title="Your privacy" paragraphs={PRIVACY_SUMMARY_PARAGRAPHS} />
     </StackScreen>
   );
 }

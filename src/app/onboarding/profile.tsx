@@ -16,7 +16,7 @@ import { createMember, getOwnMember } from '@/storage/repositories/members';
 import { usePreferences } from '@/stores/preferences';
 import { spacing } from '@/theme/metrics';
 
-export default function ProfileStep(): ReactElement {
+export default function ProfileRoute(): ReactElement {
   const { database } = useRuntime();
   const hasAcceptedDisclaimer = usePreferences((preferences) => preferences.hasAcceptedDisclaimer);
   const form = useForm({

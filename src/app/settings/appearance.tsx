@@ -11,9 +11,9 @@ import { accentNames, createColors } from '@/theme/colors';
 import { spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 
-const modeOptions = (['light', 'dark', 'system'] as const).map((value) => ({ value, label: capitalizeFirst(value) }));
+const MODE_OPTIONS = (['light', 'dark', 'system'] as const).map((value) => ({ value, label: capitalizeFirst(value) }));
 
-export default function AppearanceScreen(): ReactElement {
+export default function AppearanceRoute(): ReactElement {
   const preferences = usePreferences();
   const { scheme } = useTheme();
   const accentOptions = accentNames.map((value) => ({
@@ -29,7 +29,7 @@ export default function AppearanceScreen(): ReactElement {
         <SegmentedControl
           label="Mode"
           isLabelVisible
-          options={modeOptions}
+          options={MODE_OPTIONS}
           value={preferences.appearanceMode}
           onChange={(appearanceMode) => updatePreferences({ appearanceMode })}
         />

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { disclaimerParagraphs, limitParagraphs } from '@/components/settings/notices';
+import { DISCLAIMER_PARAGRAPHS, LIMIT_PARAGRAPHS } from '@/components/settings/notices';
 import { NoticeSection } from '@/components/settings/NoticeSection';
 import { StackScreen } from '@/components/ui/StackScreen';
 
-export default function DisclaimerScreen(): ReactElement {
+export default function DisclaimerRoute(): ReactElement {
   return (
     <StackScreen title="Medical disclaimer" fallbackHref="/settings">
-      <NoticeSection title="What Labkin is" paragraphs={disclaimerParagraphs} />
-      <NoticeSection title="Its limits" paragraphs={limitParagraphs} />
+      <NoticeSection title="What Labkin is" paragraphs={DISCLAIMER_PARAGRAPHS} />
+      <NoticeSection title="Its limits" paragraphs={LIMIT_PARAGRAPHS} />
     </StackScreen>
   );
 }

@@ -8,7 +8,7 @@ import { StackScreen } from '@/components/ui/StackScreen';
 import { useMembers } from '@/hooks/useMembers';
 import { useReminders } from '@/hooks/useReminders';
 
-export default function RemindersScreen(): ReactElement {
+export default function RemindersRoute(): ReactElement {
   const { data: members = [] } = useMembers();
   const remindersQuery = useReminders();
   return (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { unitLabels } from '@/components/settings/unitLabels';
+import { UNIT_LABELS } from '@/components/settings/unitLabels';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -8,23 +8,23 @@ import { StackScreen } from '@/components/ui/StackScreen';
 import { updatePreferences, usePreferences } from '@/stores/preferences';
 import { spacing } from '@/theme/metrics';
 
-const unitSettings = [
+const UNIT_SETTINGS = [
   { key: 'weightUnit', label: 'Weight', units: ['kg', 'lb'] },
   { key: 'volumeUnit', label: 'Water', units: ['ml', 'floz'] },
   { key: 'heightUnit', label: 'Height', units: ['cm', 'ftin'] },
 ] as const;
 
-export default function UnitsScreen(): ReactElement {
+export default function UnitsRoute(): ReactElement {
   const preferences = usePreferences();
   return (
     <StackScreen title="Units" fallbackHref="/settings">
       <Card style={{ gap: spacing.lg }}>
-        {unitSettings.map(({ key, label, units }) => (
+        {UNIT_SETTINGS.map(({ key, label, units }) => (
           <SegmentedControl
             key={key}
             label={label}
             isLabelVisible
-            options={units.map((value) => ({ value, label: unitLabels[value] }))}
+            options={units.map((value) => ({ value, label: UNIT_LABELS[value] }))}
             value={preferences[key]}
             onChange={(unit) => updatePreferences({ [key]: unit })}
           />

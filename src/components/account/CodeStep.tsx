@@ -62,7 +62,7 @@ export function CodeStep({ email, onBack, onSignedIn }: CodeStepProps): ReactEle
   }
 
   const errorCode = getErrorCode(verification.error);
-  const isRefused = errorCode === 'wrong_code' || errorCode === 'code_expired';
+  const isCodeRejected = errorCode === 'wrong_code' || errorCode === 'code_expired';
   const canResend = remainingSeconds <= 0 || errorCode === 'code_expired';
 
   return (
@@ -72,7 +72,7 @@ export function CodeStep({ email, onBack, onSignedIn }: CodeStepProps): ReactEle
       footer={
         <Button
           label="Sign in"
-          isDisabled={code.length < CODE_LENGTH || isRefused}
+          isDisabled={code.length < CODE_LENGTH || isCodeRejected}
           isLoading={verification.isPending}
           onPress={() => submitCode(code)}
         />
@@ -84,9 +84,9 @@ export function CodeStep({ email, onBack, onSignedIn }: CodeStepProps): ReactEle
         message={`We sent a code to ${email}. It works for 10 minutes.`}
       />
       <Card>
-        <CodeInput code={code} isInvalid={isRefused} onChange={changeCode} />
-        {isRefused && <FieldMessage error={describeAccountError(verification.error)} />}
-        <AccountErrorBanner error={resend.error ?? (isRefused ? null : verification.error)} />
+        <CodeInput code={code} isInvalid={isCodeRejected} onChange={changeCode} />
+        {isCodeRejected && <FieldMessage error={describeAccountError(verification.error)} />}
+        <AccountErrorBanner error={resend.error ?? (isCodeRejected ? null : verification.error)} />
       </Card>
       {canResend ? (
         <Button

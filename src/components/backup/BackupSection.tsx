@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -14,7 +14,6 @@ import { createBackup } from '@/storage/backup/createBackup';
 import { updatePreferences, usePreferences } from '@/stores/preferences';
 
 export function BackupSection(): ReactElement {
-  const router = useRouter();
   const { database, services } = useRuntime();
   const trackEvent = useAnalytics();
   const isSignedIn = useAccountEmail() !== null;

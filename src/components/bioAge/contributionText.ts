@@ -1,4 +1,4 @@
-import { gradeLabels } from '@/components/ui/grades';
+import { GRADE_LABELS } from '@/components/ui/grades';
 import { MAX_DELTA_YEARS, MIN_AGE_YEARS, type LimitAdjustment } from '@/domain/bioAge/bioAge';
 import { MIN_LOGGED_DAY_COUNT, type ContributionSource, type MissingReason } from '@/domain/bioAge/contributions';
 import { formatHabitNumber, formatHabitValue, type BodyUnits } from '@/domain/habits/bodyUnits';
@@ -31,7 +31,7 @@ function describeMarkers(markers: AssessedMarker[], decisiveMarker: AssessedMark
     .join('/');
   const grade = assessment.isUsuallyHarmless
     ? 'usually harmless'
-    : gradeLabels[assessment.grade ?? 'ungraded'].toLowerCase();
+    : GRADE_LABELS[assessment.grade ?? 'ungraded'].toLowerCase();
   return [measurement, grade, formatShortDate(reportDate)].join(' · ');
 }
 

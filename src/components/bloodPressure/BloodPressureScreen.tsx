@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { getSegmentPosition } from '@/components/ui/segments';
 import type { HomeReading } from '@/domain/bloodPressure/reading';
 import { isUrgent } from '@/domain/lab/attention';
 import { useToday } from '@/hooks/useToday';
@@ -56,7 +57,7 @@ export function BloodPressureScreen({ member, readings, onEndReached }: BloodPre
         data={readings}
         keyExtractor={({ report }) => report.id}
         renderItem={({ item, index }) => (
-          <ListSegment isFirst={index === 0} isLast={index === readings.length - 1}>
+          <ListSegment {...getSegmentPosition(index, readings.length)}>
             <ReadingRow reading={item} today={today} onPress={() => setEditedReportId(item.report.id)} />
           </ListSegment>
         )}

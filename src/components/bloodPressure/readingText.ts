@@ -1,19 +1,18 @@
-import { READING_FIELDS, type HomeReading } from '@/domain/bloodPressure/reading';
+import { getPressureGrade, type HomeReading } from '@/domain/bloodPressure/reading';
 import { toLocalDate } from '@/domain/dates';
 import { isUrgent } from '@/domain/lab/attention';
-import { sortBySeverity, summarizeMarkers } from '@/domain/lab/summary';
+import { summarizeMarkers } from '@/domain/lab/summary';
 import type { LocalDate } from '@/domain/records';
 import { formatRelativeDate, formatTime } from '@/format/dates';
 
 import { getReportBadge, type StatusBadge } from '../family/statusBadges';
-import { getGradeTone, gradeIcons, gradeLabels } from '../ui/grades';
+import { getGradeTone, GRADE_ICONS, GRADE_LABELS } from '../ui/grades';
 
 /** Returns the reading's urgency if it has one, otherwise the grade of the worse of its two pressures. */
-export function getReadingBadge({ markers }: HomeReading): StatusBadge {
-  if (markers.some(isUrgent)) return getReportBadge(summarizeMarkers(markers));
-  const [worstPressure] = sortBySeverity(markers.filter(({ code }) => code !== READING_FIELDS.pulse.code));
-  const grade = worstPressure?.assessment.grade ?? 'ungraded';
-  return { label: gradeLabels[grade], tone: getGradeTone(grade), icon: gradeIcons[grade] };
+export function getReadingBadge(reading: HomeReading): StatusBadge {
+  if (reading.markers.some(isUrgent)) return getReportBadge(summarizeMarkers(reading.markers));
+  const grade = getPressureGrade(reading) ?? 'ungraded';
+  return { label: GRADE_LABELS[grade], tone: getGradeTone(grade), icon: GRADE_ICONS[grade] };
 }
 
 /** Returns "Today, 8:10 · pulse 70". The time of entry says nothing about a reading that was added on a later day. */

@@ -15,7 +15,7 @@ interface ChartLabelProps {
   isStrong?: boolean;
 }
 
-const offsetsByAlignment = { left: 0, center: LABEL_WIDTH / 2, right: LABEL_WIDTH };
+const OFFSETS_BY_ALIGNMENT = { left: 0, center: LABEL_WIDTH / 2, right: LABEL_WIDTH };
 
 /** Text at a fixed position in a plot. It does not scale, so the chart's spoken summary must repeat it. */
 export function ChartLabel({ text, x, top, align = 'center', isStrong }: ChartLabelProps): ReactElement {
@@ -26,7 +26,7 @@ export function ChartLabel({ text, x, top, align = 'center', isStrong }: ChartLa
       align={align}
       allowFontScaling={false}
       numberOfLines={1}
-      style={[styles.label, { top, left: x - offsetsByAlignment[align] }]}
+      style={[styles.label, { top, left: x - OFFSETS_BY_ALIGNMENT[align] }]}
     >
       {text}
     </Text>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { gradeLabels } from '@/components/ui/grades';
+import { GRADE_LABELS } from '@/components/ui/grades';
 import { Text } from '@/components/ui/Text';
 import type { Grade, ReferenceRange } from '@/domain/lab/grade';
 import { formatNumber } from '@/format/numbers';
@@ -29,7 +29,7 @@ type RangeBarProps = ReferenceRange & {
 
 function describeBar({ value, low, high, grade }: RangeBarProps): string {
   return [
-    `${gradeLabels[grade]} at ${formatNumber(value, MAX_FRACTION_DIGITS)}`,
+    `${GRADE_LABELS[grade]} at ${formatNumber(value, MAX_FRACTION_DIGITS)}`,
     low !== null && `lower limit ${formatNumber(low, MAX_FRACTION_DIGITS)}`,
     high !== null && `upper limit ${formatNumber(high, MAX_FRACTION_DIGITS)}`,
   ]

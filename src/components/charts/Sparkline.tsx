@@ -13,7 +13,7 @@ import { buildLinePath } from './scale';
 const HEIGHT = 34;
 const MARGIN = 5;
 
-type SparklineProps = ReferenceRange & { label: string; points: readonly HistoryPoint[]; width?: number };
+type SparklineProps = ReferenceRange & { label: string; points: readonly HistoryPoint[]; width: number };
 
 function describeTrend(points: readonly HistoryPoint[]): string {
   const [previous, latest] = points.slice(-2);
@@ -23,7 +23,7 @@ function describeTrend(points: readonly HistoryPoint[]): string {
   return `${count}, latest ${latest.value > previous.value ? 'higher' : 'lower'}`;
 }
 
-export function Sparkline({ label, points, low, high, width = 76 }: SparklineProps): ReactElement {
+export function Sparkline({ label, points, low, high, width }: SparklineProps): ReactElement {
   const { colors } = useTheme();
   const layout = computeHistoryLayout(
     points,

@@ -23,7 +23,7 @@ type RangeZone = Pick<Zone, 'side' | 'grade' | 'weight'> & {
   markerFraction: number | null;
 };
 
-const outerBands = [
+const OUTER_BANDS = [
   { grade: 'mild', minRatio: 0, maxRatio: MAX_MILD_RATIO },
   { grade: 'moderate', minRatio: MAX_MILD_RATIO, maxRatio: MAX_MODERATE_RATIO },
   { grade: 'severe', minRatio: MAX_MODERATE_RATIO, maxRatio: MAX_DRAWN_RATIO },
@@ -34,7 +34,7 @@ function listZones(range: ReferenceRange): Zone[] {
   const width = computeRangeWidth(range);
   const start = low ?? (high ?? 0) - width;
   const zones: Zone[] = [{ side: 'within', grade: 'normal', weight: 1, interval: [start, start + width] }];
-  for (const { grade, minRatio, maxRatio } of outerBands) {
+  for (const { grade, minRatio, maxRatio } of OUTER_BANDS) {
     const band = { grade, weight: maxRatio - minRatio };
     if (low !== null)
       zones.unshift({ ...band, side: 'low', interval: [low - maxRatio * width, low - minRatio * width] });

@@ -3,8 +3,8 @@ import type { FlatList } from 'react-native';
 
 import { spacing } from '@/theme/metrics';
 
-// A question and its chip stay in view above a long reply while they take at most this share of the list.
-const MAX_QUESTION_SHARE = 0.55;
+// A question and its chip stay in view above a long reply while they take at most this fraction of the list.
+const MAX_QUESTION_HEIGHT_RATIO = 0.55;
 
 interface Heights {
   list: number;
@@ -19,7 +19,7 @@ interface LatestExchangeScroll {
 }
 
 function computeOffset({ list, footer, question, reply }: Heights): number {
-  const visibleQuestionHeight = question <= list * MAX_QUESTION_SHARE ? question : 0;
+  const visibleQuestionHeight = question <= list * MAX_QUESTION_HEIGHT_RATIO ? question : 0;
   return Math.max(0, footer + reply + visibleQuestionHeight + spacing.xs - list);
 }
 

@@ -5,7 +5,8 @@ import { formatYearsDelta, getDeltaTone } from '@/components/bioAge/ageDelta';
 import { CheckupRow } from '@/components/reminders/CheckupRow';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { SummaryRow } from '@/components/ui/SummaryRow';
-import type { BioAge } from '@/domain/bioAge/bioAge';
+import { type BioAge, MIN_AGE_YEARS } from '@/domain/bioAge/bioAge';
+import { MIN_LOGGED_DAY_COUNT } from '@/domain/bioAge/contributions';
 import { formatLongDate } from '@/format/dates';
 import { formatFixed } from '@/format/numbers';
 import type { MemberStatus } from '@/storage/queries/memberStatus';
@@ -13,8 +14,8 @@ import type { MemberStatus } from '@/storage/queries/memberStatus';
 import { getReportBadge, type StatusBadge } from './statusBadges';
 
 function describeBioAge(bioAge: BioAge): { value: string; badge?: StatusBadge } {
-  if (bioAge.status === 'child') return { value: 'Starts at 18' };
-  if (bioAge.status === 'insufficient_data') return { value: 'Needs a report or 3 logs' };
+  if (bioAge.status === 'child') return { value: `Starts at ${MIN_AGE_YEARS}` };
+  if (bioAge.status === 'insufficient_data') return { value: `Needs a report or ${MIN_LOGGED_DAY_COUNT} logs` };
   return {
     value: `${formatFixed(bioAge.bioAge, 1)} years`,
     badge: { label: formatYearsDelta(bioAge.deltaYears), tone: getDeltaTone(bioAge.deltaYears) },

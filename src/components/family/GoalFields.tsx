@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { habitIcons } from '@/components/habits/habitIcons';
+import { HABIT_ICONS } from '@/components/habits/habitIcons';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Icon } from '@/components/ui/Icon';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -49,7 +49,7 @@ function GoalInput({ habit, defaultGoal }: GoalProps<GoalHabit>): ReactElement {
 function OptionalGoal({ habit, defaultGoal }: GoalProps<keyof typeof OPTIONAL_GOALS>): ReactElement {
   const { name, subtitle } = OPTIONAL_GOALS[habit];
   const { value: isEnabled, onChange } = useController<MemberFormValues, typeof name>({ name }).field;
-  const icon = <Icon name={habitIcons[habit]} fill={dataColors[habit]} />;
+  const icon = <Icon name={HABIT_ICONS[habit]} fill={dataColors[habit]} />;
   return (
     <View>
       <SwitchRow
@@ -74,7 +74,7 @@ export function GoalFields(): ReactNode {
       <SectionHeader title="Daily goals (optional)" />
       <ListGroup>
         <View>
-          <ListRow title="Sleep goal" leading={<Icon name={habitIcons.sleep} fill={dataColors.sleep} />} />
+          <ListRow title="Sleep goal" leading={<Icon name={HABIT_ICONS.sleep} fill={dataColors.sleep} />} />
           <GoalInput habit="sleep" defaultGoal={sleep} />
         </View>
         {water !== null && <OptionalGoal habit="water" defaultGoal={water} />}

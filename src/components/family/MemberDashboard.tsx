@@ -12,6 +12,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListSegment } from '@/components/ui/ListSegment';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { getSegmentPosition } from '@/components/ui/segments';
 import { StackListScreen } from '@/components/ui/StackListScreen';
 import { composeAdvice } from '@/domain/habits/advice';
 import type { AssessedMarker } from '@/domain/lab/assessment';
@@ -78,7 +79,7 @@ export function MemberDashboard({
       data={visibleItems}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => (
-        <ListSegment isFirst={index === 0} isLast={index === visibleItems.length - 1}>
+        <ListSegment {...getSegmentPosition(index, visibleItems.length)}>
           <ReportRow member={member} item={item} />
         </ListSegment>
       )}

@@ -1,4 +1,4 @@
-import { gradeIcons } from '@/components/ui/grades';
+import { GRADE_ICONS } from '@/components/ui/grades';
 import type { IconName } from '@/components/ui/Icon';
 import type { Attention } from '@/domain/lab/attention';
 import type { MarkerSummary } from '@/domain/lab/summary';
@@ -11,7 +11,7 @@ export interface StatusBadge {
 }
 
 function createAlertBadge(label: string, tone: 'mild' | 'moderate' | 'severe'): StatusBadge {
-  return { label, tone, icon: gradeIcons[tone] };
+  return { label, tone, icon: GRADE_ICONS[tone] };
 }
 
 /** Names the most important finding of one report. */

@@ -18,7 +18,7 @@ import { dataColors } from '@/theme/colors';
 import { spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 
-import { habitIcons } from './habitIcons';
+import { HABIT_ICONS } from './habitIcons';
 
 interface HabitFieldProps {
   habit: Habit;
@@ -64,7 +64,7 @@ export function HabitField({ habit, control, quantity, goal, ageYears, isPrefill
     <Card style={styles.card} borderColor={error && colors.tones.severe.text}>
       <Row gap={0} justify="space-between" isWrapping>
         <Row gap={6}>
-          <Icon name={habitIcons[habit]} fill={dataColors[habit]} size={18} />
+          <Icon name={HABIT_ICONS[habit]} fill={dataColors[habit]} size={18} />
           <Text variant="bodyStrong">{label}</Text>
         </Row>
         <Text variant="caption" color="secondary">

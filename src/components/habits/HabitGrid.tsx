@@ -16,7 +16,7 @@ import { spacing } from '@/theme/metrics';
 
 import { HabitChart } from './HabitChart';
 import { getHabitHeadline, HabitHeadline } from './HabitHeadline';
-import { habitIcons } from './habitIcons';
+import { HABIT_ICONS } from './habitIcons';
 
 interface HabitGridProps {
   memberId: string;
@@ -35,7 +35,7 @@ function HabitCard({ habit, memberId, logs, goals, today }: HabitGridProps & { h
       contentStyle={styles.card}
     >
       <Row gap={6}>
-        <Icon name={habitIcons[habit]} fill={dataColors[habit]} size={15} />
+        <Icon name={HABIT_ICONS[habit]} fill={dataColors[habit]} size={15} />
         <Text variant="caption" color="secondary">
           {HABIT_LABELS[habit]}
         </Text>

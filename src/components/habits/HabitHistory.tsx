@@ -8,6 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { ListSegment } from '@/components/ui/ListSegment';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { getSegmentPosition } from '@/components/ui/segments';
 import { StackListScreen } from '@/components/ui/StackListScreen';
 import { formatHabitValue } from '@/domain/habits/bodyUnits';
 import { getHabitGoal, resolveGoals } from '@/domain/habits/goals';
@@ -20,7 +21,7 @@ import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useToday } from '@/hooks/useToday';
 import { listLogs } from '@/storage/repositories/dailyLogs';
 
-import { habitIcons } from './habitIcons';
+import { HABIT_ICONS } from './habitIcons';
 import { HabitSummaryCard, PERIOD_NAMES } from './HabitSummaryCard';
 
 const PERIOD_OPTIONS: { value: ChartPeriod; label: string }[] = [
@@ -80,7 +81,7 @@ export function HabitHistory({ member, habit }: { member: Member; habit: Habit }
           data={entries}
           keyExtractor={({ date }) => date}
           renderItem={({ item, index }) => (
-            <ListSegment isFirst={index === 0} isLast={index === entries.length - 1}>
+            <ListSegment {...getSegmentPosition(index, entries.length)}>
               <ListRow
                 title={formatRelativeDate(item.date, today)}
                 value={formatHabitValue(habit, item.value, units)}
@@ -90,7 +91,7 @@ export function HabitHistory({ member, habit }: { member: Member; habit: Habit }
           )}
           ListEmptyComponent={
             <EmptyState
-              icon={habitIcons[habit]}
+              icon={HABIT_ICONS[habit]}
               title={`No ${habit} logged in the last ${PERIOD_NAMES[period]}`}
               message="Each day that you log appears here."
               action={{ label: 'Log today', onPress: () => openLog(today) }}

@@ -44,7 +44,7 @@ export function LogFooter({ hasScore, savedVitality, previewVitality, error, onS
               {previewVitality ? formatStreak(previewVitality.streakDayCount) : 'Based on the last 7 days'}
             </Text>
           </Column>
-          {scoreChange !== 0 && <ScoreChangeBadge change={scoreChange} />}
+          <ScoreChangeBadge change={scoreChange} />
         </Row>
       )}
       <FieldMessage error={error} />

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { Badge } from '@/components/ui/Badge';
 import { formatSigned } from '@/format/numbers';
 
-export function ScoreChangeBadge({ change }: { change: number }): ReactElement {
-  if (change === 0) return <Badge label="No change" />;
+export function ScoreChangeBadge({ change }: { change: number }): ReactElement | null {
+  if (change === 0) return null;
   return (
     <Badge
       label={formatSigned(change, 0)}

@@ -11,7 +11,7 @@ import { useBodyUnits } from '@/hooks/useBodyUnits';
 import { dataColors } from '@/theme/colors';
 import { spacing } from '@/theme/metrics';
 
-import { habitIcons } from './habitIcons';
+import { HABIT_ICONS } from './habitIcons';
 import { explainPart, formatPartLabel, formatPartPoints } from './vitalityText';
 
 interface VitalitySheetProps {
@@ -29,7 +29,7 @@ export function VitalitySheet({ memberName, parts, onClose }: VitalitySheetProps
           <Column key={part.name} gap={6}>
             <Row justify="space-between" isWrapping>
               <Row>
-                <Icon name={habitIcons[part.name]} fill={dataColors[part.name]} size={18} />
+                <Icon name={HABIT_ICONS[part.name]} fill={dataColors[part.name]} size={18} />
                 <Text variant="bodyStrong">{formatPartLabel(part)}</Text>
               </Row>
               <Text variant="subheadStrong">{formatPartPoints(part)}</Text>

@@ -1,7 +1,7 @@
 import type { IconName } from '@/components/ui/Icon';
 import type { Habit } from '@/domain/habits/habit';
 
-export const habitIcons: Record<Habit | 'streak', IconName> = {
+export const HABIT_ICONS: Record<Habit | 'streak', IconName> = {
   sleep: 'moon',
   water: 'water',
   steps: 'footsteps',

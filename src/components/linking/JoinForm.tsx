@@ -26,7 +26,7 @@ const claimSchema = z.object({
   birthDate: z.string().min(1, 'Choose your birth date.'),
 });
 
-function findRefusedField(error: unknown): keyof InviteClaim | null {
+function findRejectedField(error: unknown): keyof InviteClaim | null {
   if (getErrorCode(error) === 'invite_not_found') return 'code';
   return getErrorCode(error) === 'birth_date_mismatch' ? 'birthDate' : null;
 }
@@ -44,7 +44,7 @@ export function JoinForm({ initialClaim, onPreview }: JoinFormProps): ReactEleme
     mutationFn: (claim: InviteClaim) => previewInvite(runtime, claim),
     onSuccess: (preview, claim) => onPreview(claim, preview),
     onError(error) {
-      const fieldName = findRefusedField(error);
+      const fieldName = findRejectedField(error);
       if (fieldName) form.setError(fieldName, { message: describeAccountError(error) });
     },
   });
@@ -87,7 +87,7 @@ export function JoinForm({ initialClaim, onPreview }: JoinFormProps): ReactEleme
             />
           )}
         />
-        {!findRefusedField(lookup.error) && <AccountErrorBanner error={lookup.error} />}
+        {!findRejectedField(lookup.error) && <AccountErrorBanner error={lookup.error} />}
       </Card>
     </StackScreen>
   );

@@ -8,7 +8,7 @@ import { formatMeasurement } from '@/format/markers';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { GradeBadge } from '../ui/GradeBadge';
-import { gradeLabels } from '../ui/grades';
+import { GRADE_LABELS } from '../ui/grades';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { SectionHeader } from '../ui/SectionHeader';
@@ -43,7 +43,7 @@ export function HistoryTable({ history, onSelect }: HistoryTableProps): ReactEle
         title={title}
         subtitle={subtitle}
         badge={warning ? <Badge {...warning} /> : <GradeBadge grade={grade} />}
-        accessibilityLabel={`${title}, ${subtitle}, ${warning?.label ?? gradeLabels[grade]}`}
+        accessibilityLabel={`${title}, ${subtitle}, ${warning?.label ?? GRADE_LABELS[grade]}`}
         onPress={() => onSelect(marker)}
       />
     );

@@ -10,7 +10,7 @@ import { formatNumber } from '@/format/numbers';
 import type { Tone } from '@/theme/colors';
 
 import type { StatusBadge } from '../family/statusBadges';
-import { gradeLabels, type DisplayGrade } from '../ui/grades';
+import { GRADE_LABELS, type DisplayGrade } from '../ui/grades';
 
 export const CHANGE_LABELS: Record<ChangeKind, string> = {
   further_out: 'Further out',
@@ -88,7 +88,7 @@ export function composeRowLabel(marker: TrackedMarker, ...details: (string | nul
   return [
     getMarkerName(marker),
     formatMeasurement(marker),
-    gradeLabels[getDisplayGrade(marker)],
+    GRADE_LABELS[getDisplayGrade(marker)],
     getWarningBadge(marker)?.label,
     ...details,
     CHANGE_LABELS[marker.change.kind],

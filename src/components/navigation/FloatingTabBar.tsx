@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { Platform, View, type ViewProps } from 'react-native';
@@ -14,7 +14,7 @@ import { createThemedStyles, useTheme } from '@/theme/useTheme';
 
 import { useTabBarInsets } from './useTabBarInsets';
 
-const tabs: { routeName: string; label: string; icon: IconName; selectedIcon: IconName }[] = [
+const TABS: { routeName: string; label: string; icon: IconName; selectedIcon: IconName }[] = [
   { routeName: 'index', label: 'Family', icon: 'people-outline', selectedIcon: 'people' },
   { routeName: 'results', label: 'Results', icon: 'analytics-outline', selectedIcon: 'analytics' },
   { routeName: 'coach', label: 'Coach', icon: 'chatbubble-ellipses-outline', selectedIcon: 'chatbubble-ellipses' },
@@ -22,12 +22,11 @@ const tabs: { routeName: string; label: string; icon: IconName; selectedIcon: Ic
 ];
 
 // VoiceOver announces tabs only inside a `tabbar`, a role that Android rejects.
-const tabListProps: ViewProps = Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
+const TAB_LIST_PROPS: ViewProps = Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
 
 export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
-  const router = useRouter();
   const { bottomOffset } = useTabBarInsets();
   const selectedRouteName = state.routes[state.index]?.name;
 
@@ -39,9 +38,9 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactE
       />
       {/* The shadow is on its own view because the pill clips its blur. */}
       <View style={styles.pillShadow}>
-        <View {...tabListProps} style={styles.pill}>
+        <View {...TAB_LIST_PROPS} style={styles.pill}>
           <TranslucentFill color="tabBar" />
-          {tabs.map(({ routeName, label, icon, selectedIcon }) => {
+          {TABS.map(({ routeName, label, icon, selectedIcon }) => {
             const isSelected = routeName === selectedRouteName;
             const color = isSelected ? 'accent' : 'secondary';
             return (

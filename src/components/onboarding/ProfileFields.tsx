@@ -11,7 +11,7 @@ import { useToday } from '@/hooks/useToday';
 // Most birth years are a shorter scroll from here than from today.
 const INITIAL_PICKER_DATE = '1985-01-01';
 
-const sexOptions = [
+const SEX_OPTIONS = [
   { value: 'f', label: 'Female' },
   { value: 'm', label: 'Male' },
 ] as const;
@@ -38,7 +38,7 @@ export function ProfileFields(): ReactElement {
       <SegmentedControl
         label="Sex"
         isLabelVisible
-        options={sexOptions}
+        options={SEX_OPTIONS}
         value={sex.field.value}
         onChange={sex.field.onChange}
         error={sex.fieldState.error?.message}

@@ -1,5 +1,5 @@
 import { ScoreRing } from '@/components/charts/ScoreRing';
-import { habitIcons } from '@/components/habits/habitIcons';
+import { HABIT_ICONS } from '@/components/habits/habitIcons';
 import { formatPartLabel, formatPartPoints } from '@/components/habits/vitalityText';
 import { Avatar } from '@/components/ui/Avatar';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -54,7 +54,7 @@ function buildBestHabitPage({ habit, goalRatio, entries }: HabitResult, units: B
     overline: 'Best habit',
     title: HABIT_LABELS[habit],
     message: `It earned ${Math.round(goalRatio * 100)}% of its possible points this week.`,
-    icon: habitIcons[habit],
+    icon: HABIT_ICONS[habit],
     color: dataColors[habit],
     body: (
       <ListGroup>
@@ -84,7 +84,7 @@ function buildStreakPage(weeks: MemberWeek[]): RecapPageContent {
     overline: 'Streaks',
     title: hasStreak ? `${formatCount(longestStreak, 'day')} in a row` : 'Start a streak',
     message: hasStreak ? `Well done, ${formatList(names)}.` : 'Logging on two days in a row begins to earn points.',
-    icon: habitIcons.streak,
+    icon: HABIT_ICONS.streak,
     color: dataColors.streak,
     body: (
       <ListGroup>

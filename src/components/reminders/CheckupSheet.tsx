@@ -16,7 +16,7 @@ import { updateRecord } from '@/storage/records/changes';
 
 import { PermissionBanner } from './PermissionBanner';
 
-const intervals = [
+const INTERVALS = [
   { monthCount: 1, label: '1 month' },
   { monthCount: 3, label: '3 months' },
   { monthCount: 6, label: '6 months' },
@@ -37,7 +37,7 @@ export function CheckupSheet({ member, onClose }: CheckupSheetProps): ReactEleme
   const isValid = date !== null && date >= today;
   const isDirty = date !== member.nextCheckupDate;
   const isDue = isCheckupDue(member, today);
-  const options = intervals.map(({ monthCount, label }) => ({
+  const options = INTERVALS.map(({ monthCount, label }) => ({
     label,
     value: toLocalDate(addMonths(parseLocalDate(today), monthCount)),
   }));

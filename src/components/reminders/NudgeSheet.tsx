@@ -13,11 +13,11 @@ import { useServices } from '@/platform/ServicesContext';
 import { listLogs } from '@/storage/repositories/dailyLogs';
 import type { FamilyMember } from '@/storage/repositories/members';
 
-import { nudgeKindLabels } from './labels';
+import { NUDGE_KIND_LABELS } from './labels';
 import { ReminderForm } from './ReminderForm';
 import { UpcomingReminders } from './UpcomingReminders';
 
-const kindOptions = (['log', 'checkup'] as const).map((value) => ({ value, label: nudgeKindLabels[value] }));
+const KIND_OPTIONS = (['log', 'checkup'] as const).map((value) => ({ value, label: NUDGE_KIND_LABELS[value] }));
 
 interface NudgeSheetProps {
   member: FamilyMember;
@@ -37,7 +37,7 @@ export function NudgeSheet({ member, onClose }: NudgeSheetProps): ReactElement {
 
   return (
     <Sheet title={`Nudge ${member.name}`} onClose={onClose}>
-      <SegmentedControl label="Nudge about" options={kindOptions} value={kind} onChange={setChosenKind} />
+      <SegmentedControl label="Nudge about" options={KIND_OPTIONS} value={kind} onChange={setChosenKind} />
       {isLinked && <LinkedNudge memberId={member.id} kind={kind} />}
       <SectionHeader title="Remind on this phone" />
       <ReminderForm member={member} kind={kind} isLoggedToday={isLoggedToday} isPrimary={!isLinked} onSaved={onClose} />

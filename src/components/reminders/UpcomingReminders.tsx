@@ -13,7 +13,7 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { useToday } from '@/hooks/useToday';
 import { deleteReminder } from '@/storage/repositories/reminders';
 
-import { formatReminderTime, nudgeKindLabels } from './labels';
+import { formatReminderTime, NUDGE_KIND_LABELS } from './labels';
 
 /** The single reminders of `members` that are still to come, each with a button to cancel it. */
 export function UpcomingReminders({
@@ -33,7 +33,7 @@ export function UpcomingReminders({
   const rows = reminders.flatMap(({ id, memberId, kind, date, time }) => {
     const member = members.find((candidate) => candidate.id === memberId);
     if (!member || date === null || computeTriggerTime(date, time) <= dataUpdatedAt) return [];
-    const title = `${nudgeKindLabels[kind]} for ${member.name}`;
+    const title = `${NUDGE_KIND_LABELS[kind]} for ${member.name}`;
     return (
       <ListRow
         key={id}

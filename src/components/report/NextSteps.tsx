@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { DoctorSummaryRow } from '@/components/summary/DoctorSummaryRow';
 import { DOCTOR_VISIT_QUESTION } from '@/domain/coach/suggestions';
 import { isUrgent } from '@/domain/lab/attention';
 import type { ReportDetailData } from '@/storage/queries/reportDetail';
@@ -17,14 +17,9 @@ export function NextSteps({ report, member, markers }: ReportDetailData): ReactE
     <>
       <SectionHeader title="Next steps" />
       <ListGroup>
+        <DoctorSummaryRow memberId={member.id} />
         <ListRow
-          icon="document-text"
-          title="Summary for the doctor"
-          subtitle="Latest results and questions as a PDF"
-          onPress={() => router.navigate(`/member/${member.id}/summary`)}
-        />
-        <ListRow
-          icon="chatbubble-ellipses"
+          icon="chatbubble-ellipses-outline"
           title="Ask coach"
           subtitle={DOCTOR_VISIT_QUESTION}
           onPress={() => askCoach(member.id, DOCTOR_VISIT_QUESTION)}

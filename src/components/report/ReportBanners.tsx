@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { formatMarkerNames } from '@/domain/coach/answers/wording';
 import type { AssessedMarker } from '@/domain/lab/assessment';
+import { isCritical } from '@/domain/lab/attention';
 import { CRITICAL_NOTES } from '@/domain/lab/notes';
 import { sortBySeverity } from '@/domain/lab/summary';
 import type { ReportDetailData } from '@/storage/queries/reportDetail';
@@ -17,7 +18,7 @@ function describeConsultation(markers: AssessedMarker[]): string {
 }
 
 export function ReportBanners({ report, markers, localPageCount, hasUnsavedEdits }: ReportDetailData): ReactElement {
-  const criticalMarkers = markers.filter(({ assessment }) => assessment.urgency === 'critical');
+  const criticalMarkers = markers.filter(isCritical);
   const consultationMarkers = markers.filter(({ assessment }) => assessment.urgency === 'consultation_required');
   const openEditor = (): void => router.navigate(`/report/${report.id}/review`);
   const openPages = (): void => router.navigate(`/report/${report.id}/pages`);

@@ -8,7 +8,7 @@ import { radius } from '@/theme/metrics';
 
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
-import { gradeLabels, type DisplayGrade } from '../ui/grades';
+import { GRADE_LABELS, type DisplayGrade } from '../ui/grades';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 
@@ -19,7 +19,7 @@ export function ReportSummaryCard({ summary }: { summary: MarkerSummary }): Reac
   const { gradeCounts, gradedCount, ungradedCount, differingTextCount } = summary;
   const counts = { ...gradeCounts, ungraded: ungradedCount };
   const grades = BAR_GRADES.filter((grade) => counts[grade] > 0);
-  const spokenCounts = grades.map((grade) => `${counts[grade]} ${gradeLabels[grade].toLowerCase()}`).join(', ');
+  const spokenCounts = grades.map((grade) => `${counts[grade]} ${GRADE_LABELS[grade].toLowerCase()}`).join(', ');
   return (
     <Card>
       <Row justify="space-between" align="baseline" isWrapping>

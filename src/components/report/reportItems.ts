@@ -1,3 +1,4 @@
+import { getSegmentPosition } from '@/components/ui/segments';
 import { isFlagged } from '@/domain/lab/attention';
 import type { Grade } from '@/domain/lab/grade';
 import { groupByGrade } from '@/domain/lab/summary';
@@ -23,8 +24,7 @@ export function buildReportItems(markers: TrackedMarker[], isNormalGroupExpanded
         type: 'marker',
         key: marker.id,
         marker,
-        isFirst: index === 0,
-        isLast: index === visibleMarkers.length - 1,
+        ...getSegmentPosition(index, visibleMarkers.length),
       };
     });
     return [{ type: 'header', key: group.grade, grade: group.grade }, ...rows];

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { isCritical } from '@/domain/lab/attention';
 import { selectLatestReportMarkers } from '@/domain/lab/tracking';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { listReportItems } from '@/storage/queries/reportList';
@@ -115,10 +116,7 @@ export function MemberResults({ members, member }: { members: FamilyMember[]; me
       )}
       {view === 'trends' && !isSearching && (
         <>
-          <UrgencyBanner
-            member={member}
-            markers={markers.filter(({ assessment }) => assessment.urgency === 'critical')}
-          />
+          <UrgencyBanner member={member} markers={markers.filter(isCritical)} />
           <ChangeCard
             markers={latestReportMarkers}
             selectedKind={changeKind}

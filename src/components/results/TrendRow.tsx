@@ -12,7 +12,7 @@ import { MarkerLine } from '../marker/MarkerLine';
 import { CHANGE_LABELS, CHANGE_TONES, composeRowLabel, getDisplayGrade } from '../marker/markerText';
 import { listChartPoints } from '../marker/seriesPoints';
 import { Column } from '../ui/Column';
-import { getGradeTone, gradeIcons, gradeLabels } from '../ui/grades';
+import { getGradeTone, GRADE_ICONS, GRADE_LABELS } from '../ui/grades';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
@@ -41,9 +41,9 @@ function TrendCaption({ marker, date }: { marker: TrackedMarker; date: string | 
   return (
     <Row gap={0} isWrapping>
       <Row gap={3} style={styles.grade}>
-        <Icon name={gradeIcons[grade]} color={getGradeTone(grade)} size={13} />
+        <Icon name={GRADE_ICONS[grade]} color={getGradeTone(grade)} size={13} />
         <Text variant="caption" color={getGradeTone(grade)}>
-          {detail ? `${gradeLabels[grade]} ·` : gradeLabels[grade]}
+          {detail ? `${GRADE_LABELS[grade]} ·` : GRADE_LABELS[grade]}
         </Text>
       </Row>
       {detail ? (

@@ -1,3 +1,4 @@
+import { getSegmentPosition, type SegmentPosition } from '@/components/ui/segments';
 import { CATALOG, getMarkerPanel } from '@/domain/catalog/catalog';
 import { PANEL_LABELS, PANELS } from '@/domain/catalog/panels';
 import { matchesQuery } from '@/domain/catalog/search';
@@ -10,14 +11,13 @@ import type { ReportListItem } from '@/storage/queries/reportList';
 type RowContent =
   { type: 'marker'; key: string; marker: TrackedMarker } | { type: 'report'; key: string; report: ReportListItem };
 
-export type ResultItem =
-  { type: 'header'; key: string; title: string } | (RowContent & { isFirst: boolean; isLast: boolean });
+export type ResultItem = { type: 'header'; key: string; title: string } | (RowContent & SegmentPosition);
 
 const CATALOG_INDEXES = new Map(CATALOG.map(({ code }, index) => [code, index]));
 
 function buildSection(title: string, rows: RowContent[]): ResultItem[] {
   if (rows.length === 0) return [];
-  const items = rows.map((row, index) => ({ ...row, isFirst: index === 0, isLast: index === rows.length - 1 }));
+  const items = rows.map((row, index) => ({ ...row, ...getSegmentPosition(index, rows.length) }));
   return [{ type: 'header', key: title, title }, ...items];
 }
 

@@ -1,3 +1,4 @@
+import { getSegmentPosition } from '@/components/ui/segments';
 import type { ReviewRow } from '@/domain/review/row';
 import { hasWarning } from '@/domain/review/rowStatus';
 import { countResults } from '@/domain/review/rowParsing';
@@ -14,8 +15,7 @@ function createSegments(type: 'result' | 'deleted', rows: ReviewRow[]): ReviewIt
     key: row.id,
     type,
     row,
-    isFirst: index === 0,
-    isLast: index === rows.length - 1,
+    ...getSegmentPosition(index, rows.length),
   }));
 }
 

@@ -57,13 +57,13 @@ export function PageSources({ pageCount, prepareDraft }: PageSourcesProps): Reac
     return isGranted ? pagePicker.takePhoto() : [];
   }
 
-  const freePageCount = MAX_PAGE_COUNT - pageCount;
+  const remainingPageCount = MAX_PAGE_COUNT - pageCount;
   const isFirstPage = pageCount === 0;
   const errorCodes = [...new Set(rejectedPages.map(({ errorCode }) => errorCode))];
   return (
     <>
       {isPending && <LoadingState label="Adding pages…" />}
-      {!isPending && freePageCount > 0 && (
+      {!isPending && remainingPageCount > 0 && (
         <Row>
           <ActionTile
             label="Take photo"
@@ -75,7 +75,7 @@ export function PageSources({ pageCount, prepareDraft }: PageSourcesProps): Reac
             label="Photo library"
             icon="images-outline"
             isPrimary={isFirstPage && isCameraDenied}
-            onPress={() => addPages(() => pagePicker.pickPhotos(freePageCount))}
+            onPress={() => addPages(() => pagePicker.pickPhotos(remainingPageCount))}
           />
           <ActionTile label="PDF or file" icon="document-outline" onPress={() => addPages(pagePicker.pickFiles)} />
         </Row>

@@ -1,5 +1,5 @@
 import Constants from 'expo-constants';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { BrandMark } from '@/components/ui/BrandMark';
@@ -8,7 +8,6 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 
 export function AboutSection(): ReactElement {
-  const router = useRouter();
   return (
     <>
       <SectionHeader title="About" />

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -11,10 +11,9 @@ import { useReminders } from '@/hooks/useReminders';
 import { useToday } from '@/hooks/useToday';
 import { usePreferences } from '@/stores/preferences';
 
-import { unitLabels } from './unitLabels';
+import { UNIT_LABELS } from './unitLabels';
 
 export function PreferencesSection(): ReactElement {
-  const router = useRouter();
   const today = useToday();
   const { appearanceMode, accent, weightUnit, volumeUnit, heightUnit } = usePreferences();
   const dailyReminder = useReminders().data?.find(({ date }) => date === null);
@@ -32,7 +31,7 @@ export function PreferencesSection(): ReactElement {
         <ListRow
           icon="scale-outline"
           title="Units"
-          subtitle={[weightUnit, volumeUnit, heightUnit].map((unit) => unitLabels[unit]).join(' · ')}
+          subtitle={[weightUnit, volumeUnit, heightUnit].map((unit) => UNIT_LABELS[unit]).join(' · ')}
           onPress={() => router.navigate('/settings/units')}
         />
         <ListRow

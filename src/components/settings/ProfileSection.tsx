@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Avatar } from '@/components/ui/Avatar';
@@ -7,7 +7,6 @@ import { ListRow } from '@/components/ui/ListRow';
 import { useMembers } from '@/hooks/useMembers';
 
 export function ProfileSection(): ReactElement | null {
-  const router = useRouter();
   const ownMember = useMembers().data?.find(({ isOwn }) => isOwn);
   if (!ownMember) return null;
   return (

@@ -6,7 +6,7 @@ import { dataColors } from '@/theme/colors';
 import { radius, spacing } from '@/theme/metrics';
 import { createThemedStyles, useTheme } from '@/theme/useTheme';
 
-const exampleBars = [
+const EXAMPLE_BARS = [
   { y: 67, width: 56, color: dataColors.sleep },
   { y: 81, width: 68, color: dataColors.water },
   { y: 95, width: 44, color: dataColors.steps },
@@ -36,7 +36,7 @@ export function ThemePreview(): ReactElement {
           <Circle cx={52} cy={84} r={20} stroke={colors.track} />
           <Circle cx={52} cy={84} r={20} stroke={dataColors.normal} strokeDasharray={[94, 32]} strokeDashoffset={31} />
         </G>
-        {exampleBars.map(({ y, width, color }) => (
+        {EXAMPLE_BARS.map(({ y, width, color }) => (
           <G key={y}>
             <Rect x={90} y={y} width={80} height={6} rx={3} fill={colors.track} />
             <Rect x={90} y={y} width={width} height={6} rx={3} fill={color} />

@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 
 import type { IconParagraphProps } from '@/components/ui/IconParagraph';
 
-export const disclaimerParagraphs: IconParagraphProps[] = [
+export const DISCLAIMER_PARAGRAPHS: IconParagraphProps[] = [
   {
     icon: 'information-circle-outline',
     title: 'For reference only',
@@ -15,7 +15,7 @@ export const disclaimerParagraphs: IconParagraphProps[] = [
   },
 ];
 
-export const limitParagraphs: IconParagraphProps[] = [
+export const LIMIT_PARAGRAPHS: IconParagraphProps[] = [
   {
     icon: 'scan-outline',
     title: 'Reports can be misread',
@@ -38,7 +38,7 @@ export const limitParagraphs: IconParagraphProps[] = [
   },
 ];
 
-export const privacySummaryParagraphs: IconParagraphProps[] = [
+export const PRIVACY_SUMMARY_PARAGRAPHS: IconParagraphProps[] = [
   {
     icon: 'shield-checkmark-outline',
     title: 'It stays yours',
@@ -59,7 +59,7 @@ export const privacySummaryParagraphs: IconParagraphProps[] = [
   },
 ];
 
-export const privacyDetailParagraphs: IconParagraphProps[] = [
+export const PRIVACY_DETAIL_PARAGRAPHS: IconParagraphProps[] = [
   {
     icon: 'document-text-outline',
     title: 'If you scan a report',

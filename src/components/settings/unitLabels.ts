@@ -1,1 +1,1 @@
-export const unitLabels = { kg: 'kg', lb: 'lb', ml: 'ml', floz: 'fl oz', cm: 'cm', ftin: 'ft/in' };
+export const UNIT_LABELS = { kg: 'kg', lb: 'lb', ml: 'ml', floz: 'fl oz', cm: 'cm', ftin: 'ft/in' };

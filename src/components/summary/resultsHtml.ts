@@ -8,7 +8,7 @@ import { formatMeasurement, formatRange } from '@/format/markers';
 
 import { joinSentences } from '@/format/text';
 import { getDisplayGrade } from '../marker/markerText';
-import { gradeLabels } from '../ui/grades';
+import { GRADE_LABELS } from '../ui/grades';
 
 const DIRECTION_FLAGS = { high: '▲ High', low: '▼ Low' };
 
@@ -22,7 +22,7 @@ function renderFlag(marker: TrackedMarker): Markup {
   if (side === null) return html`Unexpected`;
   const flag = DIRECTION_FLAGS[side];
   if (urgency === 'critical') return html`<span class="urgent critical">${flag}</span><small>Critical level</small>`;
-  const detail = limitDirection && grade !== 'severe' ? 'Alert level' : gradeLabels[getDisplayGrade(marker)];
+  const detail = limitDirection && grade !== 'severe' ? 'Alert level' : GRADE_LABELS[getDisplayGrade(marker)];
   return html`<span class="${urgency !== 'none' && 'urgent'}">${flag}</span><small>${detail}</small>`;
 }
 

@@ -26,7 +26,7 @@ interface BannerProps {
   children?: ReactNode;
 }
 
-const defaultIcons: Record<Tone, IconName> = {
+const DEFAULT_ICONS: Record<Tone, IconName> = {
   neutral: 'information-circle',
   accent: 'information-circle',
   normal: 'checkmark-circle',
@@ -39,7 +39,7 @@ export function Banner({
   tone,
   title,
   message,
-  icon = defaultIcons[tone],
+  icon = DEFAULT_ICONS[tone],
   actions = [],
   isStrong,
   onPress,

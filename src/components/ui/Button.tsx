@@ -28,7 +28,7 @@ type ButtonProps = Action & {
   style?: StyleProp<ViewStyle>;
 };
 
-const labelColors: Record<ButtonVariant, TextColor> = {
+const LABEL_COLORS: Record<ButtonVariant, TextColor> = {
   primary: 'onAccent',
   secondary: 'accent',
   neutral: 'text',
@@ -52,7 +52,7 @@ export function Button({
   const { handlePress, isPending } = usePressHandler(onPress);
   const isBusy = isLoading || isPending;
   const isCompact = size === 'small' || variant === 'text';
-  const color = labelColors[variant];
+  const color = LABEL_COLORS[variant];
 
   return (
     <Touchable

@@ -6,7 +6,7 @@ import type { PressHandler } from './usePressHandler';
 interface ErrorStateProps {
   title?: string;
   message?: string;
-  onRetry?: PressHandler;
+  onRetry: PressHandler;
 }
 
 export function ErrorState({
@@ -20,7 +20,7 @@ export function ErrorState({
       tone="severe"
       title={title}
       message={message}
-      action={onRetry && { label: 'Try again', icon: 'refresh', onPress: onRetry }}
+      action={{ label: 'Try again', icon: 'refresh', onPress: onRetry }}
     />
   );
 }

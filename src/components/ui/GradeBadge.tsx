@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Badge } from './Badge';
-import { type DisplayGrade, getGradeTone, gradeIcons, gradeLabels } from './grades';
+import { type DisplayGrade, getGradeTone, GRADE_ICONS, GRADE_LABELS } from './grades';
 
 interface GradeBadgeProps {
   grade: DisplayGrade;
@@ -10,6 +10,6 @@ interface GradeBadgeProps {
 
 /** Shows a grade as a word and an icon as well as a colour. */
 export function GradeBadge({ grade, detail }: GradeBadgeProps): ReactElement {
-  const label = detail ? `${gradeLabels[grade]} · ${detail}` : gradeLabels[grade];
-  return <Badge label={label} tone={getGradeTone(grade)} icon={gradeIcons[grade]} />;
+  const label = detail ? `${GRADE_LABELS[grade]} · ${detail}` : GRADE_LABELS[grade];
+  return <Badge label={label} tone={getGradeTone(grade)} icon={GRADE_ICONS[grade]} />;
 }

@@ -19,7 +19,7 @@ type IconButtonProps = Required<Action> &
     isDisabled?: boolean;
   };
 
-const iconColors: Record<IconButtonVariant, TextColor> = {
+const ICON_COLORS: Record<IconButtonVariant, TextColor> = {
   neutral: 'text',
   tinted: 'accent',
   primary: 'onAccent',
@@ -29,7 +29,7 @@ const iconColors: Record<IconButtonVariant, TextColor> = {
 export function IconButton({
   icon,
   variant = 'neutral',
-  color = iconColors[variant],
+  color = ICON_COLORS[variant],
   iconSize = 22,
   isDisabled,
   ...props

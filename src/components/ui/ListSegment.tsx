@@ -5,10 +5,9 @@ import { radius, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 
 import { Divider } from './Divider';
+import type { SegmentPosition } from './segments';
 
-interface ListSegmentProps {
-  isFirst: boolean;
-  isLast: boolean;
+interface ListSegmentProps extends SegmentPosition {
   children: ReactNode;
 }
 

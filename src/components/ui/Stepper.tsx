@@ -26,15 +26,7 @@ type StepperProps = Pick<TextInputProps, 'keyboardType' | 'onBlur'> & {
 };
 
 /** A number that can be typed, stepped by a tap, or stepped repeatedly by holding a button. */
-export function Stepper({
-  label,
-  text,
-  onStep,
-  unit,
-  error,
-  keyboardType = 'decimal-pad',
-  ...inputProps
-}: StepperProps): ReactElement {
+export function Stepper({ label, text, onStep, unit, error, ...inputProps }: StepperProps): ReactElement {
   const [heldDirection, setHeldDirection] = useState<Direction | null>(null);
 
   function applyStep(direction: Direction): void {
@@ -78,7 +70,6 @@ export function Stepper({
               variant="title"
               value={text}
               placeholder={PLACEHOLDER}
-              keyboardType={keyboardType}
               selectTextOnFocus
               style={[StyleSheet.absoluteFill, styles.input]}
             />

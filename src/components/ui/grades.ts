@@ -4,7 +4,7 @@ import type { IconName } from './Icon';
 
 export type DisplayGrade = 'normal' | 'mild' | 'moderate' | 'severe' | 'ungraded';
 
-export const gradeLabels: Record<DisplayGrade, string> = {
+export const GRADE_LABELS: Record<DisplayGrade, string> = {
   normal: 'Normal',
   mild: 'Mild',
   moderate: 'Moderate',
@@ -12,7 +12,7 @@ export const gradeLabels: Record<DisplayGrade, string> = {
   ungraded: 'Not graded',
 };
 
-export const gradeIcons: Record<DisplayGrade, IconName> = {
+export const GRADE_ICONS: Record<DisplayGrade, IconName> = {
   normal: 'checkmark-circle',
   mild: 'information-circle',
   moderate: 'warning',

@@ -1,8 +1,7 @@
-import { type Href, useRouter } from 'expo-router';
+import { type Href, router } from 'expo-router';
 
 /** Returns a function that goes back, or to `fallbackHref` when a deep link left no screen to go back to. */
 export function useGoBack(fallbackHref: Href = '/'): () => void {
-  const router = useRouter();
   return () => {
     if (router.canGoBack()) router.back();
     else router.replace(fallbackHref);

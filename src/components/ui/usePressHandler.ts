@@ -6,14 +6,14 @@ import { showFailureToast } from './toast';
 export type PressHandler = () => unknown;
 
 /** Ignores presses until the promise returned by `onPress` settles, and shows its rejection to the user. */
-export function usePressHandler(onPress: PressHandler | undefined): { handlePress: () => void; isPending: boolean } {
+export function usePressHandler(onPress: PressHandler): { handlePress: () => void; isPending: boolean } {
   // The ref blocks a second press that arrives before the state update has rendered.
   const isPendingRef = useRef(false);
   const [isPending, setIsPending] = useState(false);
 
   function handlePress(): void {
     if (isPendingRef.current) return;
-    const result = onPress?.();
+    const result = onPress();
     if (!(result instanceof Promise)) return;
     isPendingRef.current = true;
     setIsPending(true);

@@ -1,7 +1,8 @@
 import { computeMean } from '@/domain/arithmetic';
 import { getMarkerName } from '@/domain/catalog/catalog';
 import { getWindowStart } from '@/domain/dates';
-import { assessMarker, type AssessedMarker } from '@/domain/lab/assessment';
+import { type AssessedMarker, assessMarker, type Assessment } from '@/domain/lab/assessment';
+import { sortBySeverity } from '@/domain/lab/summary';
 import { BLANK_MEASUREMENT, type LocalDate, type Marker, type Member, type Report } from '@/domain/records';
 
 export const READING_FIELDS = {
@@ -75,4 +76,20 @@ export function computeAveragePressure(readings: Pressure[]): Pressure {
   const computeAverage = (field: keyof Pressure): number =>
     Math.round(computeMean(readings.map((reading) => reading[field])));
   return { systolic: computeAverage('systolic'), diastolic: computeAverage('diastolic') };
+}
+
+/** Returns the worse grade of the two pressures. The pulse does not count. */
+export function getPressureGrade({ markers }: HomeReading): Assessment['grade'] {
+  const [worstPressure] = sortBySeverity(markers.filter(({ code }) => code !== READING_FIELDS.pulse.code));
+  return worstPressure?.assessment.grade ?? null;
+}
+
+/** Returns the latest pressure from any kind of report, or null unless one report holds both of its numbers. */
+export function findLatestPressure(latestMarkers: AssessedMarker[]): (Pressure & { date: LocalDate }) | null {
+  const systolic = latestMarkers.find(({ code }) => code === READING_FIELDS.systolic.code);
+  const diastolic = latestMarkers.find(
+    ({ code, reportId }) => code === READING_FIELDS.diastolic.code && reportId === systolic?.reportId,
+  );
+  if (!systolic?.value || !diastolic?.value) return null;
+  return { systolic: systolic.value, diastolic: diastolic.value, date: systolic.reportDate };
 }

@@ -9,7 +9,7 @@ import { StackScreen } from '@/components/ui/StackScreen';
 import { useAccountEmail } from '@/hooks/useAccountEmail';
 import { useMember } from '@/hooks/useMembers';
 
-export default function LinkScreen(): ReactElement {
+export default function LinkRoute(): ReactElement {
   const { memberId } = useLocalSearchParams<{ memberId: string }>();
   const query = useMember(memberId);
   const email = useAccountEmail();
