@@ -17,19 +17,27 @@ function hasSameNameAndBirthDate(first: Member, second: Member): boolean {
   return first.birthDate === second.birthDate && normalizeName(first.name) === normalizeName(second.name);
 }
 
-/** Pairs the two owners, and members of equal name and birth date. A profile is in one pair at most. */
+function hasSameSexAndBirthDate(first: Member, second: Member): boolean {
+  return first.birthDate === second.birthDate && first.sex === second.sex;
+}
+
+/** Pairs the two owners, and members of one birth date with an equal name or sex. A profile is in one pair at most. */
 export function findMemberPairs(incomingMembers: Profile[], existingMembers: Profile[]): MemberPair[] {
   const combinations = incomingMembers.flatMap((incoming) =>
     existingMembers.map((existing) => ({ incoming, existing, isCertain: false })),
   );
   const ownerPairs = combinations.filter(({ incoming, existing }) => incoming.isOwn && existing.isOwn);
   const matchingOwnerPairs = ownerPairs
-    .filter(({ incoming, existing }) => incoming.birthDate === existing.birthDate && incoming.sex === existing.sex)
+    .filter(({ incoming, existing }) => hasSameSexAndBirthDate(incoming, existing))
     .map((pair) => ({ ...pair, isCertain: !pair.incoming.linkedUserId && !pair.existing.linkedUserId }));
   const sameNamePairs = combinations.filter(({ incoming, existing }) => hasSameNameAndBirthDate(incoming, existing));
+  // One relative can be "Dad" on one phone and have his first name on the other.
+  const differentNamePairs = combinations.filter(
+    ({ incoming, existing }) => !incoming.isOwn && !existing.isOwn && hasSameSexAndBirthDate(incoming, existing),
+  );
 
   const pairs: MemberPair[] = [];
-  for (const candidate of [...matchingOwnerPairs, ...sameNamePairs, ...ownerPairs]) {
+  for (const candidate of [...matchingOwnerPairs, ...sameNamePairs, ...ownerPairs, ...differentNamePairs]) {
     const isAlreadyPaired = pairs.some(
       (pair) => pair.incoming === candidate.incoming || pair.existing === candidate.existing,
     );
