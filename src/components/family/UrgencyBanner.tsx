@@ -30,7 +30,7 @@ export function UrgencyBanner({ member, markers, isCompact }: UrgencyBannerProps
       tone="severe"
       isStrong={isCritical}
       title={URGENCY_TITLES[isCritical ? 'critical' : 'consultation_required']}
-      message={isCompact ? undefined : describeWarning(member, marker, otherMarkers.length, today)}
+      message={isCompact ? undefined : describeWarning(member, marker, otherMarkers, today)}
       onPress={() => router.navigate(getMarkerHref(marker))}
     />
   );

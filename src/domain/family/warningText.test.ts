@@ -14,23 +14,34 @@ test.each([
     'Dad’s potassium is at a critical level. If the number is right and no doctor has seen it, get medical advice now.',
   ],
 ])('describes %j', (marker, expected) => {
-  expect(describeWarning(DAD, buildAssessedMarker(marker), 0, TODAY)).toBe(expected);
+  expect(describeWarning(DAD, buildAssessedMarker(marker), [], TODAY)).toBe(expected);
 });
 
 test('addresses the own member directly', () => {
-  expect(describeWarning({ name: 'Maya', isOwn: true }, buildAssessedMarker(SEVERE_GLUCOSE), 0, TODAY)).toMatch(
+  expect(describeWarning({ name: 'Maya', isOwn: true }, buildAssessedMarker(SEVERE_GLUCOSE), [], TODAY)).toMatch(
     /^Your /,
   );
 });
 
 test('counts the other urgent results', () => {
-  expect(describeWarning(DAD, buildAssessedMarker(SEVERE_GLUCOSE), 2, TODAY)).toContain(
+  const otherMarkers = ['alt', 'ast'].map((code) => buildAssessedMarker({ code, value: 200, refHigh: 50 }));
+
+  expect(describeWarning(DAD, buildAssessedMarker(SEVERE_GLUCOSE), otherMarkers, TODAY)).toContain(
     '2 more results need a doctor too.',
   );
 });
 
+test('describes systolic and diastolic pressure as one result', () => {
+  const systolic = buildAssessedMarker({ code: 'systolic_bp', value: 152, unit: 'mmHg' });
+  const diastolic = buildAssessedMarker({ code: 'diastolic_bp', value: 94, unit: 'mmHg' });
+
+  expect(describeWarning(DAD, systolic, [diastolic], TODAY)).toBe(
+    'Dad’s blood pressure is at a level that a doctor should check.',
+  );
+});
+
 test('dates a result that is more than 30 days old', () => {
-  expect(describeWarning(DAD, buildAssessedMarker(SEVERE_GLUCOSE), 0, '2026-07-02')).toMatch(
+  expect(describeWarning(DAD, buildAssessedMarker(SEVERE_GLUCOSE), [], '2026-07-02')).toMatch(
     /^Dad’s fasting glucose was well above its range \(.*2026\)\.$/,
   );
 });

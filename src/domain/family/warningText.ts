@@ -1,13 +1,18 @@
 import { formatShortDate } from '@/format/dates';
 import { formatCount, formatPossessive, joinSentences } from '@/format/text';
 
-import { formatInlineName } from '@/domain/catalog/catalog';
+import { BLOOD_PRESSURE_CODES, formatInlineName } from '@/domain/catalog/catalog';
 import { countDaysBetween } from '@/domain/dates';
 import type { AssessedMarker } from '@/domain/lab/assessment';
 import type { LocalDate } from '@/domain/records';
 
 // An older result is described in the past tense, with its date.
 const MAX_CURRENT_AGE_DAYS = 30;
+
+/** The two numbers of a blood pressure reading are one result to the user. */
+function getResultName(marker: AssessedMarker): string {
+  return BLOOD_PRESSURE_CODES.includes(marker.code) ? 'blood pressure' : formatInlineName(marker);
+}
 
 function describeFinding({ assessment }: AssessedMarker): string {
   if (assessment.urgency === 'critical') return 'at a critical level';
@@ -19,16 +24,17 @@ function describeFinding({ assessment }: AssessedMarker): string {
 export function describeWarning(
   member: { name: string; isOwn: boolean },
   marker: AssessedMarker,
-  otherCount: number,
+  otherMarkers: AssessedMarker[],
   today: LocalDate,
 ): string {
   const possessive = member.isOwn ? 'Your' : formatPossessive(member.name);
+  const otherCount = new Set([marker, ...otherMarkers].map(getResultName)).size - 1;
   const predicate =
     countDaysBetween(marker.reportDate, today) <= MAX_CURRENT_AGE_DAYS
       ? `is ${describeFinding(marker)}`
       : `was ${describeFinding(marker)} (${formatShortDate(marker.reportDate)})`;
   return joinSentences(
-    `${possessive} ${formatInlineName(marker)} ${predicate}.`,
+    `${possessive} ${getResultName(marker)} ${predicate}.`,
     marker.assessment.urgency === 'critical' &&
       'If the number is right and no doctor has seen it, get medical advice now.',
     otherCount > 0 && `${formatCount(otherCount, 'more result needs', 'more results need')} a doctor too.`,

@@ -32,9 +32,9 @@ function selectWorstOfEachPanel(markers: TrackedMarker[]): TrackedMarker[] {
   return markers.filter(({ code }, index) => panels.indexOf(getMarkerPanel(code)) === index);
 }
 
-function composeDoctorQuestion(marker: TrackedMarker): string {
+function composeDoctorQuestion(marker: TrackedMarker, data: AnswerData): string {
   const { kind } = marker.change;
-  const result = `${getMarkerName(marker)} is **${formatMeasurement(marker)}**`;
+  const result = `${getMarkerName(marker)} was **${formatMeasurement(marker)}** on ${formatDate(marker.reportDate, data)}`;
   if (kind === 'improved') return `${result}, ${describeMovement(marker)}. Is that enough, and what is the target?`;
   const question = isUrgent(marker) ? 'Does it need another test, or treatment?' : 'What could be causing it?';
   return kind === 'further_out' ? `${result}, ${describeMovement(marker)}. ${question}` : `${result}. ${question}`;
@@ -55,7 +55,7 @@ export function answerWithDoctorQuestions(markers: TrackedMarker[], data: Answer
   return {
     paragraphs: [
       formatBulletList('Questions to take to the doctor:', [
-        ...findings.slice(0, MAX_QUESTION_COUNT).map(composeDoctorQuestion),
+        ...findings.slice(0, MAX_QUESTION_COUNT).map((marker) => composeDoctorQuestion(marker, data)),
         otherFindings.length > 0 && `What about ${formatMarkerNames(otherFindings)}?`,
         ...generalQuestions,
       ]),

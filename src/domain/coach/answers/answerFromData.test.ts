@@ -7,7 +7,8 @@ import { METRIC_UNITS } from '@test/habits';
 import { createSampleFamily } from '../../../../dev/samples/sampleFamily';
 import { CATALOG } from '@/domain/catalog/catalog';
 import { SAFETY_LINE } from '@/domain/coach/messageText';
-import { suggestQuestions } from '@/domain/coach/suggestions';
+import { DOCTOR_VISIT_QUESTION, suggestQuestions } from '@/domain/coach/suggestions';
+import { formatDayMonth } from '@/format/dates';
 import { answerFromData } from './answerFromData';
 
 const BEYOND_TEXT = 'That question is beyond me';
@@ -100,7 +101,7 @@ describe.each([
       [
         'Dad',
         'what should I bring up at his appointment tomorrow',
-        'Fasting glucose is 7.0 mmol/L, up from 6.3 mmol/L',
+        /Fasting glucose was 7.0 mmol\/L on .+, up from 6.3/,
       ],
       ['Dad', 'what should we do next', 'Start with fasting glucose. See a doctor promptly'],
       ['Maya', 'do I need to see a doctor', 'No saved result for you calls for a visit'],
@@ -203,6 +204,12 @@ test('does not take a digit in a marker’s name for a typed value', async () =>
   for (const { name } of CATALOG.filter((definition) => /\d/.test(definition.name))) {
     expect(await getLocalAnswer(database, 'Dad', `What does his ${name} mean?`)).not.toContain('have not checked');
   }
+});
+
+test('dates each result in the questions for the doctor', async () => {
+  expect(await getLocalAnswer(database, 'Gran', DOCTOR_VISIT_QUESTION)).toContain(
+    `eGFR was 38 mL/min/1.73m² on ${formatDayMonth('2027-01-02')}.`,
+  );
 });
 
 test('gives any mix of words a complete answer that ends with the safety line', async () => {
