@@ -78,7 +78,7 @@ test.describe('bad input', () => {
       await addFiles(page, createPdfFile(Buffer.alloc(byteCount)));
 
       await expect(page.getByText(expectedMessage)).toBeVisible();
-      await expect(page.getByText('Pages · 1 of 10')).toBeVisible();
+      await expect(page.getByText('Pages · 1 file')).toBeVisible();
     });
   }
 

@@ -11,11 +11,12 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { showErrorToast } from '@/components/ui/toast';
 import { MAX_PAGE_COUNT } from '@/domain/records';
+import { formatCount } from '@/format/text';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useModelStatus } from '@/hooks/useModelStatus';
 import { useToday } from '@/hooks/useToday';
 import type { FamilyMember } from '@/storage/repositories/members';
-import { listUploads } from '@/storage/repositories/reportPages';
+import { listUploads, type Upload } from '@/storage/repositories/reportPages';
 import { useIsOnline } from '@/stores/connectivity';
 import { spacing } from '@/theme/metrics';
 
@@ -35,6 +36,15 @@ interface ScanScreenProps {
   hasResults?: boolean;
   /** Called once the draft has moved on to extraction or to manual entry. */
   onContinue?(reportId: string): void;
+}
+
+/** The page count of a PDF is unknown until the server has opened it. */
+function formatPagesTitle(uploads: Upload[]): string {
+  const pages = uploads.flatMap((upload) => upload.pages);
+  if (pages.length === 0) return 'Pages';
+  return pages.every(({ isImage }) => isImage)
+    ? `Pages · ${pages.length} of ${MAX_PAGE_COUNT}`
+    : `Pages · ${formatCount(uploads.length, 'file')}`;
 }
 
 export function ScanScreen({ members, initialValues, hasResults, onContinue }: ScanScreenProps): ReactElement {
@@ -85,10 +95,15 @@ export function ScanScreen({ members, initialValues, hasResults, onContinue }: S
     >
       <Column gap={spacing.xs}>
         <SectionHeader title="Whose report is it?" />
-        <MemberSwitcher members={members} selectedId={memberId} onSelect={(id) => changeValues({ memberId: id })} />
+        <MemberSwitcher
+          members={members}
+          selectedId={memberId}
+          isWrapping
+          onSelect={(id) => changeValues({ memberId: id })}
+        />
         <FieldMessage error={isMemberMissing ? 'Choose whose report it is first.' : null} />
       </Column>
-      <SectionHeader title={hasPages ? `Pages · ${pages.length} of ${MAX_PAGE_COUNT}` : 'Pages'} />
+      <SectionHeader title={formatPagesTitle(uploads)} />
       <PageSources pageCount={pages.length} prepareDraft={async () => (await storeDraft())?.reportId ?? null} />
       {!isOnline && (
         <Banner

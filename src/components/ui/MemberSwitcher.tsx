@@ -17,10 +17,12 @@ interface MemberSwitcherProps {
   members: readonly Pick<Member, 'id' | 'name' | 'color'>[];
   selectedId: string | null | undefined;
   onSelect: (memberId: string) => unknown;
+  /** Shows every member on several lines, without scrolling. */
+  isWrapping?: boolean;
 }
 
 /** A horizontal row of members that keeps the selected one in view. */
-export function MemberSwitcher({ members, selectedId, onSelect }: MemberSwitcherProps): ReactElement {
+export function MemberSwitcher({ members, selectedId, onSelect, isWrapping }: MemberSwitcherProps): ReactElement {
   const styles = useStyles();
   const scrollRef = useRef<ScrollView>(null);
   const [offsetsById, setOffsetsById] = useState<Record<string, number>>({});
@@ -30,6 +32,36 @@ export function MemberSwitcher({ members, selectedId, onSelect }: MemberSwitcher
     if (selectedOffset !== undefined) scrollRef.current?.scrollTo({ x: Math.max(0, selectedOffset - SCROLL_MARGIN) });
   }, [selectedOffset]);
 
+  const chips = (
+    <Row role="radiogroup" aria-label="Family member" rowGap={0} isWrapping={isWrapping}>
+      {members.map((member) => {
+        const isSelected = member.id === selectedId;
+        const textColor = isSelected ? 'onInverse' : 'text';
+        return (
+          <Touchable
+            key={member.id}
+            role="radio"
+            label={member.name}
+            aria-checked={isSelected}
+            onPress={() => onSelect(member.id)}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setOffsetsById((offsets) => ({ ...offsets, [member.id]: layout.x }))
+            }
+            style={styles.target}
+          >
+            <Row gap={6} style={[styles.chip, isSelected && styles.selected]}>
+              <Avatar member={member} size={27} textColor={textColor} />
+              <Text variant="subheadStrong" color={textColor} numberOfLines={1}>
+                {member.name}
+              </Text>
+            </Row>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+
+  if (isWrapping) return chips;
   return (
     <ScrollView
       ref={scrollRef}
@@ -37,40 +69,16 @@ export function MemberSwitcher({ members, selectedId, onSelect }: MemberSwitcher
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scrollView}
+      contentContainerStyle={styles.scrollContent}
     >
-      <Row role="radiogroup" aria-label="Family member" style={styles.row}>
-        {members.map((member) => {
-          const isSelected = member.id === selectedId;
-          const textColor = isSelected ? 'onInverse' : 'text';
-          return (
-            <Touchable
-              key={member.id}
-              role="radio"
-              label={member.name}
-              aria-checked={isSelected}
-              onPress={() => onSelect(member.id)}
-              onLayout={({ nativeEvent: { layout } }) =>
-                setOffsetsById((offsets) => ({ ...offsets, [member.id]: layout.x }))
-              }
-              style={styles.target}
-            >
-              <Row gap={6} style={[styles.chip, isSelected && styles.selected]}>
-                <Avatar member={member} size={27} textColor={textColor} />
-                <Text variant="subheadStrong" color={textColor} numberOfLines={1}>
-                  {member.name}
-                </Text>
-              </Row>
-            </Touchable>
-          );
-        })}
-      </Row>
+      {chips}
     </ScrollView>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
-  row: { paddingHorizontal: spacing.lg },
+  scrollContent: { paddingHorizontal: spacing.lg },
   target: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
   chip: {
     maxWidth: 200,
