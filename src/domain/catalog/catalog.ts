@@ -78,3 +78,8 @@ export function listNames(definition: MarkerDefinition): string[] {
 export function formatInlineName(marker: Pick<Marker, 'code' | 'name'>): string {
   return getMarkerName(marker).replace(CAPITALIZED_FIRST_WORD_PATTERN, (word) => word.toLowerCase());
 }
+
+/** The two numbers of a blood pressure reading are one result to the user. */
+export function getResultName(marker: Pick<Marker, 'code' | 'name'>): string {
+  return BLOOD_PRESSURE_CODES.includes(marker.code) ? 'blood pressure' : formatInlineName(marker);
+}

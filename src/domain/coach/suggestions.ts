@@ -1,4 +1,4 @@
-import { BLOOD_PRESSURE_CODES, formatInlineName } from '@/domain/catalog/catalog';
+import { getResultName } from '@/domain/catalog/catalog';
 import { findWeakestPart } from '@/domain/habits/advice';
 import { selectLatestReportMarkers, type TrackedMarker } from '@/domain/lab/tracking';
 import { isActionable, type CoachData } from './coachData';
@@ -13,7 +13,7 @@ const PRONOUNS = {
 };
 
 function composeMarkerQuestion(marker: TrackedMarker, possessive: string): string {
-  const name = BLOOD_PRESSURE_CODES.includes(marker.code) ? 'blood pressure' : formatInlineName(marker);
+  const name = getResultName(marker);
   const { direction } = marker.assessment;
   return direction ? `What causes ${possessive} ${direction} ${name}?` : `What does ${possessive} ${name} mean?`;
 }

@@ -1,18 +1,13 @@
 import { formatShortDate } from '@/format/dates';
 import { formatCount, formatPossessive, joinSentences } from '@/format/text';
 
-import { BLOOD_PRESSURE_CODES, formatInlineName } from '@/domain/catalog/catalog';
+import { getResultName } from '@/domain/catalog/catalog';
 import { countDaysBetween } from '@/domain/dates';
 import type { AssessedMarker } from '@/domain/lab/assessment';
 import type { LocalDate } from '@/domain/records';
 
 // An older result is described in the past tense, with its date.
 const MAX_CURRENT_AGE_DAYS = 30;
-
-/** The two numbers of a blood pressure reading are one result to the user. */
-function getResultName(marker: AssessedMarker): string {
-  return BLOOD_PRESSURE_CODES.includes(marker.code) ? 'blood pressure' : formatInlineName(marker);
-}
 
 function describeFinding({ assessment }: AssessedMarker): string {
   if (assessment.urgency === 'critical') return 'at a critical level';

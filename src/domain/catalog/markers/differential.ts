@@ -66,6 +66,8 @@ const IMMATURE_GRANULOCYTE_ALIASES = {
   zh: ['未成熟粒细胞', '幼稚粒细胞'],
 };
 
+const CELL_COUNT_UNITS = { '10⁹/L': 1, '10³/µL': 1, '/µL': 0.001 };
+
 export const DIFFERENTIAL_MARKERS: MarkerFacts[] = [
   {
     code: 'neutrophils_pct',
@@ -133,7 +135,7 @@ export const DIFFERENTIAL_MARKERS: MarkerFacts[] = [
     name: 'Neutrophil count',
     loinc: '751-8',
     aliases: NEUTROPHIL_ALIASES,
-    units: { '10⁹/L': 1, '10³/µL': 1, '/µL': 0.001 },
+    units: CELL_COUNT_UNITS,
     ranges: { '10⁹/L': [1.8, 7.7] },
     criticalLimits: [{ operator: '<=', threshold: { '10⁹/L': 0.5 } }],
     consultationLimits: [{ operator: '<', threshold: { '10⁹/L': 1 } }],
@@ -144,7 +146,7 @@ export const DIFFERENTIAL_MARKERS: MarkerFacts[] = [
     name: 'Lymphocyte count',
     loinc: '731-0',
     aliases: LYMPHOCYTE_ALIASES,
-    units: { '10⁹/L': 1, '10³/µL': 1, '/µL': 0.001 },
+    units: CELL_COUNT_UNITS,
     ranges: { '10⁹/L': [1, 4.8] },
     sources: [SOURCES.merckBloodCount],
   },
@@ -153,7 +155,7 @@ export const DIFFERENTIAL_MARKERS: MarkerFacts[] = [
     name: 'Monocyte count',
     loinc: '742-7',
     aliases: MONOCYTE_ALIASES,
-    units: { '10⁹/L': 1, '10³/µL': 1, '/µL': 0.001 },
+    units: CELL_COUNT_UNITS,
     ranges: { '10⁹/L': [0.2, 1] },
     sources: ['https://www.uhd.nhs.uk/services/pathology/haematology/test-repertoire-and-reference-ranges'],
   },
@@ -162,7 +164,7 @@ export const DIFFERENTIAL_MARKERS: MarkerFacts[] = [
     name: 'Eosinophil count',
     loinc: '711-2',
     aliases: EOSINOPHIL_ALIASES,
-    units: { '10⁹/L': 1, '10³/µL': 1, '/µL': 0.001 },
+    units: CELL_COUNT_UNITS,
     ranges: { '10⁹/L': [null, 0.5] },
     harmlessDirection: 'low',
     sources: ['https://www.uhd.nhs.uk/services/pathology/haematology/test-repertoire-and-reference-ranges'],
@@ -172,7 +174,7 @@ export const DIFFERENTIAL_MARKERS: MarkerFacts[] = [
     name: 'Basophil count',
     loinc: '704-7',
     aliases: BASOPHIL_ALIASES,
-    units: { '10⁹/L': 1, '10³/µL': 1, '/µL': 0.001 },
+    units: CELL_COUNT_UNITS,
     ranges: { '10⁹/L': [0, 0.2] },
     harmlessDirection: 'low',
     sources: [SOURCES.liverpoolBloodCount],
@@ -181,14 +183,14 @@ export const DIFFERENTIAL_MARKERS: MarkerFacts[] = [
     code: 'granulocytes_abs',
     name: 'Granulocyte count',
     aliases: GRANULOCYTE_ALIASES,
-    units: { '10⁹/L': 1, '10³/µL': 1, '/µL': 0.001 },
+    units: CELL_COUNT_UNITS,
     sources: [],
   },
   {
     code: 'immature_granulocytes_abs',
     name: 'Immature granulocyte count',
     aliases: IMMATURE_GRANULOCYTE_ALIASES,
-    units: { '10⁹/L': 1, '10³/µL': 1, '/µL': 0.001 },
+    units: CELL_COUNT_UNITS,
     sources: [],
   },
 ];

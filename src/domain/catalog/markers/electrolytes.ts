@@ -1,5 +1,10 @@
-import type { MarkerFacts } from '@/domain/catalog/definition';
+import type { MarkerFacts, Limit } from '@/domain/catalog/definition';
 import { SOURCES } from '@/domain/catalog/sources';
+
+const CALCIUM_CRITICAL_LIMITS: Limit[] = [
+  { operator: '<=', threshold: { 'mmol/L': 1.63, 'mg/dL': 6.5 } },
+  { operator: '>=', threshold: { 'mmol/L': 3.24, 'mg/dL': 13 } },
+];
 
 export const ELECTROLYTES_MARKERS: MarkerFacts[] = [
   {
@@ -115,10 +120,7 @@ export const ELECTROLYTES_MARKERS: MarkerFacts[] = [
     },
     units: { 'mmol/L': 1, 'mg/dL': 0.2495, 'mEq/L': 0.5 },
     ranges: { 'mmol/L': [2.14, 2.55], 'mg/dL': [8.6, 10.2] },
-    criticalLimits: [
-      { operator: '<=', threshold: { 'mmol/L': 1.63, 'mg/dL': 6.5 } },
-      { operator: '>=', threshold: { 'mmol/L': 3.24, 'mg/dL': 13 } },
-    ],
+    criticalLimits: CALCIUM_CRITICAL_LIMITS,
     sources: [SOURCES.abim, SOURCES.houstonCritical],
   },
   {
@@ -138,10 +140,7 @@ export const ELECTROLYTES_MARKERS: MarkerFacts[] = [
       zh: ['校正钙'],
     },
     units: { 'mmol/L': 1, 'mg/dL': 0.2495 },
-    criticalLimits: [
-      { operator: '<=', threshold: { 'mmol/L': 1.63, 'mg/dL': 6.5 } },
-      { operator: '>=', threshold: { 'mmol/L': 3.24, 'mg/dL': 13 } },
-    ],
+    criticalLimits: CALCIUM_CRITICAL_LIMITS,
     sources: [SOURCES.houstonCritical],
   },
   {

@@ -1,5 +1,22 @@
-import type { MarkerFacts } from '@/domain/catalog/definition';
+import type { MarkerFacts, Limit } from '@/domain/catalog/definition';
 import { SOURCES } from '@/domain/catalog/sources';
+
+const GLUCOSE_UNITS = { 'mmol/L': 1, 'mg/dL': 0.05551, 'g/L': 5.551 };
+const CRITICAL_LOW_LIMIT: Limit = { operator: '<=', threshold: { 'mmol/L': 3 } };
+const CRITICAL_HIGH_LIMIT: Limit = { operator: '>=', threshold: { 'mmol/L': 25 } };
+const CONSULTATION_LOW_LIMIT: Limit = { operator: '<', threshold: { 'mmol/L': 3.9, 'mg/dL': 70 } };
+const FASTING_DIABETES_THRESHOLD = { 'mmol/L': 7, 'mg/dL': 126 };
+const NON_FASTING_DIABETES_THRESHOLD = { 'mmol/L': 11.1, 'mg/dL': 200 };
+
+const NON_FASTING_LIMITS: Pick<MarkerFacts, 'criticalLimits' | 'consultationLimits' | 'sources'> = {
+  criticalLimits: [
+    CRITICAL_LOW_LIMIT,
+    CRITICAL_HIGH_LIMIT,
+    { operator: '>=', threshold: NON_FASTING_DIABETES_THRESHOLD, ageGroup: 'child' },
+  ],
+  consultationLimits: [CONSULTATION_LOW_LIMIT, { operator: '>=', threshold: NON_FASTING_DIABETES_THRESHOLD }],
+  sources: [SOURCES.merckDiabetes, SOURCES.melbourneCritical, SOURCES.arupCritical, SOURCES.peterboroughCritical],
+};
 
 export const GLUCOSE_MARKERS: MarkerFacts[] = [
   {
@@ -14,17 +31,14 @@ export const GLUCOSE_MARKERS: MarkerFacts[] = [
       it: ['glicemia a digiuno', 'glicemia basale'],
       zh: ['空腹血糖', '空腹葡萄糖', '葡萄糖 空腹'],
     },
-    units: { 'mmol/L': 1, 'mg/dL': 0.05551, 'g/L': 5.551 },
+    units: GLUCOSE_UNITS,
     ranges: { 'mmol/L': [3.88, 5.5], 'mg/dL': [70, 99] },
     criticalLimits: [
-      { operator: '<=', threshold: { 'mmol/L': 3 } },
-      { operator: '>=', threshold: { 'mmol/L': 25 } },
-      { operator: '>=', threshold: { 'mmol/L': 7, 'mg/dL': 126 }, ageGroup: 'child' },
+      CRITICAL_LOW_LIMIT,
+      CRITICAL_HIGH_LIMIT,
+      { operator: '>=', threshold: FASTING_DIABETES_THRESHOLD, ageGroup: 'child' },
     ],
-    consultationLimits: [
-      { operator: '<', threshold: { 'mmol/L': 3.9, 'mg/dL': 70 } },
-      { operator: '>=', threshold: { 'mmol/L': 7, 'mg/dL': 126 } },
-    ],
+    consultationLimits: [CONSULTATION_LOW_LIMIT, { operator: '>=', threshold: FASTING_DIABETES_THRESHOLD }],
     sources: [
       SOURCES.abim,
       SOURCES.merckDiabetes,
@@ -45,17 +59,8 @@ export const GLUCOSE_MARKERS: MarkerFacts[] = [
       it: ['glucosio', 'glicemia'],
       zh: ['葡萄糖', '血糖', '随机血糖'],
     },
-    units: { 'mmol/L': 1, 'mg/dL': 0.05551, 'g/L': 5.551 },
-    criticalLimits: [
-      { operator: '<=', threshold: { 'mmol/L': 3 } },
-      { operator: '>=', threshold: { 'mmol/L': 25 } },
-      { operator: '>=', threshold: { 'mmol/L': 11.1, 'mg/dL': 200 }, ageGroup: 'child' },
-    ],
-    consultationLimits: [
-      { operator: '<', threshold: { 'mmol/L': 3.9, 'mg/dL': 70 } },
-      { operator: '>=', threshold: { 'mmol/L': 11.1, 'mg/dL': 200 } },
-    ],
-    sources: [SOURCES.merckDiabetes, SOURCES.melbourneCritical, SOURCES.arupCritical, SOURCES.peterboroughCritical],
+    units: GLUCOSE_UNITS,
+    ...NON_FASTING_LIMITS,
   },
   {
     code: 'glucose_postprandial',
@@ -77,17 +82,8 @@ export const GLUCOSE_MARKERS: MarkerFacts[] = [
       es: ['glucosa posprandial'],
       zh: ['餐后血糖', '餐后2小时血糖'],
     },
-    units: { 'mmol/L': 1, 'mg/dL': 0.05551, 'g/L': 5.551 },
-    criticalLimits: [
-      { operator: '<=', threshold: { 'mmol/L': 3 } },
-      { operator: '>=', threshold: { 'mmol/L': 25 } },
-      { operator: '>=', threshold: { 'mmol/L': 11.1, 'mg/dL': 200 }, ageGroup: 'child' },
-    ],
-    consultationLimits: [
-      { operator: '<', threshold: { 'mmol/L': 3.9, 'mg/dL': 70 } },
-      { operator: '>=', threshold: { 'mmol/L': 11.1, 'mg/dL': 200 } },
-    ],
-    sources: [SOURCES.merckDiabetes, SOURCES.melbourneCritical, SOURCES.arupCritical, SOURCES.peterboroughCritical],
+    units: GLUCOSE_UNITS,
+    ...NON_FASTING_LIMITS,
   },
   {
     code: 'glucose_2h',
@@ -106,18 +102,9 @@ export const GLUCOSE_MARKERS: MarkerFacts[] = [
       de: ['oGTT 120 min'],
       zh: ['糖耐量2小时'],
     },
-    units: { 'mmol/L': 1, 'mg/dL': 0.05551, 'g/L': 5.551 },
+    units: GLUCOSE_UNITS,
     ranges: { 'mmol/L': [null, 7.72], 'mg/dL': [null, 139] },
-    criticalLimits: [
-      { operator: '<=', threshold: { 'mmol/L': 3 } },
-      { operator: '>=', threshold: { 'mmol/L': 25 } },
-      { operator: '>=', threshold: { 'mmol/L': 11.1, 'mg/dL': 200 }, ageGroup: 'child' },
-    ],
-    consultationLimits: [
-      { operator: '<', threshold: { 'mmol/L': 3.9, 'mg/dL': 70 } },
-      { operator: '>=', threshold: { 'mmol/L': 11.1, 'mg/dL': 200 } },
-    ],
-    sources: [SOURCES.merckDiabetes, SOURCES.melbourneCritical, SOURCES.arupCritical, SOURCES.peterboroughCritical],
+    ...NON_FASTING_LIMITS,
   },
   {
     code: 'hba1c',

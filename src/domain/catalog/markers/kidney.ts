@@ -1,5 +1,10 @@
-import type { MarkerFacts } from '@/domain/catalog/definition';
+import type { MarkerFacts, Limit } from '@/domain/catalog/definition';
 import { SOURCES } from '@/domain/catalog/sources';
+
+const UREA_CRITICAL_LIMITS: Limit[] = [
+  { operator: '>=', threshold: { 'mmol/L': 30 } },
+  { operator: '>=', threshold: { 'mmol/L': 10 }, ageGroup: 'child' },
+];
 
 export const KIDNEY_MARKERS: MarkerFacts[] = [
   {
@@ -62,10 +67,7 @@ export const KIDNEY_MARKERS: MarkerFacts[] = [
     },
     units: { 'mmol/L': 1, 'mg/dL': 0.357 },
     ranges: { 'mmol/L': [2.85, 7.14], 'mg/dL': [8, 20] },
-    criticalLimits: [
-      { operator: '>=', threshold: { 'mmol/L': 30 } },
-      { operator: '>=', threshold: { 'mmol/L': 10 }, ageGroup: 'child' },
-    ],
+    criticalLimits: UREA_CRITICAL_LIMITS,
     sources: [SOURCES.abim, SOURCES.cldReferenceValues, SOURCES.peterboroughCritical, SOURCES.homertonCritical],
   },
   {
@@ -75,10 +77,7 @@ export const KIDNEY_MARKERS: MarkerFacts[] = [
     aliases: { de: ['Harnstoff'], fr: ['urée'], zh: ['尿素', '尿素 BUN'] },
     units: { 'mmol/L': 1, 'mg/dL': 0.1665, 'g/L': 16.65 },
     ranges: { 'mmol/L': [2.5, 7.8] },
-    criticalLimits: [
-      { operator: '>=', threshold: { 'mmol/L': 30 } },
-      { operator: '>=', threshold: { 'mmol/L': 10 }, ageGroup: 'child' },
-    ],
+    criticalLimits: UREA_CRITICAL_LIMITS,
     sources: ['https://www.exeterlaboratory.com/test/urea/', SOURCES.peterboroughCritical, SOURCES.homertonCritical],
   },
   {

@@ -1,6 +1,8 @@
 import type { MarkerFacts } from '@/domain/catalog/definition';
 import { SOURCES } from '@/domain/catalog/sources';
 
+const CHOLESTEROL_UNITS = { 'mmol/L': 1, 'mg/dL': 0.02586, 'g/L': 2.586 };
+
 export const LIPIDS_MARKERS: MarkerFacts[] = [
   {
     code: 'total_cholesterol',
@@ -14,7 +16,7 @@ export const LIPIDS_MARKERS: MarkerFacts[] = [
       it: ['colesterolo totale'],
       zh: ['总胆固醇', '胆固醇'],
     },
-    units: { 'mmol/L': 1, 'mg/dL': 0.02586, 'g/L': 2.586 },
+    units: CHOLESTEROL_UNITS,
     ranges: { 'mmol/L': [null, 5.18], 'mg/dL': [null, 200] },
     sources: [SOURCES.cancerTherapyAdvisor, SOURCES.abim],
   },
@@ -38,7 +40,7 @@ export const LIPIDS_MARKERS: MarkerFacts[] = [
       it: ['colesterolo LDL'],
       zh: ['低密度脂蛋白', '低密度脂蛋白胆固醇'],
     },
-    units: { 'mmol/L': 1, 'mg/dL': 0.02586, 'g/L': 2.586 },
+    units: CHOLESTEROL_UNITS,
     ranges: { 'mmol/L': [null, 3.37], 'mg/dL': [null, 130] },
     consultationLimits: [{ operator: '>=', threshold: { 'mmol/L': 4.9, 'mg/dL': 190 } }],
     harmlessDirection: 'low',
@@ -67,7 +69,7 @@ export const LIPIDS_MARKERS: MarkerFacts[] = [
       it: ['colesterolo HDL'],
       zh: ['高密度脂蛋白', '高密度脂蛋白胆固醇'],
     },
-    units: { 'mmol/L': 1, 'mg/dL': 0.02586, 'g/L': 2.586 },
+    units: CHOLESTEROL_UNITS,
     ranges: { 'mmol/L': { f: [1.29, null], m: [1.03, null] }, 'mg/dL': { f: [50, null], m: [40, null] } },
     harmlessDirection: 'high',
     sources: [SOURCES.abim],
@@ -101,7 +103,7 @@ export const LIPIDS_MARKERS: MarkerFacts[] = [
       it: ['colesterolo non-HDL'],
       zh: ['非高密度脂蛋白胆固醇'],
     },
-    units: { 'mmol/L': 1, 'mg/dL': 0.02586, 'g/L': 2.586 },
+    units: CHOLESTEROL_UNITS,
     ranges: { 'mmol/L': [null, 4.14], 'mg/dL': [null, 160] },
     harmlessDirection: 'low',
     sources: ['https://www.health3.app/tools/lipid-panel-interpreter'],
@@ -116,7 +118,7 @@ export const LIPIDS_MARKERS: MarkerFacts[] = [
       es: ['colesterol VLDL'],
       zh: ['极低密度脂蛋白', '极低密度脂蛋白胆固醇'],
     },
-    units: { 'mmol/L': 1, 'mg/dL': 0.02586, 'g/L': 2.586 },
+    units: CHOLESTEROL_UNITS,
     ranges: { 'mmol/L': [null, 0.776], 'mg/dL': [null, 30] },
     harmlessDirection: 'low',
     sources: [
