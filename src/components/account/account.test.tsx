@@ -1,46 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { updateSyncState } from '@/storage/repositories/syncState';
-import { memberAccess } from '@/storage/schema/sync';
+import { acceptChanges, createErrorHandler, CREDENTIALS, renderSignedIn } from '@test/account';
 import { pressControl } from '@test/controls';
-import { OWNER } from '@test/database';
 import { readRows } from '@test/records';
 import { renderApp, setOnline } from '@test/renderApp';
 import { createJsonResponse } from '@test/services';
-
-const CREDENTIALS = { userId: 'user', email: 'maya@example.com', accessToken: 'access', refreshToken: 'refresh' };
-const DAD = { name: 'Dad', birthDate: '1958-02-01', sex: 'm', relation: 'parent' };
-
-const refuseWith = (status, code, headers?) => () => createJsonResponse({ code, message: '' }, status, headers);
-
-async function acceptChanges(request: Request) {
-  const { changes } = await request.json();
-  const results = changes.map((change) => ({
-    record: { ...change, remoteVersion: 1, organizerUserId: 'user', linkedUserId: null },
-  }));
-  return createJsonResponse({
-    results,
-    records: [],
-    cursors: {},
-    lostAccess: [],
-    hasMore: false,
-    serverTime: Date.now(),
-    syncEpoch: '1',
-  });
-}
-
-function renderSignedIn({ prepareDevice = undefined, ...options }) {
-  return renderApp({
-    ...options,
-    async prepareDevice(device) {
-      await device.database.write((transaction) =>
-        updateSyncState(transaction, { userId: 'user', isReconciled: true }),
-      );
-      await device.services.secureStorage.setItem('credentials', JSON.stringify(CREDENTIALS));
-      await prepareDevice?.(device);
-    },
-  });
-}
 
 function assignDataToOtherAccount({ database }) {
   return database.write((transaction) => updateSyncState(transaction, { userId: 'other' }));
@@ -63,14 +28,24 @@ describe('signing in', () => {
     expect(await screen.findByText(/Enter an email address like/)).toBeOnTheScreen();
   });
 
-  test('submits a pasted code that contains a space, and keeps the tokens in the keychain', async () => {
+  async function submitCode(text) {
     const verifyCode = async (request) =>
       createJsonResponse(CREDENTIALS, (await request.json()).code === '123456' ? 200 : 401);
-    const { services } = await submitEmail({ 'POST /auth/verify': verifyCode, 'POST /sync': acceptChanges });
+    const device = await submitEmail({ 'POST /auth/verify': verifyCode, 'POST /sync': acceptChanges });
+    fireEvent.changeText(await screen.findByLabelText('6-digit code'), text);
+    return device;
+  }
 
-    fireEvent.changeText(await screen.findByLabelText('6-digit code'), '123 456');
+  test('accepts a pasted code that contains a space', async () => {
+    await submitCode('123 456');
 
+    expect(await screen.findByText('Up to date')).toBeOnTheScreen();
+  });
+
+  test('stores the tokens in the keychain', async () => {
+    const { services } = await submitCode('123456');
     await screen.findByText('Up to date');
+
     expect(JSON.parse(services.secureStorage.items.get('credentials'))).toEqual(CREDENTIALS);
   });
 
@@ -78,7 +53,7 @@ describe('signing in', () => {
     ['wrong_code', /isn’t right/],
     ['code_expired', /has expired/],
   ])('explains %s', async (code, message) => {
-    await submitEmail({ 'POST /auth/verify': refuseWith(401, code) });
+    await submitEmail({ 'POST /auth/verify': createErrorHandler(401, code) });
 
     fireEvent.changeText(await screen.findByLabelText('6-digit code'), '123456');
 
@@ -86,12 +61,12 @@ describe('signing in', () => {
   });
 
   test('says how long a rate limit lasts', async () => {
-    await submitEmail({ 'POST /auth/code': refuseWith(429, 'rate_limited', { 'Retry-After': '600' }) });
+    await submitEmail({ 'POST /auth/code': createErrorHandler(429, 'rate_limited', { 'Retry-After': '600' }) });
 
     expect(await screen.findByText(/Try again in 10 minutes/)).toBeOnTheScreen();
   });
 
-  test('gives up after 10 seconds without a response', async () => {
+  test('times out after 10 seconds without a response', async () => {
     await submitEmail({
       'POST /auth/code': ({ signal }) => new Promise((_resolve, reject) => signal.addEventListener('abort', reject)),
     });
@@ -120,18 +95,26 @@ describe('the session', () => {
     expect(services.secureStorage.items.size).toBe(0);
   });
 
-  test('asks to sign in again after a 401, and keeps the data', async () => {
-    const refuseToken = refuseWith(401, 'invalid_token');
-    const { database } = await renderSignedIn({
-      routes: { 'POST /sync': refuseToken, 'POST /auth/refresh': refuseToken },
-    });
+  function renderExpiredSession() {
+    const rejectToken = createErrorHandler(401, 'invalid_token');
+    return renderSignedIn({ routes: { 'POST /sync': rejectToken, 'POST /auth/refresh': rejectToken } });
+  }
+
+  test('asks to sign in again after a 401', async () => {
+    await renderExpiredSession();
 
     expect(await screen.findByText('Sign in again to keep syncing')).toBeOnTheScreen();
+  });
+
+  test('keeps the data after a 401', async () => {
+    const { database } = await renderExpiredSession();
+    await screen.findByText('Sign in again to keep syncing');
+
     expect(await readRows(database, 'member')).toHaveLength(1);
   });
 
   test('retries a failed sync by itself', async () => {
-    const routes = { 'POST /sync': refuseWith(503, 'service_unavailable') };
+    const routes = { 'POST /sync': createErrorHandler(503, 'service_unavailable') };
     await renderSignedIn({ url: '/account', routes });
     await screen.findByText('Sync failed');
     routes['POST /sync'] = acceptChanges;
@@ -201,10 +184,10 @@ describe('deleting the account', () => {
   });
 
   test('does not wipe the phone on an ordinary 401', async () => {
-    const refuseToken = refuseWith(401, 'invalid_token');
+    const rejectToken = createErrorHandler(401, 'invalid_token');
     const { database } = await renderSignedIn({
       url: '/account/delete',
-      routes: { 'DELETE /account': refuseToken, 'POST /auth/refresh': refuseToken },
+      routes: { 'DELETE /account': rejectToken, 'POST /auth/refresh': rejectToken },
     });
     fireEvent.changeText(screen.getByLabelText('Type DELETE to confirm'), 'DELETE');
 
@@ -212,59 +195,5 @@ describe('deleting the account', () => {
 
     await screen.findByText(/You have been signed out/);
     expect(await readRows(database, 'member')).toHaveLength(1);
-  });
-});
-
-describe('linking', () => {
-  test('shows the code of a new invitation', async () => {
-    const createInvite = () => createJsonResponse({ code: '7KQ4M-X2H9D', expiresAt: Date.now() });
-    await renderSignedIn({
-      seeds: [OWNER, DAD],
-      url: ([, dad]) => `/member/${dad.id}/link`,
-      routes: { 'POST /sync': acceptChanges, 'POST /invites': createInvite },
-    });
-
-    await pressControl('Create invitation');
-
-    expect(await screen.findByText('7KQ4M-X2H9D')).toBeOnTheScreen();
-  });
-
-  test('refuses a birth date that differs from the invited profile', async () => {
-    const routes = { 'POST /sync': acceptChanges, 'POST /invites/preview': refuseWith(403, 'birth_date_mismatch') };
-    await renderSignedIn({ url: '/account/join', routes });
-    fireEvent.changeText(screen.getByLabelText('Invitation code'), '7KQ4M-X2H9D');
-
-    await pressControl('Continue');
-
-    expect(await screen.findByText(/birth date doesn’t match/)).toBeOnTheScreen();
-  });
-
-  test('opens Results on the linked profile of a relative who has other members', async () => {
-    await renderSignedIn({
-      url: '/results',
-      seeds: [{ ...OWNER, relation: 'partner' }, DAD],
-      prepareDevice: ({ database, members: [, dad] }) =>
-        database.write((transaction) =>
-          transaction.insert(memberAccess).values({ memberId: dad.id, linkedUserId: 'user' }),
-        ),
-    });
-
-    expect(await screen.findByRole('radio', { checked: true, name: 'Dad' })).toBeOnTheScreen();
-  });
-
-  test('queues a nudge while offline', async () => {
-    await renderSignedIn({
-      seeds: [OWNER, DAD],
-      prepareDevice: ({ database, members: [, dad] }) =>
-        database.write((transaction) =>
-          transaction.insert(memberAccess).values({ memberId: dad.id, linkedUserId: 'dad' }),
-        ),
-    });
-    await setOnline(false);
-
-    await pressControl('Nudge Dad');
-    await pressControl('Nudge in Labkin');
-
-    expect(await screen.findByText('Sends when you’re back online')).toBeOnTheScreen();
   });
 });

@@ -1,17 +1,17 @@
 import { useState, type ReactElement } from 'react';
 
+import { DiscussedRow } from '@/components/report/DiscussedRow';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ListSegment } from '@/components/ui/ListSegment';
+import { SectionHeader } from '@/components/ui/SectionHeader';
 import { getSegmentPosition } from '@/components/ui/segments';
+import { StackListScreen } from '@/components/ui/StackListScreen';
 import type { HomeReading } from '@/domain/bloodPressure/reading';
 import { isUrgent } from '@/domain/lab/attention';
 import { useToday } from '@/hooks/useToday';
 import type { FamilyMember } from '@/storage/repositories/members';
 
-import { DiscussedRow } from '../report/DiscussedRow';
-import { EmptyState } from '../ui/EmptyState';
-import { ListGroup } from '../ui/ListGroup';
-import { ListSegment } from '../ui/ListSegment';
-import { SectionHeader } from '../ui/SectionHeader';
-import { StackListScreen } from '../ui/StackListScreen';
 import { LatestReadingCard } from './LatestReadingCard';
 import { NewReadingCard } from './NewReadingCard';
 import { ReadingRow } from './ReadingRow';

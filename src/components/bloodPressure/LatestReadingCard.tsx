@@ -1,5 +1,13 @@
 import { useState, type ReactElement } from 'react';
 
+import { MarkerSheet } from '@/components/marker/MarkerSheet';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Column';
+import { Row } from '@/components/ui/Row';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Text } from '@/components/ui/Text';
 import {
   computeAveragePressure,
   formatPressure,
@@ -16,14 +24,6 @@ import { useToday } from '@/hooks/useToday';
 import { listMarkerHistory } from '@/storage/repositories/markers';
 import type { FamilyMember } from '@/storage/repositories/members';
 
-import { MarkerSheet } from '../marker/MarkerSheet';
-import { Badge } from '../ui/Badge';
-import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
-import { Column } from '../ui/Column';
-import { Row } from '../ui/Row';
-import { SegmentedControl } from '../ui/SegmentedControl';
-import { Text } from '../ui/Text';
 import { ReadingChart } from './ReadingChart';
 import { describeReading, getReadingBadge } from './readingText';
 

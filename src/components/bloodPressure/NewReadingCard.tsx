@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { showToast } from '@/components/ui/toast';
+import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import type { ReadingValues } from '@/domain/bloodPressure/reading';
 import { EMPTY_READING_FORM } from '@/domain/bloodPressure/readingForm';
 import type { Member } from '@/domain/records';
 import { useRuntime } from '@/hooks/useRuntime';
 import { createHomeReading } from '@/storage/repositories/homeReadings';
 
-import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
-import { Text } from '../ui/Text';
-import { showToast } from '../ui/toast';
-import { useDiscardGuard } from '../ui/useDiscardGuard';
 import { ReadingFields } from './ReadingFields';
 import { useReadingForm } from './useReadingForm';
 

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { RangeBar } from '@/components/charts/RangeBar';
+import { SeriesChart } from '@/components/marker/SeriesChart';
+import { Text } from '@/components/ui/Text';
 import type { MarkerSeries } from '@/domain/lab/history';
 import { formatBound } from '@/format/markers';
-
-import { RangeBar } from '../charts/RangeBar';
-import { SeriesChart } from '../marker/SeriesChart';
-import { Text } from '../ui/Text';
 
 /** Charts `series` over time, or shows its only value against its range. */
 export function ReadingChart({ label, series }: { label: string; series: MarkerSeries }): ReactElement {

@@ -2,15 +2,15 @@ import type { ReactElement } from 'react';
 import { Controller, useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { DateField } from '@/components/ui/DateField';
+import { FieldMessage } from '@/components/ui/FieldMessage';
+import { Row } from '@/components/ui/Row';
+import { TextField } from '@/components/ui/TextField';
 import { assessReading, READING_FIELD_NAMES, READING_FIELDS, type ReadingField } from '@/domain/bloodPressure/reading';
 import { applyReadingInput, createReadingSchema } from '@/domain/bloodPressure/readingForm';
 import type { Member } from '@/domain/records';
 import { useToday } from '@/hooks/useToday';
 
-import { DateField } from '../ui/DateField';
-import { FieldMessage } from '../ui/FieldMessage';
-import { Row } from '../ui/Row';
-import { TextField } from '../ui/TextField';
 import { ReadingWarning } from './ReadingWarning';
 import type { ReadingForm } from './useReadingForm';
 

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Badge } from '@/components/ui/Badge';
+import { Column } from '@/components/ui/Column';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { formatPressure, type HomeReading } from '@/domain/bloodPressure/reading';
 import type { LocalDate } from '@/domain/records';
 import { spacing } from '@/theme/metrics';
 
-import { Badge } from '../ui/Badge';
-import { Column } from '../ui/Column';
-import { Icon } from '../ui/Icon';
-import { Row } from '../ui/Row';
-import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
 import { describeReading, getReadingBadge } from './readingText';
 
 interface ReadingRowProps {

@@ -1,5 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { DiscussedRow } from '@/components/report/DiscussedRow';
+import { Button } from '@/components/ui/Button';
+import { requestConfirmation } from '@/components/ui/confirmation';
+import { Sheet } from '@/components/ui/Sheet';
+import { showToast } from '@/components/ui/toast';
 import { formatPressure, type HomeReading, type ReadingValues } from '@/domain/bloodPressure/reading';
 import { convertToFormValues } from '@/domain/bloodPressure/readingForm';
 import { isUrgent } from '@/domain/lab/attention';
@@ -9,11 +14,6 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { deleteRecords } from '@/storage/records/changes';
 import { updateHomeReading } from '@/storage/repositories/homeReadings';
 
-import { DiscussedRow } from '../report/DiscussedRow';
-import { Button } from '../ui/Button';
-import { requestConfirmation } from '../ui/confirmation';
-import { Sheet } from '../ui/Sheet';
-import { showToast } from '../ui/toast';
 import { ReadingFields } from './ReadingFields';
 import { useReadingForm } from './useReadingForm';
 

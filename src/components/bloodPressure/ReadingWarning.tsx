@@ -1,11 +1,10 @@
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
+import { URGENCY_TITLES } from '@/components/marker/markerText';
+import { Banner } from '@/components/ui/Banner';
 import { type AssessedValue, type ReadingValues } from '@/domain/bloodPressure/reading';
 import { getReadingWarning } from '@/domain/bloodPressure/readingWarning';
-
-import { URGENCY_TITLES } from '../marker/markerText';
-import { Banner } from '../ui/Banner';
 
 /** Says what to do about an urgent reading. Renders nothing for any other. */
 export function ReadingWarning({ values, markers }: { values: ReadingValues; markers: AssessedValue[] }): ReactNode {

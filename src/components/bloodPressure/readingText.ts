@@ -1,12 +1,11 @@
+import { getReportBadge, type StatusBadge } from '@/components/family/statusBadges';
+import { getGradeTone, GRADE_ICONS, GRADE_LABELS } from '@/components/ui/grades';
 import { getPressureGrade, type HomeReading } from '@/domain/bloodPressure/reading';
 import { toLocalDate } from '@/domain/dates';
 import { isUrgent } from '@/domain/lab/attention';
 import { summarizeMarkers } from '@/domain/lab/summary';
 import type { LocalDate } from '@/domain/records';
 import { formatRelativeDate, formatTime } from '@/format/dates';
-
-import { getReportBadge, type StatusBadge } from '../family/statusBadges';
-import { getGradeTone, GRADE_ICONS, GRADE_LABELS } from '../ui/grades';
 
 /** Returns the reading's urgency if it has one, otherwise the grade of the worse of its two pressures. */
 export function getReadingBadge(reading: HomeReading): StatusBadge {

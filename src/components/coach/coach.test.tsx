@@ -1,13 +1,13 @@
-import { pressControl } from '@test/controls';
-import { OWNER } from '@test/database';
-import { renderApp, setOnline } from '@test/renderApp';
-import { createJsonResponse } from '@test/services';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { router } from 'expo-router';
 
 import { useModelStatusStore } from '@/stores/modelStatus';
 import { updatePreferences } from '@/stores/preferences';
+import { pressControl } from '@test/controls';
+import { OWNER } from '@test/database';
+import { renderApp, setOnline } from '@test/renderApp';
+import { createJsonResponse } from '@test/services';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
@@ -118,7 +118,7 @@ test('answers a queued question on the device when Settings withdraws consent', 
   expect(await screen.findByText('From your data')).toBeOnTheScreen();
 });
 
-test('keeps a question that is too long, and says how much to cut', async () => {
+test('rejects a question that is too long with its excess length', async () => {
   await renderCoach();
 
   await sendQuestion('a'.repeat(2005));

@@ -29,7 +29,7 @@ function renderDadScreen(path, dadFields = {}) {
 }
 
 describe('Family Overview', () => {
-  test('prompts a lone owner to add a member', async () => {
+  test('prompts the only member to add another', async () => {
     await renderApp();
 
     expect(await screen.findByRole('button', { name: 'Add a family member' })).toBeOnTheScreen();

@@ -1,9 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { selectRows } from '@/storage/records/rows';
 import { updatePreferences } from '@/stores/preferences';
 import { mockAppState } from '@test/appState';
-import { pressControl } from '@test/controls';
+import { pressControl, typeText } from '@test/controls';
 import { OWNER } from '@test/database';
 import { getPastDate } from '@test/dates';
 import { readRows } from '@test/records';
@@ -12,10 +12,6 @@ import { renderApp } from '@test/renderApp';
 import { seedLogs } from '../../../dev/samples/seed';
 
 const VALUES = { sleepHours: 7.5, waterMl: 1750, steps: 8000, weightKg: 61.4 };
-
-async function typeValue(label, text) {
-  await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
-}
 
 async function renderLog(loggedDayOffsets, options = {}) {
   const logs = loggedDayOffsets.map((dayOffset) => ({ date: getPastDate(dayOffset), ...VALUES }));
@@ -64,7 +60,7 @@ test.each([
   const syncedLog = { ...VALUES, date: getPastDate(0), waterMl: 500 };
   await act(() => database.write((transaction) => seedLogs(transaction, owner.id, [syncedLog])));
 
-  await typeValue('Steps', '9000');
+  await typeText('Steps', '9000');
   await pressControl('Save log');
 
   expect((await readStoredLogs(database)).at(-1)).toMatchObject({ waterMl: 500, steps: 9000 });
@@ -98,14 +94,14 @@ test('steps a value by its step size', async () => {
 test('previews the score while typing', async () => {
   await renderLog([]);
 
-  await typeValue('Steps', '4000');
+  await typeText('Steps', '4000');
 
   expect(screen.getByLabelText('Vitality Score 15 of 100')).toBeOnTheScreen();
 });
 
 test('refuses an out-of-range value beside its field', async () => {
   await renderLog([1]);
-  await typeValue('Sleep', '25');
+  await typeText('Sleep', '25');
 
   await pressControl('Save log');
 
@@ -114,7 +110,7 @@ test('refuses an out-of-range value beside its field', async () => {
 
 test('stores a cleared field as null', async () => {
   const database = await renderLog([0]);
-  await typeValue('Water', '');
+  await typeText('Water', '');
 
   await pressControl('Save log');
 
@@ -158,7 +154,7 @@ test('deletes a log after confirmation', async () => {
 
 test('asks before a date change discards typed input', async () => {
   await renderLog([1]);
-  await typeValue('Steps', '1234');
+  await typeText('Steps', '1234');
 
   await pressControl('Previous day');
   await pressControl('Keep editing');
@@ -168,7 +164,7 @@ test('asks before a date change discards typed input', async () => {
 
 test('keeps typed input when the save fails', async () => {
   const database = await renderLog([1]);
-  await typeValue('Steps', '1234');
+  await typeText('Steps', '1234');
   jest.spyOn(database, 'write').mockRejectedValueOnce(new Error('disk I/O error'));
 
   await pressControl('Save log');
@@ -180,7 +176,7 @@ test('keeps typed input when the save fails', async () => {
 test('keeps the date and typed input when the app returns after midnight', async () => {
   const setAppState = mockAppState();
   await renderLog([1]);
-  await typeValue('Steps', '1234');
+  await typeText('Steps', '1234');
 
   jest.setSystemTime(new Date(`${getPastDate(-1)}T00:05`));
   await setAppState('active');

@@ -1,6 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { countChanges, type ChangeKind } from '@/domain/lab/change';
 import type { TrackedMarker } from '@/domain/lab/tracking';
 import { formatNumber } from '@/format/numbers';
@@ -8,10 +12,6 @@ import { formatCount } from '@/format/text';
 import { MIN_TARGET_SIZE, radius, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 
-import { Card } from '../ui/Card';
-import { Row } from '../ui/Row';
-import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
 import { CHANGE_LABELS, CHANGE_TONES, describeChangePeriod } from './markerText';
 
 const COUNTED_KINDS: ChangeKind[] = ['further_out', 'improved', 'steady', 'new'];

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { Text } from '@/components/ui/Text';
 import type { ChangeKind } from '@/domain/lab/change';
 
-import { Text } from '../ui/Text';
 import { CHANGE_LABELS, CHANGE_TONES } from './markerText';
 
 /** Shows "Further out" or "Improved". Renders nothing for the other kinds. */

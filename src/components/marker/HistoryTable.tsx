@@ -1,17 +1,17 @@
 import { useState, type ReactElement } from 'react';
 
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { GradeBadge } from '@/components/ui/GradeBadge';
+import { GRADE_LABELS } from '@/components/ui/grades';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
+import { SectionHeader } from '@/components/ui/SectionHeader';
 import { getMarkerName } from '@/domain/catalog/catalog';
 import type { AssessedMarker } from '@/domain/lab/assessment';
 import { formatShortDate } from '@/format/dates';
 import { formatMeasurement } from '@/format/markers';
 
-import { Badge } from '../ui/Badge';
-import { Button } from '../ui/Button';
-import { GradeBadge } from '../ui/GradeBadge';
-import { GRADE_LABELS } from '../ui/grades';
-import { ListGroup } from '../ui/ListGroup';
-import { ListRow } from '../ui/ListRow';
-import { SectionHeader } from '../ui/SectionHeader';
 import { getDisplayGrade, getWarningBadge } from './markerText';
 
 const INITIAL_ROW_COUNT = 5;

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { RangeBar } from '@/components/charts/RangeBar';
+import { Column } from '@/components/ui/Column';
+import { GradeBadge } from '@/components/ui/GradeBadge';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
 import type { AssessedMarker } from '@/domain/lab/assessment';
 import { formatBound, formatMarkerValue, formatRange, formatUnit } from '@/format/markers';
 
-import { RangeBar } from '../charts/RangeBar';
-import { Column } from '../ui/Column';
-import { GradeBadge } from '../ui/GradeBadge';
-import { Row } from '../ui/Row';
-import { Text } from '../ui/Text';
 import { getDisplayGrade } from './markerText';
 
 const MAX_HERO_LENGTH = 7;

@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { Badge } from '@/components/ui/Badge';
+import { Column } from '@/components/ui/Column';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
 import { getMarkerName } from '@/domain/catalog/catalog';
 import type { AssessedMarker } from '@/domain/lab/assessment';
 
-import { Badge } from '../ui/Badge';
-import { Column } from '../ui/Column';
-import { Row } from '../ui/Row';
-import { Text } from '../ui/Text';
 import { getWarningBadge } from './markerText';
 
 // Fits a word such as "Triglycerides". With less room, `trailing` wraps to a line of its own.

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { Banner } from '@/components/ui/Banner';
 import type { AssessedMarker } from '@/domain/lab/assessment';
 import { CRITICAL_NOTES, UNGRADED_NOTES, USUALLY_HARMLESS_NOTE } from '@/domain/lab/notes';
 
-import { Banner } from '../ui/Banner';
 import { URGENCY_TITLES } from './markerText';
 
 const CONSULTATION_NOTE = 'One test is not a diagnosis. A doctor can confirm it.';

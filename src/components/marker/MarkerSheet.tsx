@@ -1,6 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { MarkerExplanation } from '@/components/coach/MarkerExplanation';
+import { getMarkerHref } from '@/components/family/markerHref';
+import { Button } from '@/components/ui/Button';
+import { Divider } from '@/components/ui/Divider';
+import { QueryContent } from '@/components/ui/QueryContent';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
 import { formatInlineName, getMarkerName } from '@/domain/catalog/catalog';
 import { SAFETY_LINE } from '@/domain/coach/messageText';
 import type { AssessedMarker } from '@/domain/lab/assessment';
@@ -12,14 +20,6 @@ import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { listMarkerHistory } from '@/storage/repositories/markers';
 import type { FamilyMember } from '@/storage/repositories/members';
 
-import { MarkerExplanation } from '../coach/MarkerExplanation';
-import { getMarkerHref } from '../family/markerHref';
-import { Button } from '../ui/Button';
-import { Divider } from '../ui/Divider';
-import { QueryContent } from '../ui/QueryContent';
-import { SectionHeader } from '../ui/SectionHeader';
-import { Sheet } from '../ui/Sheet';
-import { Text } from '../ui/Text';
 import { askCoach } from './askCoach';
 import { HistoryTable } from './HistoryTable';
 import { MarkerHeadline } from './MarkerHeadline';

@@ -1,5 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { Badge } from '@/components/ui/Badge';
+import { Column } from '@/components/ui/Column';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
 import { getMarkerName } from '@/domain/catalog/catalog';
 import type { AssessedMarker } from '@/domain/lab/assessment';
 import { buildSeries, type MarkerSeries } from '@/domain/lab/history';
@@ -7,10 +11,6 @@ import type { TrackedMarker } from '@/domain/lab/tracking';
 import { formatShortDate } from '@/format/dates';
 import { capitalizeFirst, formatCount, joinSentences } from '@/format/text';
 
-import { Badge } from '../ui/Badge';
-import { Column } from '../ui/Column';
-import { Row } from '../ui/Row';
-import { Text } from '../ui/Text';
 import { CHANGE_LABELS, CHANGE_TONES, describeDifference } from './markerText';
 import { SeriesChart } from './SeriesChart';
 

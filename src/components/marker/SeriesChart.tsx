@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { HistoryChart } from '@/components/charts/HistoryChart';
 import type { MarkerSeries } from '@/domain/lab/history';
 import { formatUnit } from '@/format/markers';
 
-import { HistoryChart } from '../charts/HistoryChart';
 import { listChartPoints } from './seriesPoints';
 
 export function SeriesChart({ label, series }: { label: string; series: MarkerSeries }): ReactElement {

@@ -1,3 +1,5 @@
+import type { StatusBadge } from '@/components/family/statusBadges';
+import { GRADE_LABELS, type DisplayGrade } from '@/components/ui/grades';
 import { getMarkerName } from '@/domain/catalog/catalog';
 import { countDaysBetween } from '@/domain/dates';
 import type { AssessedMarker, UngradedReason } from '@/domain/lab/assessment';
@@ -8,9 +10,6 @@ import { formatMonthYear, formatShortDayMonth, formatShortMonth, formatShortMont
 import { formatMeasurement } from '@/format/markers';
 import { formatNumber } from '@/format/numbers';
 import type { Tone } from '@/theme/colors';
-
-import type { StatusBadge } from '../family/statusBadges';
-import { GRADE_LABELS, type DisplayGrade } from '../ui/grades';
 
 export const CHANGE_LABELS: Record<ChangeKind, string> = {
   further_out: 'Further out',

@@ -1,7 +1,7 @@
+import type { HistoryPoint } from '@/components/charts/historyLayout';
 import type { MarkerSeries } from '@/domain/lab/history';
 import { formatConvertedValue } from '@/format/markers';
 
-import type { HistoryPoint } from '../charts/historyLayout';
 import { getDisplayGrade } from './markerText';
 
 export function listChartPoints({ points }: MarkerSeries): (HistoryPoint & { text: string })[] {

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { Report } from '@/domain/records';
 import { useRuntime } from '@/hooks/useRuntime';
 import { updateRecord } from '@/storage/records/changes';
-
-import { SwitchRow } from '../ui/SwitchRow';
 
 /** A ListGroup row that acknowledges the urgent results of a report or a home reading. */
 export function DiscussedRow({ report }: { report: Report }): ReactElement {

@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { GradeBadge } from '@/components/ui/GradeBadge';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import type { Grade } from '@/domain/lab/grade';
 import type { MarkerSummary } from '@/domain/lab/summary';
 import { spacing } from '@/theme/metrics';
-
-import { GradeBadge } from '../ui/GradeBadge';
-import { Icon } from '../ui/Icon';
-import { Row } from '../ui/Row';
-import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
 
 interface GradeGroupHeaderProps {
   grade: Grade;

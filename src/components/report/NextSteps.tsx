@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 
+import { askCoach } from '@/components/marker/askCoach';
+import { CheckupRow } from '@/components/reminders/CheckupRow';
 import { DoctorSummaryRow } from '@/components/summary/DoctorSummaryRow';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
+import { SectionHeader } from '@/components/ui/SectionHeader';
 import { DOCTOR_VISIT_QUESTION } from '@/domain/coach/suggestions';
 import { isUrgent } from '@/domain/lab/attention';
 import type { ReportDetailData } from '@/storage/queries/reportDetail';
 
-import { askCoach } from '../marker/askCoach';
-import { CheckupRow } from '../reminders/CheckupRow';
-import { ListGroup } from '../ui/ListGroup';
-import { ListRow } from '../ui/ListRow';
-import { SectionHeader } from '../ui/SectionHeader';
 import { DiscussedRow } from './DiscussedRow';
 
 export function NextSteps({ report, member, markers }: ReportDetailData): ReactElement {

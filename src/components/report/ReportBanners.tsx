@@ -1,15 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { URGENCY_TITLES } from '@/components/marker/markerText';
+import { Banner } from '@/components/ui/Banner';
 import { formatMarkerNames } from '@/domain/coach/answers/wording';
 import type { AssessedMarker } from '@/domain/lab/assessment';
 import { isCritical } from '@/domain/lab/attention';
 import { CRITICAL_NOTES } from '@/domain/lab/notes';
 import { sortBySeverity } from '@/domain/lab/summary';
 import type { ReportDetailData } from '@/storage/queries/reportDetail';
-
-import { URGENCY_TITLES } from '../marker/markerText';
-import { Banner } from '../ui/Banner';
 
 function describeConsultation(markers: AssessedMarker[]): string {
   const names = formatMarkerNames(sortBySeverity(markers));

@@ -2,6 +2,13 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { ChangeCard } from '@/components/marker/ChangeCard';
+import { MarkerSheet } from '@/components/marker/MarkerSheet';
+import { Column } from '@/components/ui/Column';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListSegment } from '@/components/ui/ListSegment';
+import { StackListScreen } from '@/components/ui/StackListScreen';
+import { Text } from '@/components/ui/Text';
 import { SAFETY_LINE } from '@/domain/coach/messageText';
 import { summarizeMarkers } from '@/domain/lab/summary';
 import { formatLongDate } from '@/format/dates';
@@ -9,13 +16,6 @@ import { formatCount } from '@/format/text';
 import type { ReportDetailData } from '@/storage/queries/reportDetail';
 import { spacing } from '@/theme/metrics';
 
-import { ChangeCard } from '../marker/ChangeCard';
-import { MarkerSheet } from '../marker/MarkerSheet';
-import { Column } from '../ui/Column';
-import { IconButton } from '../ui/IconButton';
-import { ListSegment } from '../ui/ListSegment';
-import { StackListScreen } from '../ui/StackListScreen';
-import { Text } from '../ui/Text';
 import { GradeGroupHeader } from './GradeGroupHeader';
 import { NextSteps } from './NextSteps';
 import { ReportBanners } from './ReportBanners';

@@ -1,18 +1,17 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { RangeBar } from '@/components/charts/RangeBar';
+import { ChangeLabel } from '@/components/marker/ChangeLabel';
+import { MarkerLine } from '@/components/marker/MarkerLine';
+import { composeRowLabel, describeDifference, describeStatus } from '@/components/marker/markerText';
+import { Column } from '@/components/ui/Column';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import type { TrackedMarker } from '@/domain/lab/tracking';
 import { formatMarkerValue, formatRange, formatUnit } from '@/format/markers';
 import { spacing } from '@/theme/metrics';
-
-import { RangeBar } from '../charts/RangeBar';
-import { ChangeLabel } from '../marker/ChangeLabel';
-import { MarkerLine } from '../marker/MarkerLine';
-import { composeRowLabel, describeDifference, describeStatus } from '../marker/markerText';
-import { Column } from '../ui/Column';
-import { Row } from '../ui/Row';
-import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
 
 interface ReportMarkerRowProps {
   marker: TrackedMarker;

@@ -1,15 +1,15 @@
 import { router, type Href } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
+import { Avatar } from '@/components/ui/Avatar';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
+import { Sheet } from '@/components/ui/Sheet';
 import { formatLongDate } from '@/format/dates';
 import { formatCount } from '@/format/text';
 import type { ReportDetailData } from '@/storage/queries/reportDetail';
 import type { FamilyMember } from '@/storage/repositories/members';
 
-import { Avatar } from '../ui/Avatar';
-import { ListGroup } from '../ui/ListGroup';
-import { ListRow } from '../ui/ListRow';
-import { Sheet } from '../ui/Sheet';
 import { useReportActions } from './useReportActions';
 
 export function ReportOptionsSheet({ data, onClose }: { data: ReportDetailData; onClose: () => void }): ReactElement {

@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { GRADE_LABELS, type DisplayGrade } from '@/components/ui/grades';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
 import type { MarkerSummary } from '@/domain/lab/summary';
 import { formatCount } from '@/format/text';
 import { dataColors } from '@/theme/colors';
 import { radius } from '@/theme/metrics';
-
-import { Badge } from '../ui/Badge';
-import { Card } from '../ui/Card';
-import { GRADE_LABELS, type DisplayGrade } from '../ui/grades';
-import { Row } from '../ui/Row';
-import { Text } from '../ui/Text';
 
 const BAR_GRADES: DisplayGrade[] = ['severe', 'moderate', 'mild', 'normal', 'ungraded'];
 const BAR_HEIGHT = 10;

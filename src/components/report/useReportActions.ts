@@ -1,6 +1,9 @@
 import { router } from 'expo-router';
 
 import { requestReportExplanations } from '@/ai/explanations';
+import { requestConfirmation } from '@/components/ui/confirmation';
+import { showToast } from '@/components/ui/toast';
+import { useGoBack } from '@/components/ui/useGoBack';
 import { formatLongDate } from '@/format/dates';
 import { formatCount, formatPossessive, joinSentences } from '@/format/text';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -8,10 +11,6 @@ import type { ReportDetailData } from '@/storage/queries/reportDetail';
 import { deleteRecords } from '@/storage/records/changes';
 import { moveReport } from '@/storage/records/copy';
 import type { FamilyMember } from '@/storage/repositories/members';
-
-import { requestConfirmation } from '../ui/confirmation';
-import { showToast } from '../ui/toast';
-import { useGoBack } from '../ui/useGoBack';
 
 interface ReportActions {
   confirmMove: (destination: FamilyMember) => Promise<void>;

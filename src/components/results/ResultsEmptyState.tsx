@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { EmptyState } from '@/components/ui/EmptyState';
 import { formatPossessive } from '@/format/text';
 import type { FamilyMember } from '@/storage/repositories/members';
 
-import { EmptyState } from '../ui/EmptyState';
 import type { ResultsView } from './useResultsFilter';
 
 interface ResultsEmptyStateProps {

@@ -1,22 +1,21 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { Sparkline } from '@/components/charts/Sparkline';
+import { MarkerLine } from '@/components/marker/MarkerLine';
+import { CHANGE_LABELS, CHANGE_TONES, composeRowLabel, getDisplayGrade } from '@/components/marker/markerText';
+import { listChartPoints } from '@/components/marker/seriesPoints';
+import { Column } from '@/components/ui/Column';
+import { getGradeTone, GRADE_ICONS, GRADE_LABELS } from '@/components/ui/grades';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { getMarkerName } from '@/domain/catalog/catalog';
 import { buildSeries } from '@/domain/lab/history';
 import type { TrackedMarker } from '@/domain/lab/tracking';
 import { formatShortDate } from '@/format/dates';
 import { formatMarkerValue, formatUnit } from '@/format/markers';
-
-import { Sparkline } from '../charts/Sparkline';
-import { MarkerLine } from '../marker/MarkerLine';
-import { CHANGE_LABELS, CHANGE_TONES, composeRowLabel, getDisplayGrade } from '../marker/markerText';
-import { listChartPoints } from '../marker/seriesPoints';
-import { Column } from '../ui/Column';
-import { getGradeTone, GRADE_ICONS, GRADE_LABELS } from '../ui/grades';
-import { Icon } from '../ui/Icon';
-import { Row } from '../ui/Row';
-import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
 
 const MIN_REGULAR_WINDOW_WIDTH = 360;
 const MAX_UNIT_LINE_LENGTH = 10;

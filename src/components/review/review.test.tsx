@@ -1,10 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Image } from 'react-native';
 
 import { selectRows } from '@/storage/records/rows';
 import { listUnsavedReports } from '@/storage/repositories/reportDrafts';
 import { updatePreferences } from '@/stores/preferences';
-import { pressControl } from '@test/controls';
+import { pressControl, typeText } from '@test/controls';
 import { OWNER } from '@test/database';
 import { pickDate, renderApp } from '@test/renderApp';
 import { buildExtractedMarker, buildExtractedPage, buildExtraction, MISREAD_POTASSIUM, PHOTO } from '@test/review';
@@ -26,11 +26,6 @@ async function renderReview(fields: Parameters<typeof buildExtraction>[0] = {}) 
   await pressControl('Read report');
   await screen.findByText('Review results');
   return { listSaved: (type: 'marker' | 'report') => database.read((session) => selectRows(session, type)) };
-}
-
-async function typeText(label: string, text: string) {
-  const field = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(field, text));
 }
 
 beforeEach(() => {
@@ -63,7 +58,7 @@ describe('a row with a warning', () => {
     expect(await listSaved('marker')).toMatchObject([{ value: 42 }]);
   });
 
-  test('is not saved unchecked without a question', async () => {
+  test('needs a confirmation to be saved unchecked', async () => {
     const { listSaved } = await renderReview({ markers: [MISREAD_POTASSIUM] });
     await pressControl('Confirm 1 result');
     await pressControl('Check first');
@@ -244,7 +239,7 @@ describe('editing a saved report', () => {
     expect(screen.getByRole('button', { name: /^Edit Sodium, 141/ })).toBeOnTheScreen();
   });
 
-  test('asks before leaving, and then removes the unsaved changes', async () => {
+  test('removes the unsaved changes when the user discards them', async () => {
     const { database } = await renderEditedReport();
     await pressControl('Back');
     await pressControl('Discard');

@@ -10,7 +10,7 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { saveNewReport, saveReportEdits } from '@/storage/repositories/reportConfirmation';
 import { deleteDraft, type DraftKey } from '@/storage/repositories/reportDrafts';
 
-import { confirmDuplicate, confirmWarnings } from './saveQuestions';
+import { confirmDuplicate, confirmWarnings } from './saveConfirmations';
 import { hasChanges, type ReviewValues } from './useReviewDraft';
 
 /**

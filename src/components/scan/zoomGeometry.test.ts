@@ -7,7 +7,7 @@ test('fits a tall image by its height', () => {
   expect(createZoomLayout({ width: 300, height: 600 }, 0.25).image).toEqual({ width: 150, height: 600 });
 });
 
-test('keeps the focus in place while scaling', () => {
+test('keeps the focal point fixed while scaling', () => {
   expect(scaleImage(WHOLE_PAGE, 2, { x: 100, y: -50 }, LAYOUT)).toEqual({ scale: 2, x: -100, y: 50 });
 });
 

@@ -47,7 +47,7 @@ export function panImage({ x, y, scale }: Zoom, offset: Point, { frame, image }:
   };
 }
 
-/** Multiplies the scale by `factor`, and keeps the part of the image at `focus` in place. */
+/** Multiplies the scale by `factor`, and keeps the part of the image at `focus` fixed. */
 export function scaleImage(zoom: Zoom, factor: number, focus: Point, layout: ZoomLayout): Zoom {
   'worklet';
   const scale = Math.min(MAX_SCALE, Math.max(1, zoom.scale * factor));

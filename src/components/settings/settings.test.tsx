@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { listMembers } from '@/storage/repositories/members';
-import { updateSyncState } from '@/storage/repositories/syncState';
 import { usePreferences } from '@/stores/preferences';
 import { createColors } from '@/theme/colors';
+import { renderSignedIn } from '@test/account';
 import { pressControl } from '@test/controls';
 import { renderApp } from '@test/renderApp';
 
@@ -76,14 +76,7 @@ describe('Delete all local data', () => {
   });
 
   test('tells a signed-in user how many changes have not synced', async () => {
-    const credentials = { userId: 'user', email: 'maya@example.com', accessToken: 'access', refreshToken: 'refresh' };
-    await renderApp({
-      url: '/settings',
-      async prepareDevice({ database, services }) {
-        await database.write((transaction) => updateSyncState(transaction, { userId: credentials.userId }));
-        await services.secureStorage.setItem('credentials', JSON.stringify(credentials));
-      },
-    });
+    await renderSignedIn({ url: '/settings' });
 
     await pressControl('Delete all local data');
 

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import type { IconName } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
 import { spacing } from '@/theme/metrics';
-
-import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
-import type { IconName } from '../ui/Icon';
-import { IconTile } from '../ui/IconTile';
-import { Row } from '../ui/Row';
-import { Text } from '../ui/Text';
 
 interface PreviewCardProps {
   icon: IconName;

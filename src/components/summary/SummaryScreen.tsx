@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import { getSummaryFileName, type DoctorSummary } from '@/domain/summary/doctorSummary';
 import { useAnalytics } from '@/hooks/useAnalytics';
 import { useBodyUnits } from '@/hooks/useBodyUnits';
 import { useRuntime } from '@/hooks/useRuntime';
 
-import { Button } from '../ui/Button';
-import { SectionHeader } from '../ui/SectionHeader';
-import { StackScreen } from '../ui/StackScreen';
-import { Text } from '../ui/Text';
-import { TextField } from '../ui/TextField';
-import { useDiscardGuard } from '../ui/useDiscardGuard';
 import { renderSummaryHtml } from './summaryHtml';
 import { SummaryPreview } from './SummaryPreview';
 import { useDoctorQuestions } from './useDoctorQuestions';

@@ -1,3 +1,5 @@
+import { getDisplayGrade } from '@/components/marker/markerText';
+import { GRADE_LABELS } from '@/components/ui/grades';
 import { getMarkerName } from '@/domain/catalog/catalog';
 import { isFlagged } from '@/domain/lab/attention';
 import type { TrackedMarker } from '@/domain/lab/tracking';
@@ -5,10 +7,7 @@ import { describeUnlistedResults, EARLIER_VALUE_COUNT, listEarlierValues } from 
 import { formatShortDate, formatShortMonthYear } from '@/format/dates';
 import { html, type Markup } from '@/format/html';
 import { formatMeasurement, formatRange } from '@/format/markers';
-
 import { joinSentences } from '@/format/text';
-import { getDisplayGrade } from '../marker/markerText';
-import { GRADE_LABELS } from '../ui/grades';
 
 const DIRECTION_FLAGS = { high: '▲ High', low: '▼ Low' };
 

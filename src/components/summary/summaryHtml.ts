@@ -1,3 +1,4 @@
+import { formatAge } from '@/components/family/memberText';
 import { formatPressure, type HomeReading } from '@/domain/bloodPressure/reading';
 import { SAFETY_LINE } from '@/domain/coach/messageText';
 import type { BodyUnits } from '@/domain/habits/bodyUnits';
@@ -13,7 +14,6 @@ import { formatLongDate, formatShortDayMonth } from '@/format/dates';
 import { html, type Markup } from '@/format/html';
 import { formatCount } from '@/format/text';
 
-import { formatAge } from '../family/memberText';
 import { renderResultsSection } from './resultsHtml';
 import { SUMMARY_STYLES } from './summaryStyles';
 

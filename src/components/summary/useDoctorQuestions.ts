@@ -1,12 +1,11 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
 
+import { showErrorToast } from '@/components/ui/toast';
 import { memberSchema, type Member } from '@/domain/records';
 import { formatCount } from '@/format/text';
 import { useRuntime } from '@/hooks/useRuntime';
 import { updateRecord } from '@/storage/records/changes';
-
-import { showErrorToast } from '../ui/toast';
 
 // A write to a member refreshes every mounted screen, so it waits for a pause in typing.
 const SAVE_DELAY_MS = 600;
