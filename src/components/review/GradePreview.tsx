@@ -15,7 +15,7 @@ export interface GradingContext {
 
 function describeRangeSource({ ungradedReason, rangeSource }: Assessment): string {
   if (ungradedReason) return UNGRADED_NOTES[ungradedReason];
-  return rangeSource === 'built_in' ? 'On Labkin’s typical range.' : 'On the range above.';
+  return rangeSource === 'built_in' ? 'Graded by Labkin’s built-in range.' : 'Graded by the range in this form.';
 }
 
 /** The grade that each marker will get, which makes a mistyped number stand out before it is saved. */

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
+import { FieldMessage } from '@/components/ui/FieldMessage';
 import { Row } from '@/components/ui/Row';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextField } from '@/components/ui/TextField';
@@ -23,6 +24,8 @@ const KIND_OPTIONS = [
   { value: 'number', label: 'Number' },
   { value: 'text', label: 'Text' },
 ] as const;
+
+const UNKNOWN_UNIT_HINT = 'Check the unit on the report. Without one of these, Labkin can’t spot an urgent level.';
 
 export interface RowFormProps extends GradingContext {
   initialRow: ReviewRow;
@@ -101,6 +104,7 @@ export function RowForm({
             ))}
           </ChipRow>
         )}
+        {offeredUnits.length > 0 && isValid && <FieldMessage hint={UNKNOWN_UNIT_HINT} />}
       </MeasurementFields>
       <SegmentedControl
         label="Kind of result"

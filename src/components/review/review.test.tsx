@@ -126,6 +126,14 @@ describe('editing rows', () => {
     expect(screen.getByRole('button', { name: 'Confirm 2 results' })).toBeOnTheScreen();
   });
 
+  test('says that a result without a unit gets no urgency check', async () => {
+    await renderReview();
+    await pressControl('Add a result');
+    await typeText('Name', 'Ferritin');
+    await typeText('Value', '9');
+    expect(screen.getByText(/can’t spot an urgent level/)).toBeOnTheScreen();
+  });
+
   test('suggests a catalog name and its units for a new row', async () => {
     await renderReview();
     await pressControl('Add a result');
