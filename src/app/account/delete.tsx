@@ -47,13 +47,23 @@ export default function DeleteAccountRoute(): ReactElement {
       title="Delete account"
       subtitle={email ?? undefined}
       footer={
-        <Button
-          label="Delete my account"
-          variant="destructive"
-          isDisabled={!isOnline || confirmation.trim().toUpperCase() !== 'DELETE'}
-          isLoading={deletion.isPending}
-          onPress={() => deletion.mutate()}
-        />
+        <>
+          <TextField
+            label="Type DELETE to confirm"
+            autoCapitalize="characters"
+            autoCorrect={false}
+            value={confirmation}
+            onChangeText={setConfirmation}
+          />
+          <AccountErrorBanner error={deletion.error} />
+          <Button
+            label="Delete my account"
+            variant="destructive"
+            isDisabled={!isOnline || confirmation.trim().toUpperCase() !== 'DELETE'}
+            isLoading={deletion.isPending}
+            onPress={() => deletion.mutate()}
+          />
+        </>
       }
     >
       {!isOnline && (
@@ -85,16 +95,6 @@ export default function DeleteAccountRoute(): ReactElement {
           title="What relatives keep"
           text={describeKeptCopies(hasForeignData ? [] : members)}
         />
-      </Card>
-      <Card>
-        <TextField
-          label="Type DELETE to confirm"
-          autoCapitalize="characters"
-          autoCorrect={false}
-          value={confirmation}
-          onChangeText={setConfirmation}
-        />
-        <AccountErrorBanner error={deletion.error} />
       </Card>
     </StackScreen>
   );

@@ -70,12 +70,15 @@ export function CodeStep({ email, onBack, onSignedIn }: CodeStepProps): ReactEle
       title="Enter your code"
       onBack={onBack}
       footer={
-        <Button
-          label="Sign in"
-          isDisabled={code.length < CODE_LENGTH || isCodeRejected}
-          isLoading={verification.isPending}
-          onPress={() => submitCode(code)}
-        />
+        <>
+          <AccountErrorBanner error={resend.error ?? (isCodeRejected ? null : verification.error)} />
+          <Button
+            label="Sign in"
+            isDisabled={code.length < CODE_LENGTH || isCodeRejected}
+            isLoading={verification.isPending}
+            onPress={() => submitCode(code)}
+          />
+        </>
       }
     >
       <Intro
@@ -86,7 +89,6 @@ export function CodeStep({ email, onBack, onSignedIn }: CodeStepProps): ReactEle
       <Card>
         <CodeInput code={code} isInvalid={isCodeRejected} onChange={changeCode} />
         {isCodeRejected && <FieldMessage error={describeAccountError(verification.error)} />}
-        <AccountErrorBanner error={resend.error ?? (isCodeRejected ? null : verification.error)} />
       </Card>
       {canResend ? (
         <Button

@@ -48,7 +48,12 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
   return (
     <StackScreen
       title="Sign in"
-      footer={<Button label="Email me a code" isLoading={request.isPending} onPress={sendCode} />}
+      footer={
+        <>
+          {getErrorCode(request.error) !== 'invalid_request' && <AccountErrorBanner error={request.error} />}
+          <Button label="Email me a code" isLoading={request.isPending} onPress={sendCode} />
+        </>
+      }
     >
       <Intro
         icon="cloud-done"
@@ -69,7 +74,6 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
           returnKeyType="send"
           onSubmitEditing={sendCode}
         />
-        {getErrorCode(request.error) !== 'invalid_request' && <AccountErrorBanner error={request.error} />}
       </Card>
       <Text variant="caption" color="secondary" align="center">
         Signing in stores profiles, logs, results and chats in your account. Page images stay on this phone. Labkin also

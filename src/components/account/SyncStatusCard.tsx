@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
+import { DetailRow } from '@/components/ui/DetailRow';
 import { Divider } from '@/components/ui/Divider';
 import { IconTile } from '@/components/ui/IconTile';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -15,17 +16,6 @@ import { spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 
 import { useSyncSummary } from './useSyncSummary';
-
-function DetailRow({ label, value }: { label: string; value: string }): ReactElement {
-  return (
-    <Row justify="space-between" isWrapping>
-      <Text variant="subhead" color="secondary">
-        {label}
-      </Text>
-      <Text variant="subheadStrong">{value}</Text>
-    </Row>
-  );
-}
 
 export function SyncStatusCard(): ReactElement {
   const { sync } = useRuntime();

@@ -18,6 +18,8 @@ const LABEL_WIDTH = 72;
 const LABEL_HEIGHT = 22;
 // Keeps the marker's centre off the gap between two zones, where its grade would be ambiguous.
 const ZONE_MARGIN = 0.08;
+// Keeps the whole marker on the bar in the two outer zones.
+const SEVERE_ZONE_MARGIN = 0.18;
 const MAX_FRACTION_DIGITS = 6;
 
 type RangeBarProps = ReferenceRange & {
@@ -40,6 +42,7 @@ function describeBar({ value, low, high, grade }: RangeBarProps): string {
 export function RangeBar(props: RangeBarProps): ReactElement {
   const { value, low, high, grade, formatBound } = props;
   const styles = useStyles();
+  const margin = grade === 'severe' ? SEVERE_ZONE_MARGIN : ZONE_MARGIN;
 
   function renderBound(bound: number | null, edge: 'left' | 'right'): ReactElement | null {
     if (bound === null || !formatBound) return null;
@@ -67,9 +70,7 @@ export function RangeBar(props: RangeBarProps): ReactElement {
             style={[styles.zone, { flex: weight, zIndex: hasMarker ? 1 : 0, backgroundColor }]}
           >
             {hasMarker && (
-              <View
-                style={[styles.marker, { left: `${clampValue(markerFraction, ZONE_MARGIN, 1 - ZONE_MARGIN) * 100}%` }]}
-              />
+              <View style={[styles.marker, { left: `${clampValue(markerFraction, margin, 1 - margin) * 100}%` }]} />
             )}
             {side === 'within' && renderBound(low, 'left')}
             {side === 'within' && renderBound(high, 'right')}

@@ -33,7 +33,7 @@ function formatStripDate(date: LocalDate, today: LocalDate): string {
   // A past date shares the strip with the "Go to today" button, so its month is abbreviated.
   const dayName = countDaysBetween(date, today) === 1 ? relativeDate : formatWeekday(date);
   const formatDate = isSameYear(parseLocalDate(date), parseLocalDate(today)) ? formatShortDayMonth : formatShortDate;
-  return `${dayName}, ${formatDate(date)}`;
+  return `${dayName}, ${formatDate(date).replaceAll(' ', '\u00a0')}`;
 }
 
 export function DateStrip({ date, minimumDate, today, onChange }: DateStripProps): ReactElement {

@@ -62,7 +62,7 @@ export function HabitField({ habit, control, quantity, goal, ageYears, isPrefill
 
   return (
     <Card style={styles.card} borderColor={error && colors.tones.severe.text}>
-      <Row gap={0} justify="space-between" isWrapping>
+      <Row rowGap={0} justify="space-between" isWrapping>
         <Row gap={6}>
           <Icon name={HABIT_ICONS[habit]} fill={dataColors[habit]} size={18} />
           <Text variant="bodyStrong">{label}</Text>

@@ -53,11 +53,14 @@ export function JoinForm({ initialClaim, onPreview }: JoinFormProps): ReactEleme
     <StackScreen
       title="Join a family"
       footer={
-        <Button
-          label="Continue"
-          isLoading={lookup.isPending}
-          onPress={form.handleSubmit((claim) => lookup.mutate(claim))}
-        />
+        <>
+          {!findRejectedField(lookup.error) && <AccountErrorBanner error={lookup.error} />}
+          <Button
+            label="Continue"
+            isLoading={lookup.isPending}
+            onPress={form.handleSubmit((claim) => lookup.mutate(claim))}
+          />
+        </>
       }
     >
       <Intro
@@ -87,7 +90,6 @@ export function JoinForm({ initialClaim, onPreview }: JoinFormProps): ReactEleme
             />
           )}
         />
-        {!findRejectedField(lookup.error) && <AccountErrorBanner error={lookup.error} />}
       </Card>
     </StackScreen>
   );

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { DetailRow } from '@/components/ui/DetailRow';
 import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Row';
@@ -26,10 +27,7 @@ export function PreviewCard({ icon, title, rows = [], note, action }: PreviewCar
         </Text>
       </Row>
       {rows.map(({ label, text }, index) => (
-        <Row key={index} accessible justify="space-between" isWrapping>
-          <Text variant="subhead">{label}</Text>
-          <Text variant="subheadStrong">{text}</Text>
-        </Row>
+        <DetailRow key={index} label={label} value={text} />
       ))}
       <Text variant="caption" color="secondary">
         {note}

@@ -94,5 +94,5 @@ const styles = StyleSheet.create({
   banner: { paddingHorizontal: 14, paddingVertical: spacing.md, borderRadius: radius.button },
   actions: { marginBottom: -spacing.sm },
   action: { minHeight: MIN_TARGET_SIZE, minWidth: MIN_TARGET_SIZE, maxWidth: '100%', justifyContent: 'center' },
-  actionLabel: { textDecorationLine: 'underline' },
+  actionLabel: { paddingVertical: spacing.sm, textDecorationLine: 'underline' },
 });

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
 import type { Member } from '@/domain/records';
 import { MIN_TARGET_SIZE, radius, spacing } from '@/theme/metrics';
@@ -26,11 +26,12 @@ export function MemberSwitcher({ members, selectedId, onSelect, isWrapping }: Me
   const styles = useStyles();
   const scrollRef = useRef<ScrollView>(null);
   const [offsetsById, setOffsetsById] = useState<Record<string, number>>({});
+  const { width } = useWindowDimensions();
   const selectedOffset = offsetsById[selectedId ?? ''];
 
   useEffect(() => {
     if (selectedOffset !== undefined) scrollRef.current?.scrollTo({ x: Math.max(0, selectedOffset - SCROLL_MARGIN) });
-  }, [selectedOffset]);
+  }, [selectedOffset, width]);
 
   const chips = (
     <Row role="radiogroup" aria-label="Family member" rowGap={0} isWrapping={isWrapping}>

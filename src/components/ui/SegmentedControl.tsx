@@ -21,11 +21,17 @@ export function SegmentedControl<Value extends string | number>({
   ...field
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  // Until one is chosen, the segments are drawn as separate buttons.
+  const hasSelection = options.some((option) => option.value === value);
   // The segments are equally wide until a label outgrows its share; then the row wraps.
   const minWidth = `${Math.floor(99 / options.length)}%` as const;
   return (
     <Field {...field} isLabelHidden={!isLabelVisible}>
-      <View role="radiogroup" aria-label={field.label} style={styles.track}>
+      <View
+        role="radiogroup"
+        aria-label={field.label}
+        style={[styles.track, hasSelection ? styles.filled : styles.emptyTrack]}
+      >
         {options.map((option) => {
           const isSelected = option.value === value;
           return (
@@ -37,7 +43,7 @@ export function SegmentedControl<Value extends string | number>({
               onPress={() => onChange(option.value)}
               style={[styles.target, { minWidth }]}
             >
-              <View style={[styles.segment, isSelected && styles.selected]}>
+              <View style={[styles.segment, !hasSelection && styles.filled, isSelected && styles.selected]}>
                 <Text
                   variant="subheadStrong"
                   color={isSelected ? 'text' : 'secondary'}
@@ -56,12 +62,9 @@ export function SegmentedControl<Value extends string | number>({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  track: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    borderRadius: radius.field + TRACK_PADDING,
-    backgroundColor: colors.track,
-  },
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.field + TRACK_PADDING },
+  emptyTrack: { marginHorizontal: -TRACK_PADDING },
+  filled: { backgroundColor: colors.track },
   target: { flexGrow: 1, maxWidth: '100%', minHeight: MIN_TARGET_SIZE, padding: TRACK_PADDING },
   segment: { flexGrow: 1, justifyContent: 'center', padding: spacing.xs, borderRadius: radius.field },
   selected: { backgroundColor: colors.raised, boxShadow: colors.cardShadow },
