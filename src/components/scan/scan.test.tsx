@@ -38,6 +38,20 @@ describe('choosing the member', () => {
     expect(await screen.findByRole('radio', { name: 'Dad' })).toBeChecked();
   });
 
+  test('keeps a newly chosen member when a page is added before that choice is stored', async () => {
+    const { database, members, listDrafts } = await renderScan({ seeds: FAMILY });
+    await pressControl('Maya', 'radio');
+    await pressControl('Take photo');
+    await screen.findByRole('button', { name: 'View Page 1' });
+    let releaseDatabase = () => {};
+    void database.read(() => new Promise<void>((resolve) => (releaseDatabase = resolve)));
+
+    await pressControl('Dad', 'radio');
+    await pressControl('Take photo');
+    await act(async () => releaseDatabase());
+    expect(await listDrafts()).toMatchObject([{ memberId: members[1].id }]);
+  });
+
   test('moves the draft when another member is chosen', async () => {
     const { members, listDrafts } = await renderScan({ seeds: FAMILY });
     await pressControl('Maya', 'radio');

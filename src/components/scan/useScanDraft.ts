@@ -34,7 +34,7 @@ export function useScanDraft(initialValues: ScanValues): ScanDraft {
       await assignDraft(transaction, draftKey);
       return draftKey;
     });
-    setValues({ ...key, reportDate });
+    setValues((currentValues) => ({ ...currentValues, reportId: key.reportId }));
     return key;
   }
 
@@ -42,8 +42,10 @@ export function useScanDraft(initialValues: ScanValues): ScanDraft {
     ...values,
     isMemberMissing: isMemberRequired && values.memberId === null,
     async changeValues(changes) {
-      if (values.reportId === null) setValues({ ...values, ...changes });
-      else await storeValues({ ...values, ...changes });
+      const nextValues = { ...values, ...changes };
+      // Set before the write, because a `storeDraft` during it would otherwise store the previous values.
+      setValues(nextValues);
+      if (values.reportId !== null) await storeValues(nextValues);
     },
     storeDraft: () => storeValues(values),
   };
