@@ -77,6 +77,9 @@ CREATE TABLE `markers` (
 	`unit` text NOT NULL,
 	`ref_low` real,
 	`ref_high` real,
+	`range_sex` text,
+	`other_sex_ref_low` real,
+	`other_sex_ref_high` real,
 	`expected_text` text,
 	`sort_index` integer NOT NULL,
 	`recency_key` text

@@ -9,4 +9,4 @@ import m0000 from './0000_initial.sql';
       m0000
     }
   }
-  // 7f9dbcd9b919
+  // bb0d0f99939e

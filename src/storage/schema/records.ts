@@ -87,6 +87,9 @@ export const markers = sqliteTable(
     unit: text('unit').notNull(),
     refLow: real('ref_low'),
     refHigh: real('ref_high'),
+    rangeSex: text('range_sex').$type<Member['sex']>(),
+    otherSexRefLow: real('other_sex_ref_low'),
+    otherSexRefHigh: real('other_sex_ref_high'),
     expectedText: text('expected_text'),
     sortIndex: integer('sort_index').notNull(),
     /**
