@@ -22,7 +22,7 @@ from labkin.extraction.parsing.tables.columns import assign_columns
 from labkin.extraction.parsing.tables.gauges import flatten_gauges
 from labkin.extraction.parsing.tables.headers import Header
 from labkin.extraction.parsing.tables.panels import split_panels
-from labkin.extraction.parsing.tables.splitting import split_tables
+from labkin.extraction.parsing.tables.splitting import Table, split_tables
 from labkin.extraction.parsing.tokens import Line
 from labkin.extraction.words import PageWords
 
@@ -66,10 +66,14 @@ def _read_entries(
         for panel in split_panels(flatten_gauges(lines)):
             for table in split_tables(remove_row_numbers(panel), date_order):
                 header = assign_columns(table, header)
-                table_lines = [restore_symbols(line) for line in table.lines] if page.is_ocr else table.lines
-                header_entries = [Entry(table.header_line, [])] if table.header_line else []
-                table_entries = attach_continuations(header_entries + assemble_entries(table_lines))
-                apply_subheaders(table_entries)
-                entries += table_entries
+                entries += _read_table(table, page.is_ocr)
         entries_by_page.append(entries)
     return entries_by_page
+
+
+def _read_table(table: Table, is_ocr: bool) -> list[Entry]:
+    lines = [restore_symbols(line) for line in table.lines] if is_ocr else table.lines
+    header_entries = [Entry(table.header_line, [])] if table.header_line else []
+    entries = attach_continuations(header_entries + assemble_entries(lines))
+    apply_subheaders(entries)
+    return entries

@@ -40,6 +40,8 @@ OTHER_TEXTS = [
     "Insulin            100       U/mL      0-0-12",
     "Treatment goals:\nLDL cholesterol    <70       mg/dL\nTriglycerides      <150      mg/dL",
     "Detection limit    0.02      mg/dL",
+    "High risk: LDL     <70       mg/dL",
+    "RBC                50    100    150    fL",
     "Dr. A. Example     Dr. B. Sample\nMD Pathology       Reg. 48213",
 ]
 

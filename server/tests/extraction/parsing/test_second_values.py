@@ -40,3 +40,10 @@ def test_gives_range_to_the_value_in_the_same_unit():
 
 def test_does_not_read_assay_temperature_as_a_second_result():
     assert read_text("AST   29 U/L   up to 37 U/L at 37 °C") == ["AST | 29 | U/L | ..37"]
+
+
+def test_reads_comparator_values_in_two_units():
+    assert read_text("""
+        Test   Result   Unit   Range   Result   Unit    Range
+        CRP    <1       mg/L   <5      <0.1     mg/dL   <0.5
+    """) == ["CRP | <1 | mg/L | ..5", "CRP | <0.1 | mg/dL | ..0.5"]

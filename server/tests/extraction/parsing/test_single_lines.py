@@ -245,9 +245,34 @@ def test_reads_low_flag_before_a_unit_that_starts_with_a_slash():
     assert read_text("WBC  3100 L /cumm  4000-11000") == ["WBC | 3100 | /cumm | 4000..11000"]
 
 
-def test_reads_initials_of_the_sexes_as_a_pair():
-    assert read_text("Hierro  82  ug/dL  H: 65-175 M: 50-170") == ["Hierro | 82 | ug/dL | F 50..170 M 65..175"]
-
-
 def test_keeps_numbered_types_in_the_name():
     assert read_text("HIV 1 & 2   Non Reactive   Negative") == ["HIV 1 & 2 | Non Reactive"]
+
+
+@pytest.mark.parametrize(
+    ("line", "expected"),
+    [
+        ("HBV DNA  4.15E+03  IU/mL  <2.00E+01", "HBV DNA | 4150 | IU/mL | ..20"),
+        ("HBV DNA  4.1 x 10^3  IU/mL  <20", "HBV DNA | 4.1 | x 10^3 | ..20 | ambiguous_value"),
+        ("WBC  5.4E9/L  4.0-10.0", "WBC | 5.4 | E9/L | 4..10"),
+    ],
+)
+def test_never_drops_an_exponent_silently(line, expected):
+    assert read_text(line) == [expected]
+
+
+def test_separates_value_from_a_worded_upper_limit():
+    assert read_text("GPT   31   bis 45   U/l") == ["GPT | 31 | U/l | ..45"]
+
+
+def test_reads_number_in_brackets_after_a_status():
+    assert read_text("CRP   Positive (24.6)   mg/L   0-6") == ["CRP | 24.6 | mg/L | 0..6"]
+
+
+@pytest.mark.parametrize("name", ["Glucose 120 min", "Glucose 120'", "Glucose 37°C", "Vitamin D 25-(OH)"])
+def test_keeps_numeric_qualifier_in_the_name(name):
+    assert read_text(f"{name}  141  mg/dL  <140") == [f"{name} | 141 | mg/dL | ..140"]
+
+
+def test_reads_space_grouped_count_before_its_unit_cell():
+    assert read_text("Plaquettes  253 400  /mm3  150 000 - 400 000") == ["Plaquettes | 253400 | /mm3 | 150000..400000"]

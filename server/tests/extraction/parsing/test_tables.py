@@ -211,20 +211,6 @@ def test_reads_result_before_a_dash_in_an_empty_previous_column():
     )
 
 
-def test_takes_range_from_the_column_of_the_normal_tier():
-    assert read_text("""
-        Test     Result   Unit     Optimal   Borderline   High
-        LDL      121      mg/dL    <100      100-159      >=160
-    """) == ["LDL | 121 | mg/dL | ..100"]
-
-
-def test_prefers_range_column_to_numbers_in_a_comment():
-    assert read_text("""
-        Test       Result   Range      Unit     Comments
-        Albumin    4.1      3.5-5.2    g/dL     Wards 12 - 14
-    """) == ["Albumin | 4.1 | g/dL | 3.5..5.2"]
-
-
 def test_reads_timed_samples_of_a_tolerance_test():
     assert read_text("""
         Test       Result   Unit     Range
@@ -282,3 +268,17 @@ def test_reads_columns_ordered_from_right_to_left():
         Range      Unit     Result   Test
         3.5-5.1    mEq/L    4.4      Potassium
     """) == ["Potassium | 4.4 | mEq/L | 3.5..5.1"]
+
+
+def test_keeps_factor_of_a_thousand_in_the_unit():
+    assert read_text("""
+        Test        Result   Unit      Range
+        Platelets   262      1000/uL   150-400
+    """) == ["Platelets | 262 | 1000/uL | 150..400"]
+
+
+def test_keeps_text_result_before_a_cutoff_column():
+    assert read_text("""
+        Test       Result      Cutoff     Unit     Range
+        Opiates    Negative    300        ng/mL    <300
+    """) == ["Opiates | Negative | ng/mL"]

@@ -139,10 +139,38 @@ def test_warns_on_every_row_of_a_mostly_illegible_page():
     assert read_pages(page)[0].endswith("low_confidence")
 
 
-def test_reads_lone_letter_o_as_a_doubtful_zero():
+def test_reads_lone_letter_o_as_zero_with_low_confidence():
     text = """
         Test        Result   Unit   Range
         Basophils   o        %      0-2
     """
 
     assert read_text(text, is_ocr=True) == ["Basophils | 0 | % | 0..2 | low_confidence"]
+
+
+def test_withholds_range_printed_in_another_unit():
+    assert read_text("Hemoglobin  13.5  g/dL  120-160 g/L") == ["Hemoglobin | 13.5 | g/dL | ambiguous_range"]
+
+
+def test_warns_when_a_grouped_value_fits_its_range_only_as_a_decimal():
+    assert read_text("TSH  1.250  mIU/L  0,4-4,0") == ["TSH | 1250 | mIU/L | 0.4..4 | ambiguous_separator"]
+
+
+@pytest.mark.parametrize("line", ["Base excess  - 3.2  mmol/L  -2 - +2", "Hemoglobin:-11.2 g/dL"])
+def test_warns_when_a_dash_may_or_may_not_be_a_minus_sign(line):
+    assert read_text(line)[0].endswith("ambiguous_value")
+
+
+def test_warns_on_two_values_joined_by_an_arrow():
+    assert read_text("Cholesterol  4.8 → 5.2  mmol/L  <5.0")[0].endswith("ambiguous_value")
+
+
+def test_surfaces_pair_of_values_that_is_not_a_blood_pressure():
+    assert read_text("Glucose  92/138  mg/dL  70-140") == ["Glucose | mg/dL | 70..140 | unparsed_line"]
+
+
+@pytest.mark.parametrize(
+    "line", ["Apo A 1 145 mg/dL 110-180", "Potassium  4..2  mmol/L  3.5-5.1", "Creatinine  0, 9  mg/dL  <1,2"]
+)
+def test_warns_when_it_is_unclear_which_digits_are_the_value(line):
+    assert read_text(line)[0].endswith("ambiguous_value")

@@ -12,7 +12,9 @@ MAX_PLAUSIBLE_RATIO = 20
 """The largest plausible ratio between a value and the limits of a narrow range."""
 MAX_NARROW_RANGE_RATIO = 3
 """A quantity whose upper limit is within this many times its lower limit is tightly regulated."""
+MIN_GROUPING_ERROR_RATIO = 100
 
+_ONE_GROUP = re.compile(r"\d{1,3}[.,]\d{3}")
 _LEADING_ZERO = re.compile(r"0+[1-9]\d*")
 
 
@@ -49,6 +51,13 @@ def ends_with_misread_arrow(number: PrintedNumber, limits: PrintedRange) -> bool
     digit_counts = {limit.fraction_digit_count for limit in limits if limit}
     is_longer = digit_counts == {number.fraction_digit_count - 1} and number.fraction_digit_count > 1
     return number.text.endswith("1") and is_longer and not limits.contains_value(number.value)
+
+
+def may_be_decimal(number: PrintedNumber, limits: PrintedRange) -> bool:
+    """Recognise `1.250` read as 1250 beside the range `0,4-4,0`, in a report that mixes both separators."""
+    if number.fraction_digit_count or not _ONE_GROUP.fullmatch(number.text) or not limits.high:
+        return False
+    return number.value > MIN_GROUPING_ERROR_RATIO * limits.high.value
 
 
 def is_implausible(value: float, limits: PrintedRange, unit: str) -> bool:

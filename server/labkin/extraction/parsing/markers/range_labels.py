@@ -21,6 +21,7 @@ _LABEL_KINDS = (Kind.WORD, Kind.FLAG, Kind.TEXT_RESULT, Kind.SYMBOL)
 class RangeOption(NamedTuple):
     token: Token
     label: list[Token]
+    unit: Token | None = None
 
     @property
     def label_text(self) -> str:
@@ -49,11 +50,15 @@ def list_range_options(lines: list[Line]) -> list[RangeOption]:
         starts, ends = [0, *(index + 1 for index in indexes)], [*indexes, len(line)]
         segments = [line[start:end] for start, end in zip(starts, ends, strict=True)]
         labels = [_trim_leading_label(segment, line[index]) for segment, index in zip(segments, indexes, strict=False)]
-        if not any(token.kind is not Kind.SYMBOL for token in labels[0]):
+        has_captions = any(len(label) > 1 and label[-1].text == ":" for label in labels[1:])
+        if not has_captions and all(token.kind is Kind.SYMBOL for token in labels[0]):
             labels = [_trim_trailing_label(segment) for segment in segments[1:]]
         if ANY_TIER.search(join_folded(labels[0])) and ANY_TIER.search(join_folded(label_above)):
             label_above = []
-        options += [RangeOption(line[index], label_above + label) for index, label in zip(indexes, labels, strict=True)]
+        options += [
+            RangeOption(line[index], label_above + label, *filter_kinds(line[index + 1 : index + 2], Kind.UNIT))
+            for index, label in zip(indexes, labels, strict=True)
+        ]
         label_above = []
     return options
 

@@ -51,6 +51,11 @@ def build_reading(row: Row, is_ocr: bool, report_separator: str | None) -> Readi
     return Reading(row, is_ocr, number, comparator, unit, reference, _read_flag(unused_tokens), unused_tokens)
 
 
+def has_flag(reading: Reading) -> bool:
+    marks = filter_kinds(reading.unused_tokens, Kind.FLAG, Kind.WORD)
+    return any(mark.kind is Kind.FLAG or mark.text in ("A", "P") for mark in marks)
+
+
 def _read_unit(row: Row, is_ocr: bool) -> RepairedUnit:
     if not row.unit or not is_ocr:
         return RepairedUnit(row.unit.text if row.unit else "", is_certain=True)

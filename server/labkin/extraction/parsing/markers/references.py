@@ -5,6 +5,7 @@ from typing import NamedTuple
 
 from labkin.extraction.parsing.markers.range_labels import RangeOption, list_range_options
 from labkin.extraction.parsing.rows.fields import Row
+from labkin.extraction.parsing.rows.units import are_different_concentrations
 from labkin.extraction.parsing.syntax.numbers import Notation, parse_number
 from labkin.extraction.parsing.syntax.ranges import PrintedRange, parse_range
 from labkin.extraction.parsing.tokens import RANGE_KINDS, Kind, Token, filter_kinds, join_folded
@@ -53,7 +54,8 @@ def _remove_comment_ranges(details: list[Token]) -> list[Token]:
 
 
 def _choose_range(all_options: list[RangeOption], row: Row, notation: Notation) -> Reference:
-    options = _select_normal_options(all_options)
+    in_value_unit = [option for option in all_options if not are_different_concentrations(option.unit, row.unit)]
+    options = _select_normal_options(in_value_unit)
     tokens = [token for option in options or all_options for token in option.tokens]
     female, male = _partition_by_sex(options)
     if len(female) == len(male) == 1 and female != male:
@@ -81,6 +83,8 @@ def _select_normal_options(options: list[RangeOption]) -> list[RangeOption]:
     if len(options) == 1 and not re.search(r"(?:high|low) ?:$", options[0].label_text):
         # Beside a single range, "High" is the flag of the value.
         options = [RangeOption(options[0].token, filter_kinds(options[0].label, Kind.WORD))]
+    # In "Critical: <6 or >13", the second limit is part of the tier before it.
+    options = [option for option in options if option.label_text != "or"]
     tiers = [ANY_TIER.findall(option.label_text) for option in options]
     normal = [option for option, names in zip(options, tiers, strict=True) if names and NORMAL_TIER.fullmatch(names[0])]
     options = normal or [option for option, names in zip(options, tiers, strict=True) if not names]

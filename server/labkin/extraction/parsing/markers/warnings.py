@@ -4,17 +4,18 @@ from collections.abc import Callable
 
 from labkin.extraction.parsing.markers.plausibility import (
     contradicts_flag,
-    ends_with_misread_arrow,
     has_lost_both_decimals,
     has_lost_decimal,
     is_implausible,
+    may_be_decimal,
     suggest_decimal_value,
 )
-from labkin.extraction.parsing.markers.readings import Reading
+from labkin.extraction.parsing.markers.readings import Reading, has_flag
+from labkin.extraction.parsing.markers.value_ambiguity import has_ambiguous_value
 from labkin.extraction.parsing.results import MarkerWarning
+from labkin.extraction.parsing.rows.units import is_cell_count_unit
 from labkin.extraction.parsing.syntax.ranges import PrintedRange
-from labkin.extraction.parsing.tokens import NUMERIC_KINDS, Kind, Token, filter_kinds, split_cells
-from labkin.extraction.parsing.vocabulary.columns import ColumnRole
+from labkin.extraction.parsing.tokens import NUMERIC_KINDS, filter_kinds
 
 MIN_CONFIDENCE = 0.6
 MIN_FLAGGED_ROW_COUNT = 3
@@ -22,8 +23,6 @@ MIN_FLAGGED_RATIO = 0.75
 MIN_LOW_CONFIDENCE_ROW_COUNT = 4
 MIN_LOW_CONFIDENCE_RATIO = 0.3
 """When this fraction of a page has low confidence, its confident numbers are often wrong too."""
-
-_STRAY_SYMBOLS = frozenset("?#@&$^~_\\\ufffd")
 
 
 def list_page_warnings(readings: list[Reading]) -> list[tuple[MarkerWarning, ...]]:
@@ -36,7 +35,7 @@ def list_page_warnings(readings: list[Reading]) -> list[tuple[MarkerWarning, ...
     low_confidence_count = sum(MarkerWarning.LOW_CONFIDENCE in warnings for warnings in warning_sets)
     is_illegible = low_confidence_count >= max(MIN_LOW_CONFIDENCE_ROW_COUNT, MIN_LOW_CONFIDENCE_RATIO * len(readings))
     for reading, warnings in zip(readings, warning_sets, strict=True):
-        if expects_flags and _is_out_of_range(reading) and not _has_flag(reading):
+        if expects_flags and _is_out_of_range(reading) and not has_flag(reading):
             warnings.add(MarkerWarning.FLAG_MISMATCH)
         if is_illegible and reading.is_ocr and reading.number:
             warnings.add(MarkerWarning.LOW_CONFIDENCE)
@@ -46,7 +45,7 @@ def list_page_warnings(readings: list[Reading]) -> list[tuple[MarkerWarning, ...
 def _are_abnormal_rows_flagged(readings: list[Reading]) -> bool:
     """On such a page, a recognised value that is out of range and has no flag is probably misread."""
     abnormal_readings = [reading for reading in readings if reading.is_ocr and _is_out_of_range(reading)]
-    flagged_count = sum(map(_has_flag, abnormal_readings))
+    flagged_count = sum(map(has_flag, abnormal_readings))
     return flagged_count >= max(MIN_FLAGGED_ROW_COUNT, MIN_FLAGGED_RATIO * len(abnormal_readings))
 
 
@@ -69,11 +68,6 @@ def _is_out_of_range(reading: Reading) -> bool:
     return _holds_for_all_ranges(reading, lambda value, limits: not limits.contains_value(value))
 
 
-def _has_flag(reading: Reading) -> bool:
-    marks = filter_kinds(reading.unused_tokens, Kind.FLAG, Kind.WORD)
-    return any(mark.kind is Kind.FLAG or mark.text in ("A", "P") for mark in marks)
-
-
 def _has_low_confidence(reading: Reading) -> bool:
     limits = filter_kinds(reading.reference.tokens, *NUMERIC_KINDS) if reading.number else []
     return any(token.confidence < MIN_CONFIDENCE for token in (reading.row.value, *limits) if token)
@@ -92,44 +86,12 @@ def _has_contradicting_flag(reading: Reading) -> bool:
 
 
 def _has_ambiguous_separator(reading: Reading) -> bool:
+    if not reading.number:
+        return False
+    if may_be_decimal(reading.number, reading.reference.limits) and not is_cell_count_unit(reading.row.unit):
+        return True
     limits = [limit for limits in reading.reference.ranges for limit in limits if limit]
-    return reading.number is not None and any(number.is_ambiguous for number in (reading.number, *limits))
-
-
-def _has_ambiguous_value(reading: Reading) -> bool:
-    number, value = reading.number, reading.row.value
-    if not value:
-        return False
-    if not number:
-        # Recognised free text beside a numeric range is usually a misread number.
-        return reading.is_ocr and value.kind is Kind.WORD and any(reading.reference.limits)
-    if reading.is_ocr and (value.column is ColumnRole.UNIT or _is_truncated(reading, value)):
-        return True
-    if reading.is_ocr and not _has_flag(reading) and ends_with_misread_arrow(number, reading.reference.limits):
-        return True
-    return any(_is_competing_value(cell, value) for cell in split_cells(reading.unused_tokens))
-
-
-def _is_truncated(reading: Reading, value: Token) -> bool:
-    """Recognise `92.` without its decimals, and `00` beside a range that has decimals."""
-    if value.text == "00":
-        return any(limit.fraction_digit_count for limit in reading.reference.limits if limit)
-    next_tokens = [token for token in reading.unused_tokens if token.box.left >= value.box.center_x][:1]
-    return value.text.isdigit() and any(token.text in ".," and not token.separator for token in next_tokens)
-
-
-def _is_competing_value(cell: list[Token], value: Token) -> bool:
-    """Recognise a second number that no column title explains, and characters that may be part of `value`."""
-    first = cell[0]
-    if first.text == value.text and first.is_cell_start:
-        return False
-    if abs(first.box.left - value.box.right) < value.box.height and not first.is_cell_start:
-        is_stray = first.text in _STRAY_SYMBOLS or (first.kind is Kind.WORD and len(cell) == 1)
-        return first.kind is Kind.NUMBER or (is_stray and not first.separator)
-    is_unexplained = first.column in (None, ColumnRole.NAME, ColumnRole.RESULT) or (
-        value.column is ColumnRole.NAME and first.column is not ColumnRole.OTHER
-    )
-    return first.kind is Kind.NUMBER and is_unexplained and not filter_kinds(cell, Kind.WORD)
+    return any(number.is_ambiguous for number in (reading.number, *limits))
 
 
 def _has_ambiguous_range(reading: Reading) -> bool:
@@ -150,7 +112,7 @@ _PREDICATES: dict[MarkerWarning, Callable[[Reading], bool]] = {
     MarkerWarning.IMPLAUSIBLE_MAGNITUDE: _has_implausible_magnitude,
     MarkerWarning.FLAG_MISMATCH: _has_contradicting_flag,
     MarkerWarning.AMBIGUOUS_SEPARATOR: _has_ambiguous_separator,
-    MarkerWarning.AMBIGUOUS_VALUE: _has_ambiguous_value,
+    MarkerWarning.AMBIGUOUS_VALUE: has_ambiguous_value,
     MarkerWarning.AMBIGUOUS_RANGE: _has_ambiguous_range,
     MarkerWarning.UNCERTAIN_UNIT: lambda reading: reading.number is not None and not reading.unit.is_certain,
 }

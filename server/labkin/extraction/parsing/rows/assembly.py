@@ -1,10 +1,10 @@
 """Reads the lines of a table, and keeps the rows that are results."""
 
 from labkin.extraction.parsing.results import MarkerWarning
-from labkin.extraction.parsing.rows.evidence import MIN_RESULT_SCORE, is_unparsed_result, lists_tiers, score_row
+from labkin.extraction.parsing.rows.evidence import MIN_RESULT_SCORE, is_unparsed_result, score_row
 from labkin.extraction.parsing.rows.fields import Entry, Row, read_rows
 from labkin.extraction.parsing.rows.names import is_analyte
-from labkin.extraction.parsing.rows.non_results import list_target_entries
+from labkin.extraction.parsing.rows.non_results import has_tier_cells, list_target_entries
 from labkin.extraction.parsing.rows.stacking import join_stacked_rows
 from labkin.extraction.parsing.tokens import TEXT_KINDS, Kind, Line, join_folded, measure_distance
 from labkin.extraction.parsing.vocabulary.columns import ColumnRole
@@ -46,7 +46,7 @@ def _score_entries(entries: list[Entry]) -> list[int]:
         is_measured = row.value is not None and row.value.kind is Kind.NUMBER and is_analyte(row.name)
         if score + is_measured > MIN_RESULT_SCORE:
             is_in_notes = False
-        elif lists_tiers(row) or NOTE_CAPTION.match(join_folded(entry.line[:4]).lstrip("*- ")):
+        elif has_tier_cells(row) or NOTE_CAPTION.match(join_folded(entry.line[:4]).lstrip("*- ")):
             is_in_notes = True
         scores.append(0 if is_in_notes else score)
     return scores

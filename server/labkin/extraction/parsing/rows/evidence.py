@@ -4,7 +4,7 @@ import re
 
 from labkin.extraction.parsing.rows.fields import Entry, Row, is_prose
 from labkin.extraction.parsing.rows.names import is_analyte, is_annotation, is_range_label
-from labkin.extraction.parsing.rows.non_results import is_non_result
+from labkin.extraction.parsing.rows.non_results import has_tier_cells, is_non_result
 from labkin.extraction.parsing.text import count_letters
 from labkin.extraction.parsing.tokens import (
     RANGE_KINDS,
@@ -33,7 +33,7 @@ _UNIT_SHAPE = re.compile(r".*/ ?(?:[mdu]?[l1i]|g\w*)|s")
 
 
 def score_row(row: Row) -> int:
-    """Count the independent signs that `row` is a result. It is one from `MIN_RESULT_SCORE`."""
+    """Count the independent features of a result in `row`. A result scores at least `MIN_RESULT_SCORE`."""
     value = row.value
     if value is None or not (is_test_name(row.name) or _is_timed_sample(row, value)):
         return 0
@@ -47,9 +47,8 @@ def score_row(row: Row) -> int:
     score = has_unit + has_reference + is_known
     if score < MIN_RESULT_SCORE and (METADATA.search(name) or _IDENTIFIER.fullmatch(value.text)):
         return 0
-    if (value.kind in RANGE_KINDS and lists_tiers(row)) or is_non_result(row, value):
-        return 0
-    if not is_known and not has_unit and _has_trailing_words(row):
+    is_address = not is_known and not has_unit and _has_trailing_words(row)
+    if is_address or is_non_result(row, value):
         return 0
     is_delimited = value.is_cell_start or value.box.left - row.name[-1].box.right > 0.7 * value.box.height
     is_aligned = is_delimited and _is_in_result_position(row, value, is_known)
@@ -71,13 +70,15 @@ def is_unparsed_result(entry: Entry, has_neighbors: bool) -> bool:
     cell_starts = [token for other in entry.rows for token in other.details if token.is_cell_start]
     has_unit = row.unit is not None and row.unit.kind is Kind.UNIT and row.unit not in row.name
     has_range = bool(filter_kinds(cell_starts, *RANGE_KINDS))
+    if row.value and row.value.kind is Kind.PRESSURE:
+        return has_unit and is_analyte(row.name)
     if row.value:
         is_in_table = has_neighbors and row.value.kind is Kind.NUMBER and row.value.column is ColumnRole.RESULT
         return is_in_table and has_range and (has_unit or not row.name)
     name = join_folded(row.name)
     if not row.details or not is_test_name(row.name) or METADATA.search(name):
         return False
-    if lists_tiers(row) or _is_sentence(row, is_delimited=True):
+    if has_tier_cells(row) or _is_sentence(row, is_delimited=True):
         return False
     has_placeholder = row.details[0].kind is Kind.CODE or bool(PLACEHOLDER.fullmatch(row.details[0].text))
     has_unit_cell = has_unit and (has_range or row.unit in cell_starts)
@@ -96,11 +97,6 @@ def _has_reference(row: Row, value: Token) -> bool:
     kinds = (*RANGE_KINDS, Kind.TEXT_RESULT) if value.kind is not Kind.BOUND else RANGE_KINDS
     limits = [token for token in filter_kinds(row.details, Kind.NUMBER) if token.column in REFERENCE_ROLES]
     return bool(limits or any(filter_kinds(line, *kinds) for line in (row.details, *row.range_lines)))
-
-
-def lists_tiers(row: Row) -> bool:
-    """A line of an interpretation table has several ranges, each in a cell of its own."""
-    return sum(token.is_cell_start for token in filter_kinds(row.details, *RANGE_KINDS)) >= 2
 
 
 def _is_sentence(row: Row, is_delimited: bool) -> bool:

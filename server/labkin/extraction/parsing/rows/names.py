@@ -46,7 +46,7 @@ def format_name(name: list[Token], unit: Token | None) -> str:
     if unit and unit in name[1:] and unit.text != "%" and not filter_kinds(name[name.index(unit) :], Kind.WORD):
         before_unit = name[: name.index(unit)]
         name = before_unit if count_letters(join_text(before_unit)) else name
-    return join_text(name).rstrip("([,; ")[:MAX_NAME_LENGTH]
+    return join_text(name).removesuffix(":-").rstrip("([,; ")[:MAX_NAME_LENGTH]
 
 
 def is_analyte(tokens: list[Token]) -> bool:

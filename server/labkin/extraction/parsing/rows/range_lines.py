@@ -37,7 +37,8 @@ def attach_range_lines(upper: Row | None, between: list[Entry], lower: Row | Non
         measure_distance(first, second) if first and second else float("inf") for first, second in pairwise(positions)
     ]
     breaks = [index for index, gap in enumerate(gaps) if gap > MAX_RANGE_LINE_DISTANCE]
-    if lower and _has_unlabeled_range(lower) and filter_kinds(parts[-1], *RANGE_KINDS) and is_range_label(parts[-1]):
+    ends_with_labeled_range = filter_kinds(parts[-1], *RANGE_KINDS) and filter_kinds(parts[-1], Kind.WORD)
+    if lower and ends_with_labeled_range and _has_unlabeled_range(lower):
         lower = None
     if not breaks:
         has_wider_gap = lower is not None and max(gaps) > ROW_GAP_RATIO * gaps[-1]

@@ -8,8 +8,8 @@ from labkin.extraction.parsing.vocabulary.labels import FEMALE, RANGE_LABEL
 
 def find_second_value(value: Token, details: list[Token]) -> Token | None:
     fields = [token for token in filter_kinds(details, Kind.UNIT, *NUMERIC_KINDS) if token.box.left > value.box.left]
-    numbers = filter_kinds(fields, Kind.NUMBER)
-    if value.kind is not Kind.NUMBER or not numbers or numbers[0].column in (ColumnRole.LOW, ColumnRole.HIGH):
+    numbers = list(filter(_is_numeric_result, fields))
+    if not _is_numeric_result(value) or not numbers or numbers[0].column in (ColumnRole.LOW, ColumnRole.HIGH):
         return None
     if _has_own_subject(details[: details.index(numbers[0]) + 1]):
         return None
@@ -36,6 +36,11 @@ def split_details(details: list[Token], second_value: Token) -> tuple[list[Token
             first_details += second_details[start:end]
             del second_details[start:end]
     return first_details, second_details
+
+
+def _is_numeric_result(token: Token) -> bool:
+    is_result_cell = token.is_cell_start and token.column is ColumnRole.RESULT
+    return token.kind is Kind.NUMBER or (token.kind is Kind.BOUND and is_result_cell)
 
 
 def _has_own_subject(tokens: list[Token]) -> bool:

@@ -20,6 +20,8 @@ from labkin.extraction.parsing.vocabulary.values import NO_RANGE
 MAX_UNKNOWN_UNIT_LENGTH = 16
 
 _PER_MICROLITER = re.compile(r"(.*?) ?(?:/|per)? ?(?:u[l1i]|mcl|micro ?l\w*|c(?:u|ub)?\.? ?mm|mm ?\^?3|mmc|мкл)")
+_CONCENTRATION = re.compile(r"[munp]?(?:g|mol)/[dm]?l")
+_EQUIVALENT_UNITS = {"mg/ml": "g/l", "ug/ml": "mg/l", "ng/ml": "ug/l", "pg/ml": "ng/l"}
 _MULTIPLIER = re.compile(rf".*\d.*|{MULTIPLIER}\b.*")
 
 
@@ -28,6 +30,8 @@ def find_unit(name: list[Token], value: Token | None, details: list[Token]) -> T
     fields = [token for token in details if token.column is not ColumnRole.OTHER or token.kind is Kind.UNIT]
     for word in _split_words(fields):
         units = filter_kinds(word, Kind.UNIT)
+        if units and word[0].text == "1000":
+            return merge_tokens(word, Kind.UNIT)
         if units and not filter_kinds(word, Kind.WORD):
             return units[0]
         if _is_unknown_unit(word, value):
@@ -39,6 +43,15 @@ def is_cell_count_unit(unit: Token | None) -> bool:
     """Counts in a microlitre are whole numbers, so a separator before three digits groups them."""
     match = _PER_MICROLITER.fullmatch(unit.folded) if unit and unit.kind is Kind.UNIT else None
     return match is not None and not _MULTIPLIER.fullmatch(match[1])
+
+
+def are_different_concentrations(first: Token | None, second: Token | None) -> bool:
+    """Other units have too many spellings to compare. OCR can lose a prefix, but does not turn "g" into "mol"."""
+    if not first or not second or not all(_CONCENTRATION.fullmatch(unit.folded) for unit in (first, second)):
+        return False
+    if min(first.confidence, second.confidence) < 1:
+        return ("mol" in first.folded) != ("mol" in second.folded)
+    return len({_EQUIVALENT_UNITS.get(unit.folded, unit.folded) for unit in (first, second)}) > 1
 
 
 def _split_words(tokens: list[Token]) -> list[list[Token]]:

@@ -5,7 +5,6 @@ from itertools import pairwise
 
 from labkin.extraction.parsing.tokens import (
     RANGE_KINDS,
-    TEXT_KINDS,
     VALUE_KINDS,
     Kind,
     Line,
@@ -45,16 +44,14 @@ def _is_value(token: Token, line: Line, candidates: list[Token]) -> bool:
     if token.kind is Kind.INTERVAL and re.search("[.,]", token.text):
         return False
     later_candidates = candidates[candidates.index(token) + 1 :]
-    numbers = filter_kinds(later_candidates[:1], Kind.NUMBER)
-    if token.column is ColumnRole.RESULT:
-        has_number_cell = any(number.is_cell_start and number.column is ColumnRole.RESULT for number in numbers)
-        return token.kind not in TEXT_KINDS or not has_number_cell
     has_later_range = bool(filter_kinds(later_candidates, *RANGE_KINDS))
+    numbers = filter_kinds(later_candidates[:1], Kind.NUMBER)
+    if token.kind is Kind.TEXT_RESULT and numbers and _is_status(token, numbers[0], line, has_later_range):
+        return False
+    if token.column is ColumnRole.RESULT:
+        return True
     if token.column in REFERENCE_ROLES:
         return token.kind is Kind.NUMBER and has_later_range
-    if token.kind is Kind.TEXT_RESULT:
-        # A status such as "Normal" can precede the measured value.
-        return not any(_has_unit(number, line) or (number.is_cell_start and has_later_range) for number in numbers)
     if token.kind is Kind.INTERVAL:
         is_per_field = any(_PER_FIELD_UNIT.search(unit.folded) for unit in filter_kinds(line, Kind.UNIT))
         return (is_per_field or has_later_range) and not filter_kinds(later_candidates, Kind.NUMBER)
@@ -64,20 +61,29 @@ def _is_value(token: Token, line: Line, candidates: list[Token]) -> bool:
     return True
 
 
+def _is_status(text: Token, number: Token, line: Line, has_range: bool) -> bool:
+    """Return whether `text` only qualifies the measured `number` after it, as in "Positive (48.2)"."""
+    if text.column is not ColumnRole.RESULT:
+        return has_range or _has_unit(number, line)
+    return number.column is ColumnRole.RESULT and (has_range or number.is_cell_start)
+
+
 def _is_part_of_name(line: Line, index: int) -> bool:
     """Recognise row numbers, and the numbers and words in "CA 125", "25-OH Vitamin D" and "Large platelets"."""
     token = line[index]
     following = line[index + 1 : index + 5]
     if following and following[0].text == ":" and not following[0].separator:
         return True
-    if [other.separator for other in following[:2]] == ["", ""] and following[0].text == "-":
-        return following[1].kind is Kind.WORD
+    if _is_hyphenated_word(following[:2]):
+        return True
     if index == 0:
         is_result = token.column is ColumnRole.RESULT or (_has_unit(token, line) and "/" in following[0].text)
         return not is_result and bool(filter_kinds(following[:3], Kind.WORD))
     previous = line[index - 1]
     if previous.text in "([{" and not previous.is_cell_start:
-        return True
+        status = line[index - 2]
+        follows_status = index > 2 and status.kind is Kind.TEXT_RESULT and status.is_cell_start
+        return not (follows_status and token.kind is Kind.NUMBER)
     is_delimited = (
         token.is_cell_start
         or previous.text in ":="
@@ -88,6 +94,11 @@ def _is_part_of_name(line: Line, index: int) -> bool:
     if _is_followed_by_word(token, following):
         return True
     return not is_delimited and bool(re.fullmatch(r"[\d-]+", token.text)) and _has_later_value(line[index + 1 :])
+
+
+def _is_hyphenated_word(tokens: list[Token]) -> bool:
+    is_attached = len(tokens) == 2 and not tokens[0].separator and not tokens[1].separator
+    return is_attached and tokens[0].text == "-" and tokens[1].kind is Kind.WORD
 
 
 def _has_later_value(tokens: list[Token]) -> bool:

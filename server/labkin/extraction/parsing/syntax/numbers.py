@@ -7,7 +7,7 @@ from typing import NamedTuple
 
 # "150 000" is one number, but "140 136 145" is three, so a space groups digits only with further evidence.
 _SPACE_GROUPED = (
-    r"[1-9]\d{0,2}(?: \d{3})? 0\d\d(?![.,]\d)|[1-9]\d{0,2}(?: \d{3}){1,2}(?= ?/)"
+    r"[1-9]\d{0,2}(?: \d{3})? 0\d\d(?![.,]\d)|[1-9]\d{0,2}(?: \d{3}){1,2}(?=\s?/|\t\(?\d{1,3} \d00)"
     r"|(?<![^\W\da] )[1-9] \d{3}(?:,\d+)?(?!-)|(?:(?<=[-a] )|(?<=-))[1-9]\d \d00"
 )
 _GROUPED = (
@@ -16,7 +16,9 @@ _GROUPED = (
 )
 # OCR can put a space beside the decimal point.
 _UNGROUPED = r"\d{1,9}(?:[.,]\d{1,6}|(?: \. ?|\. )\d{1,3}(?![.,]?\d))?|(?<![\w.])\.\d{1,6}"
-UNSIGNED_NUMBER = rf"(?>(?:{_SPACE_GROUPED}|{_GROUPED}|{_UNGROUPED})(?!\d))"
+# Before a slash, as in "5.4E9/L", the exponent is part of the unit.
+_SCIENTIFIC = r"\d[.,]\d{1,4}e(?:\+?[01]?\d|-0?[12])(?! ?/)"
+UNSIGNED_NUMBER = rf"(?>(?:{_SCIENTIFIC}|{_SPACE_GROUPED}|{_GROUPED}|{_UNGROUPED})(?!\d))"
 
 _AMBIGUOUS = re.compile(r"[1-9]\d{0,2}[.,]\d{3}")
 _SPECIFIC_GRAVITY = re.compile(r"1[.,]0[0-5]\d")
@@ -53,6 +55,9 @@ def detect_decimal_separator(number_texts: Iterable[str]) -> str | None:
 
 def parse_number(text: str, notation: Notation) -> PrintedNumber:
     """Parse `text`, which is an optional sign followed by a match of `UNSIGNED_NUMBER`."""
+    if "e" in text:
+        fraction, exponent = re.split("[.,]", text)[1].split("e")
+        return PrintedNumber(float(text.replace(",", ".")), max(len(fraction) - int(exponent), 0), False, text)
     digits = _strip_number(text)
     separator = _find_decimal_separator(digits)
     is_ambiguous = False

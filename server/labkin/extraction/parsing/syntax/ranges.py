@@ -25,10 +25,12 @@ _ABOVE = rf"=?>(?: ?/?=| ?or ?=)?|≥|{ABOVE_PHRASE.pattern}"
 # In "11.0 - 12.0-16.0" the first dash is a flag or an empty column, hence the lookahead. Ratios end in ":1".
 INTERVAL = (
     rf"{_AFTER_BETWEEN}{_SIGNED_NUMBER}{_AND}{_SIGNED_NUMBER}"
-    rf"|{_SIGNED_NUMBER}{_SEPARATOR}{_SIGNED_NUMBER}(?::1(?!\d))?(?! ?(?:-+|~|to) ?\+?\d)"
+    # A cell such as "bis 50" is a range of its own.
+    rf"|{_SIGNED_NUMBER}(?!\t{BELOW_PHRASE.pattern} )"
+    rf"{_SEPARATOR}{_SIGNED_NUMBER}(?::1(?!\d))?(?! ?(?:-+|~|to) ?\+?\d)"
 )
 BOUND = (
-    rf"(?:{_BELOW}|{_ABOVE})(?:\. |:)?\s?{_SIGNED_NUMBER}(?! ?- ?\d|[.,]\d)"
+    rf"(?:{_BELOW}|{_ABOVE})(?:\. |:| ?a(?= ))?\s?{_SIGNED_NUMBER}(?! ?- ?\d|[.,]\d)"
     rf"|{UNSIGNED_NUMBER} ?(?:{BELOW_SUFFIX.pattern}|{ABOVE_SUFFIX.pattern})"
 )
 

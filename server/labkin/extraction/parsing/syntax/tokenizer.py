@@ -19,8 +19,11 @@ MAX_LINE_TOKEN_COUNT = 100
 
 _GRADE = r"(?<![^\s(:])(?:[1-4]\+|\+{2,4}|\+/?-|±|\((?:\+{1,4}|-|±)\))(?![\w.])"
 _TITER = r"[<>]? ?1 ?: ?\d{1,4}(?![\d:.]| ?[ap]m)"
-_BLOOD_GROUP = r"(?:(?<=\t)|(?<=: ))'?(?:ab|[abo])'? ?(?:rh ?(?:\(?d\)?)? ?)?(?:(?:posi|nega)ti[vf]\w?|[+-]ve|\+)"
-_MINUTES_AND_SECONDS = r"\d{1,2} ?min[a-z]*\.? ?\d{1,2} ?se[cgk][a-z]*"
+_RHESUS_FACTOR = r"(?:rh ?(?:\(?d\)?)? ?)?(?:(?:posi|nega)ti[vf]\w?|pos\b|neg\b|[+-]ve|\+)"
+_BLOOD_GROUP = rf"(?:(?<=\t)|(?<=: ))'?(?:ab|[abo]|0(?= ?rh))'? ?{_RHESUS_FACTOR}"
+# The "120 min" or "37 °C" between a name and a concentration.
+_TEST_CONDITION = r"\d{1,3} ?(?:min(?:ute)?s?|°c|')\.?(?=[\s:]+[\d.,]+\D{1,12}/)"
+_MINUTES_AND_SECONDS = r"\d{1,2} ?min[a-z]*\.? ?\d{1,2} ?se[cgk][a-z]*|\d{1,2}' ?\d\d(?:\"|'')"
 _FLAG_WORD = build_alternation(f"{HIGH_FLAGS}, {LOW_FLAGS}, {NEUTRAL_FLAGS}")
 # Digits continue a word, as in "B-12" and "HbA1c", unless they are a decimal number or follow a long word.
 _WORD = (
@@ -31,6 +34,7 @@ _WORD = (
 _RULES = (
     (Kind.DATE, DATE),
     (Kind.TEXT_RESULT, f"{_GRADE}|{_TITER}|{_BLOOD_GROUP}|{_MINUTES_AND_SECONDS}"),
+    (Kind.WORD, _TEST_CONDITION),
     (Kind.TIME, r"\d{1,2}:\d\d(?::\d\d)?(?![\d.,])(?: ?[ap]m\b)?"),
     (Kind.UNIT, rf"{POWER_UNIT}|(?<=\t)[89]/d?l\b"),
     (Kind.INTERVAL, INTERVAL),

@@ -16,6 +16,7 @@ from labkin.extraction.parsing.tokens import (
     split_cells,
 )
 from labkin.extraction.parsing.vocabulary.columns import COLUMN_TITLES, ColumnRole
+from labkin.extraction.parsing.vocabulary.labels import DURATION
 
 MIN_TITLE_COVERAGE = 0.5
 MAX_TITLE_CELL_LENGTH = 120
@@ -24,6 +25,7 @@ _DEFAULT_ROLES = {"normal": ColumnRole.RANGE, "abnormal": ColumnRole.FLAG}
 _ANY_TITLE = compile_phrases(",".join([*COLUMN_TITLES.values(), *_DEFAULT_ROLES]))
 _TITLES_BY_ROLE = {role: compile_phrases(titles) for role, titles in COLUMN_TITLES.items()}
 _SPACE_BETWEEN_IDEOGRAPHS = re.compile(f"(?<=[{IDEOGRAPHS}]) (?=[{IDEOGRAPHS}])")
+_AGE_GROUP = re.compile(rf"\D*\(\d+ ?- ?\d+ ?{DURATION.pattern}\)\D*")
 _MAIN_ROLES = {ColumnRole.NAME, ColumnRole.RESULT, ColumnRole.UNIT, ColumnRole.RANGE, ColumnRole.PREVIOUS}
 _QUALIFYING_ROLES = (ColumnRole.RANGE, ColumnRole.LOW, ColumnRole.HIGH, ColumnRole.PREVIOUS)
 """In a title on two lines, such as "Previous / Result", these roles win; a later one wins over an earlier one."""
@@ -40,7 +42,8 @@ Header = list[Column]
 
 def read_header(line: Line, adjacent_lines: list[Line]) -> Header | None:
     """Return the columns of `line` if it is a header. Titles can wrap onto `adjacent_lines`."""
-    if filter_kinds(line, *RANGE_KINDS) or (filter_kinds(line, Kind.NUMBER) and filter_kinds(line, Kind.UNIT)):
+    has_range = filter_kinds(line, *RANGE_KINDS) and not _AGE_GROUP.fullmatch(join_folded(line))
+    if has_range or (filter_kinds(line, Kind.NUMBER) and filter_kinds(line, Kind.UNIT)):
         return None
     columns = _read_titles(line)
     main_roles = {column.role for column in columns} & _MAIN_ROLES

@@ -87,8 +87,8 @@ COLUMN_TITLES = {
     """,
     ColumnRole.OTHER: """
         method*, test method, technology, technique, metod*, yöntem, метод, 方法, 检测方法, 检验方法, 方法学, date,
-        datum, data, fecha, class, classe, clase, klasse, instrument, analyzer, commentaire*, observaciones, uwagi,
-        примечани*, tarih, дата, time, lab, site, loinc, comment*, remark*, note, notes, bemerkung*, keterangan,
-        комментари*, 备注, trend, s no, sr no, sl no, no, 序号, 序
+        datum, data, fecha, cut off, lod, loq, class, classe, clase, klasse, instrument, analyzer, commentaire*,
+        observaciones, uwagi, примечани*, tarih, дата, time, lab, site, loinc, comment*, remark*, note, notes,
+        bemerkung*, keterangan, комментари*, 备注, trend, s no, sr no, sl no, no, 序号, 序
     """,
 }

@@ -85,13 +85,13 @@ METADATA = compile_phrases("""
     number, barcode, accession, account, invoice, bill, receipt, order, ordered, visit, ward, bed, room, dr, doctor,
     physician, consultant, pathologist, technician, referred, ref by, hospital, clinic, laboratory, lab, collected,
     collection, received, reported, report, registered, printed, approved, verified, status, specimen, labs, previous,
-    anterior*, antérior*, vorwert*, sample, instrument*, limit of detection, detection limit, analytical sensitivity,
-    uncertainty, linearity, hours after, hours fasting, fasting hours, analyzer, equipment, version, edition, iso,
-    seite, alter, geb, geschlecht, telefon*, auftrag*, nr, datum, nom, né, née, sexe, dossier, médecin, nome, età,
-    sesso, pagina, data, nombre, paciente, edad, sexo, fecha, folio, médico, idade, pacient*, strana, číslo, wiek,
-    strona, pesel, yaş, cinsiyet, sayfa, protokol, tarih*, umur, возраст, пол, пациент, фио, дата, страница, стр, заказ,
-    врач, 姓名, 年龄, 年齡, 性别, 床号, 病历号, 样本号, 标本, 编号, 条码, 科室, 电话, 日期, 医生, 医师, 门诊号, 住院号,
-    检验者, 审核, 诊断
+    anterior*, antérior*, vorwert*, sample, instrument*, linear range, measuring range, reportable range,
+    limit of detection, detection limit, analytical sensitivity, uncertainty, linearity, hours after, hours fasting,
+    fasting hours, analyzer, equipment, version, edition, iso, seite, alter, geb, geschlecht, telefon*, auftrag*, nr,
+    datum, nom, né, née, sexe, dossier, médecin, nome, età, sesso, pagina, data, nombre, paciente, edad, sexo, fecha,
+    folio, médico, idade, pacient*, strana, číslo, wiek, strona, pesel, yaş, cinsiyet, sayfa, protokol, tarih*, umur,
+    возраст, пол, пациент, фио, дата, страница, стр, заказ, врач, 姓名, 年龄, 年齡, 性别, 床号, 病历号, 样本号, 标本,
+    编号, 条码, 科室, 电话, 日期, 医生, 医师, 门诊号, 住院号, 检验者, 审核, 诊断
 """)
 NOTE_CAPTION = compile_phrases("""
     note, notes, comment*, remark*, interpretation*, impression, advice, advise, clinical significance, conclusion*,

@@ -17,7 +17,7 @@ _COUNT = build_alternation("""
     мкме, е, кл, мл, мм, 个, 次
 """)
 _MEASURE = r"[mdunpf]?[li]|mm|kg|cm|[eft](?=/)"
-_VOLUME = r"(?:[mdunp]|mc|micro ?)?[li1](?:it(?:er|re))?|c(?:u|ub)?\.? ?mm|mm ?\^?3|mmc|(?:д|м|мк)?л"
+_VOLUME = r"(?:[mdunp]|mc|micro ?)?[li1](?:it(?:er|re))?|c(?:u|ub)?\.? ?mm|mm? ?\^?3|mmc|(?:д|м|мк)?л"
 _PER_QUANTITY = build_alternation("""
     min, minute, s, sec, h, hr, hrs, hour, hora, std, saat, jam, hod, day, d, die, kg, hpf, lpf, hp, lp, h p f, field,
     campo, champ, wbc, wbcs, leu, ч, час, год, uur, godz, ora, heure, мин, сут, моль, 分, 小时
@@ -25,7 +25,7 @@ _PER_QUANTITY = build_alternation("""
 _SURFACE = r"(?:1[.,]\ ?73 ?)?(?:[mм] ?[\^*]?2|sq\.? ?m)|1[.,]73?(?: ?m)?"
 _DENOMINATOR = rf"(?:{_SURFACE}|(?:(?:24|100|[1il] ?st|1) ?)?(?:{_VOLUME}|{_PER_QUANTITY}|{_AMOUNT}))"
 _QUALIFIER = rf"(?: ?{build_alternation('creat, creatinine, crea, krea, cr, alb, hb, feu, ddu, bce, h2o')})?"
-_NUMERATOR = rf"(?:{_AMOUNT}|{MULTIPLIER}(?: cells)?|{_COUNT}|{_MEASURE})\.?{_QUALIFIER}"
+_NUMERATOR = rf"(?:log ?(?:10 )?)?(?:{_AMOUNT}|{MULTIPLIER}(?: cells)?|{_COUNT}|{_MEASURE})\.?{_QUALIFIER}"
 _STANDALONE = build_alternation("""
     fl, f1, fi, million, millions, x mm3, por mm3, angstrom, pg, pgm, ml, sec, secs, second, seconds, secondes, secondi,
     segundos, seg, sek, sn, min, mins, minutes, ratio, index, coi, s/co, mm hg, kpa, bpm, kg, lb, lbs, cm, mm, cumm,
@@ -36,6 +36,7 @@ POWER_UNIT = (
     r"(?:[x×*х] ?)?(?:10 ?(?:[\^*e'\"°]{1,2} ?\d{1,2}|~ ?(?:[369](?!\d)|12(?= ?/|[^\s\d.,)\]]))|\(\d{1,2}\))"
     r"|10[ -]?(?:(?:9|12)(?=/(?![umcn]))|[36](?=/(?:[up][li1]|mm|c)))|(?:10[\^*°'\"?%]|e(?:6|9|12)|\[1e\d+\])(?=/))"
     rf"(?: ?(?:cells|cel|клеток|клітин)? ?/? ?{_DENOMINATOR}(?!{LETTER})|/)?"
+    rf"|[x×] ?10\^?-[369] ?(?:{_AMOUNT})/{_DENOMINATOR}"
     rf"|[x×*х] ?10(?:00| ?[369]| ?12)? ?(?:cells)? ?/ ?{_DENOMINATOR}(?!{LETTER})"
 )
 """A unit that starts with a power of ten, such as `x10E3/uL`. The tokenizer tries it before a number."""
