@@ -14,9 +14,9 @@ class TextLine:
     text: str
     bounding_box: BoundingBox
 
-    def contains_number(self, number: float) -> bool:
+    def count_occurrences(self, number: float) -> int:
         """Ignores signs, because a range's dash looks like one, and accepts either decimal separator."""
-        return any(abs(number) in _list_readings(token) for token in _NUMBER_PATTERN.findall(self.text))
+        return sum(abs(number) in _list_readings(token) for token in _NUMBER_PATTERN.findall(self.text))
 
 
 def _list_readings(token: str) -> list[float]:

@@ -67,12 +67,19 @@ def _convert_row(row: TranscribedRow, lines: list[TextLine], page_index: int) ->
 
 def _verify_marker(marker: ParsedMarker, line: TextLine) -> tuple[MarkerWarning, ...]:
     warnings = []
-    has_text_value = marker.text_value is None or fold_text(marker.text_value) in fold_text(line.text)
-    if not has_text_value or (marker.value is not None and not line.contains_number(marker.value)):
+    if not _is_result_on_line(marker, line):
         warnings.append(MarkerWarning.UNVERIFIED_VALUE)
-    if not all(bound is None or line.contains_number(bound) for bound in _get_range(marker)):
+    if not all(bound is None or line.count_occurrences(bound) > 0 for bound in _get_range(marker)):
         warnings.append(MarkerWarning.AMBIGUOUS_RANGE)
     return tuple(warnings)
+
+
+def _is_result_on_line(marker: ParsedMarker, line: TextLine) -> bool:
+    if marker.value is None:
+        return fold_text(marker.text_value or "") in fold_text(line.text)
+    # An occurrence that is a bound of the range does not verify the value.
+    equal_bound_count = sum(bound is not None and abs(bound) == abs(marker.value) for bound in _get_range(marker))
+    return line.count_occurrences(marker.value) > equal_bound_count
 
 
 def _get_result(marker: ParsedMarker) -> tuple[Comparator | None, float | None, str]:

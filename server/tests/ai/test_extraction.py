@@ -47,11 +47,11 @@ def run_refinement(model_server, pages, markers, timeout_seconds=60):
 
 @pytest.fixture
 def refine_page(model_server):
-    def run(lines, markers, rows):
+    def refine_with_rows(lines, markers, rows):
         model_server.replies = [build_output(rows=rows)]
         return run_refinement(model_server, [build_page(lines)], markers)
 
-    return run
+    return refine_with_rows
 
 
 def test_agreement_leaves_marker_unchanged(refine_page):
@@ -100,7 +100,19 @@ def test_adds_row_that_text_confirms_without_warning(refine_page, line, row, exp
     [marker] = refine_page([POTASSIUM_LINE, line], [], [row])
 
     assert (marker.comparator, marker.value, marker.fraction_digit_count) == expected_result
-    assert (marker.warnings, marker.bounding_box.y) == ((), 0.2)
+    assert marker.warnings == ()
+
+
+def test_added_row_has_bounding_box_of_its_line(refine_page):
+    [marker] = refine_page(["Sodium 140 mmol/L", POTASSIUM_LINE], [], [build_row()])
+
+    assert marker.bounding_box.y == 0.2
+
+
+def test_accepts_printed_value_that_equals_range_bound(refine_page):
+    [marker] = refine_page(["Potassium 5.1 mmol/L 3.5-5.1"], [], [build_row(value="5.1")])
+
+    assert marker.warnings == ()
 
 
 @pytest.mark.parametrize(
@@ -108,6 +120,7 @@ def test_adds_row_that_text_confirms_without_warning(refine_page, line, row, exp
     [
         pytest.param(build_row(value="42"), id="lost decimal point"),
         pytest.param(build_row(value="140"), id="value of another line"),
+        pytest.param(build_row(value="5.1"), id="range bound as the value"),
         pytest.param(build_row(name="Ferritin"), id="invented test"),
         pytest.param(build_row(value="Positive"), id="invented text result"),
     ],
@@ -151,7 +164,7 @@ def test_falls_back_when_model_fails(model_server, reply):
     assert run_refinement(model_server, [build_page([POTASSIUM_LINE])], [POTASSIUM]) == [POTASSIUM]
 
 
-def test_falls_back_when_model_is_too_slow(model_server):
+def test_falls_back_when_model_times_out(model_server):
     model_server.replies = [Reply(is_hanging=True)]
 
     assert run_refinement(model_server, [build_page([POTASSIUM_LINE])], [POTASSIUM], timeout_seconds=0.2) == [POTASSIUM]
