@@ -5,6 +5,7 @@ from typing import Annotated, Literal, Self
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from pydantic import Field, NonNegativeInt, PositiveInt, SecretStr, ValidationError, field_validator, model_validator
+from pydantic_core import ErrorDetails
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_SECRET_LENGTH = 32
@@ -17,12 +18,12 @@ class DatabaseSettings(BaseSettings):
 
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
-    database_url: str
+    database_url: str = Field(pattern=r"^postgres(ql)?(\+\w+)?://")
     database_pool_size: PositiveInt = 10
 
 
 class Settings(DatabaseSettings):
-    redis_url: str
+    redis_url: str = Field(pattern="^(rediss?|unix)://")
     redis_key_prefix: str = "labkin"
     jwt_secret: SecretStr
     sync_epoch: str = "1"
@@ -34,7 +35,7 @@ class Settings(DatabaseSettings):
     smtp_password: SecretStr | None = None
     smtp_sender: str = Field(pattern=".@.")
 
-    model_base_url: str | None = None
+    model_base_url: str | None = Field(default=None, pattern="^https?://")
     model_name: str | None = None
     model_api_key: SecretStr | None = None
 
@@ -74,13 +75,18 @@ class ProductionSettings(Settings):
         return jwt_secret
 
 
+def _describe_setting_error(error: ErrorDetails) -> str:
+    variable_names = [str(field_name).upper() for field_name in error["loc"]]
+    return " ".join([*variable_names, f"({error['msg']})"])
+
+
 def load_production_settings() -> Settings:
     """Reads the environment, or exits with one line that names each missing or invalid variable."""
     try:
         return ProductionSettings()
     except ValidationError as error:
-        problems = (" ".join([*map(str.upper, map(str, item["loc"])), f"({item['msg']})"]) for item in error.errors())
-        raise SystemExit(f"Invalid settings: {', '.join(problems)}") from None
+        descriptions = ", ".join(_describe_setting_error(details) for details in error.errors())
+        raise SystemExit(f"Invalid settings: {descriptions}") from None
 
 
 async def get_settings(connection: HTTPConnection) -> Settings:

@@ -54,3 +54,11 @@ def test_model_name_without_a_base_url_is_refused(monkeypatch):
 
     with pytest.raises(SystemExit, match="MODEL_BASE_URL and MODEL_NAME must be set together"):
         load_production_settings()
+
+
+@pytest.mark.parametrize("variable_name", ["DATABASE_URL", "REDIS_URL", "MODEL_BASE_URL"])
+def test_url_without_a_scheme_is_refused(monkeypatch, variable_name):
+    monkeypatch.setenv(variable_name, "localhost:1234")
+
+    with pytest.raises(SystemExit, match=rf"^Invalid settings: {variable_name} \(String should match"):
+        load_production_settings()
