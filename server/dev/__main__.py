@@ -48,7 +48,7 @@ def prepare_services(settings: Settings, *, reset: bool) -> None:
         raise SystemExit(f"PostgreSQL is not available. Start it, or set DATABASE_URL. ({cause})") from None
 
 
-async def serve(settings: Settings, host: str, port: int) -> None:
+async def run_servers(settings: Settings, host: str, port: int) -> None:
     mailbox = Mailbox()
     try:
         api_socket = socket.create_server((host, port))
@@ -79,7 +79,7 @@ def main() -> None:
     )
     prepare_services(settings, reset=arguments.reset)
     with contextlib.suppress(KeyboardInterrupt):
-        asyncio.run(serve(settings, arguments.host, arguments.port))
+        asyncio.run(run_servers(settings, arguments.host, arguments.port))
 
 
 if __name__ == "__main__":

@@ -16,11 +16,11 @@ from pydantic import Field
 from dev.ai_canned_output import CANNED_MODEL_OUTPUTS, extract_canned_report
 from labkin.ai.dependencies import get_configured_model
 from labkin.ai.model_client import Model, Output, Prompt
-from labkin.ai.schemas import StrictSchema
 from labkin.app import Dependency
 from labkin.auth.errors import InvalidTokenError
 from labkin.errors import ServiceUnavailableError
 from labkin.extraction.router import Extractor, get_extractor
+from labkin.schemas import StrictSchema
 
 MAX_RECORDED_INPUT_COUNT = 100
 
@@ -51,8 +51,8 @@ class AiStandIn:
             get_extractor: self._get_extractor,
         }
         self.router = APIRouter(prefix="/ai-stand-in")
-        self.router.put("")(self._set_switches)
-        self.router.get("/inputs")(self._list_inputs)
+        self.router.add_api_route("", self._set_switches, methods=["PUT"])
+        self.router.add_api_route("/inputs", self._list_inputs, methods=["GET"])
 
     async def _set_switches(self, switches: Switches, device_id: DeviceIdHeader = None) -> Switches:
         self._switches[device_id] = switches

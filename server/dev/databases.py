@@ -3,7 +3,6 @@
 import os
 from collections.abc import Iterator
 from contextlib import contextmanager
-from pathlib import Path
 from uuid import uuid4
 
 import psycopg
@@ -12,7 +11,8 @@ from alembic.config import Config
 from psycopg.sql import SQL, Identifier
 from sqlalchemy import make_url
 
-SERVER_DIRECTORY = Path(__file__).parent.parent
+from dev.paths import SERVER_DIRECTORY
+
 # Without a host or user, libpq connects as the current user through the local socket, or as PGHOST and PGUSER specify.
 DEFAULT_DATABASE_URL = "postgresql:///labkin_dev"
 

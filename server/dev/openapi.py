@@ -3,7 +3,8 @@
 import argparse
 import json
 
-from dev.databases import SERVER_DIRECTORY, build_database_url
+from dev.databases import build_database_url
+from dev.paths import SERVER_DIRECTORY
 from dev.settings import build_redis_url, create_development_settings
 from labkin.app import create_app
 

@@ -23,8 +23,8 @@ def render_first_page(pdf: bytes) -> Image.Image:
 def photograph_page(page: Image.Image, fold_depth: float = 0.004) -> Image.Image:
     """Returns `page` on a desk, in perspective and partly shaded. `fold_depth` is a fraction of the page height."""
     x, y = np.meshgrid(np.arange(page.width, dtype=np.float32), np.arange(page.height, dtype=np.float32))
-    sag = fold_depth * page.height * (1 - np.abs(2 * x / page.width - 1))
-    folded = cv2.remap(np.asarray(page), x, y - sag, cv2.INTER_LINEAR, borderMode=cv2.BORDER_REPLICATE)
+    fold_offsets = fold_depth * page.height * (1 - np.abs(2 * x / page.width - 1))
+    folded = cv2.remap(np.asarray(page), x, y - fold_offsets, cv2.INTER_LINEAR, borderMode=cv2.BORDER_REPLICATE)
 
     source_corners = np.array([(0, 0), (1, 0), (1, 1), (0, 1)]) * page.size
     target_corners = np.array(PAGE_CORNERS) * PHOTO_SIZE

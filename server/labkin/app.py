@@ -14,7 +14,8 @@ from labkin.auth.router import router as auth_router
 from labkin.body_limit import BodyLimitMiddleware
 from labkin.cache_control import NoStoreMiddleware
 from labkin.database import create_database_engine
-from labkin.errors import ErrorResponse, register_error_handler
+from labkin.error_handling import register_error_handler
+from labkin.errors import ErrorResponse
 from labkin.extraction.router import router as extraction_router
 from labkin.health import router as health_router
 from labkin.linking.router import router as linking_router
@@ -49,7 +50,7 @@ async def open_backends(app: FastAPI) -> AsyncIterator[None]:
     await app.state.engine.dispose()
 
 
-def generate_operation_id(route: APIRoute) -> str:
+def _generate_operation_id(route: APIRoute) -> str:
     return to_camel(route.name)
 
 
@@ -59,7 +60,7 @@ def create_app(settings: Settings, overrides: Mapping[Dependency, Dependency] | 
         title="Labkin API",
         version="1.0.0",
         lifespan=open_backends,
-        generate_unique_id_function=generate_operation_id,
+        generate_unique_id_function=_generate_operation_id,
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
         # The documentation pages load scripts from a third party.
         docs_url=None,

@@ -13,7 +13,8 @@ async def run_in_background(coroutine: Coroutine[object, object, None]) -> Async
         yield task
     finally:
         # On Python 3.11, `asyncio.wait_for`, which redis-py calls for each command, can discard a cancellation.
-        while task.cancel():
+        while not task.done():
+            task.cancel()
             await asyncio.wait([task], timeout=CANCEL_INTERVAL_SECONDS)
     if not task.cancelled():
         task.result()

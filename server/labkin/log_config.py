@@ -28,7 +28,7 @@ class RedactingFormatter(logging.Formatter):
         return "\n".join(sections)
 
 
-def redact_access_record(record: logging.LogRecord) -> bool:
+def _redact_access_record(record: logging.LogRecord) -> bool:
     """Removes the client address and the query string from a uvicorn access record."""
     if isinstance(record.args, tuple):
         _client_address, method, target, _http_version, status_code = record.args
@@ -56,7 +56,7 @@ def configure_logging(*, level: int = logging.INFO) -> None:
                     "handlers": [],
                     "propagate": True,
                     "level": level,
-                    "filters": [redact_access_record],
+                    "filters": [_redact_access_record],
                 },
             },
         }

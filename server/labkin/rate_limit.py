@@ -1,6 +1,5 @@
 """Fixed-window rate limits in Redis, shared by all API processes."""
 
-import hmac
 import ipaddress
 from collections.abc import Iterable
 from dataclasses import dataclass
@@ -11,6 +10,7 @@ from fastapi import Depends, Request
 from redis.asyncio import Redis
 
 from labkin.errors import ApiError
+from labkin.hashing import compute_hmac
 from labkin.redis_client import RedisDep
 from labkin.settings import Settings, SettingsDep
 
@@ -30,11 +30,11 @@ class RateLimiter:
     redis: Redis
     settings: Settings
 
-    async def consume(self, name: str, subject: str, *, limit: int, window: timedelta = HOUR, cost: int = 1) -> None:
-        """Adds `cost` to the counter `name` of `subject`, and raises `RateLimitedError` when it exceeds `limit`."""
+    async def consume(self, name: str, subject: str, *, limit: int, window: timedelta = HOUR) -> None:
+        """Increments the counter `name` of `subject`, and raises `RateLimitedError` when it exceeds `limit`."""
         key = self._build_key(name, subject)
         async with self.redis.pipeline(transaction=True) as pipeline:
-            pipeline.incrby(key, cost)
+            pipeline.incr(key)
             pipeline.expire(key, window, nx=True)
             pipeline.ttl(key)
             count, _, remaining_seconds = await pipeline.execute()
@@ -51,7 +51,7 @@ class RateLimiter:
 
     def _build_key(self, name: str, subject: str) -> str:
         # A keyed hash keeps email addresses and IP addresses out of Redis.
-        digest = hmac.digest(self.settings.jwt_secret.get_secret_value().encode(), f"rate:{subject}".encode(), "sha256")
+        digest = compute_hmac(self.settings.jwt_secret, "rate", subject)
         return f"{self.settings.redis_key_prefix}:rate:{digest[:16].hex()}:{name}"
 
 

@@ -14,6 +14,7 @@ from labkin.settings import Settings
 
 SOCKET_TIMEOUT_SECONDS = 5
 HEALTH_CHECK_INTERVAL_SECONDS = 30
+RECONNECT_DELAY_SECONDS = 1
 
 
 def create_redis_client(settings: Settings) -> ArqRedis:

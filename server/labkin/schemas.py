@@ -1,7 +1,13 @@
-"""The base class of every request and response body."""
+"""The base classes of request and response bodies, and the field types that several packages use."""
+
+from typing import Literal
 
 from pydantic import BaseModel, ConfigDict
 from pydantic.alias_generators import to_camel
+
+Sex = Literal["f", "m"]
+Relation = Literal["self", "parent", "partner", "child", "other"]
+ChatRole = Literal["user", "coach"]
 
 
 class Schema(BaseModel):
@@ -16,3 +22,9 @@ class Schema(BaseModel):
         use_attribute_docstrings=True,
         json_schema_serialization_defaults_required=True,
     )
+
+
+class StrictSchema(Schema):
+    """Rejects unknown fields."""
+
+    model_config = ConfigDict(extra="forbid")

@@ -17,7 +17,7 @@ from labkin.background import run_in_background
 from labkin.database import begin_transaction, create_database_engine
 from labkin.job_context import JobContext
 from labkin.log_config import configure_logging
-from labkin.redis_client import create_redis_client
+from labkin.redis_client import RECONNECT_DELAY_SECONDS, create_redis_client
 from labkin.settings import Settings, load_production_settings
 from labkin.tables import metadata
 
@@ -25,11 +25,10 @@ logger = logging.getLogger("labkin.worker")
 
 # A user waits for each job, so the queue is polled more often than arq's default of 0.5 s.
 POLL_INTERVAL_SECONDS = 0.1
-RECONNECT_DELAY_SECONDS = 1
 JOB_TIMEOUT_SECONDS = 60
 
 
-async def purge_expired_rows(context: JobContext) -> None:
+async def _purge_expired_rows(context: JobContext) -> None:
     """Deletes the expired rows of every table that has an `expires_at` column."""
     async with begin_transaction(context["engine"]) as session:
         for table in metadata.sorted_tables:
@@ -37,13 +36,13 @@ async def purge_expired_rows(context: JobContext) -> None:
                 await session.exec(delete(table).where(table.columns.expires_at < func.now()))
 
 
-def cast_job(job: Callable[Concatenate[JobContext, ...], Awaitable[None]]) -> WorkerCoroutine:
+def _cast_job(job: Callable[Concatenate[JobContext, ...], Awaitable[None]]) -> WorkerCoroutine:
     """arq declares a job's context as an untyped dict."""
     return cast(WorkerCoroutine, job)
 
 
-async def poll_queue(worker: Worker) -> None:
-    """Runs until cancelled, and outlasts a Redis outage."""
+async def _poll_queue(worker: Worker) -> None:
+    """Runs until cancelled, and reconnects after a Redis outage."""
     while True:
         try:
             await worker.async_run()
@@ -59,15 +58,17 @@ async def run_worker(settings: Settings) -> AsyncIterator[asyncio.Task[None]]:
     redis = create_redis_client(settings)
     queue_name = redis.default_queue_name
     worker = Worker(
-        functions=[cast_job(deliver_code)],
+        functions=[_cast_job(deliver_code)],
         cron_jobs=[
             cron(
-                cast_job(enqueue_pending_deliveries),
+                _cast_job(enqueue_pending_deliveries),
                 name=f"{queue_name}:deliveries",
                 second={0, 30},
                 run_at_startup=True,
             ),
-            cron(cast_job(purge_expired_rows), name=f"{queue_name}:purge", minute={0, 15, 30, 45}, run_at_startup=True),
+            cron(
+                _cast_job(_purge_expired_rows), name=f"{queue_name}:purge", minute={0, 15, 30, 45}, run_at_startup=True
+            ),
         ],
         queue_name=queue_name,
         redis_pool=redis,
@@ -78,7 +79,7 @@ async def run_worker(settings: Settings) -> AsyncIterator[asyncio.Task[None]]:
         handle_signals=False,
     )
     try:
-        async with run_in_background(poll_queue(worker)) as polling_task:
+        async with run_in_background(_poll_queue(worker)) as polling_task:
             yield polling_task
     finally:
         await asyncio.gather(*worker.tasks.values(), return_exceptions=True)

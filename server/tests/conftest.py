@@ -2,7 +2,6 @@ from datetime import UTC, datetime, timedelta
 
 import psycopg
 import pytest
-from fastapi.testclient import TestClient
 from hypothesis import settings as hypothesis_settings
 
 from dev.databases import create_temporary_database
@@ -12,6 +11,7 @@ from labkin.app import create_app
 from labkin.clock import get_now
 from labkin.tables import metadata
 from tests.support.accounts import insert_account
+from tests.support.clients import create_test_client
 from tests.support.mail import run_mail_delivery
 from tests.support.phone import Phone
 from tests.support.records import build_member
@@ -50,7 +50,7 @@ def app(settings):
 
 @pytest.fixture
 def client(app):
-    with TestClient(app, client=("127.0.0.1", 50000)) as client:
+    with create_test_client(app) as client:
         yield client
 
 

@@ -33,7 +33,7 @@ def upload_every_record_type(phone, member, day_index, label):
 
 
 @pytest.fixture
-def used_accounts(client, organizer, relative, linked_member):
+def populated_accounts(client, organizer, relative, linked_member):
     """Gives both linked accounts rows in every table that can refer to an account."""
     for day_index, (phone, label) in enumerate([(organizer, "organizer"), (relative, "relative")]):
         private_member = build_member(name=f"{label} private")
@@ -50,7 +50,7 @@ def find_stored_values(database, values):
     return [value for value in values if value in stored_text]
 
 
-def test_no_table_holds_anything_of_a_deleted_organizer(database, organizer, used_accounts):
+def test_no_table_holds_anything_of_a_deleted_organizer(database, organizer, populated_accounts):
     values = [organizer.account.id, organizer.account.email, "organizer private"]
     assert find_stored_values(database, values) == values
 
@@ -59,7 +59,7 @@ def test_no_table_holds_anything_of_a_deleted_organizer(database, organizer, use
     assert find_stored_values(database, values) == []
 
 
-def test_no_table_holds_anything_of_a_deleted_relative(database, relative, used_accounts):
+def test_no_table_holds_anything_of_a_deleted_relative(database, relative, populated_accounts):
     values = [relative.account.id, relative.account.email, "relative private", "relative shared"]
     assert find_stored_values(database, values) == values
 
@@ -68,7 +68,9 @@ def test_no_table_holds_anything_of_a_deleted_relative(database, relative, used_
     assert find_stored_values(database, values) == []
 
 
-def test_no_table_holds_the_id_of_a_relative_deleted_after_unlinking(database, relative, linked_member, used_accounts):
+def test_no_table_holds_the_id_of_a_relative_deleted_after_unlinking(
+    database, relative, linked_member, populated_accounts
+):
     relative.unlink_member(linked_member)
 
     relative.delete_account()
@@ -76,14 +78,14 @@ def test_no_table_holds_the_id_of_a_relative_deleted_after_unlinking(database, r
     assert find_stored_values(database, [relative.account.id]) == []
 
 
-def test_concurrent_deletion_of_both_accounts_empties_every_table(database, organizer, relative, used_accounts):
+def test_concurrent_deletion_of_both_accounts_empties_every_table(database, organizer, relative, populated_accounts):
     responses = run_concurrently([organizer.delete_account, relative.delete_account])
 
     assert [response.status_code for response in responses] == [204, 204]
     assert dump_tables(database) == {}
 
 
-def test_deletion_removes_the_accounts_rate_limit_counters(settings, relative, used_accounts):
+def test_deletion_removes_the_accounts_rate_limit_counters(settings, relative, populated_accounts):
     def list_counter_names():
         return sorted(key.rpartition(":")[2] for key in dump_redis(settings) if ":rate:" in key)
 
@@ -98,7 +100,7 @@ def test_deletion_removes_the_accounts_rate_limit_counters(settings, relative, u
 
 def test_uploads_concurrent_with_deletion_leave_no_rows(database, organizer):
     bodies = [{"changes": [build_member()], "cursors": {}} for _ in range(8)]
-    uploads = [partial(organizer.send, "POST", "/sync", body) for body in bodies]
+    uploads = [partial(organizer.send_request, "POST", "/sync", body) for body in bodies]
 
     responses = run_concurrently([*uploads[:4], organizer.delete_account, *uploads[4:]])
 
@@ -132,7 +134,7 @@ def test_signing_in_again_finds_no_data(client, mailbox, organizer, member):
 
     new_account = sign_in(client, mailbox, organizer.account.email)
 
-    assert Phone(client, new_account).download_all() == {}
+    assert Phone(client, new_account).download_records() == {}
 
 
 def test_organizer_keeps_their_own_records_that_the_deleted_relative_edited(organizer, relative, linked_member):
@@ -142,7 +144,7 @@ def test_organizer_keeps_their_own_records_that_the_deleted_relative_edited(orga
 
     relative.delete_account()
 
-    assert [record["deletedAt"] for record in organizer.download_all().values()] == [None, None]
+    assert [record["deletedAt"] for record in organizer.download_records().values()] == [None, None]
 
 
 def test_organizer_receives_tombstones_for_the_deleted_relatives_records(organizer, relative, linked_member):
@@ -155,7 +157,7 @@ def test_organizer_receives_tombstones_for_the_deleted_relatives_records(organiz
     assert {record["id"] for record in organizer.sync()["records"] if record["deletedAt"]} == {log["id"], report["id"]}
 
 
-def test_records_kept_after_unlinking_outlast_the_relatives_account(organizer, relative, linked_member):
+def test_records_kept_after_unlinking_survive_deletion_of_the_relatives_account(organizer, relative, linked_member):
     log = build_log(linked_member)
     relative.sync(log)
     relative.unlink_member(linked_member)

@@ -42,9 +42,9 @@ def records(organizer, member, other_phone):
     report = build_report(member)
     records = [member, report, build_marker(report), build_log(member), build_chat_message(member)]
     organizer.sync(*records)
-    expected_records = organizer.download_all()
+    expected_records = organizer.download_records()
     yield records
-    assert organizer.download_all() == expected_records
+    assert organizer.download_records() == expected_records
 
 
 def test_every_private_endpoint_requires_a_token(client, app):
@@ -109,7 +109,7 @@ def test_member_id_that_another_account_holds_is_directed_to_a_derived_id(unrela
 
 
 def test_member_cannot_be_invited(other_phone, member, records):
-    assert get_error(other_phone.send("POST", "/invites", {"memberId": member["id"]})) == MEMBER_NOT_FOUND
+    assert get_error(other_phone.send_request("POST", "/invites", {"memberId": member["id"]})) == MEMBER_NOT_FOUND
 
 
 @pytest.mark.parametrize("method_name", ["preview_invite", "accept_invite"])
@@ -140,7 +140,7 @@ def test_members_link_to_a_third_account_cannot_be_removed(organizer, other_phon
 
     other_phone.unlink_member(member)
 
-    assert organizer.download_all()[member["id"]]["linkedUserId"] == unrelated_phone.account.id
+    assert organizer.download_records()[member["id"]]["linkedUserId"] == unrelated_phone.account.id
 
 
 def test_member_cannot_be_nudged(organizer, other_phone, unrelated_phone, member):

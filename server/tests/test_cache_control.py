@@ -1,4 +1,4 @@
 def test_response_forbids_caching(organizer):
-    response = organizer.send("POST", "/sync", {"changes": [], "cursors": {}})
+    response = organizer.send_request("POST", "/sync", {"changes": [], "cursors": {}})
 
     assert response.headers["Cache-Control"] == "no-store"

@@ -4,6 +4,7 @@ from fastapi.testclient import TestClient
 from dev.__main__ import prepare_services
 from dev.app import create_development_app
 from dev.mailbox import Mailbox
+from tests.support.clients import create_test_client
 
 
 @pytest.fixture
@@ -17,7 +18,7 @@ def test_production_app_has_no_dev_routes(client):
 
 @pytest.mark.parametrize(("ip_address", "expected_status_code"), [("127.0.0.1", 200), ("::1", 200), ("192.0.2.1", 404)])
 def test_dev_routes_answer_only_loopback_clients(development_app, ip_address, expected_status_code):
-    response = TestClient(development_app, client=(ip_address, 50000)).get("/dev/emails?to=alex@example.com")
+    response = create_test_client(development_app, ip_address).get("/dev/emails?to=alex@example.com")
 
     assert response.status_code == expected_status_code
 

@@ -3,9 +3,8 @@ from fastapi.testclient import TestClient
 
 from labkin.body_limit import DEFAULT_MAX_BODY_BYTES
 from labkin.redis_client import get_redis
+from tests.support.clients import JSON_HEADERS
 from tests.support.responses import get_error
-
-JSON_HEADERS = {"Content-Type": "application/json"}
 
 
 def test_unknown_path_has_the_error_schema(client):
@@ -29,7 +28,7 @@ def test_validation_error_names_the_fields_but_not_their_values(client):
 
 
 def test_validation_error_does_not_quote_an_object_key(organizer):
-    response = organizer.send("POST", "/sync", {"changes": [], "cursors": {"Alex": 1}})
+    response = organizer.send_request("POST", "/sync", {"changes": [], "cursors": {"Alex": 1}})
 
     assert response.json()["message"] == "body.cursors.*: uuid_parsing"
 

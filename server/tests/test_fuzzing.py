@@ -16,6 +16,7 @@ from dev.openapi import OPENAPI_PATH
 from labkin.ai.dependencies import get_configured_model
 from tests.ai.bodies import COACH_BODY, EXPLAIN_BODY
 from tests.support.accounts import insert_account
+from tests.support.clients import JSON_HEADERS
 from tests.support.records import BIRTH_DATE, build_chat_message, build_edit, build_log, build_marker, build_report
 
 SCHEMA = schemathesis.openapi.from_path(OPENAPI_PATH)
@@ -99,7 +100,7 @@ def test_request_generated_from_openapi_causes_no_server_error(client, database,
 @pytest.mark.parametrize("value", UNSTORABLE_VALUES, ids=ascii)
 @pytest.mark.parametrize("path", JSON_PATHS)
 def test_unstorable_value_in_any_field_causes_no_server_error(client, account, valid_bodies, path, value):
-    headers = account.headers | {"Content-Type": "application/json"}
+    headers = account.headers | JSON_HEADERS
 
     responses = [
         client.post(path, content=json.dumps(body), headers=headers)

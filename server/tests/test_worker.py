@@ -2,11 +2,9 @@ from uuid import UUID
 
 from dev.mailbox import Mailbox
 from dev.settings import delete_redis_keys
-from tests.support.mail import parse_code, request_code, run_mail_delivery, verify_code
+from tests.support.mail import EMAIL, parse_code, request_code, run_mail_delivery, verify_code
 from tests.support.storage import dump_tables
 from tests.support.waiting import wait_until
-
-EMAIL = "alex@example.com"
 
 
 class FailingOnceMailbox(Mailbox):

@@ -20,7 +20,8 @@ async def open_model_client(app: FastAPI) -> AsyncIterator[None]:
         yield
         return
     api_key = settings.model_api_key.get_secret_value() if settings.model_api_key else None
-    async with aclosing(ModelClient(settings.model_base_url, settings.model_name, api_key)) as app.state.model:
+    async with aclosing(ModelClient(settings.model_base_url, settings.model_name, api_key)) as model:
+        app.state.model = model
         yield
 
 

@@ -2,9 +2,9 @@
 
 from typing import Annotated, Literal
 
-from pydantic import ConfigDict, Field, StringConstraints
+from pydantic import Field, StringConstraints
 
-from labkin.schemas import Schema
+from labkin.schemas import ChatRole, Relation, Schema, Sex, StrictSchema
 
 MAX_QUESTION_LENGTH = 2000
 MAX_MARKER_COUNT = 60
@@ -17,18 +17,14 @@ ExplanationText = Annotated[str, StringConstraints(strip_whitespace=True, min_le
 DayCount = Annotated[int, Field(ge=0, le=60_000)]
 
 
-class StrictSchema(Schema):
-    model_config = ConfigDict(extra="forbid")
-
-
 class ModelStatus(Schema):
     is_model_configured: bool
 
 
 class MemberProfile(StrictSchema):
     age_years: int = Field(ge=0, le=150)
-    sex: Literal["f", "m"]
-    relation: Literal["self", "parent", "partner", "child", "other"]
+    sex: Sex
+    relation: Relation
 
 
 class Measurement(StrictSchema):
@@ -77,7 +73,7 @@ class HabitAggregate(StrictSchema):
 
 
 class HistoryMessage(StrictSchema):
-    role: Literal["user", "coach"]
+    role: ChatRole
     text: MessageText
 
 

@@ -17,11 +17,11 @@ router = APIRouter(tags=["analytics"])
 
 @router.post("/events", status_code=204)
 async def record_event(
-    body: EventRequest, limiter: RateLimiterDep, session: SessionDep, settings: SettingsDep, now: NowDep
+    body: EventRequest, rate_limiter: RateLimiterDep, session: SessionDep, settings: SettingsDep, now: NowDep
 ) -> None:
     """Counts a usage event. The server reads no token and no IP address for it."""
     # One limit for all clients, because a limit per client would store something derived from the IP address.
-    await limiter.consume("events", "all", limit=settings.events_per_hour)
+    await rate_limiter.consume("events", "all", limit=settings.events_per_hour)
     expires_at = datetime.combine(now.date() + RETENTION_PERIOD, time.min, UTC)
     await session.exec(
         insert(EventCount)

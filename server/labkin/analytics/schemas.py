@@ -1,9 +1,7 @@
 from typing import Literal
 from uuid import UUID
 
-from pydantic import ConfigDict
-
-from labkin.schemas import Schema
+from labkin.schemas import StrictSchema
 
 EventName = Literal[
     "app_opened",
@@ -18,9 +16,7 @@ EventName = Literal[
 ]
 
 
-class EventRequest(Schema):
-    model_config = ConfigDict(extra="forbid")
-
+class EventRequest(StrictSchema):
     name: EventName
     install_id: UUID
     """A random id that the app uses for nothing else."""

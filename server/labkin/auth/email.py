@@ -13,7 +13,7 @@ from labkin.settings import Settings
 SMTP_TIMEOUT_SECONDS = 15
 
 
-def compose_code_email(sender: str, recipient: str, code: str) -> EmailMessage:
+def _compose_code_email(sender: str, recipient: str, code: str) -> EmailMessage:
     message = EmailMessage()
     message["From"] = sender
     # Punycode lets a server without SMTPUTF8 deliver to an internationalized domain.
@@ -31,7 +31,7 @@ def compose_code_email(sender: str, recipient: str, code: str) -> EmailMessage:
 
 async def send_code_email(settings: Settings, recipient: str, code: str) -> None:
     await aiosmtplib.send(
-        compose_code_email(settings.smtp_sender, recipient, code),
+        _compose_code_email(settings.smtp_sender, recipient, code),
         hostname=settings.smtp_host,
         port=settings.smtp_port,
         username=settings.smtp_username,

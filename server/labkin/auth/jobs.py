@@ -29,13 +29,13 @@ async def enqueue_code_delivery(redis: ArqRedis, request_id: UUID) -> None:
 async def deliver_code(context: JobContext, request_id: UUID) -> None:
     """Generates, stores and sends the code of a request. A transient failure is retried with exponential backoff."""
     try:
-        await attempt_delivery(context, request_id)
+        await _attempt_delivery(context, request_id)
     except (SMTPException, OSError, OperationalError) as error:
         logger.warning("sign-in code delivery failed: job_try=%d error=%s", context["job_try"], type(error).__name__)
         raise Retry(defer=FIRST_RETRY_DELAY * 2 ** (context["job_try"] - 1)) from error
 
 
-async def attempt_delivery(context: JobContext, request_id: UUID) -> None:
+async def _attempt_delivery(context: JobContext, request_id: UUID) -> None:
     code = generate_code()
     async with begin_transaction(context["engine"]) as session:
         recipient = await store_code(session, request_id, code, datetime.now(UTC))

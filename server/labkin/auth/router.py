@@ -25,16 +25,18 @@ router = APIRouter(prefix="/auth", tags=["auth"])
 async def request_code(
     body: CodeRequest,
     client_ip: ClientIpDep,
-    limiter: RateLimiterDep,
+    rate_limiter: RateLimiterDep,
     engine: EngineDep,
     redis: RedisDep,
     settings: SettingsDep,
     now: NowDep,
 ) -> None:
     """Emails a six-digit code. The response is the same whether or not the address has an account."""
-    await limiter.consume("code_requests_per_ip", client_ip, limit=settings.code_requests_per_ip_per_hour)
-    await limiter.consume("code_requests_per_email", body.email, limit=settings.code_requests_per_email_per_hour)
-    await limiter.consume("daily_code_requests", body.email, limit=settings.code_requests_per_email_per_day, window=DAY)
+    await rate_limiter.consume("code_requests_per_ip", client_ip, limit=settings.code_requests_per_ip_per_hour)
+    await rate_limiter.consume("code_requests_per_email", body.email, limit=settings.code_requests_per_email_per_hour)
+    await rate_limiter.consume(
+        "daily_code_requests", body.email, limit=settings.code_requests_per_email_per_day, window=DAY
+    )
     # The request commits before the worker can read it.
     async with begin_transaction(engine) as session:
         request_id = await create_code_request(session, body.email, now)
@@ -45,14 +47,14 @@ async def request_code(
 async def verify_code(
     body: VerifyRequest,
     client_ip: ClientIpDep,
-    limiter: RateLimiterDep,
+    rate_limiter: RateLimiterDep,
     engine: EngineDep,
     session: SessionDep,
     settings: SettingsDep,
     now: NowDep,
 ) -> SignInResponse:
     """Exchanges a code for tokens. Errors: 401 `wrong_code`, 401 `code_expired`."""
-    await limiter.consume("code_attempts_per_ip", client_ip, limit=settings.code_attempts_per_ip_per_hour)
+    await rate_limiter.consume("code_attempts_per_ip", client_ip, limit=settings.code_attempts_per_ip_per_hour)
     # The attempt commits separately, because a wrong code rolls the request's transaction back.
     async with begin_transaction(engine) as attempt_session:
         sign_in_code = await consume_attempt(attempt_session, body.email, now)

@@ -8,14 +8,14 @@ from labkin.schemas import Schema
 CODE_DIGIT_COUNT = 6
 
 
-def normalize_email(email: str) -> str:
+def _normalize_email(email: str) -> str:
     if "=?" in email:
         raise ValueError("address contains an encoded word, which a mail header would decode to other text")
     # Not str.casefold: it maps "ß" to "ss", which would turn one registered domain into another.
     return email.lower()
 
 
-Email = Annotated[EmailStr, AfterValidator(normalize_email)]
+Email = Annotated[EmailStr, AfterValidator(_normalize_email)]
 Token = Annotated[str, Field(max_length=1000)]
 
 

@@ -23,18 +23,18 @@ class TokenClaims(BaseModel):
     generation: int
 
 
-def load_key(secret: SecretStr) -> jwt.Key:
+def _load_key(secret: SecretStr) -> jwt.Key:
     return jwt.Key.load(secret.get_secret_value(), ALGORITHM)
 
 
 def encode_token(claims: TokenClaims, secret: SecretStr) -> str:
-    return jwt.encode(claims.model_dump(mode="json"), load_key(secret), ALGORITHM)
+    return jwt.encode(claims.model_dump(mode="json"), _load_key(secret), ALGORITHM)
 
 
 def decode_token(token: str, kind: TokenKind, secret: SecretStr) -> TokenClaims:
     """Verifies the signature and `kind`. The caller checks expiry, because account deletion takes precedence."""
     try:
-        claims = jwt.decode(token, load_key(secret), [ALGORITHM], {"verify_exp": False}, audience=kind)
+        claims = jwt.decode(token, _load_key(secret), [ALGORITHM], {"verify_exp": False}, audience=kind)
         return TokenClaims.model_validate(claims)
     except (jwt.InvalidTokenError, ValidationError) as error:
         raise InvalidTokenError(f"{kind} token is malformed or has an invalid signature") from error

@@ -1,9 +1,10 @@
 """Invite codes: 50 random bits in Crockford's Base32, which people can read aloud and type."""
 
-import hmac
 import secrets
 
 from pydantic import SecretStr
+
+from labkin.hashing import compute_hmac
 
 ALPHABET = "0123456789ABCDEFGHJKMNPQRSTVWXYZ"
 GROUP_LENGTH = 5
@@ -17,4 +18,4 @@ def generate_invite_code() -> str:
 
 def hash_invite_code(code: str, secret: SecretStr) -> str:
     normalized_code = "".join(filter(str.isalnum, code.upper())).translate(CONFUSABLE_CHARACTERS)
-    return hmac.digest(secret.get_secret_value().encode(), f"invite:{normalized_code}".encode(), "sha256").hex()
+    return compute_hmac(secret, "invite", normalized_code).hex()

@@ -11,7 +11,7 @@ from labkin.sync.queries import select_profile, select_records
 from labkin.sync.writer import RecordWriter
 
 
-def merge_profiles(invited: MemberPayload, own: MemberPayload) -> MemberPayload:
+def _merge_profiles(invited: MemberPayload, own: MemberPayload) -> MemberPayload:
     """Keeps the invited profile's fields, fills its empty ones from `own`, and joins the questions for the doctor."""
     filled_fields = {name: getattr(own, name) for name, value in invited if value is None}
     # A goal can be off for a medical reason, such as a fluid restriction.
@@ -36,7 +36,7 @@ async def link_member(writer: RecordWriter, member: Member, own_member: Member |
         own_records = await select_records(writer.session, col(Record.member_id) == own_member.id)
         await merge_records(writer, own_records, member.id)
         await writer.save_records([replace(own_record.to_tombstone(writer.now_ms), moved_to_member_id=member.id)])
-        merged_profile = merge_profiles(profile, own_profile)
+        merged_profile = _merge_profiles(profile, own_profile)
         if merged_profile != profile:
             record = record.with_payload(merged_profile.model_dump(mode="json"), writer.now_ms)
     # The new version delivers `linkedUserId` to the organizer's phones.

@@ -8,7 +8,7 @@ from labkin.database import TableModel
 
 
 class Invite(TableModel, table=True):
-    """A member's latest invite. It outlasts its acceptance, so that the same account can repeat a lost request."""
+    """A member's latest invite. It is kept after acceptance, so that the same account can repeat a lost request."""
 
     member_id: UUID = Field(primary_key=True, foreign_key="member.id", ondelete="CASCADE")
     code_hash: str = Field(unique=True)

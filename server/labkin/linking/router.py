@@ -5,8 +5,9 @@ from fastapi import APIRouter, Depends, Path
 
 from labkin.clock import NowDep, to_epoch_milliseconds
 from labkin.linking.codes import generate_invite_code, hash_invite_code
-from labkin.linking.invites import build_invite_preview, get_unlinked_member, lock_invited_member, store_invite
+from labkin.linking.invites import get_unlinked_member, lock_invited_member, store_invite
 from labkin.linking.joining import link_member
+from labkin.linking.preview import build_invite_preview
 from labkin.linking.schemas import InvitePreview, InviteRequest, InviteResponse, JoinRequest, JoinResponse
 from labkin.linking.unlinking import unlink_member
 from labkin.rate_limit import DAY, ClientIpDep, RateLimiterDep
@@ -21,16 +22,16 @@ async def get_invited_member(
     body: JoinRequest,
     writer: RecordWriterDep,
     client_ip: ClientIpDep,
-    limiter: RateLimiterDep,
+    rate_limiter: RateLimiterDep,
     settings: SettingsDep,
     now: NowDep,
 ) -> Member:
     code_hash = hash_invite_code(body.code, settings.jwt_secret)
     account_key = str(writer.account_id)
-    await limiter.consume("invite_attempts_per_ip", client_ip, limit=settings.invite_attempts_per_ip_per_hour)
-    await limiter.consume("invite_attempts", account_key, limit=settings.invite_attempts_per_account_per_hour)
+    await rate_limiter.consume("invite_attempts_per_ip", client_ip, limit=settings.invite_attempts_per_ip_per_hour)
+    await rate_limiter.consume("invite_attempts", account_key, limit=settings.invite_attempts_per_account_per_hour)
     # Bounds birth date guesses by someone who has the code and several accounts.
-    await limiter.consume(
+    await rate_limiter.consume(
         "invite_code_attempts", code_hash, limit=settings.invite_attempts_per_code_per_day, window=DAY
     )
     return await lock_invited_member(writer, code_hash, body.birth_date, now)

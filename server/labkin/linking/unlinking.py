@@ -1,4 +1,4 @@
-"""Ends a link, and decides who keeps which records."""
+"""Ends a link, and divides the records between the two accounts."""
 
 from dataclasses import replace
 from uuid import UUID, uuid4
@@ -26,7 +26,7 @@ async def unlink_member(writer: RecordWriter, member: Member) -> None:
             for record in stored_records
             if record.type is not RecordType.CHAT_MESSAGE or record.creator_id == relative_id
         ]
-        await copy_member(writer, member, visible_records, relative_id)
+        await _copy_member(writer, member, visible_records, relative_id)
         await writer.save_records(
             [
                 record.to_tombstone(writer.now_ms)
@@ -34,12 +34,12 @@ async def unlink_member(writer: RecordWriter, member: Member) -> None:
                 if record.type in (RecordType.CHAT_MESSAGE, RecordType.NUDGE)
             ]
         )
-        # What the organizer keeps must outlast the relative's account.
-        await reassign_records(writer, member, relative_id, creator_id=member.organizer_id)
-    await clear_link(writer, member)
+        # Deleting the relative's account cascades on `creator_id`, and must not reach the organizer's records.
+        await _reassign_records(writer, member, relative_id, creator_id=member.organizer_id)
+    await _clear_link(writer, member)
 
 
-async def withdraw_relative(writer: RecordWriter, member: Member) -> None:
+async def unlink_deleted_account(writer: RecordWriter, member: Member) -> None:
     """Ends the link of an account that is being deleted. The shared records that it created become tombstones."""
     records = await select_records(
         writer.session,
@@ -48,11 +48,11 @@ async def withdraw_relative(writer: RecordWriter, member: Member) -> None:
         col(Record.deleted_at).is_(None),
     )
     await writer.save_records([record.to_tombstone(writer.now_ms) for record in records])
-    await reassign_records(writer, member, writer.account_id, creator_id=None)
-    await clear_link(writer, member)
+    await _reassign_records(writer, member, writer.account_id, creator_id=None)
+    await _clear_link(writer, member)
 
 
-async def copy_member(writer: RecordWriter, member: Member, records: list[RecordState], relative_id: UUID) -> None:
+async def _copy_member(writer: RecordWriter, member: Member, records: list[RecordState], relative_id: UUID) -> None:
     # The id is random: an earlier copy's tombstone is final, and the organizer must not be able to compute it.
     copy_id = uuid4()
     await writer.create_members([copy_id], organizer_id=relative_id)
@@ -63,7 +63,9 @@ async def copy_member(writer: RecordWriter, member: Member, records: list[Record
     writer.session.add(LostAccess(account_id=relative_id, member_id=member.id, moved_to_member_id=copy_id))
 
 
-async def reassign_records(writer: RecordWriter, member: Member, relative_id: UUID, *, creator_id: UUID | None) -> None:
+async def _reassign_records(
+    writer: RecordWriter, member: Member, relative_id: UUID, *, creator_id: UUID | None
+) -> None:
     """Replaces the relative as the creator of the member's shared records. Chat messages are not shared."""
     await writer.session.exec(
         update(Record)
@@ -76,7 +78,7 @@ async def reassign_records(writer: RecordWriter, member: Member, relative_id: UU
     )
 
 
-async def clear_link(writer: RecordWriter, member: Member) -> None:
+async def _clear_link(writer: RecordWriter, member: Member) -> None:
     await writer.session.exec(delete(Invite).where(col(Invite.member_id) == member.id))
     if member.linked_account_id is not None:
         member.linked_account_id = None

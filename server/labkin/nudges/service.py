@@ -30,7 +30,7 @@ async def store_nudge(writer: RecordWriter, request: NudgeRequest, now: datetime
             raise IdConflictError("id belongs to another record")
         return stored
 
-    await start_cooldown(writer.session, request, now)
+    await _start_cooldown(writer.session, request, now)
     record = RecordState(
         id=request.id,
         member_id=member.id,
@@ -43,7 +43,7 @@ async def store_nudge(writer: RecordWriter, request: NudgeRequest, now: datetime
     return record
 
 
-async def start_cooldown(session: AsyncSession, request: NudgeRequest, now: datetime) -> None:
+async def _start_cooldown(session: AsyncSession, request: NudgeRequest, now: datetime) -> None:
     cooldown = await session.get(NudgeCooldown, (request.member_id, request.kind))
     if cooldown is not None and cooldown.expires_at > now:
         raise NudgeTooSoonError(

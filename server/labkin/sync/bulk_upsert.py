@@ -8,7 +8,7 @@ from sqlalchemy.types import JSON
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 
-def encode_value(value: object) -> object:
+def _encode_value(value: object) -> object:
     if isinstance(value, Enum):
         # SQLAlchemy stores an enum member by name.
         return value.name
@@ -35,5 +35,5 @@ class BulkUpsert:
 
     async def execute(self, session: AsyncSession, rows: Collection[object]) -> None:
         """Each of `rows` has an attribute for every column."""
-        encoded_rows = [{name: encode_value(getattr(row, name)) for name in self.column_names} for row in rows]
+        encoded_rows = [{name: _encode_value(getattr(row, name)) for name in self.column_names} for row in rows]
         await session.exec(self.statement, params={"rows_json": to_json(encoded_rows).decode()})

@@ -49,7 +49,7 @@ async def merge_records(writer: RecordWriter, records: list[RecordState], destin
     source_id = records[0].member_id
     destination_records = await select_records(writer.session, col(Record.member_id) == destination_id)
     stored = {record.id: record for record in destination_records}
-    # A relative who links again brings back copies of the destination's own records, which must not be duplicated.
+    # A relative who links again has copies of the destination's own records, which must not be duplicated.
     original_ids = {
         (record.type, derive_copy_id(source_id, record.id)): record.id
         for record in destination_records

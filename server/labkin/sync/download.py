@@ -18,13 +18,13 @@ MAX_PAGE_PAYLOAD_BYTES = 2 * MEBIBYTE
 
 
 @dataclass
-class Page:
+class RecordPage:
     records: list[RecordState]
     cursors: dict[UUID, int]
     remaining_count: int
 
 
-def build_page_statement() -> Executable:
+def _build_page_statement() -> Executable:
     """Returns a statement that reads version ranges in order, each with one index scan, until the page is full."""
     ranges = (
         func.unnest(
@@ -66,7 +66,7 @@ def build_page_statement() -> Executable:
     )
 
 
-PAGE_STATEMENT = build_page_statement()
+PAGE_STATEMENT = _build_page_statement()
 
 
 async def download_page(
@@ -75,16 +75,16 @@ async def download_page(
     members: dict[UUID, Member],
     cursors: dict[UUID, int],
     excluded_ids: set[UUID],
-) -> Page:
+) -> RecordPage:
     """Returns the records past `cursors`, except `excluded_ids`, which the response already holds."""
-    start_cursors = {member.id: get_start_cursor(member, cursors) for member in members.values()}
+    start_cursors = {member.id: _get_start_cursor(member, cursors) for member in members.values()}
     # Tombstones come last, so that a merge's destination has arrived when the phone moves records into it.
     pending_members = sorted(
         (member for member in members.values() if start_cursors[member.id] < member.version),
         key=lambda member: (member.is_deleted, member.id),
     )
     if not pending_members:
-        return Page([], start_cursors, remaining_count=0)
+        return RecordPage([], start_cursors, remaining_count=0)
 
     parameters = {
         "account_id": account_id,
@@ -104,10 +104,10 @@ async def download_page(
             end_cursors[member.id] = records[-1].version
             break
         end_cursors[member.id] = member.version
-    return Page(records, end_cursors, sum(member.version - end_cursors[member.id] for member in pending_members))
+    return RecordPage(records, end_cursors, sum(member.version - end_cursors[member.id] for member in pending_members))
 
 
-def get_start_cursor(member: Member, cursors: dict[UUID, int]) -> int:
+def _get_start_cursor(member: Member, cursors: dict[UUID, int]) -> int:
     cursor = cursors.get(member.id, 0)
     # A cursor past the member's version dates from before a database restore.
     return cursor if cursor <= member.version else 0

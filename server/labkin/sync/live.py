@@ -1,4 +1,4 @@
-"""The WebSocket that prompts a phone to sync. It carries no health data, and its URL no token."""
+"""The WebSocket that prompts a phone to sync. Its messages hold no health data, and its URL holds no token."""
 
 import asyncio
 import contextlib
@@ -14,7 +14,8 @@ from labkin.auth.errors import InvalidTokenError
 from labkin.auth.tokens import decode_token
 from labkin.background import run_in_background
 from labkin.database import EngineDep
-from labkin.errors import BACKEND_ERRORS, ApiError, convert_to_api_error
+from labkin.error_handling import BACKEND_ERRORS, convert_to_api_error
+from labkin.errors import ApiError
 from labkin.settings import Settings, SettingsDep
 from labkin.sync.notifications import ChangeBroker
 from labkin.sync.schemas import LiveAuthentication
@@ -26,7 +27,8 @@ CLOSE_CODE_BASE = 4000
 
 @contextlib.asynccontextmanager
 async def run_change_broker(app: FastAPI) -> AsyncIterator[None]:
-    broker = app.state.change_broker = ChangeBroker()
+    broker = ChangeBroker()
+    app.state.change_broker = broker
     async with run_in_background(broker.relay_notifications(app.state.redis, app.state.settings)):
         yield
 
@@ -40,13 +42,13 @@ async def stream_changes(websocket: WebSocket, engine: EngineDep, settings: Sett
     await websocket.accept()
     with contextlib.suppress(WebSocketDisconnect):
         try:
-            await send_notifications(websocket, await receive_access_token(websocket), engine, settings)
+            await _send_notifications(websocket, await _receive_access_token(websocket), engine, settings)
         except (ApiError, *BACKEND_ERRORS) as error:
             api_error = convert_to_api_error(error)
             await websocket.close(CLOSE_CODE_BASE + api_error.status_code, api_error.code)
 
 
-async def receive_access_token(websocket: WebSocket) -> str:
+async def _receive_access_token(websocket: WebSocket) -> str:
     try:
         async with asyncio.timeout(AUTHENTICATION_TIMEOUT_SECONDS):
             message = await websocket.receive()
@@ -57,17 +59,17 @@ async def receive_access_token(websocket: WebSocket) -> str:
         raise InvalidTokenError("the first message must contain accessToken") from error
 
 
-async def wait_for_disconnect(websocket: WebSocket) -> None:
+async def _wait_for_disconnect(websocket: WebSocket) -> None:
     while (await websocket.receive())["type"] != "websocket.disconnect":
         pass
 
 
-async def send_notifications(websocket: WebSocket, access_token: str, engine: AsyncEngine, settings: Settings) -> None:
+async def _send_notifications(websocket: WebSocket, access_token: str, engine: AsyncEngine, settings: Settings) -> None:
     """Runs until the client disconnects, and raises when the token expires or is revoked."""
     claims = decode_token(access_token, "access", settings.jwt_secret)
     broker: ChangeBroker = websocket.app.state.change_broker
     with broker.subscribe(claims.sub, claims.sid) as subscription, contextlib.ExitStack() as cleanup:
-        disconnect_task = asyncio.create_task(wait_for_disconnect(websocket))
+        disconnect_task = asyncio.create_task(_wait_for_disconnect(websocket))
         disconnect_task.add_done_callback(lambda _task: subscription.changed.set())
         cleanup.callback(disconnect_task.cancel)
         while not disconnect_task.done():

@@ -1,4 +1,4 @@
-"""Tells the WebSockets of all API processes, through Redis pub/sub, that an account's records changed."""
+"""Notifies the WebSockets of all API processes, through Redis pub/sub, that an account's records changed."""
 
 import asyncio
 import logging
@@ -11,12 +11,10 @@ from pydantic import BaseModel
 from redis.asyncio import Redis
 from redis.exceptions import RedisError
 
-from labkin.redis_client import HEALTH_CHECK_INTERVAL_SECONDS
+from labkin.redis_client import HEALTH_CHECK_INTERVAL_SECONDS, RECONNECT_DELAY_SECONDS
 from labkin.settings import Settings
 
 logger = logging.getLogger(__name__)
-
-RECONNECT_DELAY_SECONDS = 1
 
 
 class ChangeNotification(BaseModel):
@@ -61,7 +59,7 @@ class ChangeBroker:
                 del self.subscriptions[account_id]
 
     async def relay_notifications(self, redis: Redis, settings: Settings) -> None:
-        """Runs until cancelled, and outlasts a Redis outage."""
+        """Runs until cancelled, and reconnects after a Redis outage."""
         while True:
             try:
                 async with redis.pubsub() as pubsub:

@@ -5,9 +5,9 @@ from enum import StrEnum
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import AfterValidator, ConfigDict, Field, StrictBool
+from pydantic import AfterValidator, Field, StrictBool
 
-from labkin.schemas import Schema
+from labkin.schemas import ChatRole, Relation, Sex, StrictSchema
 
 MAX_SAFE_INTEGER = 2**53 - 1
 MAX_DOCTOR_QUESTIONS_LENGTH = 2000
@@ -38,9 +38,8 @@ class RecordType(StrEnum):
     NUDGE = "nudge"
 
 
-class Payload(Schema):
-    # Ignoring an unknown field would erase it from the phone, which replaces its record with the stored one.
-    model_config = ConfigDict(extra="forbid")
+class Payload(StrictSchema):
+    """Ignoring an unknown field would erase it from the phone, which replaces its record with the stored one."""
 
     id: RecordId
 
@@ -52,8 +51,8 @@ class ChildPayload(Payload):
 class MemberPayload(Payload):
     name: str = Field(min_length=1, max_length=60)
     birth_date: datetime.date
-    sex: Literal["f", "m"]
-    relation: Literal["self", "parent", "partner", "child", "other"]
+    sex: Sex
+    relation: Relation
     height_cm: Number | None = Field(ge=30, le=260)
     color: Literal["green", "blue", "pink", "orange", "purple", "teal", "red", "yellow"]
     sleep_goal_hours: Number | None = Field(ge=4, le=16)
@@ -93,12 +92,15 @@ class MarkerPayload(ChildPayload):
     unit: str = Field(max_length=40)
     ref_low: Number | None
     ref_high: Number | None
+    range_sex: Sex | None
+    other_sex_ref_low: Number | None
+    other_sex_ref_high: Number | None
     expected_text: str | None = Field(max_length=120)
     sort_index: Integer = Field(ge=0, le=MAX_SAFE_INTEGER)
 
 
 class ChatMessagePayload(ChildPayload):
-    role: Literal["user", "coach"]
+    role: ChatRole
     source: Literal["model", "local", "emergency"]
     text: str = Field(min_length=1, max_length=8000)
     context_summary: str = Field(max_length=16_000)

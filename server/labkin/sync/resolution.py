@@ -10,7 +10,7 @@ from labkin.sync.payloads import RecordType
 from labkin.sync.records import RecordKey, RecordState
 
 
-def has_verified_id(record: RecordState) -> bool:
+def _has_verified_id(record: RecordState) -> bool:
     """Whether validation has proved that the record's id derives from its member."""
     return record.type is RecordType.DAILY_LOG and not record.is_deleted
 
@@ -28,7 +28,7 @@ def trace_merge_path(tombstone: RecordState, records: dict[RecordKey, RecordStat
     return path
 
 
-def keep_relation(change: RecordState, current: RecordState | None) -> RecordState:
+def _preserve_relation(change: RecordState, current: RecordState | None) -> RecordState:
     """Returns a linked relative's edit of the profile with the stored relation, which is relative to the organizer."""
     if change.payload is None or current is None or current.payload is None:
         return change
@@ -46,7 +46,7 @@ class BatchResolver:
         # Members that the phone has erased but must keep.
         self.refused_deletion_ids: set[UUID] = set()
         self.used_ids = {record.id for record in self.stored.values()}
-        self.verified_keys = {record.id: record.key for record in self.stored.values() if has_verified_id(record)}
+        self.verified_keys = {record.id: record.key for record in self.stored.values() if _has_verified_id(record)}
 
     def apply_change(self, change: RecordState) -> None:
         """Accepts, ignores or rejects a change under an accessible member. Apply parents before their children."""
@@ -58,7 +58,7 @@ class BatchResolver:
         if change.type is RecordType.NUDGE and not change.is_deleted:
             change = self._restrict_nudge(change, current)
         if change.type is RecordType.MEMBER and self.members[change.id].organizer_id != self.account_id:
-            change = keep_relation(change, current)
+            change = _preserve_relation(change, current)
         if not change.supersedes(current):
             return
         if change.type is RecordType.MEMBER and change.is_deleted and not self._can_delete_member(change):
@@ -90,7 +90,7 @@ class BatchResolver:
         # Anyone who has seen a member's id can compute its future log ids, so a verified id has precedence.
         is_used_elsewhere = current is None and change.key not in self.stored and change.id in self.used_ids
         is_verified_elsewhere = self.verified_keys.get(change.id, change.key) != change.key
-        if is_verified_elsewhere or (is_used_elsewhere and not has_verified_id(change)):
+        if is_verified_elsewhere or (is_used_elsewhere and not _has_verified_id(change)):
             raise IdConflictError("id belongs to a record of another member")
         if current is None:
             return

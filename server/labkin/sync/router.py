@@ -17,7 +17,7 @@ from labkin.sync.upload import upload_changes
 router = APIRouter(tags=["sync"])
 
 
-def build_change_result(outcome: RecordState | RecordError, members: dict[UUID, Member]) -> ChangeResult:
+def _build_change_result(outcome: RecordState | RecordError, members: dict[UUID, Member]) -> ChangeResult:
     if isinstance(outcome, RecordError):
         return ChangeResult(record=None, error=ErrorResponse(code=outcome.code, message=outcome.message))
     return ChangeResult(record=outcome.to_schema(members), error=None)
@@ -40,7 +40,7 @@ async def sync_records(
     page = await download_page(writer.session, writer.account_id, members, cursors, result_ids)
 
     return SyncResponse(
-        results=[build_change_result(outcome, members) for outcome in upload.outcomes],
+        results=[_build_change_result(outcome, members) for outcome in upload.outcomes],
         records=[record.to_schema(members) for record in page.records],
         cursors=page.cursors,
         has_more=page.remaining_count > 0,

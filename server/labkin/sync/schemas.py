@@ -12,7 +12,7 @@ MAX_CHANGE_COUNT = 500
 MAX_CURSOR_COUNT = 1000
 
 
-def document_as(adapter: TypeAdapter[object]) -> GetPydanticSchema:
+def _document_as(adapter: TypeAdapter[object]) -> GetPydanticSchema:
     """Returns an annotation that publishes the type of `adapter` in OpenAPI without validating against it."""
     return GetPydanticSchema(get_pydantic_json_schema=lambda _schema, handler: handler(adapter.core_schema))
 
@@ -30,7 +30,7 @@ class RecordEnvelope(Schema):
     deleted_at: Timestamp | None
     remote_version: Version
     """The member's version at which the server stored the record, or 0. Conflicts are decided by `updatedAt`."""
-    payload: Annotated[PayloadJson, document_as(TypeAdapter(AnyPayload))] | None
+    payload: Annotated[PayloadJson, _document_as(TypeAdapter(AnyPayload))] | None
     """The schema that `type` selects, or null for a tombstone."""
     moved_to_member_id: RecordId | None
     """Set only on the tombstone of a merged member or a moved report."""
@@ -44,7 +44,7 @@ class SyncRecord(RecordEnvelope):
 
 class SyncRequest(Schema):
     # Each change is validated separately, so that an invalid one does not fail the request.
-    changes: list[Annotated[object, document_as(TypeAdapter(RecordEnvelope))]] = Field(max_length=MAX_CHANGE_COUNT)
+    changes: list[Annotated[object, _document_as(TypeAdapter(RecordEnvelope))]] = Field(max_length=MAX_CHANGE_COUNT)
     cursors: dict[UUID, Version] = Field(max_length=MAX_CURSOR_COUNT)
     """The last received version by member id. A member without a cursor is downloaded from the start."""
 

@@ -37,8 +37,8 @@ async def upload_changes(writer: RecordWriter, request: SyncRequest) -> UploadRe
         return UploadResult(outcomes)
 
     await writer.lock_members()
-    stored_records = await select_related_records(writer, list(changes.values()))
-    member_errors = await register_members(writer, list(changes.values()), {record.id for record in stored_records})
+    stored_records = await _select_related_records(writer, list(changes.values()))
+    member_errors = await _register_members(writer, list(changes.values()), {record.id for record in stored_records})
     resolver = BatchResolver(writer.account_id, writer.members, stored_records)
     for index, change in sorted(changes.items(), key=lambda item: TYPE_ORDER[item[1].type]):
         if change.member_id in member_errors:
@@ -48,7 +48,7 @@ async def upload_changes(writer: RecordWriter, request: SyncRequest) -> UploadRe
             resolver.apply_change(change)
         except RecordError as error:
             outcomes[index] = error
-    await save_accepted_changes(writer, resolver, request.cursors)
+    await _save_accepted_changes(writer, resolver, request.cursors)
 
     return UploadResult(
         [resolver.get_result(outcome) if isinstance(outcome, RecordState) else outcome for outcome in outcomes],
@@ -57,14 +57,14 @@ async def upload_changes(writer: RecordWriter, request: SyncRequest) -> UploadRe
     )
 
 
-async def select_related_records(writer: RecordWriter, changes: list[RecordState]) -> list[RecordState]:
+async def _select_related_records(writer: RecordWriter, changes: list[RecordState]) -> list[RecordState]:
     ids = {change.id for change in changes}
     ids |= {change.report_id for change in changes if change.report_id}
     ids |= {member.id for member in writer.members.values() if member.is_deleted}
     return await select_records(writer.session, match_any(col(Record.id), ids))
 
 
-async def register_members(
+async def _register_members(
     writer: RecordWriter, changes: list[RecordState], used_ids: set[UUID]
 ) -> dict[UUID, RecordError]:
     """Creates the batch's new members, and returns the error for each member under which nothing can be stored."""
@@ -88,7 +88,7 @@ async def register_members(
     return {member_id: create_error(member_id) for member_id in unknown_ids - writer.members.keys()}
 
 
-async def save_accepted_changes(writer: RecordWriter, resolver: BatchResolver, cursors: dict[UUID, int]) -> None:
+async def _save_accepted_changes(writer: RecordWriter, resolver: BatchResolver, cursors: dict[UUID, int]) -> None:
     """Stores the changes. A member's tombstone comes last, after its records have been copied wherever they survive."""
     accepted = resolver.accepted.values()
     tombstones = {record.id: record for record in accepted if record.type is RecordType.MEMBER and record.is_deleted}
@@ -100,11 +100,13 @@ async def save_accepted_changes(writer: RecordWriter, resolver: BatchResolver, c
             await unlink_member(writer, member)
         merge_path = trace_merge_path(tombstone, latest_records)
         if merge_path and merge_path[-1] in writer.members:
-            await merge_unseen_records(writer, tombstone.id, cursors.get(tombstone.id, 0), merge_path)
+            await _merge_records_after_cursor(writer, tombstone.id, cursors.get(tombstone.id, 0), merge_path)
     await writer.save_records(tombstones.values())
 
 
-async def merge_unseen_records(writer: RecordWriter, member_id: UUID, cursor: int, merge_path: list[UUID]) -> None:
+async def _merge_records_after_cursor(
+    writer: RecordWriter, member_id: UUID, cursor: int, merge_path: list[UUID]
+) -> None:
     """Completes a phone's merge with the records past its `cursor`, which it could not copy itself."""
     records = await select_records(writer.session, col(Record.member_id) == member_id, col(Record.version) > cursor)
     *intermediate_ids, destination_id = merge_path

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import ValidationError
 
-from labkin.errors import describe_validation_errors
+from labkin.error_handling import describe_validation_errors
 from labkin.sync.errors import InvalidRecordError
 from labkin.sync.payloads import PAYLOAD_SCHEMAS, AnyPayload, ChildPayload, DailyLogPayload, MarkerPayload, RecordType
 from labkin.sync.records import PARENT_TYPES, RecordState, derive_daily_log_id
@@ -17,7 +17,7 @@ def parse_change(change: object, account_id: UUID) -> RecordState | InvalidRecor
         payload = None if envelope.payload is None else PAYLOAD_SCHEMAS[envelope.type].model_validate(envelope.payload)
     except ValidationError as error:
         return InvalidRecordError(describe_validation_errors(error.errors()))
-    if inconsistency := find_inconsistency(envelope, payload):
+    if inconsistency := _find_inconsistency(envelope, payload):
         return InvalidRecordError(inconsistency)
     return RecordState(
         id=envelope.id,
@@ -32,7 +32,7 @@ def parse_change(change: object, account_id: UUID) -> RecordState | InvalidRecor
     )
 
 
-def find_inconsistency(envelope: RecordEnvelope, payload: AnyPayload | None) -> str | None:
+def _find_inconsistency(envelope: RecordEnvelope, payload: AnyPayload | None) -> str | None:
     is_member = envelope.type is RecordType.MEMBER
     if (envelope.deleted_at is None) == (payload is None):
         return "exactly one of deletedAt and payload must be set"

@@ -9,9 +9,10 @@ MARKER = {
     "urgency": "consultation_required",
 }
 EXPLAIN_BODY = {"member": MEMBER, "marker": MARKER}
+COACH_MARKER = {**MARKER, "daysAgo": 5, "previous": {"value": "6.3", "unit": "mmol/L", "daysAgo": 240}}
 COACH_BODY = {
     "member": MEMBER,
-    "markers": [{**MARKER, "daysAgo": 5, "previous": {"value": "6.3", "unit": "mmol/L", "daysAgo": 240}}],
+    "markers": [COACH_MARKER],
     "habits": [{"habit": "sleepHours", "average": 6.6, "previousAverage": 7.1, "goal": 7.5}],
     "vitalityScore": None,
     "biologicalAgeDeltaYears": None,

@@ -1,4 +1,4 @@
-"""A chat completions server on a loopback port that records requests and plays scripted replies."""
+"""A chat completions server on a loopback port that records requests and returns scripted replies."""
 
 import json
 import threading
@@ -27,7 +27,7 @@ class FakeModelServer(ThreadingHTTPServer):
         super().__init__(("127.0.0.1", 0), RequestHandler)
         self.base_url = f"http://127.0.0.1:{self.server_port}/v1"
         self.replies = [build_output(answer="Within range.")]
-        """Played in order. The last reply repeats."""
+        """Returned in order. The last reply repeats."""
         self.requests = []
         self.authorization_headers = []
         self.stop_event = threading.Event()

@@ -2,11 +2,12 @@ import json
 import logging
 
 import pytest
-from fastapi.testclient import TestClient
 
 from labkin.ai.prompts import COACH_INSTRUCTIONS, EXPLAIN_INSTRUCTIONS, SAFETY_LINE
 from tests.ai.bodies import COACH_BODY, ENDPOINTS, EXPLAIN_BODY, EXPLANATION, MEMBER
 from tests.ai.fake_model_server import Reply, build_completion, build_output
+from tests.support.clients import create_test_client
+from tests.support.responses import get_error
 
 
 def test_status_reports_configured_model(client):
@@ -21,7 +22,7 @@ def test_status_reports_missing_model(without_model, client):
 def test_returns_model_not_configured_without_model(without_model, client, path, body):
     response = client.post(path, json=body)
 
-    assert (response.status_code, response.json()["code"]) == (409, "model_not_configured")
+    assert get_error(response) == (409, "model_not_configured")
 
 
 def test_explain_returns_four_parts(client, model_server):
@@ -107,7 +108,7 @@ def test_maps_model_failure_to_error_code(client, model_server, reply, expected_
 
     response = client.post("/ai/coach", json=COACH_BODY)
 
-    assert (response.status_code, response.json()["code"]) == expected_error
+    assert get_error(response) == expected_error
 
 
 @pytest.mark.parametrize("reply", [build_output(answer="glucose"), build_output(text="glucose"), Reply(400, "glucose")])
@@ -127,27 +128,36 @@ def test_limits_calls_of_one_caller(settings, client):
 
     response = client.post("/ai/explain", json=EXPLAIN_BODY)
 
-    assert (response.status_code, response.json()["code"]) == (429, "rate_limited")
+    assert get_error(response) == (429, "rate_limited")
 
 
-def ask_from_address(app, ip_address):
-    with TestClient(app, client=(ip_address, 50000)) as client:
+def ask_coach_from_address(app, ip_address):
+    with create_test_client(app, ip_address) as client:
         return client.post("/ai/coach", json=COACH_BODY)
 
 
 def test_caller_limit_does_not_affect_other_callers(settings, app):
     settings.ai_calls_per_hour = 1
-    ask_from_address(app, "192.0.2.1")
+    ask_coach_from_address(app, "192.0.2.1")
 
-    assert ask_from_address(app, "192.0.2.2").status_code == 200
+    assert ask_coach_from_address(app, "192.0.2.2").status_code == 200
 
 
-def test_daily_cap_is_shared_by_all_callers(settings, app, model_server):
+@pytest.fixture
+def capped_response(settings, app):
+    """The response to a second caller after the first has used the only model call of the day."""
     settings.model_calls_per_day = 1
-    ask_from_address(app, "192.0.2.1")
+    ask_coach_from_address(app, "192.0.2.1")
+    return ask_coach_from_address(app, "192.0.2.2")
 
-    response = ask_from_address(app, "192.0.2.2")
 
-    assert (response.status_code, response.json()["code"]) == (429, "model_daily_cap_reached")
-    assert int(response.headers["Retry-After"]) > 3600
+def test_daily_cap_is_shared_by_all_callers(capped_response):
+    assert get_error(capped_response) == (429, "model_daily_cap_reached")
+
+
+def test_daily_cap_has_a_longer_window_than_the_hourly_limit(capped_response):
+    assert int(capped_response.headers["Retry-After"]) > 3600
+
+
+def test_request_past_the_daily_cap_does_not_reach_the_model(capped_response, model_server):
     assert len(model_server.requests) == 1

@@ -1,11 +1,11 @@
 import pytest
-from fastapi.testclient import TestClient
 
 from dev.app import create_development_app
 from dev.mailbox import Mailbox
 from labkin.ai.prompts import SAFETY_LINE
 from labkin.app import create_app
 from tests.ai.bodies import COACH_BODY, EXPLAIN_BODY
+from tests.support.clients import create_test_client
 
 REQUESTS = {
     "/ai/coach": {"json": COACH_BODY},
@@ -19,9 +19,11 @@ def app(without_model, settings):
     return create_development_app(settings, Mailbox())
 
 
-@pytest.mark.parametrize(("path", "expected_status"), [("/ai/coach", 409), ("/ai/explain", 409), ("/ai/extract", 422)])
-def test_is_off_by_default(client, path, expected_status):
-    assert client.post(path, **REQUESTS[path]).status_code == expected_status
+@pytest.mark.parametrize(
+    ("path", "expected_status_code"), [("/ai/coach", 409), ("/ai/explain", 409), ("/ai/extract", 422)]
+)
+def test_is_off_by_default(client, path, expected_status_code):
+    assert client.post(path, **REQUESTS[path]).status_code == expected_status_code
 
 
 @pytest.mark.parametrize(
@@ -51,10 +53,10 @@ def test_switches_apply_only_to_their_device(client):
 
 
 def test_switches_are_hidden_from_other_hosts(app):
-    with TestClient(app, client=("192.0.2.1", 50000)) as client:
+    with create_test_client(app, "192.0.2.1") as client:
         assert client.put("/dev/ai-stand-in", json={"enabled": True}).status_code == 404
 
 
 def test_production_app_has_no_switches(without_model, settings):
-    with TestClient(create_app(settings), client=("127.0.0.1", 50000)) as client:
+    with create_test_client(create_app(settings)) as client:
         assert client.put("/dev/ai-stand-in", json={"enabled": True}).status_code == 404

@@ -5,11 +5,9 @@ import pytest
 
 from labkin.auth.codes import code_hasher
 from tests.support.concurrency import run_concurrently
-from tests.support.mail import request_code, sign_in, verify_code
+from tests.support.mail import EMAIL, request_code, sign_in, verify_code
 from tests.support.phone import Phone
 from tests.support.responses import get_error
-
-EMAIL = "alex@example.com"
 
 
 @pytest.fixture
@@ -36,7 +34,7 @@ def test_letter_case_and_surrounding_spaces_select_the_same_account(client, mail
     assert (second_account.id, second_account.email) == (first_account.id, EMAIL)
 
 
-def test_code_request_is_answered_alike_for_known_and_unknown_addresses(client, account):
+def test_code_request_has_the_same_response_for_known_and_unknown_addresses(client, account):
     known, unknown = (client.post("/auth/code", json={"email": email}) for email in (account.email, EMAIL))
 
     assert (known.status_code, known.headers, known.content) == (unknown.status_code, unknown.headers, unknown.content)

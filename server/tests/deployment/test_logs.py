@@ -4,7 +4,7 @@ from uuid import uuid4
 
 import pytest
 
-from dev.databases import SERVER_DIRECTORY
+from dev.paths import SAMPLES_DIRECTORY
 from tests.support.mail import parse_code, sign_in
 from tests.support.phone import Phone
 from tests.support.records import BIRTH_DATE, build_chat_message, build_log, build_marker, build_member, build_report
@@ -36,9 +36,9 @@ def find_logged_values(client, api, worker):
     earlier_length = len(api.read_log())
 
     def find_values(values):
-        last_path = f"/{uuid4()}"
-        client.get(last_path)
-        wait_until(lambda: last_path in api.read_log())
+        sentinel_path = f"/{uuid4()}"
+        client.get(sentinel_path)
+        wait_until(lambda: sentinel_path in api.read_log())
         log_text = api.read_log()[earlier_length:] + worker.read_log()
         return [value for value in values if value in log_text]
 
@@ -75,7 +75,7 @@ def test_sync_and_linking_log_no_health_value_name_or_invite_code(organizer, rel
 
 
 def test_ai_endpoints_log_no_file_name_marker_or_question(client, find_logged_values):
-    report = (SERVER_DIRECTORY.parent / "dev/samples/report.pdf").read_bytes()
+    report = (SAMPLES_DIRECTORY / "report.pdf").read_bytes()
     response = client.post("/ai/extract", files={"files": (f"{NAME}.pdf", report)})
     client.post("/ai/coach", json={"question": QUESTION})
 
@@ -86,7 +86,7 @@ def test_ai_endpoints_log_no_file_name_marker_or_question(client, find_logged_va
 def test_database_error_is_logged_without_its_row_or_parameters(api, organizer, fail_writes, find_logged_values):
     fail_writes("INSERT ON record")
 
-    organizer.send("POST", "/sync", {"changes": build_family(), "cursors": {}})
+    organizer.send_request("POST", "/sync", {"changes": build_family(), "cursors": {}})
 
     wait_until(lambda: "psycopg.errors.RaiseException" in api.read_log())
     assert find_logged_values(HEALTH_VALUES) == []

@@ -30,7 +30,7 @@ def suspend_sync(database_url, phone, changes):
     """Yields a future for a sync that has advanced its member's version and is waiting to store its records."""
     with ThreadPoolExecutor() as executor, closing(psycopg.connect(database_url)) as connection:
         connection.execute("LOCK TABLE record IN SHARE MODE")
-        response = executor.submit(phone.send, "POST", "/sync", {"changes": changes, "cursors": phone.cursors})
+        response = executor.submit(phone.send_request, "POST", "/sync", {"changes": changes, "cursors": phone.cursors})
         wait_until(lambda: connection.execute("SELECT 1 FROM pg_locks WHERE NOT granted").fetchone())
         yield response
 

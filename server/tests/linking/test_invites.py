@@ -34,7 +34,7 @@ def test_preview_names_the_inviter_and_counts_what_will_be_shared(organizer, rel
 def test_preview_grants_no_access(relative, code):
     relative.preview_invite(code)
 
-    assert relative.download_all() == {}
+    assert relative.download_records() == {}
 
 
 def test_code_is_not_stored_in_plain_text(database, code):
@@ -52,12 +52,12 @@ def test_own_profile_cannot_be_invited(organizer):
     own = build_member(relation="self")
     organizer.sync(own)
 
-    assert get_error(organizer.send("POST", "/invites", {"memberId": own["id"]})) == (409, "cannot_invite_self")
+    assert get_error(organizer.send_request("POST", "/invites", {"memberId": own["id"]})) == (409, "cannot_invite_self")
 
 
 @pytest.mark.parametrize("phone_name", ["organizer", "relative"])
 def test_linked_member_cannot_be_invited_again(request, linked_member, phone_name):
-    response = request.getfixturevalue(phone_name).send("POST", "/invites", {"memberId": linked_member["id"]})
+    response = request.getfixturevalue(phone_name).send_request("POST", "/invites", {"memberId": linked_member["id"]})
 
     assert get_error(response) == (409, "member_already_linked")
 

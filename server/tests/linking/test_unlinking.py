@@ -100,7 +100,7 @@ def test_linking_again_duplicates_nothing(organizer, relative, linked_member, re
 
 def test_linking_again_keeps_a_correction_made_in_the_copy(organizer, relative, linked_member):
     relative.unlink_member(linked_member)
-    [marker] = [record for record in relative.download_all().values() if record["type"] == "marker"]
+    [marker] = [record for record in relative.download_records().values() if record["type"] == "marker"]
     relative.sync(build_edit(marker, value=5.3))
 
     relative.accept_invite(organizer.create_invite(linked_member), {"id": marker["memberId"]})

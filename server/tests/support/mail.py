@@ -8,6 +8,8 @@ from labkin.worker import run_worker
 from tests.support.accounts import SignedInAccount
 from tests.support.waiting import wait_until
 
+EMAIL = "alex@example.com"
+
 
 @contextmanager
 def run_mail_delivery(client, settings, mailbox):

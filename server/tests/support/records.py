@@ -1,17 +1,20 @@
 """Builds the changes that a phone uploads."""
 
 from datetime import date, timedelta
+from typing import Any
 from uuid import UUID, uuid4, uuid5
 
 BIRTH_DATE = "1958-03-14"
 CREATED_AT = 1_000
 
+JsonObject = dict[str, Any]
 
-def derive_id(member_id, name):
+
+def derive_id(member_id: str, name: str) -> str:
     return str(uuid5(UUID(member_id), name))
 
 
-def build_change(record_type, payload):
+def build_change(record_type: str, payload: JsonObject) -> JsonObject:
     return {
         "type": record_type,
         "id": payload["id"],
@@ -24,7 +27,7 @@ def build_change(record_type, payload):
     }
 
 
-def build_member(**fields):
+def build_member(**fields: object) -> JsonObject:
     payload = {
         "id": str(uuid4()),
         "name": "Dad",
@@ -45,7 +48,7 @@ def build_member(**fields):
     return build_change("member", payload | fields)
 
 
-def build_log(member, day_index=0, **fields):
+def build_log(member: JsonObject, day_index: int = 0, **fields: object) -> JsonObject:
     log_date = str(date(2000, 1, 1) + timedelta(days=day_index))
     payload = {
         "id": derive_id(member["id"], log_date),
@@ -59,7 +62,7 @@ def build_log(member, day_index=0, **fields):
     return build_change("dailyLog", payload | fields)
 
 
-def build_report(member, **fields):
+def build_report(member: JsonObject, **fields: object) -> JsonObject:
     payload = {
         "id": str(uuid4()),
         "memberId": member["id"],
@@ -72,7 +75,7 @@ def build_report(member, **fields):
     return build_change("report", payload | fields)
 
 
-def build_marker(report, **fields):
+def build_marker(report: JsonObject, **fields: object) -> JsonObject:
     payload = {
         "id": str(uuid4()),
         "memberId": report["memberId"],
@@ -86,13 +89,16 @@ def build_marker(report, **fields):
         "unit": "mmol/L",
         "refLow": 3.9,
         "refHigh": 6.1,
+        "rangeSex": None,
+        "otherSexRefLow": None,
+        "otherSexRefHigh": None,
         "expectedText": None,
         "sortIndex": 0,
     }
     return build_change("marker", payload | fields)
 
 
-def build_chat_message(member, **fields):
+def build_chat_message(member: JsonObject, **fields: object) -> JsonObject:
     payload = {
         "id": str(uuid4()),
         "memberId": member["id"],
@@ -105,12 +111,14 @@ def build_chat_message(member, **fields):
     return build_change("chatMessage", payload | fields)
 
 
-def build_edit(record, updated_at=None, **fields):
+def build_edit(record: JsonObject, updated_at: int | None = None, **fields: object) -> JsonObject:
     updated_at = record["updatedAt"] + 1 if updated_at is None else updated_at
     return record | {"updatedAt": updated_at, "payload": record["payload"] | fields}
 
 
-def build_tombstone(record, updated_at=None, moved_to=None):
+def build_tombstone(
+    record: JsonObject, updated_at: int | None = None, moved_to: JsonObject | None = None
+) -> JsonObject:
     updated_at = record["updatedAt"] + 1 if updated_at is None else updated_at
     destination_id = moved_to["id"] if moved_to else None
     return record | {

@@ -37,7 +37,7 @@ def test_upload_also_returns_another_phones_earlier_change(organizer, member):
 def test_pages_deliver_each_record_of_several_members_once(organizer):
     members = [build_member() for _ in range(3)]
     changes = members + [build_log(member, day_index) for member in members for day_index in range(700)]
-    organizer.upload_all(changes)
+    organizer.upload_changes(changes)
     phone = organizer.create_second_phone()
 
     replies = [phone.sync() for _ in range(3)]
@@ -61,21 +61,21 @@ def test_page_ends_at_the_payload_byte_limit(organizer, member):
 
 def test_report_edited_between_two_pages_arrives_again(organizer, member):
     report = build_report(member)
-    organizer.upload_all([report, *(build_marker(report) for _ in range(MAX_PAGE_RECORD_COUNT))])
+    organizer.upload_changes([report, *(build_marker(report) for _ in range(MAX_PAGE_RECORD_COUNT))])
     phone = organizer.create_second_phone()
     phone.sync()
 
     organizer.sync(build_edit(report, reportDate="2026-01-01"))
     phone.sync()
 
-    assert phone.records == organizer.download_all()
+    assert phone.records == organizer.download_records()
 
 
 def test_deleted_members_are_delivered_last(organizer):
     members = [build_member() for _ in range(10)]
     organizer.sync(*map(build_tombstone, members[:5]), *members[5:])
 
-    records = organizer.download_all().values()
+    records = organizer.download_records().values()
 
     assert [record["payload"] is None for record in records] == [False] * 5 + [True] * 5
 
@@ -106,5 +106,8 @@ def test_cursors_skip_no_record_while_two_accounts_write_concurrently(organizer,
     assert [len(phone.records) for phone in phones] == [61] * len(phones)
 
 
-def test_statement_count_does_not_grow_with_the_record_count(organizer):
-    assert count_sync_statements(organizer, record_count=500) == count_sync_statements(organizer, record_count=5)
+def test_statement_count_does_not_grow_with_the_record_count(app, organizer):
+    large_batch_count = count_sync_statements(app, organizer, record_count=500)
+    small_batch_count = count_sync_statements(app, organizer, record_count=5)
+
+    assert large_batch_count == small_batch_count > 0

@@ -1,7 +1,8 @@
-import time
+from datetime import UTC, datetime
 
 import pytest
 
+from labkin.clock import get_now
 from tests.support.records import (
     build_chat_message,
     build_edit,
@@ -21,7 +22,7 @@ def test_second_phone_receives_every_payload_unchanged(organizer):
 
     organizer.sync(*changes)
 
-    received = organizer.download_all()
+    received = organizer.download_records()
     assert [received[change["id"]]["payload"] for change in changes] == [change["payload"] for change in changes]
 
 
@@ -83,12 +84,10 @@ def test_children_may_precede_their_parents_in_a_batch(organizer):
     assert [result["record"]["type"] for result in reply["results"]] == ["marker", "report", "member"]
 
 
-def test_reply_carries_the_server_time_in_milliseconds(organizer):
-    earliest_time = time.time_ns() // 1_000_000
+def test_reply_carries_the_server_time_in_milliseconds(app, organizer):
+    app.dependency_overrides[get_now] = lambda: datetime(2020, 1, 1, 0, 0, 0, 250_000, UTC)
 
-    server_time = organizer.sync()["serverTime"]
-
-    assert earliest_time <= server_time <= time.time_ns() // 1_000_000
+    assert organizer.sync()["serverTime"] == 1_577_836_800_250
 
 
 def test_reply_carries_the_configured_sync_epoch(organizer, settings):

@@ -23,16 +23,16 @@ def open_socket(phone):
         yield socket
 
 
-def receive_closure(socket):
-    with pytest.raises(WebSocketDisconnect) as closure:
+def receive_close_status(socket):
+    with pytest.raises(WebSocketDisconnect) as raised:
         socket.receive_json()
-    return closure.value.code, closure.value.reason
+    return raised.value.code, raised.value.reason
 
 
 def assert_no_notification_is_pending(socket, phone):
-    """Notifications arrive in order, so none is pending if the next event is the closure that this provokes."""
+    """Notifications arrive in order, so none is pending if the next event is the close frame of account deletion."""
     phone.delete_account()
-    assert receive_closure(socket) == (4401, "account_deleted")
+    assert receive_close_status(socket) == (4401, "account_deleted")
 
 
 @pytest.fixture(autouse=True)
@@ -111,7 +111,7 @@ def test_socket_closes_without_a_valid_token(client, message):
     with client.websocket_connect("/sync/live") as socket:
         socket.send_text(message)
 
-        assert receive_closure(socket) == (4401, "invalid_token")
+        assert receive_close_status(socket) == (4401, "invalid_token")
 
 
 def test_socket_closes_when_its_token_expires(client, account, settings):
@@ -120,9 +120,9 @@ def test_socket_closes_when_its_token_expires(client, account, settings):
 
     with client.websocket_connect("/sync/live") as socket:
         socket.send_json({"accessToken": encode_token(claims, settings.jwt_secret)})
-        closure = next(message for message in iter(socket.receive, None) if message["type"] == "websocket.close")
+        close_message = next(message for message in iter(socket.receive, None) if message["type"] == "websocket.close")
 
-    assert (closure["code"], closure["reason"]) == (4401, "invalid_token")
+    assert (close_message["code"], close_message["reason"]) == (4401, "invalid_token")
 
 
 def test_signed_out_phone_receives_no_notification(client, organizer, second_phone, member):
@@ -131,4 +131,4 @@ def test_signed_out_phone_receives_no_notification(client, organizer, second_pho
 
         organizer.sync(build_log(member))
 
-        assert receive_closure(socket) == (4401, "invalid_token")
+        assert receive_close_status(socket) == (4401, "invalid_token")

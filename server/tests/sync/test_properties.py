@@ -19,15 +19,15 @@ REPORTS = [build_report(MEMBERS[index % 2], id=create_id(10 + index)) for index 
 MARKERS = [build_marker(REPORTS[index % 3], id=create_id(20 + index)) for index in range(5)]
 LOGS = [build_log(MEMBERS[index % 2], index) for index in range(4)]
 
-changes = st.builds(
+change_strategy = st.builds(
     lambda build_change, record, updated_at: build_change(record, updated_at),
     st.sampled_from([build_edit, build_edit, build_tombstone]),
     st.sampled_from(MARKERS + LOGS + REPORTS + MEMBERS),
     st.integers(999, 1004),
 )
-batches = st.lists(st.lists(changes, min_size=1, max_size=8), min_size=1, max_size=4)
+batches_strategy = st.lists(st.lists(change_strategy, min_size=1, max_size=8), min_size=1, max_size=4)
 # Each example resets the tables itself.
-quick_run = hypothesis_settings(max_examples=40, suppress_health_check=list(HealthCheck))
+property_settings = hypothesis_settings(max_examples=40, suppress_health_check=list(HealthCheck))
 
 
 def reset_family(database, phone):
@@ -53,8 +53,8 @@ def compute_expected_timestamps(all_changes):
     }
 
 
-@quick_run
-@given(batches)
+@property_settings
+@given(batches_strategy)
 def test_surviving_records_are_the_latest_writes_under_undeleted_parents(database, organizer, batches):
     reset_family(database, organizer)
 
@@ -62,14 +62,14 @@ def test_surviving_records_are_the_latest_writes_under_undeleted_parents(databas
 
     assert [result["error"] for result in results if result["error"]] == []
     timestamps = {
-        record["id"]: record["updatedAt"] for record in organizer.download_all().values() if record["payload"]
+        record["id"]: record["updatedAt"] for record in organizer.download_records().values() if record["payload"]
     }
     all_changes = MEMBERS + REPORTS + [change for batch in batches for change in batch]
     assert timestamps == compute_expected_timestamps(all_changes)
 
 
-@quick_run
-@given(batches)
+@property_settings
+@given(batches_strategy)
 def test_any_batch_can_be_repeated_without_effect(database, organizer, batches):
     reset_family(database, organizer)
     for batch in batches:

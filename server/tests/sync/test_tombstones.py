@@ -69,7 +69,7 @@ def test_children_in_the_batch_of_their_parents_tombstone_are_not_stored(organiz
 
     organizer.sync(report, build_marker(report), build_tombstone(report))
 
-    assert organizer.download_all().keys() == {member["id"], report["id"]}
+    assert organizer.download_records().keys() == {member["id"], report["id"]}
 
 
 def test_marker_tombstone_is_accepted_in_the_batch_of_its_reports_tombstone(organizer, member):
@@ -88,7 +88,7 @@ def test_tombstone_of_an_unknown_member_blocks_its_later_upload(organizer):
 
     organizer.create_second_phone().sync(build_edit(member, 9000), build_log(member))
 
-    assert [record["payload"] for record in organizer.download_all().values()] == [None]
+    assert [record["payload"] for record in organizer.download_records().values()] == [None]
 
 
 def test_tombstone_of_an_unknown_report_blocks_its_later_upload(organizer, member):
@@ -124,4 +124,4 @@ def test_moved_reports_tombstone_names_its_destination(organizer, member):
 
     organizer.sync(build_tombstone(report, moved_to=destination))
 
-    assert organizer.download_all()[report["id"]]["movedToMemberId"] == destination["id"]
+    assert organizer.download_records()[report["id"]]["movedToMemberId"] == destination["id"]

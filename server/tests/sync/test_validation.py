@@ -4,6 +4,7 @@ from uuid import uuid4
 import pytest
 
 from labkin.sync.upload import MAX_MEMBER_COUNT
+from tests.support.clients import JSON_HEADERS
 from tests.support.records import (
     build_chat_message,
     build_edit,
@@ -11,7 +12,6 @@ from tests.support.records import (
     build_marker,
     build_member,
     build_report,
-    build_tombstone,
 )
 from tests.support.responses import get_error
 
@@ -92,77 +92,19 @@ def test_value_without_a_portable_json_form_is_rejected_alone(client, account, m
     report = build_report(member)
     body = json.dumps({"changes": [report, build_marker(report, **fields)], "cursors": {}})
 
-    response = client.post("/sync", content=body, headers=account.headers | {"Content-Type": "application/json"})
+    response = client.post("/sync", content=body, headers=account.headers | JSON_HEADERS)
 
     assert [result["error"] is None for result in response.json()["results"]] == [True, False]
 
 
-def test_child_of_an_unknown_member_is_accepted_once_the_member_arrives(organizer):
-    member = build_member()
-    log = build_log(member)
-    assert organizer.upload_change(log)["error"]["code"] == "parent_missing"
-
-    organizer.sync(member)
-
-    assert organizer.upload_change(log)["error"] is None
-
-
-def test_marker_cannot_belong_to_another_members_report(organizer, member):
-    other_member = build_member()
-    report = build_report(other_member)
-    organizer.sync(other_member, report)
-
-    result = organizer.upload_change(build_marker(report, memberId=member["id"]))
-
-    assert result["error"]["code"] == "parent_missing"
-
-
-def test_record_cannot_change_its_member(organizer, member):
-    other_member, report = build_member(), build_report(member)
-    organizer.sync(other_member, report)
-
-    result = organizer.upload_change(build_edit(build_report(other_member, id=report["id"])))
-
-    assert result["error"]["code"] == "id_conflict"
-
-
-def test_marker_cannot_change_its_report(organizer, member):
-    report, other_report = build_report(member), build_report(member)
-    marker = build_marker(report)
-    organizer.sync(report, other_report, marker)
-
-    result = organizer.upload_change(build_edit(marker, reportId=other_report["id"]))
-
-    assert result["error"]["code"] == "id_conflict"
-
-
-def test_record_cannot_change_its_type(organizer, member):
-    report = build_report(member)
-    organizer.sync(report)
-
-    result = organizer.upload_change(build_tombstone(report) | {"type": "marker"})
-
-    assert result["error"]["code"] == "id_conflict"
-
-
-def test_member_cannot_take_the_id_of_another_record(organizer, member):
-    report = build_report(member)
-    organizer.sync(report)
-
-    reply = organizer.sync(build_member(id=report["id"]))
-
-    assert reply["results"][0]["error"]["code"] == "id_conflict"
-    assert reply["cursors"].keys() == {member["id"]}
-
-
 def test_member_past_the_account_limit_is_rejected(organizer):
-    organizer.upload_all([build_member() for _ in range(MAX_MEMBER_COUNT)])
+    organizer.upload_changes([build_member() for _ in range(MAX_MEMBER_COUNT)])
 
     assert organizer.upload_change(build_member())["error"]["code"] == "too_many_members"
 
 
 def test_more_than_500_changes_are_refused_with_the_limit(organizer):
-    response = organizer.send("POST", "/sync", {"changes": [{}] * 501, "cursors": {}})
+    response = organizer.send_request("POST", "/sync", {"changes": [{}] * 501, "cursors": {}})
 
     assert response.json() == {"code": "invalid_request", "message": "body.changes: too_long max_length=500"}
 
@@ -170,6 +112,6 @@ def test_more_than_500_changes_are_refused_with_the_limit(organizer):
 def test_body_over_2_mebibytes_is_refused(organizer):
     changes = [build_chat_message({"id": str(uuid4())}, text="x" * 8000) for _ in range(300)]
 
-    response = organizer.send("POST", "/sync", {"changes": changes, "cursors": {}})
+    response = organizer.send_request("POST", "/sync", {"changes": changes, "cursors": {}})
 
     assert get_error(response) == (413, "request_too_large")
