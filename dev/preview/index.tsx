@@ -7,6 +7,9 @@ import { App } from '@/App';
 
 import { openPreviewDatabase } from './previewDatabase';
 import { createPreviewServices } from './previewServices';
+import { emulateFontScale } from './standIns/fontScale';
+
+emulateFontScale();
 
 void createPreviewServices(openPreviewDatabase).then((services) => {
   registerRootComponent(function PreviewApp(): ReactNode {

@@ -18,6 +18,19 @@ function consumeSeed(): MemberSeed[] | null {
 
 const seed = consumeSeed();
 
+/** Makes the queries of screens, the only reads that pass `tableNames`, hang or fail as `preview.queryFault` says. */
+function addQueryFaults(database: Database): Database {
+  return {
+    ...database,
+    read(query, tableNames) {
+      const fault = tableNames && localStorage.getItem('preview.queryFault');
+      if (fault === 'pending') return new Promise(() => undefined);
+      if (fault === 'error') return Promise.reject(new Error('preview.queryFault is "error"'));
+      return database.read(query, tableNames);
+    },
+  };
+}
+
 export async function openPreviewDatabase(): Promise<Database> {
   if (localStorage.getItem('preview.databaseFailure')) throw new Error('preview.databaseFailure is set');
   const database = await openExpoDatabase();
@@ -27,5 +40,5 @@ export async function openPreviewDatabase(): Promise<Database> {
     await database.write((transaction) => updateSyncState(transaction, INITIAL_SYNC_STATE));
     updatePreferences({ hasAcceptedDisclaimer: true });
   }
-  return database;
+  return addQueryFaults(database);
 }

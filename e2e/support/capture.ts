@@ -14,6 +14,8 @@ const SIZE_VARIANTS = [
 
 const VARIANTS = process.env.ALL_SIZES ? [...DEFAULT_VARIANTS, ...SIZE_VARIANTS] : DEFAULT_VARIANTS;
 
+type Variant = (typeof VARIANTS)[number];
+
 // The rules that also apply to a phone: every control has a name, and text has enough contrast.
 const ACCESSIBILITY_RULES = [
   'aria-command-name',
@@ -43,6 +45,18 @@ function scaleText(fontScale: number) {
     });
 }
 
+/** Resizes the window, and reports `fontScale` to the layouts that depend on it. */
+async function applyVariant(page: Page, { colorScheme, width, height, fontScale }: Variant, fixedHeight?: number) {
+  await page.emulateMedia({ colorScheme });
+  await page.setViewportSize({ width, height: fixedHeight ?? height });
+  await page.evaluate((scale) => {
+    localStorage.setItem('preview.fontScale', String(scale));
+    visualViewport?.dispatchEvent(new Event('resize'));
+    // `scaleText` must also find the elements that the new layout mounts.
+    return new Promise(requestAnimationFrame);
+  }, fontScale);
+}
+
 /** Returns the first screenshot that equals the one before it, so that no animation is caught midway. */
 async function takeStableScreenshot(page: Page, path: string) {
   let previous = await page.screenshot({ animations: 'disabled' });
@@ -60,8 +74,7 @@ async function takeStableScreenshot(page: Page, path: string) {
  */
 export async function captureScreen(page: Page, name: string, { height }: { height?: number } = {}) {
   for (const variant of VARIANTS) {
-    await page.emulateMedia({ colorScheme: variant.colorScheme });
-    await page.setViewportSize({ width: variant.width, height: height ?? variant.height });
+    await applyVariant(page, variant, height);
     const animations = variant.fontScale > 1 ? await page.evaluateHandle(scaleText, variant.fontScale) : null;
     await takeStableScreenshot(page, `screenshots/${name}.${variant.name}.png`);
     await animations?.evaluate((list) => list.forEach((animation) => animation.cancel()));
@@ -70,8 +83,7 @@ export async function captureScreen(page: Page, name: string, { height }: { heig
     const findings = violations.flatMap(({ nodes }) => nodes.map((node) => `${node.failureSummary} ${node.html}`));
     expect.soft(findings, `accessibility of ${name}.${variant.name}`).toEqual([]);
   }
-  await page.emulateMedia({ colorScheme: 'light' });
-  await page.setViewportSize({ width: DEFAULT_VARIANTS[0].width, height: DEFAULT_VARIANTS[0].height });
+  await applyVariant(page, DEFAULT_VARIANTS[0]);
 }
 
 /** Like `captureScreen`, but first waits for `text` to appear. */
