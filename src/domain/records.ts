@@ -67,6 +67,10 @@ export const markerSchema = z.object({
   unit: z.string().max(40),
   refLow: z.number().nullable(),
   refHigh: z.number().nullable(),
+  /** Set when the report prints a range per sex. The other range applies after a move to a member of that sex. */
+  rangeSex: memberSchema.shape.sex.nullable(),
+  otherSexRefLow: z.number().nullable(),
+  otherSexRefHigh: z.number().nullable(),
   /** The printed expected result of a text row, such as "Negative". */
   expectedText: z.string().max(120).nullable(),
   sortIndex: z.int().nonnegative(),
@@ -80,6 +84,9 @@ export const BLANK_MEASUREMENT = {
   textValue: null,
   refLow: null,
   refHigh: null,
+  rangeSex: null,
+  otherSexRefLow: null,
+  otherSexRefHigh: null,
   expectedText: null,
 };
 

@@ -1,5 +1,5 @@
 import type { Specimen } from '@/domain/catalog/specimen';
-import type { ReferenceRange } from '@/domain/lab/grade';
+import type { RangesBySex } from '@/domain/lab/rangesBySex';
 import { parseNumber } from '@/domain/numberParsing';
 import { markerSchema, type Marker, type Sex } from '@/domain/records';
 import { formatForInput } from '@/format/numbers';
@@ -41,7 +41,7 @@ export interface RowExtraction {
   specimen: Specimen | null;
   warnings: string[];
   suggestedValue: string | null;
-  rangesBySex: Record<Sex, ReferenceRange> | null;
+  rangesBySex: RangesBySex | null;
 }
 
 export interface ReviewRow {
@@ -92,7 +92,9 @@ export function formatFieldNumber(value: number | null, fractionDigitCount = 0):
   return parseNumber(text).status === 'valid' ? text : text.replace(',', '.');
 }
 
-export function convertToFields(marker: Omit<MarkerContent, 'code'>): RowFields {
+export function convertToFields(
+  marker: Omit<MarkerContent, 'code' | 'rangeSex' | 'otherSexRefLow' | 'otherSexRefHigh'>,
+): RowFields {
   const numberText = `${marker.comparator ?? ''}${formatFieldNumber(marker.value, marker.fractionDigitCount)}`;
   return {
     name: marker.name,
@@ -106,11 +108,15 @@ export function convertToFields(marker: Omit<MarkerContent, 'code'>): RowFields 
   };
 }
 
+export function isRangeEdited({ fields, initialFields }: ReviewRow): boolean {
+  return fields.low !== initialFields.low || fields.high !== initialFields.high;
+}
+
 /** Sets the range that the report prints for `sex`, unless the user has typed a range. */
 export function applyRangeForSex(row: ReviewRow, sex: Sex): ReviewRow {
-  const { fields, initialFields, extraction } = row;
+  const { initialFields, extraction } = row;
   const range = extraction?.rangesBySex?.[sex];
-  if (!range || fields.low !== initialFields.low || fields.high !== initialFields.high) return row;
+  if (!range || isRangeEdited(row)) return row;
   const bounds = { low: formatFieldNumber(range.low), high: formatFieldNumber(range.high) };
   return { ...updateFields(row, bounds), initialFields: { ...initialFields, ...bounds } };
 }

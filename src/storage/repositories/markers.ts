@@ -1,6 +1,7 @@
 import { and, asc, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 
 import { assessMarker, type AssessedMarker } from '@/domain/lab/assessment';
+import { selectRangeForSex } from '@/domain/lab/rangesBySex';
 import { removeRepeatedResults } from '@/domain/lab/repeatedResults';
 import type { Member, Report } from '@/domain/records';
 
@@ -32,7 +33,10 @@ async function selectMarkerRows(
     .where(condition)
     .orderBy(desc(recencyKey), asc(markers.sortIndex))
     .limit(limit);
-  return rows.map((row) => ({ ...row, assessment: assessMarker(row, member, row.reportDate) }));
+  return rows.map((row) => {
+    const marker = selectRangeForSex(row, member.sex);
+    return { ...marker, assessment: assessMarker(marker, member, marker.reportDate) };
+  });
 }
 
 /** Like `selectMarkerRows`, but a result that its report prints twice is returned once. */

@@ -1,4 +1,4 @@
-import { updateFields, type ReviewRow } from '@/domain/review/row';
+import { applyRangeForSex, updateFields, type ReviewRow } from '@/domain/review/row';
 import { buildSavedRows } from '@/domain/review/savedRows';
 import { createTestDatabase, OWNER } from '@test/database';
 import { buildTypedRow } from '@test/review';
@@ -6,6 +6,7 @@ import { buildTypedRow } from '@test/review';
 import { DRAFT_KEY } from '@test/scanContext';
 import { deleteRecords, updateRecord } from '../records/changes';
 import { selectRows } from '../records/rows';
+import { listEditableMarkers } from './markers';
 import { saveNewReport, saveReportEdits } from './reportConfirmation';
 import { getReport } from './reports';
 
@@ -122,5 +123,42 @@ describe('while another phone edits the same report', () => {
     await database.write((transaction) => updateRecord(transaction, 'marker', hdl.id, { value: 1.6 }));
     const rows = buildSavedRows(await listMarkers(), [updateFields(glucose, { value: '5.2' }), hdl]);
     expect(rows.map(({ fields }) => fields.value)).toEqual(['5.2', '1.6']);
+  });
+});
+
+describe('a result with a printed range for each sex', () => {
+  const rangesBySex = { f: { low: 2.4, high: 5.7 }, m: { low: 3.4, high: 7 } };
+
+  async function saveForFemaleMember(typedFields = {}) {
+    const database = await createTestDatabase([{ ...OWNER, id: DRAFT_KEY.memberId }]);
+    const extractedRow = {
+      ...buildTypedRow({ name: 'Uric acid', value: '6.5', unit: 'mg/dL' }),
+      extraction: { rangesBySex, warnings: [] },
+    };
+    const row = updateFields(applyRangeForSex(extractedRow, 'f'), typedFields);
+    await database.write((transaction) => saveNewReport(transaction, DRAFT_KEY, '2026-04-03', [row]));
+    const readMarkers = (sex) =>
+      database.read((session) => listEditableMarkers(session, { ...OWNER, sex }, DRAFT_KEY.reportId));
+    return { database, readMarkers };
+  }
+
+  test.each([
+    ['f', 5.7, 'moderate'],
+    ['m', 7, 'normal'],
+  ])('uses the range of the member it is read for: sex=%s', async (sex, refHigh, grade) => {
+    const { readMarkers } = await saveForFemaleMember();
+    expect(await readMarkers(sex)).toMatchObject([{ refHigh, assessment: { grade } }]);
+  });
+
+  test('keeps a range that the user typed for either sex', async () => {
+    const { readMarkers } = await saveForFemaleMember({ high: '6' });
+    expect(await readMarkers('m')).toMatchObject([{ refHigh: 6 }]);
+  });
+
+  test('keeps both ranges when its value is edited', async () => {
+    const { database, readMarkers } = await saveForFemaleMember();
+    const rows = buildSavedRows(await readMarkers('m'), []).map((row) => updateFields(row, { value: '5' }));
+    await database.write((transaction) => saveReportEdits(transaction, DRAFT_KEY, null, rows));
+    expect(await readMarkers('f')).toMatchObject([{ value: 5, refHigh: 5.7 }]);
   });
 });

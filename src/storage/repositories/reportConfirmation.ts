@@ -1,7 +1,8 @@
 import { eq } from 'drizzle-orm';
 
+import { attachRangesBySex, getRangesBySex } from '@/domain/lab/rangesBySex';
 import type { LocalDate, Marker, Report } from '@/domain/records';
-import type { MarkerContent, ReviewRow } from '@/domain/review/row';
+import { isRangeEdited, type MarkerContent, type ReviewRow } from '@/domain/review/row';
 import { isRowChanged, listIncludedRows } from '@/domain/review/rowStatus';
 import { parseRow } from '@/domain/review/rowParsing';
 import { selectChangedContent } from '@/domain/review/savedRows';
@@ -15,12 +16,17 @@ import { finalizePages } from './reportPages';
 import { createReport, getReport } from './reports';
 
 /** A saved row keeps its marker's id. Only a blood pressure pair has a second marker. */
-function convertToMarkers(transaction: Transaction, row: ReviewRow): { id: string; content: MarkerContent }[] {
+function convertToMarkers(
+  transaction: Transaction,
+  row: ReviewRow,
+  savedMarker?: Marker,
+): { id: string; content: MarkerContent }[] {
   const { markers: contents, errors } = parseRow(row);
   if (contents.length === 0) throw new Error(`row id=${row.id} has invalid fields=${Object.keys(errors).join()}`);
+  const ranges = savedMarker ? getRangesBySex(savedMarker) : row.extraction?.rangesBySex;
   return contents.map((content, index) => ({
     id: row.isSaved && index === 0 ? row.id : transaction.createId(),
-    content,
+    content: ranges && !isRangeEdited(row) ? attachRangesBySex(content, ranges) : content,
   }));
 }
 
@@ -43,14 +49,14 @@ export async function saveNewReport(
 async function saveChangedMarkers(transaction: Transaction, key: DraftKey, rows: ReviewRow[]): Promise<void> {
   const savedMarkers = await selectRows(transaction, 'marker', eq(markers.reportId, key.reportId));
   let lastSortIndex = Math.max(-1, ...savedMarkers.map(({ sortIndex }) => sortIndex));
-  const changedMarkers = rows.flatMap((row) =>
-    convertToMarkers(transaction, row).map(({ id, content }): Marker => {
-      const savedMarker = savedMarkers.find((marker) => marker.id === id);
-      if (savedMarker) return { ...savedMarker, ...selectChangedContent(row, content) };
+  const changedMarkers = rows.flatMap((row) => {
+    const savedMarker = savedMarkers.find(({ id }) => id === row.id);
+    return convertToMarkers(transaction, row, savedMarker).map(({ id, content }): Marker => {
+      if (savedMarker?.id === id) return { ...savedMarker, ...selectChangedContent(row, content) };
       lastSortIndex += 1;
       return { ...content, id, memberId: key.memberId, reportId: key.reportId, sortIndex: lastSortIndex };
-    }),
-  );
+    });
+  });
   await saveRecords(transaction, 'marker', changedMarkers);
 }
 
