@@ -61,3 +61,7 @@ def test_takes_latest_date_of_cumulative_report():
         Collected     14/01/2025   20/06/2026   Units    Range
         Creatinine    71           84           umol/L   60-110
     """) == ["2026-06-20"]
+
+
+def test_skips_date_of_another_calendar():
+    assert read_dates("Date: 2082/11/20 BS (2026/03/04 AD)") == ["2026-03-04"]

@@ -81,3 +81,11 @@ def test_keeps_leading_flag_words_in_the_name_of_the_right_table():
     """)[-1]
         == "Very Low Density LDL | 22 | mg/dL | 5..40"
     )
+
+
+def test_keeps_full_width_header_below_results_side_by_side():
+    assert read_text("""
+        Sodium     140 mEq/L         Chloride   101 mEq/L
+        Test       Result            Previous   Unit    Range
+        Urea       31                28         mg/dL   15-45
+    """) == ["Sodium | 140 | mEq/L", "Urea | 31 | mg/dL | 15..45", "Chloride | 101 | mEq/L"]

@@ -25,3 +25,10 @@ def test_prefers_range_column_to_numbers_in_a_comment():
         Test       Result   Range      Unit     Comments
         Albumin    4.1      3.5-5.2    g/dL     Wards 12 - 14
     """) == ["Albumin | 4.1 | g/dL | 3.5..5.2"]
+
+
+def test_takes_no_range_from_a_note_above_the_row():
+    assert read_text("""
+        Action suggested:          >8.0
+        Urea/Creatinine   24.1     Ratio
+    """) == ["Urea/Creatinine | 24.1 | Ratio"]

@@ -17,8 +17,10 @@ from labkin.extraction.parsing.tokens import (
 from labkin.extraction.parsing.vocabulary.columns import ColumnRole
 from labkin.extraction.parsing.vocabulary.labels import RANGE_CAPTION
 
+# Between the centres of two lines, in text heights.
 MAX_RANGE_LINE_DISTANCE = 2.4
-"""Between the centres of two lines, in text heights."""
+MAX_CENTERED_LINE_DISTANCE = 1.15
+
 ROW_GAP_RATIO = 1.2
 """The gap between two rows is at least this many times the gap between the lines of one cell."""
 _UNRELATED_ROLES = (ColumnRole.PREVIOUS, ColumnRole.OTHER)
@@ -37,8 +39,7 @@ def attach_range_lines(upper: Row | None, between: list[Entry], lower: Row | Non
         measure_distance(first, second) if first and second else float("inf") for first, second in pairwise(positions)
     ]
     breaks = [index for index, gap in enumerate(gaps) if gap > MAX_RANGE_LINE_DISTANCE]
-    ends_with_labeled_range = filter_kinds(parts[-1], *RANGE_KINDS) and filter_kinds(parts[-1], Kind.WORD)
-    if lower and ends_with_labeled_range and _has_unlabeled_range(lower):
+    if lower and not _accepts_line_above(lower, parts[-1], gaps[-1]):
         lower = None
     if not breaks:
         has_wider_gap = lower is not None and max(gaps) > ROW_GAP_RATIO * gaps[-1]
@@ -47,6 +48,14 @@ def attach_range_lines(upper: Row | None, between: list[Entry], lower: Row | Non
         upper.range_lines += parts[: breaks[0]]
     if lower:
         lower.range_lines += parts[breaks[-1] :]
+
+
+def _accepts_line_above(row: Row, part: Line, distance: float) -> bool:
+    """A row without a range of its own continues upwards only if it is centred between the lines of its cell."""
+    if not filter_kinds(row.details, *RANGE_KINDS) and not _has_labeled_range(row):
+        return distance <= MAX_CENTERED_LINE_DISTANCE
+    is_labeled_range = filter_kinds(part, *RANGE_KINDS) and filter_kinds(part, Kind.WORD)
+    return not (is_labeled_range and _has_unlabeled_range(row))
 
 
 def _count_upper_lines(upper: Row | None, parts: list[Line], lower: Row | None) -> int:

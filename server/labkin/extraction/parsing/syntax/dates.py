@@ -96,6 +96,9 @@ def _is_latest_title(token: Token, line: Line) -> bool:
 def _build_date(year: int, month: int, day: int) -> date | None:
     if year < 100:
         year += 2000 if year < CENTURY_PIVOT else 1900
+    if year >= 2000 + CENTURY_PIVOT:
+        # Another calendar, such as Nepal's, whose years run 57 ahead.
+        return None
     try:
         return date(year, month, day)
     except ValueError:

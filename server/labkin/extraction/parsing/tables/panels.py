@@ -4,6 +4,7 @@ from bisect import bisect_left
 from itertools import takewhile
 from statistics import median_low
 
+from labkin.extraction.parsing.tables.headers import read_header
 from labkin.extraction.parsing.tables.panel_starts import find_panel_start, skip_trailing_cells
 from labkin.extraction.parsing.text import consists_of
 from labkin.extraction.parsing.tokens import (
@@ -15,6 +16,7 @@ from labkin.extraction.parsing.tokens import (
     split_cells,
     start_cell,
 )
+from labkin.extraction.parsing.vocabulary.columns import ColumnRole
 from labkin.extraction.parsing.vocabulary.labels import RANGE_CAPTION, RANGE_LABEL
 
 MAX_PANEL_COUNT = 8
@@ -63,8 +65,17 @@ def _list_split_indexes(lines: list[Line], starts: dict[int, int]) -> list[int]:
 def _choose_split(line: Line, edge_x: float, start: int | None) -> int:
     """A name exactly at `edge_x` overrides `start`, which can be inside a name such as "Very Low Density"."""
     index = _find_name_at(line, edge_x)
+    if start is None:
+        return len(line) if 0 < index < len(line) and _is_single_header(line) else index
     is_at_edge = 0 < index < len(line) and abs(line[index].box.left - edge_x) < line[index].box.height
-    return index if start is None or (is_at_edge and index < start) else start
+    return index if is_at_edge and index < start else start
+
+
+def _is_single_header(line: Line) -> bool:
+    """The header of one full-width table repeats no title."""
+    titles = [join_folded(cell) for cell in split_cells(line)]
+    roles = [column.role for column in read_header(line, []) or []]
+    return roles.count(ColumnRole.NAME) == 1 and len(set(titles)) == len(titles)
 
 
 def _split_lines(lines: list[Line], split_indexes: list[int]) -> tuple[list[Line], list[Line]]:

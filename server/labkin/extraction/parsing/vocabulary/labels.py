@@ -85,7 +85,7 @@ METADATA = compile_phrases("""
     number, barcode, accession, account, invoice, bill, receipt, order, ordered, visit, ward, bed, room, dr, doctor,
     physician, consultant, pathologist, technician, referred, ref by, hospital, clinic, laboratory, lab, collected,
     collection, received, reported, report, registered, printed, approved, verified, status, specimen, labs, previous,
-    anterior*, antérior*, vorwert*, sample, instrument*, linear range, measuring range, reportable range,
+    anterior*, antérior*, vorwert*, sample, instrument*, histórico, linear range, measuring range, reportable range,
     limit of detection, detection limit, analytical sensitivity, uncertainty, linearity, hours after, hours fasting,
     fasting hours, analyzer, equipment, version, edition, iso, seite, alter, geb, geschlecht, telefon*, auftrag*, nr,
     datum, nom, né, née, sexe, dossier, médecin, nome, età, sesso, pagina, data, nombre, paciente, edad, sexo, fecha,

@@ -20,7 +20,7 @@ _MEASURE = r"[mdunpf]?[li]|mm|kg|cm|[eft](?=/)"
 _VOLUME = r"(?:[mdunp]|mc|micro ?)?[li1](?:it(?:er|re))?|c(?:u|ub)?\.? ?mm|mm? ?\^?3|mmc|(?:д|м|мк)?л"
 _PER_QUANTITY = build_alternation("""
     min, minute, s, sec, h, hr, hrs, hour, hora, std, saat, jam, hod, day, d, die, kg, hpf, lpf, hp, lp, h p f, field,
-    campo, champ, wbc, wbcs, leu, ч, час, год, uur, godz, ora, heure, мин, сут, моль, 分, 小时
+    campo, champ, wbc, wbcs, leu, ч, час, dk, bsa, год, uur, godz, ora, heure, мин, сут, моль, 分, 小时
 """)
 _SURFACE = r"(?:1[.,]\ ?73 ?)?(?:[mм] ?[\^*]?2|sq\.? ?m)|1[.,]73?(?: ?m)?"
 _DENOMINATOR = rf"(?:{_SURFACE}|(?:(?:24|100|[1il] ?st|1) ?)?(?:{_VOLUME}|{_PER_QUANTITY}|{_AMOUNT}))"

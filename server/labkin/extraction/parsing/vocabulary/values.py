@@ -16,14 +16,14 @@ NEUTRAL_FLAGS = "abnormal, abn, borderline, critical, alert, panic, final, ok, i
 
 BELOW_PHRASE = compile_phrases("""
     up to, less than, less than or equal to, lower than, below, under, max, maximum, till, bis, bis zu, unter, kleiner,
-    kleiner als, alle, manje od, inférieur à, inférieure à, inférieur ou égal à, inf à, inf, jusqu'à, moins de, fino a,
-    inferiore a, minore di, hasta, menor a, menor de, menor que, menor o igual a, menor ou igual a, menos de,
+    kleiner als, под, alle, manje od, inférieur à, inférieure à, inférieur ou égal à, inf à, inf, jusqu'à, moins de,
+    fino a, inferiore a, minore di, hasta, menor a, menor de, menor que, menor o igual a, menor ou igual a, menos de,
     inferior a, inferior ou igual a, até, abaixo de, do, méně než, poniżej, tot, до, менее, меньше, ниже, не более, έως,
     小于, 低于
 """)
 ABOVE_PHRASE = compile_phrases("""
     more than, greater than, greater than or equal to, higher than, above, over, at least, minimum, über, größer,
-    größer als, yli, veće od, ab, supérieur à, supérieure à, supérieur ou égal à, sup à, sup, plus de, superiore a,
+    größer als, над, yli, veće od, ab, supérieur à, supérieure à, supérieur ou égal à, sup à, sup, plus de, superiore a,
     maggiore di, oltre, mayor a, mayor de, mayor que, mayor o igual a, más de, superior a, superior ou igual a,
     maior que, maior ou igual a, acima de, nad, více než, powyżej, более, больше, выше, не менее, 大于, 高于
 """)
