@@ -16,8 +16,6 @@ from labkin.extraction.words import PageWords
 
 logger = logging.getLogger(__name__)
 
-# Recognising 10 pages takes part of the app's 180 s timeout before the model starts.
-DEFAULT_TIMEOUT_SECONDS = 90.0
 MAX_CONCURRENT_PAGE_COUNT = 3
 
 
@@ -29,7 +27,7 @@ class ModelPage:
 
 
 async def refine_markers(
-    model: Model, pages: list[ModelPage], markers: list[ParsedMarker], timeout_seconds: float = DEFAULT_TIMEOUT_SECONDS
+    model: Model, pages: list[ModelPage], markers: list[ParsedMarker], timeout_seconds: float
 ) -> list[ParsedMarker]:
     """Merges the model's reading of `pages` into `markers`. A page whose model call fails keeps its markers."""
     deadline = asyncio.get_running_loop().time() + timeout_seconds

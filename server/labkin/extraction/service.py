@@ -1,5 +1,6 @@
-"""Reads uploaded files into a parsed report: text layers first, and OCR wherever they fall short."""
+"""Reads uploaded files into a parsed report: text layers first, and OCR where they are missing or unreliable."""
 
+import time
 from dataclasses import replace
 
 from fastapi import UploadFile
@@ -12,11 +13,12 @@ from labkin.extraction.limits import MAX_PAGE_COUNT, check_limit
 from labkin.extraction.pages import Page, add_recognized_words, add_upright_jpeg, open_pages
 from labkin.extraction.parsing.pipeline import parse_report
 from labkin.extraction.parsing.results import ParsedReport
-from labkin.extraction.pool import ExtractionPool
+from labkin.extraction.pool import REQUEST_TIMEOUT_SECONDS, ExtractionPool
 from labkin.extraction.response import build_response
 from labkin.extraction.schemas import ExtractionForm, ExtractionResponse
 
-MIN_CONFIRMED_WORD_SHARE = 0.3
+MIN_CONFIRMED_WORD_FRACTION = 0.3
+MAX_MODEL_TIMEOUT_SECONDS = 90.0
 
 
 class UnreadableUploadError(ApiError):
@@ -29,6 +31,7 @@ class UnreadableUploadError(ApiError):
 
 
 async def extract_upload(pool: ExtractionPool, form: ExtractionForm, model: Model | None) -> ExtractionResponse:
+    deadline = time.monotonic() + REQUEST_TIMEOUT_SECONDS
     try:
         async with pool.admit_request():
             pages = await _open_upload(pool, form.files)
@@ -39,7 +42,9 @@ async def extract_upload(pool: ExtractionPool, form: ExtractionForm, model: Mode
     except FileError as error:
         raise UnreadableUploadError(error) from error
     if model is not None:
-        report = await _refine_report(model, pages, report)
+        # The built-in result must reach the app before its timeout, even if recognition was slow.
+        timeout_seconds = min(deadline - time.monotonic(), MAX_MODEL_TIMEOUT_SECONDS)
+        report = await _refine_report(model, pages, report, timeout_seconds)
     return build_response(pages, report, include_previews=form.include_previews)
 
 
@@ -62,27 +67,27 @@ async def _read_report(pool: ExtractionPool, pages: list[Page]) -> ParsedReport:
         raise errors[0]
 
     report = await _parse_pages(pool, pages)
-    doubtful_pages = await _find_doubtful_text_layers(pool, pages, report)
-    for page in doubtful_pages:
+    unreliable_pages = await _find_unreliable_text_layers(pool, pages, report)
+    for page in unreliable_pages:
         if page.recognized_page is None and page.error is None:
             await add_recognized_words(pool, page)
-    return await _parse_pages(pool, pages) if doubtful_pages else report
+    return await _parse_pages(pool, pages) if unreliable_pages else report
 
 
-async def _refine_report(model: Model, pages: list[Page], report: ParsedReport) -> ParsedReport:
+async def _refine_report(model: Model, pages: list[Page], report: ParsedReport, timeout_seconds: float) -> ParsedReport:
     model_pages = [
         ModelPage(page_index, page.upright_jpeg, page.page_words)
         for page_index, page in enumerate(pages)
         if page.upright_jpeg is not None
     ]
-    return replace(report, markers=await refine_markers(model, model_pages, report.markers))
+    return replace(report, markers=await refine_markers(model, model_pages, report.markers, timeout_seconds))
 
 
 async def _parse_pages(pool: ExtractionPool, pages: list[Page]) -> ParsedReport:
     return await pool.run_task(parse_report, [page.page_words for page in pages])
 
 
-async def _find_doubtful_text_layers(pool: ExtractionPool, pages: list[Page], report: ParsedReport) -> list[Page]:
+async def _find_unreliable_text_layers(pool: ExtractionPool, pages: list[Page], report: ParsedReport) -> list[Page]:
     """Returns the pages whose text layer gave no result and may not be what the page shows."""
     text_pages = [page for page in pages if page.text_layer is not None]
     if text_pages and not report.markers:
@@ -103,4 +108,4 @@ def _is_text_layer_confirmed(page: Page) -> bool:
         return True
     layer_texts = {word.text for word in page.text_layer.page_words.words}
     recognized_texts = {word.text for word in page.recognized_page.page_words.words}
-    return len(layer_texts & recognized_texts) >= MIN_CONFIRMED_WORD_SHARE * len(recognized_texts)
+    return len(layer_texts & recognized_texts) >= MIN_CONFIRMED_WORD_FRACTION * len(recognized_texts)

@@ -40,3 +40,9 @@ def test_daily_cap_falls_back_to_built_in_result(settings, client, extract_repor
     client.post("/ai/coach", json=COACH_BODY)
 
     assert [marker["name"] for marker in extract_report(useModel="true")] == ["Potassium", "Sodium", "Chloride"]
+
+
+def test_request_deadline_falls_back_to_built_in_result(extract_report, monkeypatch):
+    monkeypatch.setattr("labkin.extraction.service.REQUEST_TIMEOUT_SECONDS", 0)
+
+    assert [marker["name"] for marker in extract_report(useModel="true")] == ["Potassium", "Sodium", "Chloride"]
