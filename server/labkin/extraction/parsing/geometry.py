@@ -1,6 +1,5 @@
 """Rectangles in page units."""
 
-from collections.abc import Iterable
 from typing import NamedTuple
 
 
@@ -23,7 +22,9 @@ class Box(NamedTuple):
         return (self.top + self.bottom) / 2
 
 
-def merge_boxes(boxes: Iterable[Box]) -> Box:
+def merge_boxes(boxes: list[Box]) -> Box:
+    if len(boxes) == 1:
+        return boxes[0]
     lefts, tops, rights, bottoms = zip(*boxes, strict=True)
     return Box(min(lefts), min(tops), max(rights), max(bottoms))
 
@@ -38,4 +39,6 @@ def slice_box(box: Box, start_fraction: float, end_fraction: float) -> Box:
 
 def measure_overlap(first: Box, second: Box) -> float:
     """Return the horizontal overlap. A negative result is the width of the gap between the boxes."""
-    return min(first.right, second.right) - max(first.left, second.left)
+    right = first.right if first.right < second.right else second.right
+    left = first.left if first.left > second.left else second.left
+    return right - left

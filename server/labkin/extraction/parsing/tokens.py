@@ -54,11 +54,11 @@ Line = list[Token]
 
 
 def join_text(tokens: Iterable[Token]) -> str:
-    return "".join(f" {token.text}" if token.separator else token.text for token in tokens).strip()
+    return "".join([f" {token.text}" if token.separator else token.text for token in tokens]).strip()
 
 
 def join_folded(tokens: Iterable[Token]) -> str:
-    return "".join(f" {token.folded}" if token.separator else token.folded for token in tokens).strip()
+    return "".join([f" {token.folded}" if token.separator else token.folded for token in tokens]).strip()
 
 
 def compute_box(tokens: list[Token]) -> Box:
@@ -73,8 +73,9 @@ def split_cells(tokens: Iterable[Token]) -> list[list[Token]]:
     cells: list[list[Token]] = []
     for token in tokens:
         if token.is_cell_start or not cells:
-            cells.append([])
-        cells[-1].append(token)
+            cells.append([token])
+        else:
+            cells[-1].append(token)
     return cells
 
 

@@ -56,6 +56,11 @@ def align_stack(matches_by_cell: list[list[Match]]) -> list[Placement]:
     ]
 
 
+def select_nearest_line(matches: list[Match]) -> Placement:
+    """A text layer has exact positions, so its cells need no joint alignment."""
+    return Placement(min(matches, key=lambda match: abs(match.offset)).line if matches else None, is_ambiguous=False)
+
+
 def _get_cost(path: _Path) -> float:
     return path.cost
 

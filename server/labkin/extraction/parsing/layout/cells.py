@@ -2,6 +2,7 @@
 
 from collections import defaultdict
 from dataclasses import dataclass
+from operator import attrgetter
 
 from labkin.extraction.parsing.geometry import Box, merge_boxes
 from labkin.extraction.parsing.layout.cleaning import Fragment
@@ -25,20 +26,24 @@ class Cell:
 def build_cells(fragments: list[Fragment], text_height: float) -> list[Cell]:
     runs: list[list[Fragment]] = []
     runs_by_band: dict[int, list[list[Fragment]]] = defaultdict(list)
-    for fragment in sorted(fragments, key=lambda fragment: fragment.box):
+    for fragment in sorted(fragments, key=attrgetter("box")):
         band = int(fragment.box.center_y // text_height)
         # Fragments arrive from left to right, so only the latest runs of the adjacent bands can be extended.
-        recent_runs = (run for offset in (-1, 0, 1) for run in runs_by_band[band + offset][-3:])
-        run = next((run for run in recent_runs if _is_adjacent(run[-1].box, fragment.box)), None)
-        if run is None:
+        band_runs = runs_by_band[band][-3:]
+        for run in runs_by_band[band - 1][-3:] + band_runs + runs_by_band[band + 1][-3:]:
+            if _is_adjacent(run[-1].box, fragment.box):
+                break
+        else:
             run = []
             runs.append(run)
         run.append(fragment)
-        runs_by_band[band] = [*(other for other in runs_by_band[band][-3:] if other is not run), run]
-    return [Cell(run, merge_boxes(fragment.box for fragment in run)) for run in runs]
+        runs_by_band[band] = [other for other in band_runs if other is not run] + [run]
+    return [Cell(run, merge_boxes([fragment.box for fragment in run])) for run in runs]
 
 
 def _is_adjacent(previous: Box, following: Box) -> bool:
+    if previous.bottom < following.top or following.bottom < previous.top:
+        return False
     height = max(previous.height, following.height)
     return (
         -MAX_WORD_OVERLAP * height <= following.left - previous.right <= MAX_WORD_GAP * height

@@ -29,6 +29,7 @@ _SYMBOL_VARIANTS = {
 _CANONICAL_SYMBOLS = {ord(variant): symbol for symbol, variants in _SYMBOL_VARIANTS.items() for variant in variants}
 _FILLER = re.compile(r"\.{3,}|_{2,}|-{4,}|={2,}|\*{4,}|[|¦\u2500-\u25a0\ue000-\uf8ff\x00-\x1f]")
 _QUOTATION_MARK = re.compile(r'(?<!\d)["“”]')
+_PLAIN_WORD = re.compile(r"[A-Za-z0-9/%<>]+(?:[-.,][A-Za-z0-9]+)*|-")
 _FRAGMENT = re.compile(r"\S{1,200}")
 _NUMBER_WITH_LETTERS = re.compile(
     r"(?<![^\s(<>~-])(?=[^\s~-]*\d)(?:[\dOoIl]+[.,][\dOoIl]+|L[.,]\d+|\d[\dOo]+)(?![^\s)~-])"
@@ -64,7 +65,7 @@ def _normalize_characters(text: str) -> str:
 
 def _split_word(word: Word) -> list[Fragment]:
     box = Box(word.left, word.top, word.right, word.bottom)
-    if word.text.isalnum() and word.text.isascii():
+    if _PLAIN_WORD.fullmatch(word.text):
         return [Fragment(word.text, box, word.confidence)]
     text = _FILLER.sub(lambda match: " " * len(match[0]), _normalize_characters(word.text))
     return [

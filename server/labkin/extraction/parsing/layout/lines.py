@@ -10,7 +10,7 @@ from collections import defaultdict
 from statistics import median
 
 from labkin.extraction.parsing.geometry import measure_overlap
-from labkin.extraction.parsing.layout.alignment import Match, align_stack
+from labkin.extraction.parsing.layout.alignment import Match, align_stack, select_nearest_line
 from labkin.extraction.parsing.layout.cells import Cell
 from labkin.extraction.parsing.layout.cleaning import LOW_CONFIDENCE
 from labkin.extraction.parsing.text import fold_text
@@ -50,11 +50,13 @@ def build_lines(cells: list[Cell], text_height: float, is_ocr: bool) -> list[Cel
 
     stacks = _build_stacks(cells, text_height) if is_ocr else [[cell] for cell in sorted(cells, key=_get_left)]
     for stack in stacks:
-        for cell, placement in zip(stack, align_stack([find_matches(cell) for cell in stack]), strict=True):
+        matches_by_cell = [find_matches(cell) for cell in stack]
+        placements = align_stack(matches_by_cell) if is_ocr else map(select_nearest_line, matches_by_cell)
+        for cell, placement in zip(stack, placements, strict=True):
             line = placement.line or []
             if not line:
                 lines.append(line)
-            if placement.is_ambiguous and is_ocr:
+            if placement.is_ambiguous:
                 cell.fragments[:] = [part._replace(confidence=LOW_CONFIDENCE) for part in cell.fragments]
             insort(line, cell, key=_get_left)
             lines_in_band = lines_by_band[int(cell.box.center_y / text_height)]

@@ -1,6 +1,7 @@
 """Reads the numbers, the unit and the flag of rows."""
 
 import re
+from itertools import chain
 from typing import Literal, NamedTuple
 
 from labkin.extraction.parsing.markers.references import Reference, read_reference
@@ -16,6 +17,7 @@ from labkin.extraction.parsing.vocabulary.values import HIGH_FLAGS, LOW_FLAGS
 
 Direction = Literal["low", "high"]
 
+_THREE_DIGIT_GROUP = re.compile(r"[.,] ?\d{3}")
 _HIGH_FLAG = re.compile(rf"{build_alternation(HIGH_FLAGS)}|\W*[↑▲⬆⇧]\W*")
 _LOW_FLAG = re.compile(rf"{build_alternation(LOW_FLAGS)}|\W*[↓▼⬇⇩]\W*")
 
@@ -33,6 +35,9 @@ class Reading(NamedTuple):
 
 
 def detect_separator(rows: list[Row]) -> str | None:
+    """Return the decimal separator of `rows`, if they show it and have a number whose reading depends on it."""
+    if not any(map(_has_three_digit_group, rows)):
+        return None
     tokens = (token for row in rows for token in (row.value, *row.details) if token and token.kind in NUMERIC_KINDS)
     return detect_decimal_separator(number for token in tokens for number in find_numbers(token.folded))
 
@@ -71,3 +76,8 @@ def _read_flag(tokens: list[Token]) -> Direction | None:
         if _LOW_FLAG.fullmatch(token.folded):
             return "low"
     return None
+
+
+def _has_three_digit_group(row: Row) -> bool:
+    texts = [token.text for token in chain([row.value], row.details, *row.range_lines) if token]
+    return bool(_THREE_DIGIT_GROUP.search("\t".join(texts)))

@@ -55,6 +55,9 @@ def _remove_comment_ranges(details: list[Token]) -> list[Token]:
 
 def _choose_range(all_options: list[RangeOption], row: Row, notation: Notation) -> Reference:
     in_value_unit = [option for option in all_options if not are_different_concentrations(option.unit, row.unit)]
+    if len(in_value_unit) == 1 and not in_value_unit[0].label:
+        token = in_value_unit[0].token
+        return Reference([token], parse_range(token.folded, notation))
     options = _select_normal_options(in_value_unit)
     tokens = [token for option in options or all_options for token in option.tokens]
     female, male = _partition_by_sex(options)

@@ -101,6 +101,8 @@ def _find_name_end(line: Line) -> int:
 
 def _remove_prose(tokens: list[Token]) -> list[Token]:
     """Remove the cells of a sidebar or a comment column."""
+    if not is_prose(tokens):
+        return tokens
     return [
         token for index, cell in enumerate(split_cells(tokens)) if index == 0 or not is_prose(cell) for token in cell
     ]

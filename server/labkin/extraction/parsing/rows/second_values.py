@@ -7,6 +7,8 @@ from labkin.extraction.parsing.vocabulary.labels import FEMALE, RANGE_LABEL
 
 
 def find_second_value(value: Token, details: list[Token]) -> Token | None:
+    if not filter_kinds(details, Kind.NUMBER, Kind.BOUND):
+        return None
     fields = [token for token in filter_kinds(details, Kind.UNIT, *NUMERIC_KINDS) if token.box.left > value.box.left]
     numbers = list(filter(_is_numeric_result, fields))
     if not _is_numeric_result(value) or not numbers or numbers[0].column in (ColumnRole.LOW, ColumnRole.HIGH):

@@ -60,6 +60,8 @@ def _is_isolated(cell: list[Token]) -> bool:
 
 def mark_malformed_numbers(line: Line) -> None:
     """Lower the confidence of numbers that touch a stray character, as in `2S.0` and `13:0-17.0`."""
+    if all(token.separator for token in line):
+        return
     for first, second in pairwise(line):
         is_stray_letter = any(
             token.kind is Kind.WORD and _STRAY_LETTER.fullmatch(token.text) for token in (first, second)

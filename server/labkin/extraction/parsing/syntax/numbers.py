@@ -14,11 +14,12 @@ _GROUPED = (
     r"\d{1,3}(?:,\d{2,3}){1,3},\d{3}(?:\.\d+)?|\d{1,3}(?:\.\d{3}){2,3}(?:,\d+)?"
     r"|\d{1,3}(?:'\d{3}){1,3}(?:[.,]\d+)?|\d{1,3},\d{3}\.\d+|\d{1,3}\.\d{3},\d+"
 )
+_ANY_GROUPED = rf"(?=\d{{1,3}}[ .,']\d\d)(?:{_SPACE_GROUPED}|{_GROUPED})"
 # OCR can put a space beside the decimal point.
 _UNGROUPED = r"\d{1,9}(?:[.,]\d{1,6}|(?: \. ?|\. )\d{1,3}(?![.,]?\d))?|(?<![\w.])\.\d{1,6}"
 # Before a slash, as in "5.4E9/L", the exponent is part of the unit.
 _SCIENTIFIC = r"\d[.,]\d{1,4}e(?:\+?[01]?\d|-0?[12])(?! ?/)"
-UNSIGNED_NUMBER = rf"(?>(?:{_SCIENTIFIC}|{_SPACE_GROUPED}|{_GROUPED}|{_UNGROUPED})(?!\d))"
+UNSIGNED_NUMBER = rf"(?>(?=[\d.])(?:{_SCIENTIFIC}|{_ANY_GROUPED}|{_UNGROUPED})(?!\d))"
 
 _AMBIGUOUS = re.compile(r"[1-9]\d{0,2}[.,]\d{3}")
 _SPECIFIC_GRAVITY = re.compile(r"1[.,]0[0-5]\d")

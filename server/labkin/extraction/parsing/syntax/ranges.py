@@ -15,7 +15,7 @@ from labkin.extraction.parsing.vocabulary.values import (
     INTERVAL_WORD,
 )
 
-_SIGNED_NUMBER = rf"(?:(?<![\w%)-])-|\+)?{UNSIGNED_NUMBER}"
+_SIGNED_NUMBER = rf"(?=[-+.\d])(?:(?<![\w%)-])-|\+)?{UNSIGNED_NUMBER}"
 _SEPARATOR = rf"(?:\.| ?%|:1)?\s?(?:(?:-{{1,3}}|[~÷一]-?)(?: ?<=?)?|{INTERVAL_WORD.pattern})\s?"
 _AFTER_BETWEEN = "(?:" + "|".join(f"(?<={word} )" for word in BETWEEN_WORDS) + ")"
 _AND = f" {AND_WORD.pattern} "
@@ -24,7 +24,7 @@ _ABOVE = rf"=?>(?: ?/?=| ?or ?=)?|≥|{ABOVE_PHRASE.pattern}"
 
 # In "11.0 - 12.0-16.0" the first dash is a flag or an empty column, hence the lookahead. Ratios end in ":1".
 INTERVAL = (
-    rf"{_AFTER_BETWEEN}{_SIGNED_NUMBER}{_AND}{_SIGNED_NUMBER}"
+    rf"(?=[-+.\d]){_AFTER_BETWEEN}{_SIGNED_NUMBER}{_AND}{_SIGNED_NUMBER}"
     # A cell such as "bis 50" is a range of its own.
     rf"|{_SIGNED_NUMBER}(?!\t{BELOW_PHRASE.pattern} )"
     rf"{_SEPARATOR}{_SIGNED_NUMBER}(?::1(?!\d))?(?! ?(?:-+|~|to) ?\+?\d)"

@@ -33,10 +33,11 @@ def assign_columns(table: Table, previous_header: Header) -> Header:
     complete_lines = [line for line in table.lines if _is_complete(line)]
     headers = [header for header in (table.header, previous_header) if header]
     for header in headers:
-        if _has_role(header, ColumnRole.RESULT) and _fits_lines(header, complete_lines):
-            table.lines[:] = [split_false_intervals(line, header) for line in table.lines]
+        if _has_role(header, ColumnRole.RESULT) and not _is_inline(header):
             _label_tokens(table.lines, header)
-            return header
+            if 3 * sum(map(_has_labeled_result, complete_lines)) >= len(complete_lines):
+                _recover_results(table.lines, header)
+                return header
         if header is table.header and _has_role(header, ColumnRole.PREVIOUS):
             break
     header = next((header for header in headers[:1] if not _has_role(header, ColumnRole.RESULT)), [])
@@ -58,15 +59,15 @@ def _is_inline(header: Header) -> bool:
     return all(second.left - first.right < first.height for first, second in pairwise(boxes))
 
 
-def _fits_lines(header: Header, complete_lines: list[Line]) -> bool:
-    if _is_inline(header):
-        return False
-    _label_tokens(complete_lines, header)
-    fitting_count = sum(
-        any(token.column is ColumnRole.RESULT for token in filter_kinds(line, Kind.NUMBER, Kind.TEXT_RESULT))
-        for line in complete_lines
-    )
-    return 3 * fitting_count >= len(complete_lines)
+def _has_labeled_result(line: Line) -> bool:
+    return any(token.column is ColumnRole.RESULT for token in filter_kinds(line, Kind.NUMBER, Kind.TEXT_RESULT))
+
+
+def _recover_results(lines: list[Line], header: Header) -> None:
+    for line in lines:
+        if not _has_labeled_result(line) and filter_kinds(line, Kind.INTERVAL):
+            line[:] = split_false_intervals(line, header)
+            _label_tokens([line], header)
 
 
 def _is_complete(line: Line) -> bool:

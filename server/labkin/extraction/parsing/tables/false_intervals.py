@@ -5,7 +5,7 @@ from dataclasses import replace
 
 from labkin.extraction.parsing.geometry import measure_overlap
 from labkin.extraction.parsing.tables.headers import Header
-from labkin.extraction.parsing.tokens import CELL_SEPARATOR, Kind, Line, Token, filter_kinds
+from labkin.extraction.parsing.tokens import CELL_SEPARATOR, Kind, Line, Token
 from labkin.extraction.parsing.vocabulary.columns import ColumnRole
 
 # In text heights.
@@ -17,10 +17,6 @@ _PARTS = re.compile(r"([\d.,]+) ?([-~])-* ?([\d.,]+)")
 
 def split_false_intervals(line: Line, header: Header) -> Line:
     """The dash marks an empty column of previous results, or the open end of a range such as `- 40`."""
-    results = [column.box for column in header if column.role is ColumnRole.RESULT]
-    values = filter_kinds(line, Kind.NUMBER, Kind.BOUND)
-    if any(measure_overlap(token.box, box) > -token.box.height for token in values for box in results):
-        return line
     return [part for token in line for part in _split_interval(token, header)]
 
 
