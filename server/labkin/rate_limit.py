@@ -30,7 +30,7 @@ class RateLimiter:
     redis: Redis
     settings: Settings
 
-    async def consume(self, name: str, subject: str, *, limit: int, window: timedelta = HOUR) -> None:
+    async def consume_quota(self, name: str, subject: str, *, limit: int, window: timedelta = HOUR) -> None:
         """Increments the counter `name` of `subject`, and raises `RateLimitedError` when it exceeds `limit`."""
         key = self._build_key(name, subject)
         async with self.redis.pipeline(transaction=True) as pipeline:

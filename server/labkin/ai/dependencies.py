@@ -35,7 +35,7 @@ class CappedModel:
 
     async def generate_output(self, prompt: Prompt, output_type: type[Output]) -> Output:
         try:
-            await self.rate_limiter.consume("model_calls", "all", limit=self.calls_per_day, window=DAY)
+            await self.rate_limiter.consume_quota("model_calls", "all", limit=self.calls_per_day, window=DAY)
         except RateLimitedError as error:
             raise ModelDailyCapError(error.message, retry_after_seconds=error.retry_after_seconds) from error
         return await self.model.generate_output(prompt, output_type)
@@ -61,7 +61,7 @@ async def require_model(
     """Returns the model, and counts the request against the caller's hourly limit."""
     if model is None:
         raise ModelNotConfiguredError("MODEL_BASE_URL is not set")
-    await rate_limiter.consume("ai_calls", caller_key, limit=settings.ai_calls_per_hour)
+    await rate_limiter.consume_quota("ai_calls", caller_key, limit=settings.ai_calls_per_hour)
     return model
 
 

@@ -21,7 +21,7 @@ async def record_event(
 ) -> None:
     """Counts a usage event. The server reads no token and no IP address for it."""
     # One limit for all clients, because a limit per client would store something derived from the IP address.
-    await rate_limiter.consume("events", "all", limit=settings.events_per_hour)
+    await rate_limiter.consume_quota("events", "all", limit=settings.events_per_hour)
     expires_at = datetime.combine(now.date() + RETENTION_PERIOD, time.min, UTC)
     await session.exec(
         insert(EventCount)

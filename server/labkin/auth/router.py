@@ -32,9 +32,11 @@ async def request_code(
     now: NowDep,
 ) -> None:
     """Emails a six-digit code. The response is the same whether or not the address has an account."""
-    await rate_limiter.consume("code_requests_per_ip", client_ip, limit=settings.code_requests_per_ip_per_hour)
-    await rate_limiter.consume("code_requests_per_email", body.email, limit=settings.code_requests_per_email_per_hour)
-    await rate_limiter.consume(
+    await rate_limiter.consume_quota("code_requests_per_ip", client_ip, limit=settings.code_requests_per_ip_per_hour)
+    await rate_limiter.consume_quota(
+        "code_requests_per_email", body.email, limit=settings.code_requests_per_email_per_hour
+    )
+    await rate_limiter.consume_quota(
         "daily_code_requests", body.email, limit=settings.code_requests_per_email_per_day, window=DAY
     )
     # The request commits before the worker can read it.
@@ -54,7 +56,7 @@ async def verify_code(
     now: NowDep,
 ) -> SignInResponse:
     """Exchanges a code for tokens. Errors: 401 `wrong_code`, 401 `code_expired`."""
-    await rate_limiter.consume("code_attempts_per_ip", client_ip, limit=settings.code_attempts_per_ip_per_hour)
+    await rate_limiter.consume_quota("code_attempts_per_ip", client_ip, limit=settings.code_attempts_per_ip_per_hour)
     # The attempt commits separately, because a wrong code rolls the request's transaction back.
     async with begin_transaction(engine) as attempt_session:
         sign_in_code = await consume_attempt(attempt_session, body.email, now)

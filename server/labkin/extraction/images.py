@@ -32,7 +32,7 @@ def open_image(content: bytes) -> Image.Image:
 
 
 def decode_photo(content: bytes) -> Image.Image:
-    """Returns the RGB image as a viewer shows it: with its EXIF orientation applied, on a white ground."""
+    """Returns the RGB image as a viewer shows it: with its EXIF orientation applied, on a white background."""
     image = open_image(content)
     try:
         if image.mode == "I;16":

@@ -33,7 +33,7 @@ async def open_pages(pool: ExtractionPool, file_index: int, content: bytes) -> l
     """Returns the file's pages with their text layers. A file that cannot be opened is one page with an error."""
     try:
         check_limit("file_bytes", len(content), MAX_FILE_BYTES, PageErrorCode.FILE_TOO_LARGE)
-        text_layers = await pool.run_task(tasks.open_file, content)
+        text_layers = await pool.run_task(tasks.read_text_layers, content)
     except FileError as error:
         return [Page(file_index, content, error=error)]
     return [Page(file_index, content, index, text_layer) for index, text_layer in enumerate(text_layers)]

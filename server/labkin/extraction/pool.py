@@ -15,7 +15,7 @@ logger = logging.getLogger(__name__)
 
 # A dense page takes about 10 seconds of one core.
 TASK_TIMEOUT_SECONDS = 90.0
-# The app gives up after 180 seconds, so later work would be wasted.
+# The app times out after 180 seconds, so later work would be wasted.
 REQUEST_TIMEOUT_SECONDS = 175.0
 RETRY_AFTER_SECONDS = 15
 
@@ -40,7 +40,7 @@ class ExtractionPool:
 
     @asynccontextmanager
     async def admit_request(self) -> AsyncIterator[None]:
-        """Raises `ExtractionBusyError` when the queue is full, or when the request outlasts the app's timeout."""
+        """Raises `ExtractionBusyError` when the queue is full, or when the request exceeds the app's timeout."""
         if self._request_count >= self._max_request_count:
             message = f"extraction pool is full: max_request_count={self._max_request_count}"
             raise ExtractionBusyError(message, retry_after_seconds=RETRY_AFTER_SECONDS)

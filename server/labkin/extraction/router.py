@@ -35,7 +35,7 @@ async def get_extractor(request: Request) -> Extractor:
 
 
 async def enforce_rate_limit(caller_key: CallerKeyDep, rate_limiter: RateLimiterDep, settings: SettingsDep) -> None:
-    await rate_limiter.consume("extractions", caller_key, limit=settings.extractions_per_hour)
+    await rate_limiter.consume_quota("extractions", caller_key, limit=settings.extractions_per_hour)
 
 
 router = APIRouter(prefix="/ai", tags=["ai"], lifespan=create_pool)

@@ -18,12 +18,12 @@ SCAN_RENDER_SIDE = 2800
 
 
 @dataclass(frozen=True, slots=True)
-class Scan:
+class ScannedPage:
     recognized_page: RecognizedPage | None
     upright_jpeg: bytes
 
 
-def open_file(content: bytes) -> list[TextLayer | None]:
+def read_text_layers(content: bytes) -> list[TextLayer | None]:
     """Returns each page's text layer, or None for a page that needs OCR. The content decides the type, not the name."""
     if not content:
         raise FileError(PageErrorCode.EMPTY_FILE, "file_bytes=0")
@@ -40,7 +40,7 @@ def is_image(content: bytes) -> bool:
     return IMAGE_SIGNATURE.match(content) is not None
 
 
-def scan_page(content: bytes, page_index: int) -> Scan:
+def scan_page(content: bytes, page_index: int) -> ScannedPage:
     if is_image(content):
         image = decode_photo(content)
     else:
@@ -49,7 +49,7 @@ def scan_page(content: bytes, page_index: int) -> Scan:
     recognized_page = recognize_page(np.asarray(image.convert("L")))
     if recognized_page is not None and recognized_page.rotation != 0:
         image = image.rotate(-recognized_page.rotation, expand=True)
-    return Scan(recognized_page, encode_preview(image))
+    return ScannedPage(recognized_page, encode_preview(image))
 
 
 def render_preview(content: bytes, page_index: int, rotation: int) -> bytes:

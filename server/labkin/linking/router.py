@@ -28,10 +28,14 @@ async def get_invited_member(
 ) -> Member:
     code_hash = hash_invite_code(body.code, settings.jwt_secret)
     account_key = str(writer.account_id)
-    await rate_limiter.consume("invite_attempts_per_ip", client_ip, limit=settings.invite_attempts_per_ip_per_hour)
-    await rate_limiter.consume("invite_attempts", account_key, limit=settings.invite_attempts_per_account_per_hour)
+    await rate_limiter.consume_quota(
+        "invite_attempts_per_ip", client_ip, limit=settings.invite_attempts_per_ip_per_hour
+    )
+    await rate_limiter.consume_quota(
+        "invite_attempts", account_key, limit=settings.invite_attempts_per_account_per_hour
+    )
     # Bounds birth date guesses by someone who has the code and several accounts.
-    await rate_limiter.consume(
+    await rate_limiter.consume_quota(
         "invite_code_attempts", code_hash, limit=settings.invite_attempts_per_code_per_day, window=DAY
     )
     return await lock_invited_member(writer, code_hash, body.birth_date, now)

@@ -13,13 +13,13 @@ MAX_SAFE_INTEGER = 2**53 - 1
 MAX_DOCTOR_QUESTIONS_LENGTH = 2000
 
 
-def check_uuid_version(value: UUID) -> UUID:
+def _check_uuid_version(value: UUID) -> UUID:
     if value.version not in range(1, 9):
         raise ValueError("UUID does not conform to RFC 9562")
     return value
 
 
-RecordId = Annotated[UUID, AfterValidator(check_uuid_version)]
+RecordId = Annotated[UUID, AfterValidator(_check_uuid_version)]
 Integer = Annotated[int, Field(strict=True)]
 Number = Annotated[float, Field(strict=True)]
 # Milliseconds since the Unix epoch.

@@ -3,8 +3,10 @@
 import io
 import struct
 import zlib
+from collections.abc import Callable
 
 import pypdfium2 as pdfium
+from httpx2 import Client, Response
 from PIL import Image
 from reportlab.lib.pagesizes import A4
 from reportlab.lib.utils import ImageReader
@@ -18,29 +20,29 @@ LIPID_VALUES = [6.1, 4.1, 1.42, 1.3]
 LIPID_PDF = build_report_pdf([LIPIDS])
 
 
-def render_lipid_page():
+def render_lipid_page() -> Image.Image:
     return render_first_page(LIPID_PDF)
 
 
-def draw_pdf(draw, page_size=A4):
+def draw_pdf(draw_page: Callable[[Canvas], object], page_size: tuple[float, float] = A4) -> bytes:
     buffer = io.BytesIO()
     canvas = Canvas(buffer, pagesize=page_size)
     canvas.setFont("Helvetica", 10)
-    draw(canvas)
+    draw_page(canvas)
     canvas.showPage()
     canvas.save()
     return buffer.getvalue()
 
 
-def build_scanned_pdf(image, stamp=""):
-    def draw(canvas):
+def build_scanned_pdf(image: Image.Image, stamp: str = "") -> bytes:
+    def draw_page(canvas: Canvas) -> None:
         canvas.drawImage(ImageReader(image), 0, 0, *A4)
         canvas.drawString(20, 12, stamp)
 
-    return draw_pdf(draw)
+    return draw_pdf(draw_page)
 
 
-def build_pdf_with_wrong_unicode_map():
+def build_pdf_with_wrong_unicode_map() -> bytes:
     """The page shows the lipid rows, but its font maps every character to an unrelated letter."""
     lines = " ".join(f"({'   '.join(row)}) '" for row in LIPIDS["Lipid Panel"])
     streams = [f"BT /F1 11 Tf 20 TL 50 780 Td {lines} ET", "1 beginbfrange <21> <7E> <0121> endbfrange"]
@@ -55,7 +57,7 @@ def build_pdf_with_wrong_unicode_map():
     return f"%PDF-1.4\n{body}trailer<</Root 1 0 R>>\n%%EOF".encode()
 
 
-def join_pdfs(*contents, rotation=0):
+def join_pdfs(*contents: bytes, rotation: int = 0) -> bytes:
     joined = pdfium.PdfDocument.new()
     for content in contents:
         joined.import_pages(pdfium.PdfDocument(content))
@@ -66,12 +68,14 @@ def join_pdfs(*contents, rotation=0):
     return buffer.getvalue()
 
 
-def build_png_with_declared_size(width, height):
+def build_png_with_declared_size(width: int, height: int) -> bytes:
     png = encode_image(Image.new("L", (1, 1)), "PNG")
     header = b"IHDR" + struct.pack(">II", width, height) + png[24:29]
     return png[:12] + header + struct.pack(">I", zlib.crc32(header)) + png[33:]
 
 
-def post_files(client, *contents, headers=None, **fields):
+def post_files(
+    client: Client, *contents: bytes, headers: dict[str, str] | None = None, form: dict[str, str] | None = None
+) -> Response:
     files = [("files", (f"upload-{index}", content)) for index, content in enumerate(contents)]
-    return client.post("/ai/extract", files=files, data=fields, headers=headers)
+    return client.post("/ai/extract", files=files, data=form, headers=headers)

@@ -10,7 +10,7 @@ from dev.sample_photo import encode_image
 from dev.sample_report import build_report_pdf
 from labkin.extraction.errors import FileError
 from labkin.extraction.images import decode_photo
-from labkin.extraction.tasks import open_file, scan_page
+from labkin.extraction.tasks import read_text_layers, scan_page
 from tests.extraction.files import LIPID_PDF, LIPIDS, build_png_with_declared_size, draw_pdf
 
 GRADIENT = Image.linear_gradient("L")
@@ -37,21 +37,21 @@ BAD_FILES = {
 
 
 @pytest.mark.parametrize(("content", "expected_code"), BAD_FILES.values(), ids=BAD_FILES.keys())
-def test_open_file_names_the_cause(content, expected_code):
+def test_read_text_layers_names_the_cause(content, expected_code):
     with pytest.raises(FileError) as raised:
-        open_file(content)
+        read_text_layers(content)
 
     assert raised.value.code == expected_code
 
 
-def test_open_file_accepts_10_pages():
-    assert len(open_file(build_report_pdf([LIPIDS] * 10))) == 10
+def test_read_text_layers_accepts_10_pages():
+    assert len(read_text_layers(build_report_pdf([LIPIDS] * 10))) == 10
 
 
-def test_open_file_reads_an_encrypted_pdf_that_needs_no_password():
+def test_read_text_layers_reads_an_encrypted_pdf_that_needs_no_password():
     content = build_report_pdf([LIPIDS], encryption=StandardEncryption("", "owner", canCopy=0))
 
-    assert open_file(content) == open_file(LIPID_PDF)
+    assert read_text_layers(content) == read_text_layers(LIPID_PDF)
 
 
 @pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
@@ -75,7 +75,7 @@ def test_a_damaged_file_raises_only_file_error(file_format, edits):
     content = bytearray(LIPID_PDF if file_format == "PDF" else encode_image(GRADIENT, file_format))
     for offset, byte in edits:
         content[offset % len(content)] = byte
-    read = open_file if file_format == "PDF" else decode_photo
+    read_file = read_text_layers if file_format == "PDF" else decode_photo
 
     with contextlib.suppress(FileError):
-        assert read(bytes(content))
+        assert read_file(bytes(content))

@@ -32,13 +32,13 @@ def test_a_trace_of_a_decimal_point_lowers_the_confidence():
     assert characters[1].confidence < 0.5
 
 
-def test_doubt_between_point_and_comma_does_not_lower_the_confidence():
+def test_ambiguity_between_point_and_comma_does_not_lower_the_confidence():
     characters = decode_frames([{"4": 1.0}, {".": 0.55, ",": 0.45}, {"2": 1.0}])
 
     assert characters[1].confidence == pytest.approx(1)
 
 
-def test_the_reading_that_omits_a_character_loses():
+def test_the_reading_that_omits_a_character_is_discarded():
     characters = reconcile_readings(build_reading("24.", 0.99), build_reading("24.3", 0.9))
 
     assert "".join(character.text for character in characters) == "24.3"

@@ -7,7 +7,7 @@ from PIL import Image, ImageOps
 from dev.sample_photo import encode_image, photograph_page, render_first_page
 from dev.sample_report import CHECKUP, build_report_pdf
 from labkin.extraction.parsing.pipeline import parse_report
-from labkin.extraction.tasks import open_file, scan_page
+from labkin.extraction.tasks import read_text_layers, scan_page
 from tests.extraction.files import draw_pdf
 
 PDF = build_report_pdf([{"Metabolic Panel": CHECKUP["Metabolic Panel"]}])
@@ -30,15 +30,15 @@ def list_rows(page_words):
     ]
 
 
-@pytest.mark.parametrize("distort", DISTORTIONS.values(), ids=DISTORTIONS.keys())
-def test_a_photo_yields_the_same_rows_as_the_text_layer(distort):
-    scan = scan_page(encode_image(distort(render_first_page(PDF))), 0)
+@pytest.mark.parametrize("distort_page", DISTORTIONS.values(), ids=DISTORTIONS.keys())
+def test_a_photo_yields_the_same_rows_as_the_text_layer(distort_page):
+    scan = scan_page(encode_image(distort_page(render_first_page(PDF))), 0)
 
-    assert list_rows(scan.recognized_page.page_words) == list_rows(open_file(PDF)[0].page_words)
+    assert list_rows(scan.recognized_page.page_words) == list_rows(read_text_layers(PDF)[0].page_words)
 
 
 def test_a_row_of_a_sideways_photo_is_located_in_the_upright_image():
-    expected = parse_report([open_file(PDF)[0].page_words]).markers[0].bounding_box
+    expected = parse_report([read_text_layers(PDF)[0].page_words]).markers[0].bounding_box
     page = scan_page(encode_image(render_first_page(PDF).rotate(-90, expand=True)), 0).recognized_page
 
     box = page.locate_in_photo(parse_report([page.page_words]).markers[0].bounding_box)
@@ -52,13 +52,13 @@ def test_a_row_of_a_sideways_photo_is_located_in_the_upright_image():
 def test_short_cells_keep_every_character(font_name):
     cells = [">90", "<5", ">1", "≤5", "-1", "00", "88", "0", "6", "9", "1.1", "%"]
 
-    def draw(canvas):
+    def draw_page(canvas):
         canvas.setFont(font_name, 10)
         for index, cell in enumerate(cells):
             canvas.drawString(40, 800 - 20 * index, "Sodium")
             canvas.drawString(140, 800 - 20 * index, cell)
 
-    words = scan_page(draw_pdf(draw), 0).recognized_page.page_words.words
+    words = scan_page(draw_pdf(draw_page), 0).recognized_page.page_words.words
 
     assert [word.text for word in sorted(words, key=lambda word: word.top) if word.text != "Sodium"] == cells
 

@@ -16,7 +16,7 @@ BLANK = ""
 SPACE = " "
 DECIMAL_SEPARATORS = ".,"
 MIN_CLASS_PROBABILITY = 0.01
-LOOKALIKES = {"—": "-", "─": "-", "〈": "<", "〉": ">", "【": "[", "】": "]", "∶": ":", "∧": "^", "Λ": "^", "Ο": "O"}
+HOMOGLYPHS = {"—": "-", "─": "-", "〈": "<", "〉": ">", "【": "[", "】": "]", "∶": ":", "∧": "^", "Λ": "^", "Ο": "O"}
 # On blurred print the network omits thin glyphs far more often than it invents them.
 THIN_GLYPHS = frozenset("/li-.,<>")
 MIN_THIN_GLYPH_PROBABILITY = 0.2
@@ -37,12 +37,12 @@ class Character(NamedTuple):
 
 
 def decode_probabilities(probabilities: NDArray[np.float32]) -> list[Character]:
-    return decode_frames(_merge_lookalikes(probabilities))
+    return decode_frames(_merge_homoglyphs(probabilities))
 
 
 def select_candidate(probabilities: NDArray[np.float32], candidates: str) -> tuple[str, float]:
     """Returns the character of `candidates` that is likeliest in any frame, and its probability."""
-    frames = _merge_lookalikes(probabilities)
+    frames = _merge_homoglyphs(probabilities)
     return max(((text, _find_max_probability(frames, text)) for text in candidates), key=itemgetter(1))
 
 
@@ -64,16 +64,18 @@ def decode_frames(frames: list[Frame]) -> list[Character]:
             characters.append(Character(text, center, min(confidence, 1), _find_max_probability(gap, SPACE)))
             gap = []
         frame_index += len(run)
-    return [character for index, character in enumerate(characters) if not _is_speck(characters, index)]
+    return [character for index, character in enumerate(characters) if not _is_noise(characters, index)]
 
 
 def _select_character(frame: Frame) -> str:
-    best, runner_up, *_ = [*sorted(frame, key=frame.__getitem__, reverse=True), BLANK, BLANK]
-    is_omitted = best == BLANK and runner_up in THIN_GLYPHS and frame[runner_up] >= MIN_THIN_GLYPH_PROBABILITY
-    return runner_up if is_omitted else best
+    ranked = sorted(frame, key=lambda text: frame[text], reverse=True)
+    best = ranked[0] if ranked else BLANK
+    second_best = ranked[1] if len(ranked) > 1 else BLANK
+    is_omitted = best == BLANK and second_best in THIN_GLYPHS and frame[second_best] >= MIN_THIN_GLYPH_PROBABILITY
+    return second_best if is_omitted else best
 
 
-def _is_speck(characters: list[Character], index: int) -> bool:
+def _is_noise(characters: list[Character], index: int) -> bool:
     """An unlikely point or comma counts only between two digits."""
     if characters[index].text not in DECIMAL_SEPARATORS or characters[index].confidence >= 0.5:
         return False
@@ -84,7 +86,7 @@ def _find_max_probability(frames: list[Frame], texts: str) -> float:
     return max((sum(frame.get(text, 0) for text in texts) for frame in frames), default=0)
 
 
-def _merge_lookalikes(probabilities: NDArray[np.float32]) -> list[Frame]:
+def _merge_homoglyphs(probabilities: NDArray[np.float32]) -> list[Frame]:
     """Adds up the classes that print alike, such as the ASCII and the full-width parenthesis."""
     alphabet = _get_folded_alphabet()
     frames: list[Frame] = [defaultdict(float) for _ in probabilities]
@@ -101,4 +103,4 @@ def _get_folded_alphabet() -> list[str]:
 
 def _fold_character(character: str) -> str:
     is_full_width = unicodedata.east_asian_width(character) == "F"
-    return unicodedata.normalize("NFKC", character) if is_full_width else LOOKALIKES.get(character, character)
+    return unicodedata.normalize("NFKC", character) if is_full_width else HOMOGLYPHS.get(character, character)

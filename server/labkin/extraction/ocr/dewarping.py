@@ -7,8 +7,6 @@ from labkin.extraction.ocr.row_field import RowField, fit_row_field
 from labkin.extraction.ocr.slopes import measure_chords
 
 # Lengths are fractions of the line height.
-TEXT_CHORD_DEVIATION = 0.04
-RULE_CHORD_DEVIATION = 0.04
 LINK_DEVIATION = 0.09
 MAX_LINK_OFFSET = 0.6
 LINK_UNCERTAINTY_LIMITS = (0.05, 0.08, 0.12, 0.18, 0.3, 0.6, 0.6)
@@ -23,11 +21,11 @@ def flatten_points(canvas: GrayImage, quads: FloatArray, points: FloatArray) -> 
     """Returns `points` (n, 2) on the flat page, whose shape is estimated from the text regions `quads`."""
     line_height = measure_line_height(quads)
     field = _estimate_row_field(canvas, quads, line_height)
-    return np.column_stack([_straighten_columns(quads, points, line_height), field.flatten(points)])
+    return np.column_stack([_straighten_columns(quads, points, line_height), field.compute_flat_heights(points)])
 
 
 def _estimate_row_field(canvas: GrayImage, quads: FloatArray, line_height: float) -> RowField:
-    """Starts from local slopes, then add links between neighbouring cells, the most certain ones first.
+    """Starts from local slopes, then adds links between neighbouring cells, the most certain ones first.
 
     Each link narrows the estimate, so a wide gap between columns is bridged only once its slope is known.
     """
@@ -47,7 +45,7 @@ def _estimate_row_field(canvas: GrayImage, quads: FloatArray, line_height: float
 def _link_neighbors(quads: FloatArray, field: RowField, line_height: float) -> FloatArray:
     """Returns a chord from the centre of each region to the nearest region on its right at about the same height."""
     centers = quads.mean(axis=1)
-    flat_heights = field.flatten(centers)
+    flat_heights = field.compute_flat_heights(centers)
     offsets = np.abs(flat_heights[None, :] - flat_heights[:, None]) / line_height
     gaps = (quads[None, :, 0, 0] - quads[:, None, 1, 0]) / line_height
     is_candidate = (offsets < MAX_LINK_OFFSET) & (gaps > -0.5) & (centers[None, :, 0] > centers[:, None, 0])
@@ -56,7 +54,7 @@ def _link_neighbors(quads: FloatArray, field: RowField, line_height: float) -> F
 
 
 def _straighten_columns(quads: FloatArray, points: FloatArray, line_height: float) -> FloatArray:
-    """Returns the flat x of `points`. Under perspective, the lean of a column changes linearly across the page."""
+    """Returns the flat x of `points`. Under perspective, the shear of a column changes linearly across the page."""
     origin = quads.mean(axis=(0, 1))
     left_edges = ((quads[:, 0] + quads[:, 3]) / 2 - origin) / line_height
     shifts, distances = np.moveaxis(left_edges[None, :] - left_edges[:, None], 2, 0)
@@ -64,9 +62,9 @@ def _straighten_columns(quads: FloatArray, points: FloatArray, line_height: floa
     is_pair = (min_distance < distances) & (distances < max_distance) & (np.abs(shifts) < MAX_COLUMN_SLOPE * distances)
     pair_x = left_edges[np.nonzero(is_pair)[0], 0]
     design = np.column_stack([distances[is_pair], distances[is_pair] * pair_x])
-    lean = np.zeros(2)
+    shear = np.zeros(2)
     for tolerance in COLUMN_TOLERANCES:
-        weighted = design.T * np.exp(-0.5 * ((shifts[is_pair] - design @ lean) / tolerance) ** 2)
-        lean = np.linalg.solve(weighted @ design + np.diag([10, 10_000]), weighted @ shifts[is_pair])
+        weighted = design.T * np.exp(-0.5 * ((shifts[is_pair] - design @ shear) / tolerance) ** 2)
+        shear = np.linalg.solve(weighted @ design + np.diag([10, 10_000]), weighted @ shifts[is_pair])
     x, y = ((points - origin) / line_height).T
-    return np.asarray(points[:, 0] - (lean[0] + lean[1] * x) * y * line_height)
+    return np.asarray(points[:, 0] - (shear[0] + shear[1] * x) * y * line_height)

@@ -1,4 +1,4 @@
-"""Second opinions on single glyphs that the recognition network often misreads."""
+"""Corrects single glyphs that the recognition network often misreads."""
 
 import cv2
 import numpy as np
@@ -7,16 +7,16 @@ from labkin.extraction.ocr.decoding import Character, decode_probabilities, sele
 from labkin.extraction.ocr.engine import FRAME_WIDTH, STRIP_HEIGHT, classify_frames
 from labkin.extraction.ocr.geometry import GrayImage
 
-LONE_GLYPHS = "0123456789%:<>"
+ISOLATED_GLYPHS = "0123456789%:<>"
 CONTEXT_WIDTH = 56
 
-# The network also learned rotated text, so it takes a comparator for any wedge.
+# The network also learned rotated text, so it confuses a comparator with any wedge-shaped glyph.
 WEDGES = frozenset("vV^")
 WEDGE_HALF_WIDTH = 10
 MIN_WEDGE_SPREAD_RATIO = 1.7
 
 
-def read_after_number(strip: GrayImage) -> list[Character]:
+def read_isolated_glyph(strip: GrayImage) -> list[Character]:
     """Reads a cell with one digit or percent sign. The network needs context for these, so a number is drawn first."""
     context = np.full((STRIP_HEIGHT, CONTEXT_WIDTH), np.median(strip), dtype=np.uint8)
     cv2.putText(context, "57", (8, 36), cv2.FONT_HERSHEY_SIMPLEX, fontScale=1.1, color=(0,), thickness=2)
@@ -24,7 +24,7 @@ def read_after_number(strip: GrayImage) -> list[Character]:
     characters = decode_probabilities(probabilities)
     if len(characters) > 1:
         return characters
-    text, confidence = select_candidate(probabilities, LONE_GLYPHS)
+    text, confidence = select_candidate(probabilities, ISOLATED_GLYPHS)
     return [Character(text, strip.shape[1] / 2, confidence, space_probability=0)]
 
 

@@ -11,7 +11,7 @@ MIN_CONTRAST = 40
 
 
 def flatten_lighting(image: GrayImage, line_height: float) -> GrayImage:
-    """Returns dark text on an even white ground. `line_height` must exceed the width of a stroke."""
+    """Returns dark text on an even white background. `line_height` must exceed the width of a stroke."""
     kernel_size = round(line_height) | 1
     kernel = cv2.getStructuringElement(cv2.MORPH_RECT, (kernel_size, kernel_size))
     background = cv2.morphologyEx(cv2.blur(image, (3, 3)), cv2.MORPH_CLOSE, kernel)
@@ -27,6 +27,6 @@ def stretch_contrast(image: GrayImage, ink_level: float, paper_level: float) -> 
 
 
 def has_light_text(strip: GrayImage) -> bool:
-    """Returns whether a line of text is lighter than its ground, which covers most of the strip."""
-    darkest, ground, lightest = np.percentile(strip, [3, 50, 97])
-    return bool(lightest - ground > 2 * (ground - darkest))
+    """Returns whether a line of text is lighter than its background, which covers most of the strip."""
+    darkest, background, lightest = np.percentile(strip, [3, 50, 97])
+    return bool(lightest - background > 2 * (background - darkest))

@@ -17,14 +17,14 @@ from labkin.extraction.ocr.geometry import (
     measure_heights,
     transform_points,
 )
+from labkin.extraction.ocr.orientation import estimate_orientation
 from labkin.extraction.ocr.recognition import RecognizedWord, recognize_words
 from labkin.extraction.ocr.regions import find_missed_regions, find_regions
-from labkin.extraction.ocr.survey import survey_photo
 from labkin.extraction.parsing.results import BoundingBox
 from labkin.extraction.words import PageWords, Word
 
 RECOGNITION_THREAD_COUNT = 4
-# Logos, signatures and specks are read with less confidence than this.
+# Logos, signatures and noise are read with less confidence than this.
 MIN_REGION_CONFIDENCE = 0.3
 MIN_MISSED_REGION_CONFIDENCE = 0.6
 # Carpets and wood grain yield stray glyphs, but no whole word with this confidence.
@@ -39,7 +39,7 @@ class RecognizedPage:
     photo_quads: FloatArray
     """For each word, its corners in fractions of the upright photo."""
     rotation: int
-    """The clockwise turn, a multiple of 90 degrees, that makes the photo upright."""
+    """The clockwise rotation, a multiple of 90 degrees, that makes the photo upright."""
 
     def locate_in_photo(self, box: BoundingBox) -> BoundingBox:
         """Returns the part of the upright photo that shows the words inside `box`, a rectangle on the flat page."""
@@ -55,17 +55,17 @@ class RecognizedPage:
 
 def recognize_page(photo: GrayImage) -> RecognizedPage | None:
     """Returns None when the photo shows no legible text."""
-    survey = survey_photo(photo)
-    if survey is None:
+    orientation = estimate_orientation(photo)
+    if orientation is None:
         return None
-    canvas = build_canvas(photo, survey)
+    canvas = build_canvas(photo, orientation)
     quads, words = _read_regions(canvas.image, list(find_regions(canvas.image)), MIN_REGION_CONFIDENCE)
     if not any(len(word.text) > 2 and word.confidence > MIN_LEGIBLE_WORD_CONFIDENCE for word in words):
         return None
     missed_quads = find_missed_regions(canvas.image, np.array(quads))
     words += _read_regions(canvas.image, missed_quads, MIN_MISSED_REGION_CONFIDENCE)[1]
     corners = canvas.locate_in_photo(np.concatenate([word.quad for word in words])) / photo.shape[::-1]
-    rotation = -round(math.degrees(survey.angle) / 90) % 4 * 90
+    rotation = -round(math.degrees(orientation.angle) / 90) % 4 * 90
     return RecognizedPage(
         page_words=_flatten_words(canvas.image, np.array(quads), words),
         photo_quads=transform_points(corners, build_rotation_matrix(-rotation, center=(0.5, 0.5))).reshape(-1, 4, 2),

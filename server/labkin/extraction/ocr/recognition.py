@@ -9,7 +9,7 @@ import numpy as np
 from labkin.extraction.ocr.decoding import Character, decode_probabilities
 from labkin.extraction.ocr.engine import STRIP_HEIGHT, TRAINING_STRIP_WIDTH, classify_frames
 from labkin.extraction.ocr.geometry import FloatArray, GrayImage, build_quad, crop_quad, locate_in_quad
-from labkin.extraction.ocr.glyphs import LONE_GLYPHS, read_after_number, restore_comparator
+from labkin.extraction.ocr.glyphs import ISOLATED_GLYPHS, read_isolated_glyph, restore_comparator
 from labkin.extraction.ocr.segmentation import has_unread_ink, split_words
 
 # Narrow glyphs such as "/l" get a frame each when the strip is slightly widened.
@@ -22,7 +22,7 @@ MAX_CELL_LETTER_COUNT = 3
 THIN_STROKE_LEVELS = (255 * np.linspace(0, 1, 256) ** 0.7).astype(np.uint8)
 LOW_CONTRAST_LEVELS = np.linspace(50, 215, 256).astype(np.uint8)
 
-MAX_LONE_GLYPH_WIDTH = 64
+MAX_ISOLATED_GLYPH_WIDTH = 64
 
 
 class RecognizedWord(NamedTuple):
@@ -45,8 +45,8 @@ def recognize_words(canvas: GrayImage, quad: FloatArray, min_confidence: float) 
 
 
 def _is_legible(characters: list[Character], min_confidence: float) -> bool:
-    # A doubtful number is kept, so that its row reaches the user with a warning.
-    if not any(character.text in f"{LONE_GLYPHS}/" for character in characters):
+    # A low-confidence number is kept, so that its row reaches the user with a warning.
+    if not any(character.text in f"{ISOLATED_GLYPHS}/" for character in characters):
         min_confidence = max(min_confidence, MIN_TEXT_CONFIDENCE)
     return bool(characters) and statistics.fmean(character.confidence for character in characters) >= min_confidence
 
@@ -66,18 +66,18 @@ def _read_strip(strip: GrayImage) -> list[Character]:
 def _reread_cell(strip: GrayImage, first_reading: list[Character]) -> list[Character]:
     probabilities = classify_frames(cv2.LUT(strip, LOW_CONTRAST_LEVELS), min_width=TRAINING_STRIP_WIDTH)
     characters = reconcile_readings(first_reading, decode_probabilities(probabilities))
-    is_lone_glyph = len(characters) <= 1 and strip.shape[1] <= MAX_LONE_GLYPH_WIDTH
-    if is_lone_glyph and _get_lowest_confidence(characters) < MIN_SINGLE_READING_CONFIDENCE:
-        return max(characters, read_after_number(strip), key=_get_lowest_confidence)
+    is_isolated_glyph = len(characters) <= 1 and strip.shape[1] <= MAX_ISOLATED_GLYPH_WIDTH
+    if is_isolated_glyph and _get_lowest_confidence(characters) < MIN_SINGLE_READING_CONFIDENCE:
+        return max(characters, read_isolated_glyph(strip), key=_get_lowest_confidence)
     return characters
 
 
 def reconcile_readings(first: list[Character], second: list[Character]) -> list[Character]:
-    """Prefers the reading that explains more of the ink. A confident rival reading lowers its confidence."""
-    rival, best = sorted([first, second], key=lambda reading: sum(character.confidence for character in reading))
-    if _join_text(rival) == _join_text(best):
+    """Prefers the reading that explains more of the ink. A confident alternative lowers its confidence."""
+    alternative, best = sorted([first, second], key=lambda reading: sum(character.confidence for character in reading))
+    if _join_text(alternative) == _join_text(best):
         return best
-    return _scale_confidences(best, 1 - _get_lowest_confidence(rival) / 2)
+    return _scale_confidences(best, 1 - _get_lowest_confidence(alternative) / 2)
 
 
 def _scale_confidences(characters: list[Character], factor: float) -> list[Character]:

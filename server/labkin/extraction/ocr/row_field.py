@@ -28,18 +28,18 @@ class RowField:
     slopes: FloatArray
     covariance: FloatArray
 
-    def flatten(self, points: FloatArray) -> FloatArray:
+    def compute_flat_heights(self, points: FloatArray) -> FloatArray:
         """Returns the height of each point (n, 2) on the flat page."""
         row_weights, crossed_widths = _compute_cell_weights(points, self.size)
         slopes = row_weights @ self.slopes.reshape(ROW_COUNT, COLUMN_COUNT)
         return np.asarray(points[:, 1] - (slopes * crossed_widths).sum(axis=1))
 
-    def bend(self, points: FloatArray) -> FloatArray:
+    def warp_points(self, points: FloatArray) -> FloatArray:
         """Returns where `points` (n, 2) of the flat page lie on the displaced page."""
-        bent = points.copy()
+        warped = points.copy()
         for _ in range(INVERSION_ROUND_COUNT):
-            bent[:, 1] += points[:, 1] - self.flatten(bent)
-        return bent
+            warped[:, 1] += points[:, 1] - self.compute_flat_heights(warped)
+        return warped
 
     def predict_offsets(self, chords: FloatArray) -> tuple[FloatArray, FloatArray]:
         """Returns the difference in flat height between the ends of each chord, and its standard deviation."""

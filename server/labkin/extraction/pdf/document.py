@@ -28,7 +28,7 @@ def open_document(content: bytes) -> Iterator[pdfium.PdfDocument]:
 
 
 def render_page(page: pdfium.PdfPage, max_side: int, rotation: int = 0) -> Image.Image:
-    """Returns the page turned clockwise by `rotation` degrees, with no side longer than `max_side` pixels."""
+    """Returns the page rotated clockwise by `rotation` degrees, with no side longer than `max_side` pixels."""
     # PDFium rounds the size up.
     scale = (max_side - 0.5) / max(page.get_size())
     image: Image.Image = page.render(scale=scale, rotation=rotation, rev_byteorder=True).to_pil()

@@ -20,9 +20,9 @@ DESCENT = 0.2
 
 # Text that exceeds the body text's size by these ratios is a watermark.
 MAX_SIZE_RATIO = 4.5
-MAX_PALE_SIZE_RATIO = 2
+MAX_LOW_CONTRAST_SIZE_RATIO = 2
 
-MAX_UNMAPPED_CHARACTER_SHARE = 0.1
+MAX_UNMAPPED_CHARACTER_FRACTION = 0.1
 
 REPLACEMENT_CHARACTER = "\ufffd"
 FORMAT_CATEGORY = "Cf"
@@ -45,16 +45,18 @@ def is_garbled(spans: list[Span]) -> bool:
     """Returns whether the fonts lack a Unicode mapping. A few unmapped characters are only icons or bullets."""
     text = "".join(span.text for span in spans)
     mapped_count = sum(map(str.isprintable, text)) - text.count(REPLACEMENT_CHARACTER)
-    return len(text) - mapped_count > MAX_UNMAPPED_CHARACTER_SHARE * len(text)
+    return len(text) - mapped_count > MAX_UNMAPPED_CHARACTER_FRACTION * len(text)
 
 
 def _clean_span(span: Span) -> Span:
-    """Removes icons. An unmapped character in a number may be its decimal point, so that one leaves a mark."""
+    """Removes icons. An unmapped character in a number may be its decimal point, so it becomes U+FFFD."""
     if span.text.isprintable():
         return span
-    mark = REPLACEMENT_CHARACTER if any(map(str.isdigit, span.text)) else ""
+    replacement = REPLACEMENT_CHARACTER if any(map(str.isdigit, span.text)) else ""
     characters = (character for character in span.text if unicodedata.category(character) != FORMAT_CATEGORY)
-    return span._replace(text="".join(character if character.isprintable() else mark for character in characters))
+    return span._replace(
+        text="".join(character if character.isprintable() else replacement for character in characters)
+    )
 
 
 def _remove_watermarks(spans: list[Span]) -> list[Span]:
@@ -64,7 +66,7 @@ def _remove_watermarks(spans: list[Span]) -> list[Span]:
     return [
         span
         for span in spans
-        if 0 < span.font_size < body_size * (MAX_PALE_SIZE_RATIO if span.is_pale else MAX_SIZE_RATIO)
+        if 0 < span.font_size < body_size * (MAX_LOW_CONTRAST_SIZE_RATIO if span.is_low_contrast else MAX_SIZE_RATIO)
     ]
 
 
@@ -73,15 +75,16 @@ def _remove_overprints(spans: list[Span]) -> list[Span]:
     kept: list[Span] = []
     kept_by_line: defaultdict[tuple[str, int], list[Span]] = defaultdict(list)
     for span in spans:
-        tolerance = MAX_OVERPRINT_OFFSET * span.font_size
-        for other in kept_by_line[span.text, round(span.baseline)]:
-            if abs(other.baseline - span.baseline) < tolerance and abs(other.left - span.left) < tolerance:
-                break
-        else:
+        if not any(_is_overprint(span, other) for other in kept_by_line[span.text, round(span.baseline)]):
             kept.append(span)
             for offset in (-1, 0, 1):
                 kept_by_line[span.text, round(span.baseline) + offset].append(span)
     return kept
+
+
+def _is_overprint(span: Span, other: Span) -> bool:
+    tolerance = MAX_OVERPRINT_OFFSET * span.font_size
+    return abs(other.baseline - span.baseline) < tolerance and abs(other.left - span.left) < tolerance
 
 
 def _continues_run(run: list[Span], span: Span) -> bool:

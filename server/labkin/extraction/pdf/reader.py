@@ -1,4 +1,4 @@
-"""Reads a PDF page's text layer, and decides whether it can stand for the page."""
+"""Reads a PDF page's text layer, and decides whether the page also needs OCR."""
 
 from dataclasses import dataclass
 
@@ -11,17 +11,17 @@ from labkin.extraction.words import PageWords
 
 # A scanner's stamp, or a typed letterhead above a scan or above text drawn as outlines, has fewer words than this.
 MIN_BODY_WORD_COUNT = 20
-MIN_SCAN_AREA_SHARE = 0.15
-# An image that fills the page behind this many typed words is stationery, not a scan.
-MIN_STATIONERY_WORD_COUNT = 60
-MIN_STATIONERY_AREA_SHARE = 0.9
+MIN_SCAN_AREA_FRACTION = 0.15
+# An image that fills the page behind this many typed words is a background, not a scan.
+MIN_BACKGROUND_WORD_COUNT = 60
+MIN_BACKGROUND_AREA_FRACTION = 0.9
 
 
 @dataclass(frozen=True, slots=True)
 class TextLayer:
     page_words: PageWords
     rotation: int
-    """The clockwise turn, a multiple of 90 degrees, that makes the displayed page upright."""
+    """The clockwise rotation, a multiple of 90 degrees, that makes the displayed page upright."""
     may_be_incomplete: bool
     """Whether the page may show more text than the layer holds."""
 
@@ -42,10 +42,10 @@ def read_text_layer(page: pdfium.PdfPage) -> TextLayer | None:
 def _may_show_more_text(page: pdfium.PdfPage, word_count: int) -> bool:
     page_area = page.get_width() * page.get_height()
     images = page.get_objects(filter=[pdfium_c.FPDF_PAGEOBJ_IMAGE])
-    area_shares = [_measure_image_area(image) / page_area for image in images]
-    if word_count >= MIN_STATIONERY_WORD_COUNT:
-        area_shares = [share for share in area_shares if share < MIN_STATIONERY_AREA_SHARE]
-    return word_count < MIN_BODY_WORD_COUNT or bool(sum(area_shares) > MIN_SCAN_AREA_SHARE)
+    area_fractions = [_measure_image_area(image) / page_area for image in images]
+    if word_count >= MIN_BACKGROUND_WORD_COUNT:
+        area_fractions = [fraction for fraction in area_fractions if fraction < MIN_BACKGROUND_AREA_FRACTION]
+    return word_count < MIN_BODY_WORD_COUNT or bool(sum(area_fractions) > MIN_SCAN_AREA_FRACTION)
 
 
 def _measure_image_area(page_object: pdfium.PdfObject | None) -> float:

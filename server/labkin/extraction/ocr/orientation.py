@@ -1,4 +1,4 @@
-"""A quick first look at a photo, which finds the direction, size and polarity of its text."""
+"""Estimates the direction, size and polarity of a photo's text from a downscaled copy."""
 
 import math
 from dataclasses import dataclass
@@ -33,7 +33,7 @@ MIN_RELIABLE_REGION_COUNT = 20
 
 
 @dataclass(frozen=True, slots=True)
-class Survey:
+class TextOrientation:
     quads: FloatArray
     """Lines of text in photo pixels, each with its corners in reading order."""
     angle: float
@@ -43,28 +43,30 @@ class Survey:
     has_light_text: bool
 
 
-def survey_photo(photo: GrayImage) -> Survey | None:
+def estimate_orientation(photo: GrayImage) -> TextOrientation | None:
     """Returns None when the photo shows no text."""
-    surveys = []
-    # The detector mistakes the columns of a sideways table for lines, so a doubtful survey is repeated after a turn.
-    for pixel_count, is_turned in product(PIXEL_COUNTS, (False, True)):
-        quads = _detect_lines(photo, pixel_count, is_turned=is_turned)
+    candidates = []
+    # The detector mistakes the columns of a sideways table for lines, so an uncertain pass is repeated at 90 degrees.
+    for pixel_count, is_rotated in product(PIXEL_COUNTS, (False, True)):
+        quads = _detect_lines(photo, pixel_count, is_rotated=is_rotated)
         if len(quads) == 0:
             continue
-        survey = _read_samples(photo, *_align_quads(quads))
-        if survey.legibility >= DECISIVE_LEGIBILITY and len(survey.quads) >= MIN_RELIABLE_REGION_COUNT:
-            return survey
-        surveys.append(survey)
-    return max(surveys, key=lambda survey: survey.legibility * math.sqrt(len(survey.quads)), default=None)
+        orientation = _read_samples(photo, *_align_quads(quads))
+        if orientation.legibility >= DECISIVE_LEGIBILITY and len(orientation.quads) >= MIN_RELIABLE_REGION_COUNT:
+            return orientation
+        candidates.append(orientation)
+    return max(
+        candidates, key=lambda orientation: orientation.legibility * math.sqrt(len(orientation.quads)), default=None
+    )
 
 
-def _detect_lines(photo: GrayImage, pixel_count: int, *, is_turned: bool) -> FloatArray:
+def _detect_lines(photo: GrayImage, pixel_count: int, *, is_rotated: bool) -> FloatArray:
     scale = min(math.sqrt(pixel_count / photo.size), MAX_SCALE)
     image = cv2.createCLAHE(clipLimit=2, tileGridSize=(4, 4)).apply(scale_image(photo, scale))
-    if not is_turned:
+    if not is_rotated:
         return detect_text(image) / scale
-    turned_quads = detect_text(cv2.rotate(image, cv2.ROTATE_90_CLOCKWISE))
-    return np.stack([turned_quads[..., 1], len(image) - turned_quads[..., 0]], axis=-1) / scale
+    rotated_quads = detect_text(cv2.rotate(image, cv2.ROTATE_90_CLOCKWISE))
+    return np.stack([rotated_quads[..., 1], len(image) - rotated_quads[..., 0]], axis=-1) / scale
 
 
 def _align_quads(quads: FloatArray) -> tuple[FloatArray, float]:
@@ -84,20 +86,20 @@ def _align_quads(quads: FloatArray) -> tuple[FloatArray, float]:
     return np.where(is_reversed[:, None, None], np.roll(quads, 2, axis=1), quads)[is_parallel[index]], angle
 
 
-def _read_samples(photo: GrayImage, quads: FloatArray, angle: float) -> Survey:
+def _read_samples(photo: GrayImage, quads: FloatArray, angle: float) -> TextOrientation:
     """Reads some of the longer lines both ways up, until one way is clearly more legible."""
     longest_quads = quads[np.argsort(measure_heights(quads) / measure_widths(quads))]
-    upright_leads = []
+    upright_margins = []
     for quad in longest_quads[:: max(len(quads) // (2 * SAMPLE_COUNT), 1)][:SAMPLE_COUNT][::-1]:
         strip = crop_quad(photo, quad, STRIP_HEIGHT)[:, :SAMPLE_WIDTH]
-        upright_leads.append(_score_legibility(strip) - _score_legibility(cv2.rotate(strip, cv2.ROTATE_180)))
-        if len(upright_leads) >= MIN_SAMPLE_COUNT and abs(np.mean(upright_leads)) >= DECISIVE_LEGIBILITY:
+        upright_margins.append(_score_legibility(strip) - _score_legibility(cv2.rotate(strip, cv2.ROTATE_180)))
+        if len(upright_margins) >= MIN_SAMPLE_COUNT and abs(np.mean(upright_margins)) >= DECISIVE_LEGIBILITY:
             break
-    upright_lead = float(np.mean(upright_leads))
-    if upright_lead < 0:
+    upright_margin = float(np.mean(upright_margins))
+    if upright_margin < 0:
         quads, angle = np.roll(quads, 2, axis=1), angle + math.pi
     light_line_count = sum(has_light_text(crop_quad(photo, quad, STRIP_HEIGHT // 3)) for quad in quads)
-    return Survey(quads, angle, abs(upright_lead), has_light_text=light_line_count > len(quads) / 2)
+    return TextOrientation(quads, angle, abs(upright_margin), has_light_text=light_line_count > len(quads) / 2)
 
 
 def _score_legibility(strip: GrayImage) -> float:
