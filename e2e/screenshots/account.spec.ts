@@ -111,6 +111,7 @@ test('sync status', async ({ openDevice }) => {
 test('restored member that the account deleted', async ({ openDevice }) => {
   const credentials = await createAccount();
   const client = await createSyncClient(credentials, [createOwner(), DAD]);
+  await runSync(client);
   const backup = await client.database.read((session) => createBackup(session, new Date()));
   const [, dad] = await readRows(client.database, 'member');
   await client.database.write((transaction) => deleteRecords(transaction, 'member', [dad.id]));
