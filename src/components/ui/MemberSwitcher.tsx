@@ -80,7 +80,7 @@ export function MemberSwitcher({ members, selectedId, onSelect, isWrapping }: Me
 const useStyles = createThemedStyles(({ colors }) => ({
   scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
   scrollContent: { paddingHorizontal: spacing.lg },
-  target: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
+  target: { minHeight: MIN_TARGET_SIZE, paddingVertical: 2, justifyContent: 'center' },
   chip: {
     maxWidth: 200,
     padding: 6,
