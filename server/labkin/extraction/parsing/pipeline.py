@@ -18,6 +18,7 @@ from labkin.extraction.parsing.syntax.artifacts import mark_malformed_numbers, r
 from labkin.extraction.parsing.syntax.dates import DateOrder, detect_date_order, find_report_dates
 from labkin.extraction.parsing.syntax.row_numbers import remove_row_numbers
 from labkin.extraction.parsing.syntax.tokenizer import tokenize_line
+from labkin.extraction.parsing.tables.cards import flatten_cards
 from labkin.extraction.parsing.tables.columns import assign_columns
 from labkin.extraction.parsing.tables.gauges import flatten_gauges
 from labkin.extraction.parsing.tables.headers import Header
@@ -63,7 +64,7 @@ def _read_entries(
     header: Header = []
     for lines, page in zip(lines_by_page, pages, strict=True):
         entries = []
-        for panel in split_panels(flatten_gauges(lines)):
+        for panel in split_panels(flatten_cards(flatten_gauges(lines))):
             for table in split_tables(remove_row_numbers(panel), date_order):
                 header = assign_columns(table, header)
                 entries += _read_table(table, page.is_ocr)

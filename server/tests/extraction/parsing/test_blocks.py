@@ -49,3 +49,27 @@ def test_skips_analyzer_model_between_name_and_value():
         Method: Colorimetry, Model 400
         Result     38 U/L     13 - 60
     """) == ["Lipase | 38 | U/L | 13..60"]
+
+
+def test_reads_cards_side_by_side_with_the_range_under_its_caption():
+    assert read_text("""
+        Copper                              Zinc
+        131 ug/dL    Reference range        54 ug/dL    Reference range
+                     80-155                 Low         60-120
+    """) == ["Copper | 131 | ug/dL | 80..155", "Zinc | 54 | ug/dL | 60..120"]
+
+
+def test_reads_a_grid_of_cards_without_captions():
+    assert read_text("""
+        Copper           Zinc
+        131 ug/dL        74 ug/dL
+        Ferritin         Folate
+        48 ng/mL         9.1 ng/mL
+    """) == ["Copper | 131 | ug/dL", "Zinc | 74 | ug/dL", "Ferritin | 48 | ng/mL", "Folate | 9.1 | ng/mL"]
+
+
+def test_does_not_read_a_previous_result_as_a_second_card():
+    assert read_text("""
+        Glucose          Previous
+        92 mg/dL         88 mg/dL       70-99
+    """) == ["Glucose | 92 | mg/dL | 70..99 | ambiguous_value"]

@@ -3,6 +3,7 @@
 from labkin.extraction.parsing.results import MarkerWarning
 from labkin.extraction.parsing.rows.evidence import MIN_RESULT_SCORE, is_unparsed_result, score_row
 from labkin.extraction.parsing.rows.fields import Entry, Row, read_rows
+from labkin.extraction.parsing.rows.inline_results import list_inline_results
 from labkin.extraction.parsing.rows.names import is_analyte
 from labkin.extraction.parsing.rows.non_results import has_tier_cells, list_target_entries
 from labkin.extraction.parsing.rows.stacking import join_stacked_rows
@@ -17,8 +18,9 @@ NEIGHBOR_LINE_COUNT = 3
 
 def assemble_entries(lines: list[Line]) -> list[Entry]:
     entries = join_stacked_rows([Entry(line, read_rows(line)) for line in lines])
-    targets = list_target_entries(entries)
-    scores = [0 if entry in targets else score for entry, score in zip(entries, _score_entries(entries), strict=True)]
+    scores = [max(map(score_row, entry.rows)) for entry in entries]
+    notes = list_target_entries(entries) | _list_note_entries(entries, scores)
+    scores = [0 if entry in notes else score for entry, score in zip(entries, scores, strict=True)]
     results = [
         entry.rows[0] if score >= MIN_RESULT_SCORE else None for entry, score in zip(entries, scores, strict=True)
     ]
@@ -32,24 +34,24 @@ def assemble_entries(lines: list[Line]) -> list[Entry]:
                 Row(row.name or entry.line, None, row.unit, row.details, warnings={MarkerWarning.UNPARSED_LINE})
             ]
         else:
-            entry.rows = []
+            entry.rows = [] if entry in notes else list_inline_results(entry)
     return entries
 
 
-def _score_entries(entries: list[Entry]) -> list[int]:
+def _list_note_entries(entries: list[Entry], scores: list[int]) -> set[Entry]:
     """From a caption such as "Interpretation" or a line of tiers, only a clear result counts and ends the notes."""
-    scores = []
+    notes = set()
     is_in_notes = False
-    for entry in entries:
+    for entry, score in zip(entries, scores, strict=True):
         row = entry.rows[0]
-        score = max(map(score_row, entry.rows))
         is_measured = row.value is not None and row.value.kind is Kind.NUMBER and is_analyte(row.name)
         if score + is_measured > MIN_RESULT_SCORE:
             is_in_notes = False
         elif has_tier_cells(row) or NOTE_CAPTION.match(join_folded(entry.line[:4]).lstrip("*- ")):
             is_in_notes = True
-        scores.append(0 if is_in_notes else score)
-    return scores
+        if is_in_notes:
+            notes.add(entry)
+    return notes
 
 
 def _is_aligned_with(row: Row, results: list[Row]) -> bool:

@@ -60,6 +60,10 @@ def read_header(line: Line, adjacent_lines: list[Line]) -> Header | None:
     return sorted(columns, key=lambda column: column.box.left)
 
 
+def is_title(cell: list[Token]) -> bool:
+    return bool(_find_titles(cell))
+
+
 def _add_unknown_columns(line: Line, columns: Header) -> Header:
     """An unknown title, or a second title for names, can head the results, which must not take a neighbour's role."""
     extra_names = [column for column in columns if column.role is ColumnRole.NAME][1:]

@@ -29,7 +29,7 @@ _NUMERATOR = rf"(?:log ?(?:10 )?)?(?:{_AMOUNT}|{MULTIPLIER}(?: cells)?|{_COUNT}|
 _STANDALONE = build_alternation("""
     fl, f1, fi, million, millions, x mm3, por mm3, angstrom, pg, pgm, ml, sec, secs, second, seconds, secondes, secondi,
     segundos, seg, sek, sn, min, mins, minutes, ratio, index, coi, s/co, mm hg, kpa, bpm, kg, lb, lbs, cm, mm, cumm,
-    cu mm, cmm, percent, cu microns, °c, °f, фл, пг, сек, мм рт ст, 秒
+    cu mm, cmm, um, percent, cu microns, °c, °f, фл, пг, сек, мм рт ст, 秒
 """)
 
 POWER_UNIT = (
