@@ -70,6 +70,26 @@ def test_warns_on_unusual_unit(recognised_unit):
 
 
 @pytest.mark.parametrize(
+    ("recognised_unit", "expected_unit"),
+    [("mmoVL", "mmol/L"), ("umol", "µmol/L"), ("x10^3/", "x10^3/µL"), ("gA", "g/L"), ("Kimcl", "K/mcL"), ("n", "fL")],
+)
+def test_completes_blurred_unit_with_a_warning(recognised_unit, expected_unit):
+    text = f"{TABLE}    Assay X         6.1         {recognised_unit:12}4.0-9.0"
+
+    assert read_text(text, is_ocr=True)[-1] == f"Assay X | 6.1 | {expected_unit} | 4..9 | uncertain_unit"
+
+
+@pytest.mark.parametrize("recognised_code", ["8", "s"])
+def test_does_not_read_a_specimen_code_as_a_unit(recognised_code):
+    text = f"""
+        Test          Result    Unit    Range        Specimen
+        Hematocrit    0.45              0.4-0.5      {recognised_code}
+    """
+
+    assert read_text(text, is_ocr=True) == ["Hematocrit | 0.45 | 0.4..0.5"]
+
+
+@pytest.mark.parametrize(
     "line",
     [
         "Hemoglobin14.1g/dL  13.0-17.0",

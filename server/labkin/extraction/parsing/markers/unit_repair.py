@@ -30,6 +30,18 @@ _LOOKALIKES = [
         (r"(?:(?<=\^9/)|(?<=\^12/))$", "L"),
     )
 ]
+_BLURRED_UNITS = [
+    (re.compile(pattern), template)
+    for pattern, template in (
+        (r"([mnpu])[mn][oe](?:[^/]{0,3}|[^/]{0,2}/l)", r"\1mol/l"),
+        (r"(x?10)[\^*]3(?:/[li]?|[lt])", r"\1^3/µL"),
+        (r"(x?10)[\^*]6/", r"\1^6/µL"),
+        (r"(u?g|ukat)[ar]", r"\1/l"),
+        (r"k[/i]m?[ce][lt]", "K/mcL"),
+        (r"n|儿", "fL"),
+    )
+]
+"""Blur merges a slash with the strokes beside it. Each pattern matches a whole folded unit."""
 _GRAMMAR = re.compile(f"{POWER_UNIT}|{UNIT}")
 _USUAL_POWER = r"[x×*]? ?10\D{0,2}(?:[36]\)?/(?!l$).+|(?:9|12)\)?/l)"
 _USUAL_FORM = re.compile(
@@ -45,12 +57,16 @@ class RepairedUnit(NamedTuple):
 
 
 def repair_unit(text: str) -> RepairedUnit:
-    """Replacing lookalike characters is certain. Choosing the most similar common unit is not."""
+    """Replacing lookalike characters is certain. Completing a blurred unit or choosing a similar one is not."""
     for pattern, replacement in _LOOKALIKES:
         text = pattern.sub(replacement, text)
     folded = fold_text(text)
     if folded.removesuffix("(%)").replace(" ", "") in _COMMON_UNITS_BY_FOLDED_TEXT:
         return RepairedUnit(text, is_certain=True)
+    for pattern, template in _BLURRED_UNITS:
+        if match := pattern.fullmatch(folded):
+            unit = match.expand(template)
+            return RepairedUnit(_COMMON_UNITS_BY_FOLDED_TEXT.get(unit, unit), is_certain=False)
     if _GRAMMAR.fullmatch(folded):
         # A rare unit such as "mol/L" or "/L" is more often a common one that lost a character.
         return RepairedUnit(text, is_certain=bool(_USUAL_FORM.fullmatch(folded)))

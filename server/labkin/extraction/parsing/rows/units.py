@@ -21,13 +21,17 @@ MAX_UNKNOWN_UNIT_LENGTH = 16
 
 _PER_MICROLITER = re.compile(r"(.*?) ?(?:/|per)? ?(?:u[l1i]|mcl|micro ?l\w*|c(?:u|ub)?\.? ?mm|mm ?\^?3|mmc|мкл)")
 _CONCENTRATION = re.compile(r"[munp]?(?:g|mol)/[dm]?l")
+_BLURRED_UNIT = re.compile(r"[munp]mo\w{0,2}!?|kim?c[lt]")
+_BLURRED_UNIT_CELL = re.compile(r"9/1?|n|儿")
+"""What OCR makes of a blurred "g/l" or "fl". Only its column shows that such text is a unit."""
+_NON_UNIT_ROLES = (ColumnRole.OTHER, ColumnRole.SPECIMEN)
 _EQUIVALENT_UNITS = {"mg/ml": "g/l", "ug/ml": "mg/l", "ng/ml": "ug/l", "pg/ml": "ng/l"}
 _MULTIPLIER = re.compile(rf".*\d.*|{MULTIPLIER}\b.*")
 
 
 def find_unit(name: list[Token], value: Token | None, details: list[Token]) -> Token | None:
     """Return a token of kind `UNIT`, or of kind `WORD` for text that is only positioned like a unit."""
-    fields = [token for token in details if token.column is not ColumnRole.OTHER or token.kind is Kind.UNIT]
+    fields = [token for token in details if token.column not in _NON_UNIT_ROLES or token.kind is Kind.UNIT]
     for word in _split_words(fields):
         units = filter_kinds(word, Kind.UNIT)
         if units and word[0].text == "1000":
@@ -68,6 +72,8 @@ def _split_words(tokens: list[Token]) -> list[list[Token]]:
 
 def _is_unknown_unit(word: list[Token], value: Token | None) -> bool:
     text = join_folded(word)
+    if _BLURRED_UNIT.fullmatch(text) or (word[0].column is ColumnRole.UNIT and _BLURRED_UNIT_CELL.fullmatch(text)):
+        return True
     if not count_letters(text) or len(text) > MAX_UNKNOWN_UNIT_LENGTH or NO_RANGE.fullmatch(text):
         return False
     if "/" in text:

@@ -33,7 +33,7 @@ def restore_symbols(line: Line) -> Line:
         first = cell[0]
         if restored and not value and has_range and first.column is ColumnRole.RESULT and join_text(cell) in ("o", "O"):
             cell = [replace(first, kind=Kind.NUMBER, text="0", folded="0", confidence=LOW_CONFIDENCE)]
-        elif value and first.column not in OTHER_NUMBER_ROLES:
+        elif value and first.column not in (*OTHER_NUMBER_ROLES, ColumnRole.SPECIMEN):
             is_lookalike = _PERCENT_LOOKALIKE.fullmatch("".join(token.text for token in cell))
             is_redundant = has_range or first.column is ColumnRole.UNIT or first.kind is Kind.WORD
             if is_lookalike and is_redundant and not has_other_unit:
