@@ -19,7 +19,7 @@ def build_response(pages: list[Page], report: ParsedReport, *, include_previews:
             ExtractedPage(
                 file_index=page.file_index,
                 marker_count=marker_count,
-                error_code=None if marker_count > 0 else _get_error_code(page, report),
+                error_code=_get_error_code(page, marker_count, report),
                 preview_image=_encode_preview_image(page) if include_previews else None,
             )
             for page, marker_count in zip(pages, marker_counts, strict=True)
@@ -33,9 +33,11 @@ def _build_marker(marker: ParsedMarker, page: Page) -> ExtractedMarker:
     return ExtractedMarker.model_validate(marker, from_attributes=True)
 
 
-def _get_error_code(page: Page, report: ParsedReport) -> PageErrorCode | None:
+def _get_error_code(page: Page, marker_count: int, report: ParsedReport) -> PageErrorCode | None:
     if page.error is not None:
         return page.error.code
+    if marker_count > 0:
+        return None
     if page.text_layer is not None and report.markers:
         # A cover or a page of notes in a PDF is not a failure.
         return None

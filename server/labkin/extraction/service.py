@@ -13,6 +13,7 @@ from labkin.extraction.limits import MAX_PAGE_COUNT, check_limit
 from labkin.extraction.pages import Page, add_recognized_words, add_upright_jpeg, open_pages
 from labkin.extraction.parsing.pipeline import parse_report
 from labkin.extraction.parsing.results import ParsedReport
+from labkin.extraction.pasted_scans import add_pasted_results
 from labkin.extraction.pool import REQUEST_TIMEOUT_SECONDS, ExtractionPool
 from labkin.extraction.response import build_response
 from labkin.extraction.schemas import ExtractionForm, ExtractionResponse
@@ -35,7 +36,7 @@ async def extract_upload(pool: ExtractionPool, form: ExtractionForm, model: Mode
     try:
         async with pool.admit_request():
             pages = await _open_upload(pool, form.files)
-            report = await _read_report(pool, pages)
+            report = await add_pasted_results(pool, pages, await _read_report(pool, pages))
             if form.include_previews or model is not None:
                 for page in pages:
                     await add_upright_jpeg(pool, page)

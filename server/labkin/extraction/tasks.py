@@ -9,6 +9,7 @@ from labkin.extraction.errors import FileError, PageErrorCode
 from labkin.extraction.images import PREVIEW_SIDE, decode_photo, encode_preview, open_image
 from labkin.extraction.ocr.reader import RecognizedPage, recognize_page
 from labkin.extraction.pdf.document import open_document, render_page
+from labkin.extraction.pdf.pasted_images import hide_typed_text
 from labkin.extraction.pdf.reader import TextLayer, read_text_layer
 
 IMAGE_SIGNATURE = re.compile(rb"\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP", re.DOTALL)
@@ -50,6 +51,16 @@ def scan_page(content: bytes, page_index: int) -> ScannedPage:
     if recognized_page is not None and recognized_page.rotation != 0:
         image = image.rotate(-recognized_page.rotation, expand=True)
     return ScannedPage(recognized_page, encode_preview(image))
+
+
+def scan_pasted_images(content: bytes, page_index: int, rotation: int) -> RecognizedPage | None:
+    """Recognises a PDF page without its typed text. Positions refer to the page's preview at `rotation` degrees."""
+    with open_document(content) as document:
+        page = document[page_index]
+        hide_typed_text(page)
+        image = render_page(page, SCAN_RENDER_SIDE, rotation)
+    recognized_page = recognize_page(np.asarray(image.convert("L")))
+    return None if recognized_page is None else recognized_page.undo_rotation()
 
 
 def render_preview(content: bytes, page_index: int, rotation: int) -> bytes:

@@ -42,6 +42,16 @@ def build_scanned_pdf(image: Image.Image, stamp: str = "") -> bytes:
     return draw_pdf(draw_page)
 
 
+def build_pdf_with_pasted_scan(image: Image.Image) -> bytes:
+    """The page has one typed result, sodium 139, above `image`, which lies within the lower half."""
+
+    def draw_page(canvas: Canvas) -> None:
+        canvas.drawString(50, 700, "Sodium    139    mmol/L    135-145")
+        canvas.drawImage(ImageReader(image), 50, 20, 500, 400, preserveAspectRatio=True)
+
+    return draw_pdf(draw_page)
+
+
 def build_pdf_with_wrong_unicode_map() -> bytes:
     """The page shows the lipid rows, but its font maps every character to an unrelated letter."""
     lines = " ".join(f"({'   '.join(row)}) '" for row in LIPIDS["Lipid Panel"])

@@ -13,6 +13,7 @@ from tests.extraction.files import (
     LIPID_PDF,
     LIPID_VALUES,
     LIPIDS,
+    build_pdf_with_pasted_scan,
     build_pdf_with_wrong_unicode_map,
     build_scanned_pdf,
     draw_pdf,
@@ -111,6 +112,23 @@ def test_a_scanned_page_among_text_pages_is_recognized(client, stamp):
     body = post_files(client, content).json()
 
     assert list_field(body["markers"], "value")[4:] == LIPID_VALUES
+
+
+def test_a_scan_pasted_below_typed_results_is_recognized(client):
+    content = build_pdf_with_pasted_scan(render_lipid_page().crop((0, 0, 1400, 800)))
+
+    body = post_files(client, content).json()
+
+    assert list_field(body["markers"], "value") == [139, *LIPID_VALUES]
+
+
+def test_a_row_of_a_sideways_pasted_scan_is_located_on_the_upright_page(client):
+    content = build_pdf_with_pasted_scan(render_lipid_page().crop((0, 0, 1400, 800)).rotate(90, expand=True))
+
+    box = post_files(client, content).json()["markers"][-1]["boundingBox"]
+
+    assert box["y"] > 0.5
+    assert box["height"] > box["width"]
 
 
 def test_a_text_layer_with_a_wrong_unicode_map_is_replaced_by_ocr(client):

@@ -134,3 +134,21 @@ def test_only_an_image_beside_the_text_may_hold_results(image_size, expected):
             canvas.drawString(50, 800 - 12 * index, "Notes on sampling")
 
     assert read_text_layers(draw_pdf(draw_page))[0].may_be_incomplete is expected
+
+
+@pytest.mark.parametrize(
+    ("rectangle", "expected"),
+    [
+        pytest.param((50, 200, 500, 120), True, id="scan"),
+        pytest.param((0, 720, 595, 122), False, id="letterhead"),
+        pytest.param((20, 450, 400, 250), False, id="watermark"),
+        pytest.param((400, 200, 120, 60), False, id="signature"),
+    ],
+)
+def test_only_a_large_image_in_the_body_counts_as_pasted(rectangle, expected):
+    def draw_page(canvas):
+        canvas.drawImage(ImageReader(Image.new("L", (8, 8), "white")), *rectangle)
+        for index in range(5):
+            canvas.drawString(50, 650 - 12 * index, ROW)
+
+    assert read_text_layers(draw_pdf(draw_page))[0].has_pasted_image is expected

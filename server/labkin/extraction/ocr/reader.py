@@ -52,6 +52,11 @@ class RecognizedPage:
         corners = (self.photo_quads[is_inside] if any(is_inside) else self.photo_quads).reshape(-1, 2).clip(0, 1)
         return BoundingBox(*corners.min(axis=0).tolist(), *np.ptp(corners, axis=0).tolist())
 
+    def undo_rotation(self) -> "RecognizedPage":
+        """Returns the page with `photo_quads` in fractions of the photo as it was given."""
+        quads = transform_points(self.photo_quads, build_rotation_matrix(self.rotation, center=(0.5, 0.5)))
+        return RecognizedPage(self.page_words, quads, rotation=0)
+
 
 def recognize_page(photo: GrayImage) -> RecognizedPage | None:
     """Returns None when the photo shows no legible text."""
