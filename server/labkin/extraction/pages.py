@@ -1,11 +1,13 @@
 """One page of an upload, and the steps that fill in its words and its image."""
 
 from dataclasses import dataclass
+from typing import NamedTuple
 
 from labkin.extraction import tasks
 from labkin.extraction.errors import FileError, PageErrorCode
 from labkin.extraction.limits import MAX_FILE_BYTES, check_limit
 from labkin.extraction.ocr.reader import RecognizedPage
+from labkin.extraction.parsing.results import ParsedReport
 from labkin.extraction.pdf.reader import TextLayer
 from labkin.extraction.pool import ExtractionPool
 from labkin.extraction.words import PageWords
@@ -29,14 +31,21 @@ class Page:
         return NO_WORDS if source is None else source.page_words
 
 
-async def open_pages(pool: ExtractionPool, file_index: int, content: bytes) -> list[Page]:
+class OpenedPages(NamedTuple):
+    pages: list[Page]
+    report: ParsedReport | None = None
+    """Set when the pages are a whole report and each has a text layer."""
+
+
+async def open_pages(pool: ExtractionPool, file_index: int, content: bytes, *, is_whole_report: bool) -> OpenedPages:
     """Returns the file's pages with their text layers. A file that cannot be opened is one page with an error."""
     try:
         check_limit("file_bytes", len(content), MAX_FILE_BYTES, PageErrorCode.FILE_TOO_LARGE)
-        text_layers = await pool.run_task(tasks.read_text_layers, content)
+        file = await pool.run_task(tasks.open_file, content, is_whole_report)
     except FileError as error:
-        return [Page(file_index, content, error=error)]
-    return [Page(file_index, content, index, text_layer) for index, text_layer in enumerate(text_layers)]
+        return OpenedPages([Page(file_index, content, error=error)])
+    pages = [Page(file_index, content, index, text_layer) for index, text_layer in enumerate(file.text_layers)]
+    return OpenedPages(pages, file.report)
 
 
 async def add_recognized_words(pool: ExtractionPool, page: Page) -> None:

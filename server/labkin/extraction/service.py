@@ -10,7 +10,7 @@ from labkin.ai.model_client import Model
 from labkin.errors import ApiError
 from labkin.extraction.errors import FileError, PageErrorCode
 from labkin.extraction.limits import MAX_PAGE_COUNT, check_limit
-from labkin.extraction.pages import Page, add_recognized_words, add_upright_jpeg, open_pages
+from labkin.extraction.pages import OpenedPages, Page, add_recognized_words, add_upright_jpeg, open_pages
 from labkin.extraction.parsing.pipeline import parse_report
 from labkin.extraction.parsing.results import ParsedReport
 from labkin.extraction.pasted_scans import add_pasted_results
@@ -35,8 +35,10 @@ async def extract_upload(pool: ExtractionPool, form: ExtractionForm, model: Mode
     deadline = time.monotonic() + REQUEST_TIMEOUT_SECONDS
     try:
         async with pool.admit_request():
-            pages = await _open_upload(pool, form.files)
-            report = await add_pasted_results(pool, pages, await _read_report(pool, pages))
+            pages, text_layer_report = await _open_upload(pool, form.files)
+            report = text_layer_report or await _read_report(pool, pages)
+            report = await _replace_unreliable_text_layers(pool, pages, report)
+            report = await add_pasted_results(pool, pages, report)
             if form.include_previews or model is not None:
                 for page in pages:
                     await add_upright_jpeg(pool, page)
@@ -49,13 +51,15 @@ async def extract_upload(pool: ExtractionPool, form: ExtractionForm, model: Mode
     return build_response(pages, report, include_previews=form.include_previews)
 
 
-async def _open_upload(pool: ExtractionPool, files: list[UploadFile]) -> list[Page]:
+async def _open_upload(pool: ExtractionPool, files: list[UploadFile]) -> OpenedPages:
     check_limit("page_count", len(files), MAX_PAGE_COUNT, PageErrorCode.TOO_MANY_PAGES)
+    if len(files) == 1:
+        return await open_pages(pool, 0, await files[0].read(), is_whole_report=True)
     pages = []
     for file_index, file in enumerate(files):
-        pages += await open_pages(pool, file_index, await file.read())
+        pages += (await open_pages(pool, file_index, await file.read(), is_whole_report=False)).pages
         check_limit("page_count", len(pages), MAX_PAGE_COUNT, PageErrorCode.TOO_MANY_PAGES)
-    return pages
+    return OpenedPages(pages)
 
 
 async def _read_report(pool: ExtractionPool, pages: list[Page]) -> ParsedReport:
@@ -66,8 +70,12 @@ async def _read_report(pool: ExtractionPool, pages: list[Page]) -> ParsedReport:
     errors = [page.error for page in pages if page.error is not None]
     if len(errors) == len(pages):
         raise errors[0]
+    return await _parse_pages(pool, pages)
 
-    report = await _parse_pages(pool, pages)
+
+async def _replace_unreliable_text_layers(
+    pool: ExtractionPool, pages: list[Page], report: ParsedReport
+) -> ParsedReport:
     unreliable_pages = await _find_unreliable_text_layers(pool, pages, report)
     for page in unreliable_pages:
         if page.recognized_page is None and page.error is None:

@@ -8,6 +8,8 @@ import numpy as np
 from labkin.extraction.errors import FileError, PageErrorCode
 from labkin.extraction.images import PREVIEW_SIDE, decode_photo, encode_preview, open_image
 from labkin.extraction.ocr.reader import RecognizedPage, recognize_page
+from labkin.extraction.parsing.pipeline import parse_report
+from labkin.extraction.parsing.results import ParsedReport
 from labkin.extraction.pdf.document import open_document, render_page
 from labkin.extraction.pdf.pasted_images import hide_typed_text
 from labkin.extraction.pdf.reader import TextLayer, read_text_layer
@@ -22,6 +24,19 @@ SCAN_RENDER_SIDE = 2800
 class ScannedPage:
     recognized_page: RecognizedPage | None
     upright_jpeg: bytes
+
+
+@dataclass(frozen=True, slots=True)
+class OpenedFile:
+    text_layers: list[TextLayer | None]
+    report: ParsedReport | None
+
+
+def open_file(content: bytes, is_whole_report: bool) -> OpenedFile:
+    """Also parses a whole report that needs no OCR, which saves sending its words to a worker process again."""
+    text_layers = read_text_layers(content)
+    pages = [text_layer.page_words for text_layer in text_layers if text_layer is not None]
+    return OpenedFile(text_layers, parse_report(pages) if is_whole_report and len(pages) == len(text_layers) else None)
 
 
 def read_text_layers(content: bytes) -> list[TextLayer | None]:

@@ -3,7 +3,8 @@
 from dataclasses import dataclass
 
 
-@dataclass(frozen=True, slots=True)
+# A frozen dataclass with slots takes several times longer to construct and to pickle.
+@dataclass
 class Word:
     """A run of text without whitespace. Coordinates are in upright, deskewed page units, origin at the top left."""
 

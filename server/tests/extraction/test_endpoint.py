@@ -1,6 +1,7 @@
 import base64
 import io
 import tempfile
+from unittest.mock import AsyncMock
 
 import pytest
 from PIL import Image
@@ -64,6 +65,15 @@ def test_previews_can_be_omitted(client):
     [page] = post_files(client, LIPID_PDF, form={"includePreviews": "false"}).json()["pages"]
 
     assert page["previewImage"] is None
+
+
+def test_a_text_pdf_takes_one_worker_task(client, app, monkeypatch):
+    run_task = AsyncMock(wraps=app.state.extraction_pool.run_task)
+    monkeypatch.setattr(app.state.extraction_pool, "run_task", run_task)
+
+    post_files(client, LIPID_PDF, form={"includePreviews": "false"}).raise_for_status()
+
+    assert run_task.await_count == 1
 
 
 def test_only_a_rotated_photo_has_a_preview(client):

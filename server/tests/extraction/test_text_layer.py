@@ -51,6 +51,14 @@ def test_letter_spacing_does_not_split_words():
     assert read_texts(lambda canvas: canvas.drawString(50, 700, ROW, charSpace=2)) == ROW.split()
 
 
+def test_a_hyphen_that_ends_a_line_is_kept():
+    def draw_page(canvas):
+        canvas.drawString(50, 700, "Anti-")
+        canvas.drawString(50, 688, "thrombin 98")
+
+    assert read_texts(draw_page) == ["Anti-", "thrombin", "98"]
+
+
 def test_a_raised_digit_becomes_a_superscript():
     def draw_page(canvas):
         canvas.drawString(50, 700, "10")

@@ -1,31 +1,32 @@
 """Rectangles in page units."""
 
-from typing import NamedTuple
+from dataclasses import dataclass, field
 
 
-class Box(NamedTuple):
+@dataclass(slots=True)
+class Box:
+    """Never modified, but not frozen: a frozen dataclass takes several times longer to construct."""
+
     left: float
     top: float
     right: float
     bottom: float
+    height: float = field(init=False)
+    center_y: float = field(init=False)
 
-    @property
-    def height(self) -> float:
-        return self.bottom - self.top
+    def __post_init__(self) -> None:
+        self.height = self.bottom - self.top
+        self.center_y = (self.top + self.bottom) / 2
 
     @property
     def center_x(self) -> float:
         return (self.left + self.right) / 2
 
-    @property
-    def center_y(self) -> float:
-        return (self.top + self.bottom) / 2
-
 
 def merge_boxes(boxes: list[Box]) -> Box:
     if len(boxes) == 1:
         return boxes[0]
-    lefts, tops, rights, bottoms = zip(*boxes, strict=True)
+    lefts, tops, rights, bottoms = zip(*[(box.left, box.top, box.right, box.bottom) for box in boxes], strict=True)
     return Box(min(lefts), min(tops), max(rights), max(bottoms))
 
 

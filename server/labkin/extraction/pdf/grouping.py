@@ -2,7 +2,7 @@
 
 import statistics
 import unicodedata
-from collections import defaultdict
+from collections import Counter, defaultdict
 
 from labkin.extraction.pdf.spans import PageSpans, Span
 from labkin.extraction.words import PageWords, Word
@@ -34,7 +34,7 @@ def group_words(page: PageSpans) -> PageWords:
     runs: list[list[Span]] = []
     spans = [span for span in map(_clean_span, page.spans) if span.text]
     for span in _mark_superscripts(_remove_overprints(_remove_watermarks(spans))):
-        if runs and _continues_run(runs[-1], span):
+        if runs and not span.follows_space and _continues_run(runs[-1], span):
             runs[-1].append(span)
         else:
             runs.append([span])
@@ -74,8 +74,11 @@ def _remove_overprints(spans: list[Span]) -> list[Span]:
     """Drops the copies that simulate bold type by printing a span again at a tiny offset."""
     kept: list[Span] = []
     kept_by_line: defaultdict[tuple[str, int], list[Span]] = defaultdict(list)
+    text_counts = Counter(span.text for span in spans)
     for span in spans:
-        if not any(_is_overprint(span, other) for other in kept_by_line[span.text, round(span.baseline)]):
+        if text_counts[span.text] == 1:
+            kept.append(span)
+        elif not any(_is_overprint(span, other) for other in kept_by_line[span.text, round(span.baseline)]):
             kept.append(span)
             for offset in (-1, 0, 1):
                 kept_by_line[span.text, round(span.baseline) + offset].append(span)
@@ -91,8 +94,7 @@ def _continues_run(run: list[Span], span: Span) -> bool:
     first, last = run[0], run[-1]
     font_size = max(first.font_size, span.font_size)
     return (
-        not span.follows_space
-        and -MAX_LETTER_OVERLAP <= (span.left - last.right) / font_size <= MAX_LETTER_GAP
+        -MAX_LETTER_OVERLAP <= (span.left - last.right) / font_size <= MAX_LETTER_GAP
         and abs(span.baseline - first.baseline) <= MAX_BASELINE_SHIFT * font_size
     )
 
@@ -119,11 +121,17 @@ def _is_superscript(span: Span, base: Span) -> bool:
 
 
 def _build_word(run: list[Span]) -> Word:
-    base = max(run, key=lambda span: span.font_size)
+    span = run[0] if len(run) == 1 else _merge_spans(run)
     return Word(
-        text=unicodedata.normalize("NFC", "".join(span.text for span in run)),
-        left=run[0].left,
-        top=base.baseline - ASCENT * base.font_size,
-        right=max(span.right for span in run),
-        bottom=base.baseline + DESCENT * base.font_size,
+        text=unicodedata.normalize("NFC", span.text),
+        left=span.left,
+        top=span.baseline - ASCENT * span.font_size,
+        right=span.right,
+        bottom=span.baseline + DESCENT * span.font_size,
     )
+
+
+def _merge_spans(run: list[Span]) -> Span:
+    largest = max(run, key=lambda span: span.font_size)
+    text = "".join(span.text for span in run)
+    return largest._replace(text=text, left=run[0].left, right=max(span.right for span in run))

@@ -10,6 +10,7 @@ MIN_PASTED_AREA_FRACTION = 0.06
 # An image whose centre is this close to an edge of the page is a letterhead or a footer.
 MARGIN_FRACTION = 0.13
 MAX_CAPTION_WORD_COUNT = 5
+IMAGE_CONTAINER_TYPES = frozenset([pdfium_c.FPDF_PAGEOBJ_IMAGE, pdfium_c.FPDF_PAGEOBJ_FORM])
 
 
 class PageImage(NamedTuple):
@@ -19,6 +20,10 @@ class PageImage(NamedTuple):
 
 
 def list_images(page: pdfium.PdfPage) -> list[PageImage]:
+    # `get_objects` wraps every text object, which is slow on a page that has nothing else.
+    handles = (pdfium_c.FPDFPage_GetObject(page.raw, index) for index in range(pdfium_c.FPDFPage_CountObjects(page)))
+    if IMAGE_CONTAINER_TYPES.isdisjoint(map(pdfium_c.FPDFPageObj_GetType, handles)):
+        return []
     page_area = page.get_width() * page.get_height()
     matrices = map(_compute_page_matrix, page.get_objects(filter=[pdfium_c.FPDF_PAGEOBJ_IMAGE]))
     return [

@@ -1,5 +1,6 @@
 """Reads the visible, horizontal text of a PDF page as positioned spans."""
 
+import ctypes
 from collections import Counter
 from collections.abc import Iterator
 from typing import NamedTuple
@@ -69,12 +70,13 @@ def _position_text(text_page: pdfium.PdfTextPage, styled: StyledText, upright: p
     """Yields one span, or several when the text object jumps between table cells without a space."""
     start_index, text, style, follows_space = styled
     handle, box = text_page.raw, pdfium_c.FS_RECTF()
+    box_pointer = ctypes.byref(box)
     x_factor, y_factor, x_offset = upright.a, upright.c, upright.e
     properties = (upright.on_point(*style.origin)[1], style.font_size, style.is_low_contrast, follows_space)
     max_step = MAX_LETTER_SPACING * style.font_size
     span_offset, span_left, span_right, previous_left = 0, 0.0, 0.0, 0.0
     for offset in range(len(text)):
-        pdfium_c.FPDFText_GetLooseCharBox(handle, start_index + offset, box)
+        pdfium_c.FPDFText_GetLooseCharBox(handle, start_index + offset, box_pointer)
         left = x_factor * box.left + y_factor * box.bottom + x_offset
         right = x_factor * box.right + y_factor * box.top + x_offset
         if left > right:

@@ -44,16 +44,14 @@ def iterate_styled_texts(text_page: pdfium.PdfTextPage) -> Iterator[StyledText]:
     def get_object_address(index: int) -> bytes:
         return bytes(pdfium_c.FPDFText_GetTextObject(handle, index))
 
-    # `get_text_range` omits control characters, so its offsets would not match the character indexes.
-    code_points = [pdfium_c.FPDFText_GetUnicode(handle, index) for index in range(text_page.count_chars())]
-    text = "".join([chr(point if point <= MAX_CODE_POINT else 0) for point in code_points]).translate(SUBSTITUTES)
+    text = _read_text(text_page).translate(SUBSTITUTES)
     styles: dict[bytes, TextStyle] = {}
     for match in re.finditer(r"\S+", text):
         start, end = match.span()
         # PDFium also generates whitespace, for example before a superscript. There the positions decide.
         follows_space = start > 0 and not pdfium_c.FPDFText_IsGenerated(handle, start - 1)
         first_address = get_object_address(start)
-        if first_address == get_object_address(end - 1):
+        if end - start == 1 or first_address == get_object_address(end - 1):
             lengths = [(first_address, end - start)]
         else:
             lengths = [(address, len(list(run))) for address, run in groupby(range(start, end), get_object_address)]
@@ -63,6 +61,17 @@ def iterate_styled_texts(text_page: pdfium.PdfTextPage) -> Iterator[StyledText]:
             if styles[address].is_visible:
                 yield StyledText(start, text[start : start + length], styles[address], follows_space)
             start, follows_space = start + length, False
+
+
+def _read_text(text_page: pdfium.PdfTextPage) -> str:
+    """Returns one character for each character index."""
+    text: str = text_page.get_text_range()
+    character_count = text_page.count_chars()
+    # `get_text_range` omits control characters, and returns U+FFFE for an unmapped one or a hyphen that ends a line.
+    if len(text) == character_count and "\ufffe" not in text:
+        return text
+    code_points = [pdfium_c.FPDFText_GetUnicode(text_page.raw, index) for index in range(character_count)]
+    return "".join([chr(point if point <= MAX_CODE_POINT else 0) for point in code_points])
 
 
 def _read_style(text_page: pdfium.PdfTextPage, index: int) -> TextStyle:

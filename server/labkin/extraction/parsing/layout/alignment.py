@@ -1,5 +1,6 @@
 """Aligns a vertical stack of cells with lines. Offsets and costs are in text heights."""
 
+from dataclasses import dataclass
 from typing import NamedTuple
 
 from labkin.extraction.parsing.layout.cells import Cell
@@ -15,7 +16,8 @@ MIN_COST_MARGIN = 0.4
 BEAM_WIDTH = 4
 
 
-class Match(NamedTuple):
+@dataclass(slots=True)
+class Match:
     line: list[Cell]
     line_y: float
     offset: float
@@ -23,7 +25,8 @@ class Match(NamedTuple):
     """Whether the cell is a number and the line looks like a result."""
 
 
-class Placement(NamedTuple):
+@dataclass(slots=True)
+class Placement:
     line: list[Cell] | None
     is_ambiguous: bool
 

@@ -13,20 +13,20 @@ MAX_WORD_OVERLAP = 0.7
 MAX_BASELINE_SHIFT = 0.35
 
 
-@dataclass(frozen=True, slots=True, eq=False)
+@dataclass(slots=True, eq=False)
 class Cell:
     fragments: list[Fragment]
     box: Box
 
     @property
     def text(self) -> str:
-        return " ".join(fragment.text for fragment in self.fragments)
+        return " ".join([fragment.text for fragment in self.fragments])
 
 
 def build_cells(fragments: list[Fragment], text_height: float) -> list[Cell]:
     runs: list[list[Fragment]] = []
     runs_by_band: dict[int, list[list[Fragment]]] = defaultdict(list)
-    for fragment in sorted(fragments, key=attrgetter("box")):
+    for fragment in sorted(fragments, key=attrgetter("box.left", "box.top")):
         band = int(fragment.box.center_y // text_height)
         # Fragments arrive from left to right, so only the latest runs of the adjacent bands can be extended.
         band_runs = runs_by_band[band][-3:]

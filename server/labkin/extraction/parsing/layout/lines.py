@@ -9,7 +9,7 @@ from bisect import bisect_left, insort
 from collections import defaultdict
 from statistics import median
 
-from labkin.extraction.parsing.geometry import measure_overlap
+from labkin.extraction.parsing.geometry import Box, measure_overlap
 from labkin.extraction.parsing.layout.alignment import Match, align_stack, select_nearest_line
 from labkin.extraction.parsing.layout.cells import Cell
 from labkin.extraction.parsing.layout.cleaning import LOW_CONFIDENCE
@@ -103,11 +103,18 @@ def _measure_offset(cell: Cell, line: CellLine, text_height: float) -> tuple[flo
     """Return the y of the neighbour of `cell` in `line` and the offset of `cell` from it, or None if they collide."""
     index = bisect_left(line, cell.box.left, key=_get_left)
     for neighbor in line[max(index - 1, 0) : index + 1]:
-        min_width = min(box.right - box.left for box in (cell.box, neighbor.box))
-        if measure_overlap(neighbor.box, cell.box) > min(MAX_CELL_OVERLAP * text_height, min_width / 2):
+        if _is_colliding(cell.box, neighbor.box, text_height):
             return None
     if index == 0:
         line_y, cell_y = line[0].fragments[0].box.center_y, cell.fragments[-1].box.center_y
     else:
         line_y, cell_y = line[index - 1].fragments[-1].box.center_y, cell.fragments[0].box.center_y
     return line_y, (cell_y - line_y) / text_height
+
+
+def _is_colliding(first: Box, second: Box, text_height: float) -> bool:
+    overlap = measure_overlap(first, second)
+    if overlap <= 0:
+        return False
+    min_width = min(first.right - first.left, second.right - second.left)
+    return overlap > min(MAX_CELL_OVERLAP * text_height, min_width / 2)

@@ -12,8 +12,8 @@ def remove_duplicates(markers: list[ParsedMarker]) -> list[ParsedMarker]:
     for marker in markers:
         if marker.value is not None:
             groups[fold_text(marker.name), marker.comparator, marker.value, fold_text(marker.unit)].append(marker)
-    duplicates = {marker for group in groups.values() for marker in _list_duplicates(group)}
-    return [marker for marker in markers if marker not in duplicates]
+    duplicates = {marker for group in groups.values() if len(group) > 1 for marker in _list_duplicates(group)}
+    return [marker for marker in markers if marker not in duplicates] if duplicates else markers
 
 
 def _list_duplicates(group: list[ParsedMarker]) -> list[ParsedMarker]:

@@ -53,7 +53,7 @@ def list_range_options(lines: list[Line]) -> list[RangeOption]:
         has_captions = any(len(label) > 1 and label[-1].text == ":" for label in labels[1:])
         if not has_captions and all(token.kind is Kind.SYMBOL for token in labels[0]):
             labels = [_trim_trailing_label(segment) for segment in segments[1:]]
-        if ANY_TIER.search(join_folded(labels[0])) and ANY_TIER.search(join_folded(label_above)):
+        if label_above and ANY_TIER.search(join_folded(labels[0])) and ANY_TIER.search(join_folded(label_above)):
             label_above = []
         options += [
             RangeOption(line[index], label_above + label, *filter_kinds(line[index + 1 : index + 2], Kind.UNIT))
@@ -65,8 +65,9 @@ def list_range_options(lines: list[Line]) -> list[RangeOption]:
 
 def _is_range(token: Token, following: list[Token]) -> bool:
     """An age such as "18-60 years" is part of a label."""
-    is_age = any(DURATION.fullmatch(other.folded) and not other.is_cell_start for other in following)
-    return token.kind in RANGE_KINDS and not is_age
+    if token.kind not in RANGE_KINDS:
+        return False
+    return not any(DURATION.fullmatch(other.folded) and not other.is_cell_start for other in following)
 
 
 def _trim_leading_label(segment: list[Token], range_token: Token) -> list[Token]:

@@ -51,7 +51,8 @@ def build_reading(row: Row, is_ocr: bool, report_separator: str | None) -> Readi
     elif row.value and row.value.kind is Kind.NUMBER:
         number = parse_number(row.value.folded, notation)
     reference = read_reference(row, notation)
-    unused_tokens = [token for token in row.details if token not in (*reference.tokens, *reference.tier_labels)]
+    used_tokens = {*reference.tokens, *reference.tier_labels}
+    unused_tokens = [token for token in row.details if token not in used_tokens]
     unit = _read_unit(row, is_ocr)
     return Reading(row, is_ocr, number, comparator, unit, reference, _read_flag(unused_tokens), unused_tokens)
 

@@ -42,8 +42,10 @@ def read_reference(row: Row, notation: Notation) -> Reference:
     all_options = list_range_options(lines)
     if not all_options:
         return _read_separate_limits(row, notation)
-    tier_labels = tuple(token for option in all_options for token in option.label) if len(all_options) > 1 else ()
-    return _choose_range(all_options, row, notation)._replace(tier_labels=tier_labels)
+    reference = _choose_range(all_options, row, notation)
+    if len(all_options) == 1:
+        return reference
+    return reference._replace(tier_labels=tuple(token for option in all_options for token in option.label))
 
 
 def _remove_comment_ranges(details: list[Token]) -> list[Token]:

@@ -61,6 +61,7 @@ def _is_dose(row: Row) -> bool:
 def _is_scale(row: Row, value: Token) -> bool:
     """Recognise the ascending whole numbers of a conversion table, or the ticks of a histogram axis."""
     tokens = [token for token in (value, *row.details) if token.is_cell_start and token.kind is Kind.NUMBER]
-    numbers = [int(token.text) for token in sorted(tokens, key=lambda token: token.box) if token.text.isdecimal()]
+    tokens.sort(key=lambda token: token.box.left)
+    numbers = [int(token.text) for token in tokens if token.text.isdecimal()]
     min_length = MIN_TICK_COUNT if all(number % TICK_STEP == 0 for number in numbers) else MIN_SCALE_LENGTH
     return len(numbers) >= min_length and numbers == sorted(set(numbers))

@@ -21,6 +21,7 @@ _UNGROUPED = r"\d{1,9}(?:[.,]\d{1,6}|(?: \. ?|\. )\d{1,3}(?![.,]?\d))?|(?<![\w.]
 _SCIENTIFIC = r"\d[.,]\d{1,4}e(?:\+?[01]?\d|-0?[12])(?! ?/)"
 UNSIGNED_NUMBER = rf"(?>(?=[\d.])(?:{_SCIENTIFIC}|{_ANY_GROUPED}|{_UNGROUPED})(?!\d))"
 
+_PLAIN_NUMBER = re.compile(r"\d+(?:[.,](?P<fraction>\d{1,2}))?")
 _AMBIGUOUS = re.compile(r"[1-9]\d{0,2}[.,]\d{3}")
 _SPECIFIC_GRAVITY = re.compile(r"1[.,]0[0-5]\d")
 MIN_MAJORITY_RATIO = 3
@@ -56,6 +57,8 @@ def detect_decimal_separator(number_texts: Iterable[str]) -> str | None:
 
 def parse_number(text: str, notation: Notation) -> PrintedNumber:
     """Parse `text`, which is an optional sign followed by a match of `UNSIGNED_NUMBER`."""
+    if match := _PLAIN_NUMBER.fullmatch(text):
+        return PrintedNumber(float(text.replace(",", ".")), len(match["fraction"] or ""), False, text)
     if "e" in text:
         fraction, exponent = re.split("[.,]", text)[1].split("e")
         return PrintedNumber(float(text.replace(",", ".")), max(len(fraction) - int(exponent), 0), False, text)

@@ -55,7 +55,7 @@ def _has_role(header: Header, role: ColumnRole) -> bool:
 
 def _is_inline(header: Header) -> bool:
     """Titles that only spaces separate give the order of the columns, but not their positions."""
-    boxes = sorted(column.box for column in header)
+    boxes = sorted((column.box for column in header), key=lambda box: box.left)
     return all(second.left - first.right < first.height for first, second in pairwise(boxes))
 
 
@@ -131,7 +131,8 @@ def _label_cell(cell: list[Token], header: Header, max_gap: float) -> None:
 def _label_by_order(lines: list[Line], header: Header) -> None:
     """Pair the numbers of a line with the numeric titles from left to right, if their counts are equal."""
     numeric_roles = (ColumnRole.RESULT, *OTHER_NUMBER_ROLES)
-    roles = [column.role for column in sorted(header, key=lambda column: column.box) if column.role in numeric_roles]
+    columns = sorted(header, key=lambda column: column.box.left)
+    roles = [column.role for column in columns if column.role in numeric_roles]
     if len(roles) < 2:
         return
     for line in lines:

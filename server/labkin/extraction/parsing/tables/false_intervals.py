@@ -25,13 +25,13 @@ def _split_interval(token: Token, header: Header) -> list[Token]:
     box = token.box
     if not match or box.right - box.left < (CHARACTER_WIDTH * len(token.text) + MIN_COLUMN_GAP) * box.height:
         return [token]
-    columns = sorted(header, key=lambda column: column.box)
+    columns = sorted(header, key=lambda column: column.box.left)
     roles = [column.role for column in columns if measure_overlap(column.box, box) > 0]
     if ColumnRole.RESULT not in roles or not {ColumnRole.PREVIOUS, ColumnRole.RANGE} & set(roles):
         return [token]
     first_text, dash_text, last_text = match.groups()
-    first_box = box._replace(right=box.left + CHARACTER_WIDTH * box.height * len(first_text))
-    last_box = box._replace(left=box.right - CHARACTER_WIDTH * box.height * len(last_text))
+    first_box = replace(box, right=box.left + CHARACTER_WIDTH * box.height * len(first_text))
+    last_box = replace(box, left=box.right - CHARACTER_WIDTH * box.height * len(last_text))
     first = Token(Kind.NUMBER, first_text, first_text, token.separator, first_box, token.confidence)
     last = Token(Kind.NUMBER, last_text, last_text, CELL_SEPARATOR, last_box, token.confidence)
     dash = Token(Kind.SYMBOL, dash_text, dash_text, "", first_box, token.confidence)

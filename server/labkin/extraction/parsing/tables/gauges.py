@@ -35,8 +35,10 @@ def flatten_gauges(lines: list[Line]) -> list[Line]:
 
 
 def _read_gauges(lines: list[Line], label_index: int) -> Line:
+    if filter_kinds(lines[label_index], *NUMERIC_KINDS):
+        return []
     cells = split_cells(lines[label_index])
-    if len(cells) < MIN_TIER_COUNT or filter_kinds(lines[label_index], *NUMERIC_KINDS):
+    if len(cells) < MIN_TIER_COUNT:
         return []
     upper_lines = lines[max(label_index - MAX_GAUGE_LINE_COUNT, 0) : label_index + 1]
     adjacent_lines = lines[label_index + 1 : label_index + 2] + upper_lines[-2:-1]

@@ -30,7 +30,7 @@ def split_tables(lines: list[Line], date_order: DateOrder | None) -> list[Table]
         if header and following_lines and _is_block_caption(header, following_lines[0]):
             header = None
         line_dates = [token for token in filter_kinds(line, Kind.DATE) if token.is_cell_start]
-        if not header and not any(_count_dated_values(other, line_dates) >= 2 for other in following_lines):
+        if not header and not _are_column_titles(line_dates, following_lines):
             tables[-1].lines.append(line)
             continue
         is_same_header = _has_no_rows(tables[-1])
@@ -51,8 +51,12 @@ def _has_no_rows(table: Table) -> bool:
     return len(table.lines) < MAX_HEADER_LINE_COUNT and not any(filter_kinds(line, Kind.UNIT) for line in table.lines)
 
 
+def _are_column_titles(dates: list[Token], following_lines: list[Line]) -> bool:
+    return len(dates) >= 2 and any(_count_dated_values(line, dates) >= 2 for line in following_lines)
+
+
 def _count_dated_values(line: Line, dates: list[Token]) -> int:
-    if len(dates) < 2 or not filter_kinds(line, Kind.UNIT, Kind.INTERVAL):
+    if not filter_kinds(line, Kind.UNIT, Kind.INTERVAL):
         return 0
     numbers = filter_kinds(line, Kind.NUMBER)
     return sum(any(measure_overlap(number.box, date.box) > 0 for number in numbers) for date in dates)
