@@ -4,7 +4,7 @@ import { getPastDate } from '@test/dates';
 import { createSampleFamily } from '../../dev/samples/sampleFamily';
 import { captureScreen, captureWhenVisible } from '../support/capture';
 import { pressButton, test } from '../support/device';
-import { createHighRiskParent, createOwner } from '../support/familySeeds';
+import { createHighRiskParent, createOwner, DAD } from '../support/familySeeds';
 import { SAMPLE_PDF } from '../support/reportFiles';
 import { scanFiles, SCAN_OPTIONS } from '../support/scan';
 
@@ -107,6 +107,14 @@ test('member editor', async ({ openDevice }) => {
   await pressButton(page, 'Edit profile');
   await pressButton(page, 'Delete member');
   await captureWhenVisible(page, 'member-editor-delete', 'Delete Dad?');
+});
+
+test('three members who need a doctor', async ({ openDevice }) => {
+  const reports = [{ reportDate: getPastDate(3), markers: [{ code: 'hba1c', name: 'HbA1c', value: 9, unit: '%' }] }];
+  const { page } = await openDevice({
+    seeds: [createOwner({ reports }), { ...DAD, reports }, { ...DAD, name: 'Mum', sex: 'f', color: 'purple', reports }],
+  });
+  await captureWhenVisible(page, 'family-overview-several-banners', 'Mum: See a doctor promptly');
 });
 
 test('warnings, limits, a long name and an infant', async ({ openDevice }) => {

@@ -60,7 +60,7 @@ export function Conversation({ member, onAsk }: ConversationProps): ReactElement
                 <UrgencyBanner
                   member={member}
                   markers={[...data.markers, ...data.supersededMarkers]}
-                  isCompact={isCompact}
+                  variant={isCompact ? 'title' : 'full'}
                 />
               </View>
               {latestExchange ? (

@@ -10,17 +10,15 @@ import type { LocalDate } from '@/domain/records';
 import type { FamilyOverview } from '@/storage/queries/familyOverview';
 import type { FamilyMember } from '@/storage/repositories/members';
 
+import { FamilyBanners } from './FamilyBanners';
 import { MemberCard } from './MemberCard';
-import { UrgencyBanner } from './UrgencyBanner';
 
 export function FamilyList({ statuses, unsavedReports, today }: FamilyOverview & { today: LocalDate }): ReactElement {
   const [nudgeRecipient, setNudgeRecipient] = useState<FamilyMember | null>(null);
   const ownStatus = statuses.find(({ member }) => member.isOwn);
   return (
     <>
-      {statuses.map(({ member, attention }) => (
-        <UrgencyBanner key={member.id} member={member} markers={attention.bannerMarkers} />
-      ))}
+      <FamilyBanners statuses={statuses} />
       <SyncAttentionBanner />
       {ownStatus && <ReceivedNudges ownStatus={ownStatus} />}
       {statuses.map((status) => (

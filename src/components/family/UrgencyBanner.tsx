@@ -15,22 +15,23 @@ import { getMarkerHref } from './markerHref';
 interface UrgencyBannerProps {
   member: FamilyMember;
   markers: AssessedMarker[];
-  /** Shows the title alone. */
-  isCompact?: boolean;
+  /** `title` and `namedTitle` omit the message. `namedTitle` starts with the member's name. */
+  variant?: 'full' | 'title' | 'namedTitle';
 }
 
 /** Names the most urgent of `markers` and leads to it. Renders nothing when none has an urgency. */
-export function UrgencyBanner({ member, markers, isCompact }: UrgencyBannerProps): ReactNode {
+export function UrgencyBanner({ member, markers, variant = 'full' }: UrgencyBannerProps): ReactNode {
   const today = useToday();
   const [marker, ...otherMarkers] = sortBySeverity(markers.filter(isUrgent));
   if (!marker) return null;
   const isCritical = marker.assessment.urgency === 'critical';
+  const title = URGENCY_TITLES[isCritical ? 'critical' : 'consultation_required'];
   return (
     <Banner
       tone="severe"
       isStrong={isCritical}
-      title={URGENCY_TITLES[isCritical ? 'critical' : 'consultation_required']}
-      message={isCompact ? undefined : describeWarning(member, marker, otherMarkers, today)}
+      title={variant === 'namedTitle' ? `${member.name}: ${title}` : title}
+      message={variant === 'full' ? describeWarning(member, marker, otherMarkers, today) : undefined}
       onPress={() => router.navigate(getMarkerHref(marker))}
     />
   );

@@ -24,6 +24,16 @@ function renderOverview(dadFields) {
   return renderApp({ seeds: [OWNER, { ...DAD, ...dadFields }] });
 }
 
+function renderUrgentFamily(dadMarker) {
+  const createReports = (marker) => [{ reportDate: getPastDate(3), markers: [marker] }];
+  return renderApp({
+    seeds: [
+      { ...OWNER, reports: createReports(SEVERE_GLUCOSE) },
+      { ...DAD, reports: createReports(dadMarker) },
+    ],
+  });
+}
+
 function renderDadScreen(path, dadFields = {}) {
   return renderApp({ seeds: [OWNER, { ...DAD, ...dadFields }], url: ([, dad]) => `/member/${dad.id}${path}` });
 }
@@ -39,6 +49,20 @@ describe('Family Overview', () => {
     await renderOverview({ reports: [{ reportDate: getPastDate(3), markers: [SEVERE_GLUCOSE] }] });
 
     expect(await screen.findByText('Dad’s fasting glucose is well above its range.')).toBeOnTheScreen();
+  });
+
+  test('shortens several banners to the member’s name and the title', async () => {
+    await renderUrgentFamily(SEVERE_GLUCOSE);
+
+    expect(await screen.findByRole('button', { name: 'Dad: See a doctor promptly' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Maya: See a doctor promptly' })).toBeOnTheScreen();
+    expect(screen.queryByText(/well above its range/)).toBeNull();
+  });
+
+  test('keeps the message of a critical banner beside another banner', async () => {
+    await renderUrgentFamily({ ...SEVERE_GLUCOSE, value: 35 });
+
+    expect(await screen.findByText(/^Dad’s fasting glucose .* get medical advice now/)).toBeOnTheScreen();
   });
 
   test('keeps the badge but not the banner of an acknowledged report', async () => {
