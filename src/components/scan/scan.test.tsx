@@ -130,6 +130,13 @@ describe('adding pages', () => {
 });
 
 describe('extraction', () => {
+  test('says that pages show the patient’s name before the first upload', async () => {
+    await renderScan();
+    await pressControl('Take photo');
+    await pressControl('Read report');
+    expect(await screen.findByText(/sends its pages to its server\. Pages show the patient’s name/)).toBeOnTheScreen();
+  });
+
   test('sends nothing when the user declines', async () => {
     const { extractReport, listDrafts } = await renderScan();
     await pressControl('Take photo');

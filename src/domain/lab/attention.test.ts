@@ -62,3 +62,12 @@ test('counts a home reading without treating it as a report', () => {
     urgency: 'critical',
   });
 });
+
+test('counts the systolic and diastolic pressures of one reading separately', () => {
+  const homeReadingMarkers = [
+    buildAssessedMarker({ code: 'systolic_bp', value: 148, unit: 'mmHg', reportKind: 'home_reading' }),
+    buildAssessedMarker({ code: 'diastolic_bp', value: 92, unit: 'mmHg', reportKind: 'home_reading' }),
+  ];
+
+  expect(getAttention({ homeReadingMarkers }).markers).toHaveLength(2);
+});
