@@ -83,10 +83,10 @@ def test_completes_blurred_unit_with_a_warning(recognised_unit, expected_unit):
 def test_does_not_read_a_specimen_code_as_a_unit(recognised_code):
     text = f"""
         Test          Result    Unit    Range        Specimen
-        Hematocrit    0.45              0.4-0.5      {recognised_code}
+        Hematocrit    0.43              0.37-0.49    {recognised_code}
     """
 
-    assert read_text(text, is_ocr=True) == ["Hematocrit | 0.45 | 0.4..0.5"]
+    assert read_text(text, is_ocr=True) == ["Hematocrit | 0.43 | 0.37..0.49"]
 
 
 @pytest.mark.parametrize(
