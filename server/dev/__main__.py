@@ -5,6 +5,7 @@ import asyncio
 import contextlib
 import logging
 import socket
+from types import FrameType
 
 import psycopg
 import redis
@@ -19,6 +20,13 @@ from labkin.settings import Settings
 from labkin.worker import run_worker
 
 SHUTDOWN_TIMEOUT_SECONDS = 2
+
+
+class DevelopmentServer(uvicorn.Server):
+    def handle_exit(self, sig: int, frame: FrameType | None) -> None:
+        """Ignores a repeated signal: under `npm run dev`, Ctrl-C arrives from the terminal and again from npm."""
+        if not self.should_exit:
+            super().handle_exit(sig, frame)
 
 
 def parse_arguments() -> argparse.Namespace:
@@ -68,7 +76,7 @@ async def run_servers(settings: Settings, host: str, port: int) -> None:
     print(f"API: http://localhost:{api_socket.getsockname()[1]} (sign-in codes are printed here)", flush=True)
     with contextlib.closing(smtp_server):
         async with run_worker(settings):
-            await uvicorn.Server(config).serve([api_socket])
+            await DevelopmentServer(config).serve([api_socket])
 
 
 def main() -> None:
