@@ -4,7 +4,7 @@ export function chooseFiles(options: { accept?: string; multiple?: boolean } = {
   // End-to-end tests find the input in the document.
   document.body.append(input);
   return new Promise<File[]>((resolve) => {
-    input.addEventListener('change', () => resolve([...(input.files ?? [])]));
+    input.addEventListener('change', () => resolve(Array.from(input.files ?? [])));
     input.addEventListener('cancel', () => resolve([]));
     input.click();
   }).finally(() => input.remove());
